@@ -1,0 +1,5 @@
+import { runEntryPoint } from '../../src/process.js';
+import { readDevConfig } from '../devConfig.js';
+import { deleteDevData } from '../devServer.js';
+
+await runEntryPoint(() => deleteDevData(readDevConfig(process.env).databaseUrl));

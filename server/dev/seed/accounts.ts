@@ -1,0 +1,61 @@
+import type { UserRow } from '../../src/db/tables/users.js';
+import { DEFAULT_ROLES, type Role } from '../../src/domain/users.js';
+import { upsertUser } from '../../src/repositories/users.js';
+import type { ServiceContext } from '../../src/services/context.js';
+import { getGoogleSubject } from '../standIns/google.js';
+
+export interface TestAccount {
+  email: string;
+  name: string;
+  phone: string;
+  roles: Role[];
+  /** What the account chooser says about the account. */
+  description: string;
+}
+
+export const TEST_ACCOUNTS = {
+  newTenant: {
+    email: 'rohit@example.com',
+    name: 'Rohit Sharma',
+    phone: '+919123456781',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with no bookings or listings',
+  },
+  activeTenant: {
+    email: 'ananya@example.com',
+    name: 'Ananya Rao',
+    phone: '+919123456780',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with an active lease',
+  },
+  owner: {
+    email: 'meera@example.com',
+    name: 'Meera Iyer',
+    phone: '+919876543210',
+    roles: DEFAULT_ROLES,
+    description: 'Owner with listings and leases',
+  },
+  guide: {
+    email: 'suresh@example.com',
+    name: 'Suresh Gowda',
+    phone: '+919123456790',
+    roles: [...DEFAULT_ROLES, 'guide'],
+    description: 'Guide',
+  },
+  admin: {
+    email: 'priya@example.com',
+    name: 'Priya Menon',
+    phone: '+919123456799',
+    roles: [...DEFAULT_ROLES, 'admin'],
+    description: 'Admin',
+  },
+} satisfies Record<string, TestAccount>;
+
+/** Creates the account's user if it is missing, and returns it. */
+export function seedAccount(
+  { db, clock }: ServiceContext,
+  { email, name, phone, roles }: Omit<TestAccount, 'description'>
+): Promise<UserRow> {
+  const authId = getGoogleSubject(email);
+  return upsertUser(db, { authId, email, name, phone, roles, createdAt: clock.now() });
+}

@@ -1,0 +1,178 @@
+CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agreement_signed', 'active', 'cancelled', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
+CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
+CREATE TYPE "public"."furnishing" AS ENUM('unfurnished', 'semi', 'full');--> statement-breakpoint
+CREATE TYPE "public"."paying_guest_occupants" AS ENUM('women', 'men', 'anyone');--> statement-breakpoint
+CREATE TYPE "public"."property_status" AS ENUM('draft', 'pending', 'verified', 'rejected', 'rented', 'archived');--> statement-breakpoint
+CREATE TYPE "public"."property_type" AS ENUM('flat', 'house', 'pg');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('tenant', 'owner', 'guide', 'admin');--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"lease_months" smallint NOT NULL,
+	"move_in" date NOT NULL,
+	"end_date" date NOT NULL,
+	"status" "booking_status" NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"city_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"address" text NOT NULL,
+	"locality" text NOT NULL,
+	"house_rules" text[] NOT NULL,
+	"rent_paise" bigint NOT NULL,
+	"deposit_paise" bigint NOT NULL,
+	"token_paise" bigint NOT NULL,
+	"maintenance_paise" bigint NOT NULL,
+	CONSTRAINT "bookings_lease_months_check" CHECK (lease_months IN (6, 11, 23)),
+	CONSTRAINT "bookings_parties_check" CHECK (tenant_id <> owner_id)
+);
+--> statement-breakpoint
+CREATE TABLE "cities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"former_names" text[] DEFAULT '{}' NOT NULL,
+	"state" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_km" integer NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "cities_name_key" UNIQUE("name","state")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"deduplication_key" text,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"payer_id" uuid NOT NULL,
+	"type" "payment_type" NOT NULL,
+	"period_month" date,
+	"amount_paise" bigint NOT NULL,
+	"due_date" date NOT NULL,
+	"status" "payment_status" DEFAULT 'due' NOT NULL,
+	"gateway_order_id" text,
+	"gateway_payment_id" text,
+	"paid_at" timestamp (3) with time zone,
+	"voided_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_gateway_order_id_key" UNIQUE("gateway_order_id"),
+	CONSTRAINT "payments_gateway_payment_id_key" UNIQUE("gateway_payment_id")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"file_key" text NOT NULL,
+	"blurhash" text NOT NULL,
+	"position" smallint NOT NULL,
+	CONSTRAINT "photos_position_check" CHECK (position BETWEEN 0 AND 9)
+);
+--> statement-breakpoint
+CREATE TABLE "properties" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"city_id" uuid,
+	"type" "property_type" NOT NULL,
+	"bhk" smallint NOT NULL,
+	"title" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"area_sqft" integer,
+	"bathroom_count" smallint,
+	"floor" smallint,
+	"pg_occupants" "paying_guest_occupants",
+	"pg_beds_per_room" smallint,
+	"address" text,
+	"locality" text,
+	"lat" double precision,
+	"lng" double precision,
+	"approximate_lat" double precision GENERATED ALWAYS AS (round(lat::numeric / 0.005) * 0.005) STORED,
+	"approximate_lng" double precision GENERATED ALWAYS AS (round(lng::numeric / 0.005) * 0.005) STORED,
+	"rent_paise" bigint,
+	"deposit_paise" bigint,
+	"token_paise" bigint,
+	"maintenance_paise" bigint DEFAULT 0 NOT NULL,
+	"furnishing" "furnishing" DEFAULT 'unfurnished' NOT NULL,
+	"amenities" text[] DEFAULT '{}' NOT NULL,
+	"house_rules" text[] DEFAULT '{}' NOT NULL,
+	"available_from" date,
+	"cover_file_key" text,
+	"cover_blurhash" text,
+	"status" "property_status" DEFAULT 'draft' NOT NULL,
+	"reject_reason" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "properties_bhk_check" CHECK (bhk BETWEEN 0 AND 5),
+	CONSTRAINT "properties_rent_check" CHECK (rent_paise BETWEEN 100000 AND 50000000),
+	CONSTRAINT "properties_deposit_check" CHECK (deposit_paise BETWEEN 0 AND 12 * rent_paise),
+	CONSTRAINT "properties_token_check" CHECK (token_paise BETWEEN 50000 AND rent_paise),
+	CONSTRAINT "properties_complete_check" CHECK (status IN ('draft', 'archived') OR num_nulls(city_id, address, locality, lat, lng, rent_paise, deposit_paise, token_paise, available_from, cover_file_key, cover_blurhash) = 0)
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_key" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" text,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text NOT NULL,
+	"roles" "user_role"[] NOT NULL,
+	"city_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_auth_id_key" UNIQUE("auth_id")
+);
+--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_tenant_id_users_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "properties" ADD CONSTRAINT "properties_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_non_terminal_property_key" ON "bookings" USING btree ("property_id") WHERE status IN ('pending_token', 'confirmed', 'agreement_signed', 'active');--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_pending_tenant_key" ON "bookings" USING btree ("tenant_id") WHERE status = 'pending_token';--> statement-breakpoint
+CREATE INDEX "bookings_tenant_idx" ON "bookings" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_owner_idx" ON "bookings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_property_idx" ON "bookings" USING btree ("property_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
+CREATE INDEX "payments_booking_idx" ON "payments" USING btree ("booking_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "payments_payer_idx" ON "payments" USING btree ("payer_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "photos_property_idx" ON "photos" USING btree ("property_id","position");--> statement-breakpoint
+CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
+CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");

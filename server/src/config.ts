@@ -1,0 +1,105 @@
+import { z } from 'zod';
+import type { StorageConfig } from './integrations/fileStorage.js';
+import type { RateLimitConfig } from './middleware/rateLimits.js';
+
+export type Environment = Record<string, string | undefined>;
+
+export interface Config {
+  port: number;
+  logLevel: string;
+  /** The number of reverse proxies in front of the server, which decides the client address. */
+  trustedProxyCount: number;
+  databaseUrl: string;
+  databasePoolSize: number;
+  googleClientId: string;
+  storage: StorageConfig;
+  rateLimits: RateLimitConfig;
+}
+
+export class ConfigError extends Error {}
+
+const countSchema = z.coerce.number().int().positive();
+
+const databaseSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
+
+const storageSchema = z.discriminatedUnion(
+  'STORAGE_DRIVER',
+  [
+    z.object({ STORAGE_DRIVER: z.literal('disk'), STORAGE_DIRECTORY: z.string() }),
+    z.object({
+      STORAGE_DRIVER: z.literal('s3'),
+      S3_ENDPOINT: z.url(),
+      S3_REGION: z.string(),
+      S3_BUCKET: z.string(),
+      S3_ACCESS_KEY_ID: z.string(),
+      S3_SECRET_ACCESS_KEY: z.string(),
+    }),
+  ],
+  'expected "disk" or "s3"'
+);
+
+const environmentSchema = databaseSchema
+  .extend({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+    TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, 'expected 0 to 9').transform(Number),
+    DATABASE_POOL_SIZE: countSchema.min(5).default(10),
+    GOOGLE_WEB_CLIENT_ID: z.string(),
+    RATE_LIMIT_REQUESTS_PER_ADDRESS: countSchema.default(60_000),
+    RATE_LIMIT_GUEST_WRITES_PER_ADDRESS: countSchema.default(1200),
+    RATE_LIMIT_WRITES_PER_USER: countSchema.default(300),
+  })
+  .and(storageSchema);
+
+/** Throws a ConfigError that names every missing or invalid variable. An empty value is missing. */
+function parseEnvironment<Schema extends z.ZodType>(
+  schema: Schema,
+  environment: Environment
+): z.output<Schema> {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(variables, {
+    error: (issue) => (issue.input === undefined ? 'missing' : undefined),
+  });
+  if (result.success) return result.data;
+
+  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new ConfigError(['Invalid environment variables:', ...lines].join('\n'));
+}
+
+function toStorageConfig(variables: z.output<typeof storageSchema>): StorageConfig {
+  if (variables.STORAGE_DRIVER === 'disk') {
+    return { driver: 'disk', directory: variables.STORAGE_DIRECTORY };
+  }
+  return {
+    driver: 's3',
+    endpoint: variables.S3_ENDPOINT,
+    region: variables.S3_REGION,
+    bucket: variables.S3_BUCKET,
+    credentials: {
+      accessKeyId: variables.S3_ACCESS_KEY_ID,
+      secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
+    },
+  };
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(databaseSchema, environment).DATABASE_URL;
+}
+
+export function readConfig(environment: Environment): Config {
+  const variables = parseEnvironment(environmentSchema, environment);
+  return {
+    port: variables.PORT,
+    logLevel: variables.LOG_LEVEL,
+    trustedProxyCount: variables.TRUSTED_PROXY_COUNT,
+    databaseUrl: variables.DATABASE_URL,
+    databasePoolSize: variables.DATABASE_POOL_SIZE,
+    googleClientId: variables.GOOGLE_WEB_CLIENT_ID,
+    storage: toStorageConfig(variables),
+    rateLimits: {
+      requestsPerAddress: variables.RATE_LIMIT_REQUESTS_PER_ADDRESS,
+      guestWritesPerAddress: variables.RATE_LIMIT_GUEST_WRITES_PER_ADDRESS,
+      writesPerUser: variables.RATE_LIMIT_WRITES_PER_USER,
+    },
+  };
+}

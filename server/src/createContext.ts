@@ -1,0 +1,21 @@
+import type { Config } from './config.js';
+import { createFileStorage } from './integrations/fileStorage.js';
+import { createIdTokenVerifier } from './integrations/googleIdentity.js';
+import type { ServiceContext } from './services/context.js';
+
+/** The addresses of hosted services. The entry point chooses them; no setting does. */
+export interface Endpoints {
+  googleJwksUrl: string;
+}
+
+export async function createContext(
+  config: Config,
+  endpoints: Endpoints,
+  resources: Pick<ServiceContext, 'db' | 'clock' | 'logger'>
+): Promise<ServiceContext> {
+  return {
+    ...resources,
+    fileStorage: await createFileStorage(config.storage),
+    idTokenVerifier: createIdTokenVerifier(endpoints.googleJwksUrl, config.googleClientId),
+  };
+}

@@ -1,0 +1,27 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import pg from 'pg';
+import { ConflictError } from '../domain/errors.js';
+
+/** What the violation of each user-facing constraint means, by constraint name. */
+const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = {
+  bookings_non_terminal_property_key: {
+    code: 'property_unavailable',
+    message: 'Someone else has just booked this home.',
+  },
+  bookings_pending_tenant_key: {
+    code: 'booking_pending',
+    message: 'Pay for or cancel your other booking first.',
+  },
+};
+
+export function findConstraintConflict(error: unknown): ConflictError | undefined {
+  if (!(error instanceof DrizzleQueryError && error.cause instanceof pg.DatabaseError)) {
+    return undefined;
+  }
+  const constraintName = error.cause.constraint ?? '';
+  if (constraintName.endsWith('_pkey')) {
+    return new ConflictError('id_in_use', 'Another record already has this id.');
+  }
+  const conflict = CONSTRAINT_CONFLICTS[constraintName];
+  return conflict && new ConflictError(conflict.code, conflict.message);
+}

@@ -1,0 +1,116 @@
+import { sql, type SQL } from 'drizzle-orm';
+import {
+  check,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { APPROXIMATE_GRID_DEGREES } from '../../domain/geo.js';
+import {
+  FURNISHINGS,
+  PG_OCCUPANTS,
+  PROPERTY_STATUSES,
+  PROPERTY_TYPES,
+  type Amenity,
+} from '../../domain/listings.js';
+import { defineId, defineInstant, definePaise } from '../columns.js';
+import { cities } from './cities.js';
+import { users } from './users.js';
+
+export const propertyTypeEnum = pgEnum('property_type', PROPERTY_TYPES);
+export const propertyStatusEnum = pgEnum('property_status', PROPERTY_STATUSES);
+export const furnishingEnum = pgEnum('furnishing', FURNISHINGS);
+export const pgOccupantsEnum = pgEnum('paying_guest_occupants', PG_OCCUPANTS);
+
+function snapToGrid(columnName: 'lat' | 'lng'): SQL {
+  return sql.raw(
+    `round(${columnName}::numeric / ${APPROXIMATE_GRID_DEGREES}) * ${APPROXIMATE_GRID_DEGREES}`
+  );
+}
+
+/** A draft is saved step by step, so the fields of the later steps are nullable. */
+export const properties = pgTable(
+  'properties',
+  {
+    id: defineId(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    cityId: uuid().references(() => cities.id),
+    type: propertyTypeEnum().notNull(),
+    bhk: smallint().notNull(),
+    title: text().notNull(),
+    description: text().notNull().default(''),
+    areaSqft: integer(),
+    bathroomCount: smallint(),
+    floor: smallint(),
+    pgOccupants: pgOccupantsEnum(),
+    pgBedsPerRoom: smallint(),
+    address: text(),
+    locality: text(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    approximateLat: doublePrecision().generatedAlwaysAs(snapToGrid('lat')),
+    approximateLng: doublePrecision().generatedAlwaysAs(snapToGrid('lng')),
+    rentPaise: definePaise(),
+    depositPaise: definePaise(),
+    tokenPaise: definePaise(),
+    maintenancePaise: definePaise().notNull().default(0),
+    furnishing: furnishingEnum().notNull().default('unfurnished'),
+    amenities: text().array().$type<Amenity[]>().notNull().default([]),
+    houseRules: text().array().notNull().default([]),
+    availableFrom: date(),
+    /** Copied from the photo at position 0, so that a list of cards needs no join. */
+    coverFileKey: text(),
+    coverBlurhash: text(),
+    status: propertyStatusEnum().notNull().default('draft'),
+    rejectReason: text(),
+    /** Increases with each edit. A write that names an older version gets a conflict. */
+    version: integer().notNull().default(1),
+    createdAt: defineInstant().notNull(),
+  },
+  (table) => [
+    index('properties_owner_idx').on(table.ownerId, table.createdAt, table.id),
+    check('properties_bhk_check', sql`bhk BETWEEN 0 AND 5`),
+    check('properties_rent_check', sql`rent_paise BETWEEN 100000 AND 50000000`),
+    check('properties_deposit_check', sql`deposit_paise BETWEEN 0 AND 12 * rent_paise`),
+    check('properties_token_check', sql`token_paise BETWEEN 50000 AND rent_paise`),
+    check(
+      'properties_complete_check',
+      sql`status IN ('draft', 'archived') OR num_nulls(city_id, address, locality, lat, lng, rent_paise, deposit_paise, token_paise, available_from, cover_file_key, cover_blurhash) = 0`
+    ),
+  ]
+);
+
+export type PropertyRow = typeof properties.$inferSelect;
+
+/** The nullable fields that `properties_complete_check` requires of a submitted listing. */
+const SUBMISSION_FIELDS = [
+  'cityId',
+  'address',
+  'locality',
+  'lat',
+  'lng',
+  'approximateLat',
+  'approximateLng',
+  'rentPaise',
+  'depositPaise',
+  'tokenPaise',
+  'availableFrom',
+  'coverFileKey',
+  'coverBlurhash',
+] as const;
+
+export type CompletePropertyRow = PropertyRow & {
+  [Field in (typeof SUBMISSION_FIELDS)[number]]: NonNullable<PropertyRow[Field]>;
+};
+
+export function isCompleteProperty(property: PropertyRow): property is CompletePropertyRow {
+  return SUBMISSION_FIELDS.every((field) => property[field] !== null);
+}

@@ -1,0 +1,50 @@
+import { UTCDate } from '@date-fns/utc';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+
+/** A calendar date in India as `YYYY-MM-DD`. String order equals date order. */
+export type BusinessDate = string;
+
+const BUSINESS_DATE_PATTERN = 'yyyy-MM-dd';
+
+/** India has one time zone and no daylight saving time. */
+const INDIA_OFFSET_MS = 330 * 60_000;
+
+/** @param pattern A date-fns pattern, such as `d MMM yyyy, h:mm a`. */
+export function formatInstant(instant: Date, pattern: string): string {
+  return format(new UTCDate(instant.getTime() + INDIA_OFFSET_MS), pattern);
+}
+
+/** @param pattern A date-fns pattern. */
+export function formatDate(date: BusinessDate, pattern = 'd MMM yyyy'): string {
+  return format(new UTCDate(date), pattern);
+}
+
+export function toBusinessDate(instant: Date): BusinessDate {
+  return formatInstant(instant, BUSINESS_DATE_PATTERN);
+}
+
+/** @param time India time as `HH:mm` or `HH:mm:ss`. */
+export function toInstant(date: BusinessDate, time = '00:00'): Date {
+  return new Date(`${date}T${time}+05:30`);
+}
+
+export function addDaysToDate(date: BusinessDate, dayCount: number): BusinessDate {
+  return format(addDays(new UTCDate(date), dayCount), BUSINESS_DATE_PATTERN);
+}
+
+/** Clamps to the end of the month: 31 January plus one month is 28 or 29 February. */
+export function addMonthsToDate(date: BusinessDate, monthCount: number): BusinessDate {
+  return format(addMonths(new UTCDate(date), monthCount), BUSINESS_DATE_PATTERN);
+}
+
+/** Negative when `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: BusinessDate, endDate: BusinessDate): number {
+  return differenceInCalendarDays(new UTCDate(endDate), new UTCDate(startDate));
+}
+
+export function getLaterDate(first: BusinessDate, second: BusinessDate): BusinessDate {
+  return first > second ? first : second;
+}

@@ -1,0 +1,16 @@
+export const PAISE_PER_RUPEE = 100;
+
+const rupeeFormat = new Intl.NumberFormat('en-IN', {
+  style: 'currency',
+  currency: 'INR',
+  trailingZeroDisplay: 'stripIfInteger',
+});
+
+export function toPaise(wholeRupees: number): number {
+  return wholeRupees * PAISE_PER_RUPEE;
+}
+
+/** Formats with Indian digit grouping: 11400000 becomes `₹1,14,000`. */
+export function formatRupees(amountPaise: number): string {
+  return rupeeFormat.format(amountPaise / PAISE_PER_RUPEE);
+}

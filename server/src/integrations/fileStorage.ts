@@ -1,0 +1,50 @@
+import { Disk } from 'flydrive';
+import { FSDriver } from 'flydrive/drivers/fs';
+
+export type StorageConfig =
+  | { driver: 'disk'; directory: string }
+  | {
+      driver: 's3';
+      endpoint: string;
+      region: string;
+      bucket: string;
+      credentials: { accessKeyId: string; secretAccessKey: string };
+    };
+
+/** Every file is private. The server checks access and sends the content itself. */
+export interface FileStorage {
+  writeFile(path: string, content: Buffer): Promise<void>;
+  /** Resolves to undefined if no file has this `path`. */
+  readFile(path: string): Promise<Buffer | undefined>;
+  deleteDirectory(path: string): Promise<void>;
+}
+
+async function openDisk(config: StorageConfig): Promise<Disk> {
+  if (config.driver === 'disk') {
+    return new Disk(new FSDriver({ location: config.directory, visibility: 'private' }));
+  }
+  // Imported on demand: the AWS SDK adds start-up time and memory that disk storage does not need.
+  const { S3Driver } = await import('flydrive/drivers/s3');
+  const { endpoint, region, bucket, credentials } = config;
+  return new Disk(
+    new S3Driver({
+      endpoint,
+      region,
+      bucket,
+      credentials,
+      forcePathStyle: true,
+      supportsACL: false,
+      visibility: 'private',
+    })
+  );
+}
+
+export async function createFileStorage(config: StorageConfig): Promise<FileStorage> {
+  const disk = await openDisk(config);
+  return {
+    writeFile: (path, content) => disk.put(path, content),
+    readFile: async (path) =>
+      (await disk.exists(path)) ? Buffer.from(await disk.getBytes(path)) : undefined,
+    deleteDirectory: (path) => disk.deleteAll(path),
+  };
+}

@@ -1,0 +1,25 @@
+import type { JobName, JobPayloads } from '../db/jobQueue.js';
+import { purgeExpiredSessions } from '../services/accounts/sessions.js';
+import type { ServiceContext } from '../services/context.js';
+import { deleteUnreferencedImage } from '../services/photos/images.js';
+
+type QueuedTasks = {
+  [Name in JobName]: (context: ServiceContext, payload: JobPayloads[Name]) => Promise<void>;
+};
+
+interface PeriodicTask {
+  name: string;
+  /** A cron pattern in UTC. */
+  schedule: string;
+  run: (context: ServiceContext) => Promise<void>;
+}
+
+/** Every task can run twice, or on two instances at once, with the effect of one run. */
+export const queuedTasks: QueuedTasks = {
+  deleteUnreferencedImage: (context, { fileKey }) => deleteUnreferencedImage(context, fileKey),
+};
+
+/** Each task sweeps all rows whose deadline has passed, so one run catches up after downtime. */
+export const periodicTasks: PeriodicTask[] = [
+  { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },
+];

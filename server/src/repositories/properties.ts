@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
+import { properties, type PropertyRow } from '../db/tables/properties.js';
+
+export async function findProperty(
+  db: Queryable,
+  propertyId: string
+): Promise<PropertyRow | undefined> {
+  const [property] = await db.select().from(properties).where(eq(properties.id, propertyId));
+  return property;
+}
+
+export async function lockProperty(
+  tx: Transaction,
+  propertyId: string
+): Promise<PropertyRow | undefined> {
+  const [property] = await tx
+    .select()
+    .from(properties)
+    .where(eq(properties.id, propertyId))
+    .for('no key update');
+  return property;
+}
+
+export async function updateProperty(
+  db: Queryable,
+  propertyId: string,
+  changes: Partial<typeof properties.$inferInsert>
+): Promise<PropertyRow> {
+  return getOnlyRow(
+    await db.update(properties).set(changes).where(eq(properties.id, propertyId)).returning()
+  );
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+import { PHOTO_VARIANTS } from '../domain/photos.js';
+import { idSchema } from './common.js';
+
+export const imageSchema = z
+  .object({
+    url: z.string().describe('Path of the full-size variant, relative to the API address'),
+    thumbnailUrl: z.string().describe('Path of the card variant, relative to the API address'),
+    blurhash: z.string(),
+  })
+  .meta({ id: 'ImageSet' });
+export type ImageSet = z.infer<typeof imageSchema>;
+
+export const photoSchema = z
+  .object({ id: idSchema, position: z.int(), ...imageSchema.shape })
+  .meta({ id: 'Photo' });
+export type Photo = z.infer<typeof photoSchema>;
+
+export const photoFileParamsSchema = z.object({
+  fileKey: idSchema,
+  variant: z.enum(PHOTO_VARIANTS),
+});

@@ -1,0 +1,14 @@
+import type { Logger } from 'pino';
+import type { Database } from '../db/client.js';
+import type { Clock } from '../domain/clock.js';
+import type { FileStorage } from '../integrations/fileStorage.js';
+import type { IdTokenVerifier } from '../integrations/googleIdentity.js';
+
+/** The first parameter of every use case. */
+export interface ServiceContext {
+  db: Database;
+  clock: Clock;
+  logger: Logger;
+  fileStorage: FileStorage;
+  idTokenVerifier: IdTokenVerifier;
+}

@@ -1,0 +1,39 @@
+import type { Queryable } from '../../db/client.js';
+import type { PropertyRow } from '../../db/tables/properties.js';
+import { hasRole, type Caller } from '../../domain/users.js';
+import { findNonTerminalBooking } from '../../repositories/bookings.js';
+
+export interface ListingAccess {
+  canView: boolean;
+  canSeeExactLocation: boolean;
+  canSeeOwnerPhone: boolean;
+  canBook: boolean;
+  isOwner: boolean;
+  /** The viewer's non-terminal booking of the listing. */
+  bookingId: string | null;
+}
+
+/** Decides what `viewer` may see of a listing and do with it. A null `viewer` is a guest. */
+export async function getListingAccess(
+  db: Queryable,
+  viewer: Caller | null,
+  property: PropertyRow
+): Promise<ListingAccess> {
+  const booking = await findNonTerminalBooking(db, property.id);
+  const viewerBooking = booking?.tenantId === viewer?.id ? booking : undefined;
+
+  const isOwner = viewer?.id === property.ownerId;
+  const isAdmin = hasRole(viewer, 'admin');
+  const isConfirmedTenant = viewerBooking !== undefined && viewerBooking.status !== 'pending_token';
+  // A rented listing cannot be edited, so its content is still what an admin approved.
+  const isPublic = property.status === 'verified' || property.status === 'rented';
+
+  return {
+    canView: isPublic || isOwner || isAdmin,
+    canSeeExactLocation: isOwner || isAdmin || isConfirmedTenant,
+    canSeeOwnerPhone: isAdmin || isConfirmedTenant,
+    canBook: property.status === 'verified' && !isOwner && booking === undefined,
+    isOwner,
+    bookingId: viewerBooking?.id ?? null,
+  };
+}

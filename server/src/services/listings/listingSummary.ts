@@ -1,0 +1,36 @@
+import type { CompletePropertyRow, PropertyRow } from '../../db/tables/properties.js';
+import type { ListingSummary } from '../../schemas/listings.js';
+import type { ImageSet } from '../../schemas/photos.js';
+import { toImageSet } from '../photos/images.js';
+
+/** Returns null for a draft that has no photo. */
+export function toCover({
+  coverFileKey,
+  coverBlurhash,
+}: Pick<PropertyRow, 'coverFileKey' | 'coverBlurhash'>): ImageSet | null {
+  if (coverFileKey === null || coverBlurhash === null) return null;
+  return toImageSet({ fileKey: coverFileKey, blurhash: coverBlurhash });
+}
+
+export function toListingSummary(property: CompletePropertyRow): ListingSummary {
+  return {
+    id: property.id,
+    cityId: property.cityId,
+    type: property.type,
+    bhk: property.bhk,
+    title: property.title,
+    locality: property.locality,
+    lat: property.approximateLat,
+    lng: property.approximateLng,
+    rentPaise: property.rentPaise,
+    depositPaise: property.depositPaise,
+    tokenPaise: property.tokenPaise,
+    maintenancePaise: property.maintenancePaise,
+    furnishing: property.furnishing,
+    pgOccupants: property.pgOccupants,
+    pgBedsPerRoom: property.pgBedsPerRoom,
+    availableFrom: property.availableFrom,
+    status: property.status,
+    cover: toImageSet({ fileKey: property.coverFileKey, blurhash: property.coverBlurhash }),
+  };
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { PhotoRow } from '../../db/tables/photos.js';
+import { NotFoundError } from '../../domain/errors.js';
+import type { FileContent } from '../../domain/files.js';
+import {
+  getPhotoDirectory,
+  getPhotoPath,
+  PHOTO_VARIANTS,
+  type PhotoVariant,
+  type StoredImage,
+} from '../../domain/photos.js';
+import { encodeImage } from '../../integrations/imageEncoder.js';
+import { isImageReferenced } from '../../repositories/photos.js';
+import type { ImageSet, Photo } from '../../schemas/photos.js';
+import type { ServiceContext } from '../context.js';
+
+export function toImageSet({ fileKey, blurhash }: StoredImage): ImageSet {
+  return {
+    url: `/${getPhotoPath(fileKey, 'full')}`,
+    thumbnailUrl: `/${getPhotoPath(fileKey, 'card')}`,
+    blurhash,
+  };
+}
+
+export function toPhoto(photo: PhotoRow): Photo {
+  return { id: photo.id, position: photo.position, ...toImageSet(photo) };
+}
+
+export async function storeImage(
+  { fileStorage }: ServiceContext,
+  content: Buffer
+): Promise<StoredImage> {
+  const { variants, blurhash } = await encodeImage(content);
+  const fileKey = randomUUID();
+  await Promise.all(
+    PHOTO_VARIANTS.map((variant) =>
+      fileStorage.writeFile(getPhotoPath(fileKey, variant), variants[variant])
+    )
+  );
+  return { fileKey, blurhash };
+}
+
+export async function readImage(
+  { fileStorage }: ServiceContext,
+  fileKey: string,
+  variant: PhotoVariant
+): Promise<FileContent> {
+  const content = await fileStorage.readFile(getPhotoPath(fileKey, variant));
+  if (!content) throw new NotFoundError('photo');
+  return { content };
+}
+
+export async function deleteUnreferencedImage(
+  { db, fileStorage }: ServiceContext,
+  fileKey: string
+): Promise<void> {
+  if (await isImageReferenced(db, fileKey)) return;
+  await fileStorage.deleteDirectory(getPhotoDirectory(fileKey));
+}
