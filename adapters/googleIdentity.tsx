@@ -1,0 +1,54 @@
+import {
+  GoogleSignin,
+  GoogleSigninButton,
+  isErrorWithCode,
+  statusCodes,
+} from '@react-native-google-signin/google-signin';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { getBuildSetting } from '../config/buildSettings';
+import { useAppearance } from '../contexts/AppearanceContext';
+import { DeviceError } from '../services/errors';
+import type { GoogleIdentity, SignInButtonProps } from '../types/adapters';
+
+function SignInButton({ disabled, onPress }: SignInButtonProps): ReactNode {
+  const { isDark } = useAppearance();
+
+  return (
+    <GoogleSigninButton
+      size={GoogleSigninButton.Size.Wide}
+      color={isDark ? 'dark' : 'light'}
+      disabled={disabled}
+      onPress={onPress}
+      style={{ alignSelf: 'center' }}
+    />
+  );
+}
+
+async function requestIdToken(): Promise<string | null> {
+  GoogleSignin.configure({
+    webClientId: getBuildSetting('GOOGLE_WEB_CLIENT_ID'),
+    iosClientId: Platform.OS === 'ios' ? getBuildSetting('GOOGLE_IOS_CLIENT_ID') : undefined,
+  });
+
+  try {
+    await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
+    // Otherwise Android reuses the previous account and shows no chooser.
+    await GoogleSignin.signOut();
+    const response = await GoogleSignin.signIn();
+    if (response.type === 'cancelled') return null;
+    if (!response.data.idToken) throw new Error('idToken is null: check GOOGLE_WEB_CLIENT_ID');
+    return response.data.idToken;
+  } catch (error) {
+    const code = isErrorWithCode(error) ? error.code : null;
+    if (code === statusCodes.IN_PROGRESS) return null;
+    throw new DeviceError(
+      code === statusCodes.PLAY_SERVICES_NOT_AVAILABLE
+        ? 'Update Google Play services to sign in.'
+        : 'Google sign-in did not work. Try again.',
+      { cause: error }
+    );
+  }
+}
+
+export const googleIdentity: GoogleIdentity = { SignInButton, requestIdToken };

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { GUTTER, RADII } from '../../constants/theme';
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+
+const CONTAINER_STYLE = { margin: GUTTER, borderRadius: RADII.sheet, maxHeight: '90%' } as const;
+
+interface ConfirmDialogProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  confirmButton: ButtonProps;
+  cancelLabel?: string;
+  /** Also called for the backdrop and Android's back button. */
+  onCancel: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  isOpen,
+  title,
+  message,
+  confirmButton,
+  cancelLabel = 'Not now',
+  onCancel,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  return (
+    <Portal>
+      <Modal visible={isOpen} onDismiss={onCancel} contentContainerStyle={CONTAINER_STYLE}>
+        <View
+          role="alertdialog"
+          aria-label={title}
+          className="shrink gap-5 rounded-sheet bg-surface p-6">
+          <ScrollView className="shrink grow-0" contentContainerClassName="gap-2">
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            {message !== undefined && <AppText color="textSecondary">{message}</AppText>}
+            {children}
+          </ScrollView>
+          <View className="gap-2.5">
+            <Button {...confirmButton} />
+            <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </View>
+      </Modal>
+    </Portal>
+  );
+}

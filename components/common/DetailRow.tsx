@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { ColorName } from '../../constants/theme';
+import { AppText } from './AppText';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+}
+
+/** One line of a breakdown or a receipt. */
+export function DetailRow({
+  label,
+  value,
+  valueColor,
+  isTotal = false,
+}: DetailRowProps): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={`${label}: ${value}`}
+      className="flex-row items-center justify-between gap-4">
+      <AppText
+        weight={isTotal ? 'extrabold' : 'semibold'}
+        color={isTotal ? 'textPrimary' : 'textSecondary'}
+        className="max-w-[65%]">
+        {label}
+      </AppText>
+      <AppText
+        variant={isTotal ? 'heading' : 'body'}
+        weight="extrabold"
+        color={valueColor}
+        className="flex-1 text-right">
+        {value}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { recheckConnectivity } from '../../services/connectivity';
+import { getErrorMessage, isAccessLost } from '../../services/errors';
+import { EmptyView } from './EmptyView';
+
+interface ErrorViewProps {
+  error: Error | null;
+  onRetry: () => void;
+}
+
+/** Shown in place of content that failed to load, or that is not cached while offline. */
+export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
+  const { isOffline } = useConnectivity();
+
+  if (isAccessLost(error)) {
+    return (
+      <EmptyView illustration="noResults" title="Not available" message={getErrorMessage(error)} />
+    );
+  }
+
+  return (
+    <EmptyView
+      illustration="offlineError"
+      title={isOffline ? 'No connection' : 'That did not load'}
+      message={
+        isOffline ? 'This will load as soon as you are back online.' : getErrorMessage(error)
+      }
+      action={{
+        label: 'Try again',
+        icon: 'refresh',
+        onPress: isOffline ? recheckConnectivity : onRetry,
+      }}
+    />
+  );
+}

@@ -1,0 +1,98 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { GUTTER } from '../../constants/theme';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
+import { Button } from './Button';
+import { QueryView } from './QueryView';
+
+interface PagedListProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  /** Usually an `EmptyView`. */
+  emptyView: ReactElement;
+  /** Scrolls with the items. It is hidden in the loading, empty and error states. */
+  header?: ReactElement;
+  skeleton?: ReactNode;
+}
+
+function ItemSeparator(): ReactNode {
+  return <View className="h-3" />;
+}
+
+function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const { colors } = useAppearance();
+  if (!query.hasNextPage) return null;
+
+  return (
+    <View className="items-center pt-5">
+      {query.isFetchingNextPage ? (
+        <ActivityIndicator aria-label="Loading more" color={colors.primary} className="h-10" />
+      ) : (
+        <Button
+          requiresConnection
+          variant="tonal"
+          size="small"
+          label="Load more"
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A screen's main list, with paging, pull to refresh, and the loading, empty and error states. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyView,
+  header,
+  skeleton,
+}: PagedListProps<Item>): ReactNode {
+  const insets = useScreenInsets();
+  const refreshControl = useRefreshControl(query.refetch);
+
+  function loadNextPage(): void {
+    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+  }
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <ScrollView
+            refreshControl={refreshControl}
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow">
+            {emptyView}
+          </ScrollView>
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item, index }) => renderItem(item, index)}
+            ItemSeparatorComponent={ItemSeparator}
+            ListHeaderComponent={header}
+            ListFooterComponent={<NextPageFooter query={query} />}
+            onEndReached={loadNextPage}
+            onEndReachedThreshold={1}
+            refreshControl={refreshControl}
+            // An item that a refresh adds at the top must come into view.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={{
+              paddingHorizontal: GUTTER,
+              paddingTop: 4,
+              paddingBottom: insets.bottom + GUTTER,
+            }}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

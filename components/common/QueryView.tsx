@@ -1,0 +1,37 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { isAccessLost } from '../../services/errors';
+import { ErrorView } from './ErrorView';
+import { ListSkeleton } from './ListSkeleton';
+
+interface QueryViewProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused' | 'isFetching'> & {
+    refetch: () => unknown;
+  };
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Renders a query's loading, error and offline states. Cached data stays visible if a refetch fails. */
+export function QueryView<Data>({
+  query,
+  skeleton = <ListSkeleton />,
+  children,
+}: QueryViewProps<Data>): ReactNode {
+  if (query.data !== undefined && !isAccessLost(query.error)) return children(query.data);
+
+  if (query.isPaused || (query.error && !query.isFetching)) {
+    return <ErrorView error={query.error} onRetry={query.refetch} />;
+  }
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading"
+      className="shrink grow overflow-hidden">
+      {skeleton}
+    </View>
+  );
+}

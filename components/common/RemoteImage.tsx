@@ -1,0 +1,46 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { resolveApiUrl } from '../../services/httpClient';
+import type { ImageSet } from '../../types/api';
+import { Icon } from './Icon';
+
+const FADE_DURATION_MS = 150;
+
+interface RemoteImageProps {
+  /** Null shows a placeholder icon. */
+  image: ImageSet | null;
+  variant?: 'thumbnail' | 'full';
+  contentFit?: ImageContentFit;
+  /** Sets the size and the corner radius. */
+  className: string;
+}
+
+export function RemoteImage({
+  image,
+  variant = 'thumbnail',
+  contentFit = 'cover',
+  className,
+}: RemoteImageProps): ReactNode {
+  const backgroundClassName = contentFit === 'cover' ? 'bg-surface-muted' : '';
+
+  return (
+    <View
+      aria-hidden
+      className={`items-center justify-center overflow-hidden ${backgroundClassName} ${className}`}>
+      {image ? (
+        <Image
+          source={resolveApiUrl(variant === 'full' ? image.url : image.thumbnailUrl)}
+          placeholder={{ blurhash: image.blurhash }}
+          placeholderContentFit={contentFit}
+          contentFit={contentFit}
+          recyclingKey={image.url}
+          transition={FADE_DURATION_MS}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <Icon name="image-outline" size={24} color="textSecondary" />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import { useState, type ReactNode } from 'react';
+import type { Option } from '../../types/display';
+import type { FieldFrameProps } from './FieldFrame';
+import { OptionSheet } from './OptionSheet';
+import { PickerField } from './PickerField';
+
+interface SelectFieldProps<Value> extends FieldFrameProps {
+  options: Option<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  placeholder?: string;
+}
+
+export function SelectField<Value>({
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  ...frameProps
+}: SelectFieldProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <PickerField
+        {...frameProps}
+        icon="chevron-down"
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={placeholder}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title={frameProps.label}
+        options={options}
+        value={value}
+        onChange={onChange}
+      />
+    </>
+  );
+}

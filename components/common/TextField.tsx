@@ -1,0 +1,46 @@
+import type { ReactNode, Ref } from 'react';
+import type { TextInput as NativeTextInput } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { FONT_FAMILIES, RADII } from '../../constants/theme';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
+
+const SINGLE_LINE_STYLE = { height: 50 };
+const MULTILINE_STYLE = { minHeight: 112 };
+const MULTILINE_CONTENT_STYLE = { paddingTop: 12, paddingBottom: 12 };
+
+export interface TextFieldProps
+  extends FieldFrameProps, Omit<TextInputProps, 'label' | 'error' | 'ref' | 'style'> {
+  ref?: Ref<NativeTextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors } = useAppearance();
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error} className={className}>
+      <TextInput
+        mode="outlined"
+        aria-label={label}
+        error={error !== undefined}
+        placeholderTextColor={colors.textSecondary}
+        outlineStyle={{ borderRadius: RADII.input }}
+        style={[
+          { backgroundColor: colors.surface },
+          inputProps.multiline ? MULTILINE_STYLE : SINGLE_LINE_STYLE,
+        ]}
+        contentStyle={[
+          { fontFamily: FONT_FAMILIES.semibold },
+          inputProps.multiline && MULTILINE_CONTENT_STYLE,
+        ]}
+        {...(inputProps as TextInputProps)}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,78 @@
+import MaskedView from '@react-native-masked-view/masked-view';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '../../types/display';
+import type { TabParamList } from '../../types/navigation';
+import { AppText, GradientFill, Icon, Touchable } from '../common';
+
+const ICON_SIZE = 24;
+
+interface TabAppearance {
+  label: string;
+  icon: IconName;
+  selectedIcon: IconName;
+}
+
+const TABS: Record<keyof TabParamList, TabAppearance> = {
+  HomeTab: { label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
+  Account: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
+};
+
+function GradientIcon({ name }: { name: IconName }): ReactNode {
+  return (
+    <MaskedView
+      style={{ width: ICON_SIZE, height: ICON_SIZE }}
+      maskElement={<Icon name={name} size={ICON_SIZE} color="primary" />}>
+      <GradientFill gradient="tabIcon" />
+    </MaskedView>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  return (
+    <View
+      role="tablist"
+      style={{ paddingBottom: Math.max(insets.bottom, 6) }}
+      className="flex-row border-t border-border bg-surface px-2">
+      {state.routes.map((route, index) => {
+        const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
+        const isSelected = index === state.index;
+
+        function selectTab(): void {
+          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+          if (!isSelected) navigation.navigate(route.name);
+        }
+
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={selectTab}
+            className="min-h-12 flex-1 items-center gap-0.5 pt-2">
+            {isSelected && (
+              <View className="absolute -top-px h-[3px] w-8">
+                <GradientFill gradient="tabIcon" direction="horizontal" borderRadius={2} />
+              </View>
+            )}
+            <View className="h-6">
+              {isSelected ? (
+                <GradientIcon name={selectedIcon} />
+              ) : (
+                <Icon name={icon} size={ICON_SIZE} color="textSecondary" />
+              )}
+            </View>
+            <AppText
+              variant="micro"
+              color={isSelected ? 'primary' : 'textSecondary'}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}>
+              {label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import { registerRootComponent } from 'expo';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { App } from '../App';
+import { setApiUrl } from '../services/httpClient';
+import type { DeviceAdapters } from '../types/adapters';
+import { AccountChooserSheet } from './AccountChooserSheet';
+import { browserHost } from './browser/browserHost';
+import { fakeGoogleIdentity } from './googleIdentity.fake';
+import { phoneHost } from './phoneHost';
+
+const host = Platform.select({ native: phoneHost, default: browserHost });
+
+/** Whatever needs a vendor account or key has a stand-in. The host supplies the rest. */
+const adapters: DeviceAdapters = {
+  ...host.adapters,
+  googleIdentity: fakeGoogleIdentity,
+};
+
+function DevelopmentApp(): ReactNode {
+  return (
+    <App adapters={adapters}>
+      <AccountChooserSheet />
+    </App>
+  );
+}
+
+setApiUrl(host.getApiUrl());
+registerRootComponent(DevelopmentApp);

@@ -1,0 +1,37 @@
+import type { Page } from '@playwright/test';
+import type { TestApi } from './apiClient';
+
+function matchApiPath(api: TestApi, pathPrefix: string) {
+  return (url: URL) => url.origin === api.url && url.pathname.startsWith(pathPrefix);
+}
+
+/** Leaves matching API requests unanswered, which shows a screen's loading state. */
+export async function stallRequests(page: Page, api: TestApi, pathPrefix: string) {
+  await page.route(matchApiPath(api, pathPrefix), () => undefined);
+}
+
+/** Answers matching API requests with 500, which shows a screen's error state. */
+export async function failRequests(page: Page, api: TestApi, pathPrefix: string) {
+  await page.route(matchApiPath(api, pathPrefix), (route) =>
+    route.fulfill({
+      status: 500,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
+    })
+  );
+}
+
+async function announceConnectionChange(page: Page) {
+  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
+/** Makes the API unreachable. The app itself still loads, as an installed app does. */
+export async function goOffline(page: Page, api: TestApi) {
+  await page.route(`${api.url}/**`, (route) => route.abort('internetdisconnected'));
+  await announceConnectionChange(page);
+}
+
+export async function goOnline(page: Page, api: TestApi) {
+  await page.unroute(`${api.url}/**`);
+  await announceConnectionChange(page);
+}

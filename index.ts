@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './App';
+import { NativeDatePicker } from './adapters/NativeDatePicker';
+import { googleIdentity } from './adapters/googleIdentity';
+import { secureStorage } from './adapters/secureStorage';
+import { getBuildSetting } from './config/buildSettings';
+import { setApiUrl } from './services/httpClient';
+import type { DeviceAdapters } from './types/adapters';
+
+const adapters: DeviceAdapters = {
+  secureStorage,
+  googleIdentity,
+  DatePicker: NativeDatePicker,
+};
+
+setApiUrl(getBuildSetting('API_URL'));
+registerRootComponent(() => createElement(App, { adapters }));

@@ -1,0 +1,15 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { HomeScreen } from '../screens/search/HomeScreen';
+import type { HomeStackParamList } from '../types/navigation';
+import { STACK_OPTIONS } from './stackOptions';
+
+const Stack = createStackNavigator<HomeStackParamList>();
+
+export function HomeStackNavigator(): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+    </Stack.Navigator>
+  );
+}

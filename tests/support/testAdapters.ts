@@ -1,0 +1,13 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { CalendarSheet } from '../../dev/browser/CalendarSheet';
+import { fakeGoogleIdentity } from '../../dev/googleIdentity.fake';
+import type { DeviceAdapters } from '../../types/adapters';
+
+/** Adapters that succeed without asking anything. */
+export function createTestAdapters(): DeviceAdapters {
+  return {
+    secureStorage: AsyncStorage,
+    googleIdentity: { ...fakeGoogleIdentity, requestIdToken: jest.fn(async () => 'id-token') },
+    DatePicker: CalendarSheet,
+  };
+}

@@ -1,0 +1,6 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.svg' {
+  const assetId: number;
+  export default assetId;
+}

@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+/** Screens inside the Home tab, which keep the tab bar visible. */
+export type HomeStackParamList = {
+  Home: undefined;
+};
+
+export type TabParamList = {
+  HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
+  Account: undefined;
+};
+
+/** Screens that need a session. Sign-in can continue to any of them. */
+export type PrivateParamList = {
+  PersonalDetails: undefined;
+};
+
+export type PrivateRoute = {
+  [Name in keyof PrivateParamList]: { name: Name; params: PrivateParamList[Name] };
+}[keyof PrivateParamList];
+
+export type AppStackParamList = PrivateParamList & {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SignIn: { nextRoute?: PrivateRoute } | undefined;
+  CompleteProfile: { nextRoute?: PrivateRoute } | undefined;
+};
+
+export type AppScreenProps<Name extends keyof AppStackParamList> = StackScreenProps<
+  AppStackParamList,
+  Name
+>;

@@ -1,0 +1,9 @@
+/** `Object.keys` for a record whose keys are all known. */
+export function getKeys<Key extends string>(record: Record<Key, unknown>): Key[] {
+  return Object.keys(record) as Key[];
+}
+
+/** Returns `values` without `value` if it is present, and with it otherwise. */
+export function toggleValue<Value>(values: readonly Value[], value: Value): Value[] {
+  return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+}

@@ -1,0 +1,3 @@
+export function formatBhk(bhk: number): string {
+  return bhk === 0 ? 'Studio' : `${bhk} BHK`;
+}
