@@ -1,0 +1,57 @@
+import { computeBreakdown, type LeaseAmounts } from './breakdown.js';
+import { addDaysToDate, addMonthsToDate, getLaterDate, type BusinessDate } from './dates.js';
+import type { PaymentType } from './payments.js';
+
+const MOVE_IN_WINDOW_DAYS = 60;
+
+export interface Lease extends LeaseAmounts {
+  moveIn: BusinessDate;
+  leaseMonths: number;
+}
+
+export interface ScheduledDue {
+  type: PaymentType;
+  amountPaise: number;
+  dueDate: BusinessDate;
+  /** The first day of the rent period. Null for a token or a deposit. */
+  periodMonth: BusinessDate | null;
+}
+
+export interface MoveInRange {
+  earliest: BusinessDate;
+  latest: BusinessDate;
+}
+
+export function getMoveInRange(today: BusinessDate, availableFrom: BusinessDate): MoveInRange {
+  const earliest = getLaterDate(today, availableFrom);
+  return { earliest, latest: addDaysToDate(earliest, MOVE_IN_WINDOW_DAYS) };
+}
+
+/** Returns the last day of the lease. */
+export function getLeaseEndDate(moveIn: BusinessDate, leaseMonths: number): BusinessDate {
+  return addDaysToDate(addMonthsToDate(moveIn, leaseMonths), -1);
+}
+
+/** Returns the due date of the deposit and the first rent. */
+export function getMoveInDueDate(moveIn: BusinessDate, signingDate: BusinessDate): BusinessDate {
+  return getLaterDate(moveIn, signingDate);
+}
+
+/**
+ * Returns the deposit due and one rent due per month. Each period is counted from `moveIn`, so a
+ * short month does not shift the later ones.
+ */
+export function buildLeaseDues(lease: Lease, signingDate: BusinessDate): ScheduledDue[] {
+  const { depositDuePaise, firstRentDuePaise } = computeBreakdown(lease);
+  const dueDate = getMoveInDueDate(lease.moveIn, signingDate);
+  const laterRents = Array.from({ length: lease.leaseMonths - 1 }, (_, index): ScheduledDue => {
+    const periodMonth = addMonthsToDate(lease.moveIn, index + 1);
+    return { type: 'rent', amountPaise: lease.rentPaise, dueDate: periodMonth, periodMonth };
+  });
+
+  return [
+    { type: 'deposit', amountPaise: depositDuePaise, dueDate, periodMonth: null },
+    { type: 'rent', amountPaise: firstRentDuePaise, dueDate, periodMonth: lease.moveIn },
+    ...laterRents,
+  ];
+}
