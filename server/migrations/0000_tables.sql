@@ -115,6 +115,8 @@ CREATE TABLE "properties" (
 	"reject_reason" text,
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"submitted_at" timestamp (3) with time zone,
 	CONSTRAINT "properties_bhk_check" CHECK (bhk BETWEEN 0 AND 5),
 	CONSTRAINT "properties_rent_check" CHECK (rent_paise BETWEEN 100000 AND 50000000),
 	CONSTRAINT "properties_deposit_check" CHECK (deposit_paise BETWEEN 0 AND 12 * rent_paise),

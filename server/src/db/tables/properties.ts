@@ -74,6 +74,10 @@ export const properties = pgTable(
     /** Increases with each edit. A write that names an older version gets a conflict. */
     version: integer().notNull().default(1),
     createdAt: defineInstant().notNull(),
+    /** The time of the owner's last edit or status change. */
+    updatedAt: defineInstant().notNull().defaultNow(),
+    /** The time at which the listing last became `pending`. Null if it was never submitted. */
+    submittedAt: defineInstant(),
   },
   (table) => [
     index('properties_owner_idx').on(table.ownerId, table.createdAt, table.id),
