@@ -14,6 +14,12 @@ export type TabParamList = {
 /** Screens that need a session. Sign-in can continue to any of them. */
 export type PrivateParamList = {
   PersonalDetails: undefined;
+  Notifications: undefined;
+  NotificationSettings: undefined;
+  Support: undefined;
+  NewTicket: { bookingId?: string } | undefined;
+  TicketThread: { ticketId: string };
+  TicketQueue: undefined;
 };
 
 export type PrivateRoute = {
@@ -22,6 +28,8 @@ export type PrivateRoute = {
 
 export type AppStackParamList = PrivateParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  TermsOfUse: undefined;
+  Privacy: undefined;
   SignIn: { nextRoute?: PrivateRoute } | undefined;
   CompleteProfile: { nextRoute?: PrivateRoute } | undefined;
 };

@@ -5,7 +5,18 @@ CREATE TYPE "public"."furnishing" AS ENUM('unfurnished', 'semi', 'full');--> sta
 CREATE TYPE "public"."paying_guest_occupants" AS ENUM('women', 'men', 'anyone');--> statement-breakpoint
 CREATE TYPE "public"."property_status" AS ENUM('draft', 'pending', 'verified', 'rejected', 'rented', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('flat', 'house', 'pg');--> statement-breakpoint
+CREATE TYPE "public"."push_platform" AS ENUM('android', 'ios');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('tenant', 'owner', 'guide', 'admin');--> statement-breakpoint
+CREATE TABLE "admin_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"admin_id" uuid,
+	"kind" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"detail" text,
+	"subject_user_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -52,6 +63,7 @@ CREATE TABLE "notifications" (
 	"target_id" uuid NOT NULL,
 	"deduplication_key" text,
 	"read" boolean DEFAULT false NOT NULL,
+	"pushed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -147,11 +159,18 @@ CREATE TABLE "users" (
 	"email" text NOT NULL,
 	"roles" "user_role"[] NOT NULL,
 	"city_id" uuid,
+	"push_id" text,
+	"push_platform" "push_platform",
+	"push_session_id" uuid,
+	"muted_categories" text[] DEFAULT '{}' NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
-	CONSTRAINT "users_auth_id_key" UNIQUE("auth_id")
+	CONSTRAINT "users_auth_id_key" UNIQUE("auth_id"),
+	CONSTRAINT "users_push_device_check" CHECK (num_nulls(push_id, push_platform, push_session_id) IN (0, 3))
 );
 --> statement-breakpoint
+ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_tenant_id_users_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -164,12 +183,15 @@ ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIG
 ALTER TABLE "properties" ADD CONSTRAINT "properties_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "admin_actions_time_idx" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_non_terminal_property_key" ON "bookings" USING btree ("property_id") WHERE status IN ('pending_token', 'confirmed', 'agreement_signed', 'active');--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_pending_tenant_key" ON "bookings" USING btree ("tenant_id") WHERE status = 'pending_token';--> statement-breakpoint
 CREATE INDEX "bookings_tenant_idx" ON "bookings" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_idx" ON "bookings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_property_idx" ON "bookings" USING btree ("property_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE NOT read;--> statement-breakpoint
+CREATE INDEX "notifications_target_idx" ON "notifications" USING btree ("target_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
 CREATE INDEX "payments_booking_idx" ON "payments" USING btree ("booking_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "payments_payer_idx" ON "payments" USING btree ("payer_id","due_date","id");--> statement-breakpoint
@@ -177,4 +199,5 @@ CREATE INDEX "photos_property_idx" ON "photos" USING btree ("property_id","posit
 CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");
+CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "users_push_id_key" ON "users" USING btree ("push_id") WHERE push_id IS NOT NULL;

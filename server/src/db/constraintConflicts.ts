@@ -8,6 +8,10 @@ const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = 
     code: 'property_unavailable',
     message: 'Someone else has just booked this home.',
   },
+  users_push_id_key: {
+    code: 'push_device_in_use',
+    message: 'Another account has just turned on notifications on this phone.',
+  },
   bookings_pending_tenant_key: {
     code: 'booking_pending',
     message: 'Pay for or cancel your other booking first.',

@@ -3,12 +3,14 @@ import { cityRoutes } from './cities.js';
 import type { Route } from './framework/defineRoute.js';
 import { healthRoutes } from './health.js';
 import { listingRoutes } from './listings.js';
+import { notificationRoutes } from './notifications.js';
 import { photoRoutes } from './photos.js';
 
 /** Express matches in this order: a literal path goes before a parameter path that also matches it. */
 export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
+  ...notificationRoutes,
   ...cityRoutes,
   ...listingRoutes,
   ...photoRoutes,

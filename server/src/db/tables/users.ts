@@ -1,23 +1,46 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { check, index, pgEnum, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import type { NotificationCategory } from '../../domain/notifications.js';
+import { PUSH_PLATFORMS } from '../../domain/push.js';
 import { ROLES } from '../../domain/users.js';
 import { defineId, defineInstant } from '../columns.js';
 import { cities } from './cities.js';
 
 export const roleEnum = pgEnum('user_role', ROLES);
+export const pushPlatformEnum = pgEnum('push_platform', PUSH_PLATFORMS);
 
-export const users = pgTable('users', {
-  id: defineId(),
-  /** Google's `sub` claim. Null after the account is deleted. */
-  authId: text().unique('users_auth_id_key'),
-  name: text().notNull(),
-  /** E.164. Null until the user completes the profile. */
-  phone: text(),
-  email: text().notNull(),
-  roles: roleEnum().array().notNull(),
-  cityId: uuid().references(() => cities.id),
-  createdAt: defineInstant().notNull(),
-  deletedAt: defineInstant(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: defineId(),
+    /** Google's `sub` claim. Null after the account is deleted. */
+    authId: text().unique('users_auth_id_key'),
+    name: text().notNull(),
+    /** E.164. Null until the user completes the profile. */
+    phone: text(),
+    email: text().notNull(),
+    roles: roleEnum().array().notNull(),
+    cityId: uuid().references(() => cities.id),
+    /** The FCM or APNs token of the phone that registered last. */
+    pushId: text(),
+    pushPlatform: pushPlatformEnum(),
+    /** The session that registered `pushId`. Nothing is pushed once that session has ended. */
+    pushSessionId: uuid(),
+    /** The notification categories that are not pushed. */
+    mutedCategories: text().array().$type<NotificationCategory[]>().notNull().default([]),
+    createdAt: defineInstant().notNull(),
+    deletedAt: defineInstant(),
+  },
+  (table) => [
+    uniqueIndex('users_push_id_key')
+      .on(table.pushId)
+      .where(sql`push_id IS NOT NULL`),
+    check(
+      'users_push_device_check',
+      sql`num_nulls(push_id, push_platform, push_session_id) IN (0, 3)`
+    ),
+  ]
+);
 
 export const sessions = pgTable(
   'sessions',

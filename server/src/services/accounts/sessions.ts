@@ -3,6 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import type { Queryable } from '../../db/client.js';
 import { UnauthorizedError } from '../../domain/errors.js';
 import { DEFAULT_ROLES, SESSION_LIFETIME_DAYS, type Caller } from '../../domain/users.js';
+import { clearSessionPushDevice } from '../../repositories/push.js';
 import {
   deleteExpiredSessions,
   deleteSession,
@@ -61,7 +62,10 @@ export async function authenticateToken(
 }
 
 export async function signOut({ db }: ServiceContext, caller: Caller): Promise<void> {
-  await deleteSession(db, caller.sessionId);
+  await db.transaction(async (tx) => {
+    await clearSessionPushDevice(tx, caller.id, caller.sessionId);
+    await deleteSession(tx, caller.sessionId);
+  });
 }
 
 export async function purgeExpiredSessions({ db, clock }: ServiceContext): Promise<void> {
