@@ -3,6 +3,7 @@ import { createElement } from 'react';
 import { App } from './App';
 import { NativeDatePicker } from './adapters/NativeDatePicker';
 import { googleIdentity } from './adapters/googleIdentity';
+import { googleMaps } from './adapters/googleMaps';
 import { secureStorage } from './adapters/secureStorage';
 import { getBuildSetting } from './config/buildSettings';
 import { setApiUrl } from './services/httpClient';
@@ -11,6 +12,7 @@ import type { DeviceAdapters } from './types/adapters';
 const adapters: DeviceAdapters = {
   secureStorage,
   googleIdentity,
+  maps: googleMaps,
   DatePicker: NativeDatePicker,
 };
 

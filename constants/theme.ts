@@ -29,6 +29,14 @@ const LIGHT_COLORS = {
   inversePrimary: '#5CC2FF',
   /** Behind text on a photo. */
   scrim: '#0F172AC2',
+
+  mapLand: '#E9EEF3',
+  mapRoad: '#FFFFFF',
+  mapHighway: '#FBE7B2',
+  mapPark: '#CDEBD6',
+  mapWater: '#B3DCF7',
+  /** The circle around an approximate location. */
+  mapArea: '#10A0F72E',
 };
 
 export type ColorName = keyof typeof LIGHT_COLORS;
@@ -82,6 +90,11 @@ export const DARK_THEME: Theme = {
     dangerContainer: '#4A2230',
     muted: '#A7B5C8',
     mutedContainer: '#2A384D',
+    mapLand: '#141E31',
+    mapRoad: '#243148',
+    mapHighway: '#4A4330',
+    mapPark: '#143733',
+    mapWater: '#12375A',
   },
   gradients: {
     brand: ['#0A4585', '#04655E'],

@@ -7,6 +7,7 @@ import type { DeviceAdapters } from '../types/adapters';
 import { AccountChooserSheet } from './AccountChooserSheet';
 import { browserHost } from './browser/browserHost';
 import { fakeGoogleIdentity } from './googleIdentity.fake';
+import { fakeMaps } from './maps.fake';
 import { phoneHost } from './phoneHost';
 
 const host = Platform.select({ native: phoneHost, default: browserHost });
@@ -15,6 +16,7 @@ const host = Platform.select({ native: phoneHost, default: browserHost });
 const adapters: DeviceAdapters = {
   ...host.adapters,
   googleIdentity: fakeGoogleIdentity,
+  maps: fakeMaps,
 };
 
 function DevelopmentApp(): ReactNode {

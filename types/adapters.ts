@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { MapAdapter } from './map';
 
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
@@ -31,5 +32,6 @@ export interface DatePickerProps {
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
   googleIdentity: GoogleIdentity;
+  maps: MapAdapter;
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CalendarSheet } from '../../dev/browser/CalendarSheet';
 import { fakeGoogleIdentity } from '../../dev/googleIdentity.fake';
+import { fakeMaps } from '../../dev/maps.fake';
 import type { DeviceAdapters } from '../../types/adapters';
 
 /** Adapters that succeed without asking anything. */
@@ -8,6 +9,7 @@ export function createTestAdapters(): DeviceAdapters {
   return {
     secureStorage: AsyncStorage,
     googleIdentity: { ...fakeGoogleIdentity, requestIdToken: jest.fn(async () => 'id-token') },
+    maps: fakeMaps,
     DatePicker: CalendarSheet,
   };
 }
