@@ -12,6 +12,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './components/app/CrashBoundary';
 import { AdaptersProvider } from './contexts/AdaptersContext';
+import { AppModeProvider } from './contexts/AppModeContext';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { NavigationRoot } from './navigation/NavigationRoot';
@@ -47,9 +48,11 @@ export function App({ adapters, children }: AppProps): ReactNode {
             <QueryClientProvider client={queryClient}>
               <AppearanceProvider>
                 <SessionProvider>
-                  <CrashBoundary>
-                    <NavigationRoot>{children}</NavigationRoot>
-                  </CrashBoundary>
+                  <AppModeProvider>
+                    <CrashBoundary>
+                      <NavigationRoot>{children}</NavigationRoot>
+                    </CrashBoundary>
+                  </AppModeProvider>
                 </SessionProvider>
               </AppearanceProvider>
             </QueryClientProvider>

@@ -1,7 +1,10 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { RoleGate } from '../components/auth/RoleGate';
 import { SessionGate } from '../components/auth/SessionGate';
 import { PersonalDetailsScreen } from '../screens/account/PersonalDetailsScreen';
+import { AdminActionLogScreen } from '../screens/admin/AdminActionLogScreen';
+import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import type { AppStackParamList } from '../types/navigation';
@@ -19,6 +22,12 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+      </Stack.Group>
+
+      <Stack.Group
+        screenLayout={({ children }) => <RoleGate requiredRole="admin">{children}</RoleGate>}>
+        <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
+        <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

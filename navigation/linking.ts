@@ -15,6 +15,8 @@ export const linking: LinkingOptions<AppStackParamList> = {
         },
       },
       SignIn: 'sign-in',
+      AdminConsole: 'admin',
+      AdminActionLog: 'admin/actions',
       PersonalDetails: 'profile/details',
     },
   },

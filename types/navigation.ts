@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
+export type AppMode = 'tenant' | 'owner';
+
 /** Screens inside the Home tab, which keep the tab bar visible. */
 export type HomeStackParamList = {
   Home: undefined;
@@ -11,8 +13,15 @@ export type TabParamList = {
   Account: undefined;
 };
 
+/** Screens that only an admin can open. An undefined `cityId` means all cities. */
+export type AdminParamList = {
+  AdminConsole: undefined;
+  AdminActionLog: undefined;
+  VerificationQueue: { cityId?: string } | undefined;
+};
+
 /** Screens that need a session. Sign-in can continue to any of them. */
-export type PrivateParamList = {
+export type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;

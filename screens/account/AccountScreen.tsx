@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountIdentity } from '../../components/account/AccountIdentity';
+import { ModeSwitchCard } from '../../components/account/ModeSwitchCard';
 import {
   ConfirmDialog,
   HeroHeader,
@@ -28,6 +29,16 @@ export function AccountScreen(): ReactNode {
           </HeroHeader>
         }>
         <AccountIdentity user={user} />
+        <ModeSwitchCard />
+        {user.roles.includes('admin') && (
+          <RowGroup>
+            <MenuRow
+              icon="speedometer-outline"
+              label="Admin console"
+              onPress={() => navigation.navigate('AdminConsole')}
+            />
+          </RowGroup>
+        )}
         <RowGroup>
           <MenuRow
             icon="person-outline"

@@ -1,4 +1,5 @@
 import { accountRoutes } from './accounts.js';
+import { adminRoutes } from './admin.js';
 import { cityRoutes } from './cities.js';
 import type { Route } from './framework/defineRoute.js';
 import { healthRoutes } from './health.js';
@@ -11,6 +12,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...notificationRoutes,
+  ...adminRoutes,
   ...cityRoutes,
   ...listingRoutes,
   ...photoRoutes,

@@ -1,0 +1,51 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useCities } from '../../hooks/useCities';
+import { AppText, BackButton, HeroHeader, Icon, OptionSheet, Touchable } from '../common';
+
+const ALL_CITIES = { value: undefined, label: 'All cities' };
+
+interface ConsoleHeroProps {
+  /** Undefined for all cities. */
+  cityId: string | undefined;
+  onCityChange: (cityId: string | undefined) => void;
+}
+
+export function ConsoleHero({ cityId, onCityChange }: ConsoleHeroProps): ReactNode {
+  const cities = useCities().data ?? [];
+  const [isChoosingCity, setIsChoosingCity] = useState(false);
+  const cityName = cities.find((city) => city.id === cityId)?.name ?? ALL_CITIES.label;
+
+  return (
+    <View className="pb-4">
+      <HeroHeader>
+        <View className="flex-row items-center gap-3 pb-4">
+          <BackButton />
+          <View className="flex-1 items-start">
+            <AppText role="heading" variant="title" color="onBrand">
+              Admin console
+            </AppText>
+            <Touchable
+              aria-label={`City: ${cityName}`}
+              hitSlop={12}
+              onPress={() => setIsChoosingCity(true)}
+              className="flex-row items-center gap-1">
+              <AppText variant="label" color="onBrand">
+                {cityName}
+              </AppText>
+              <Icon name="chevron-down" size={14} color="onBrand" />
+            </Touchable>
+          </View>
+        </View>
+      </HeroHeader>
+      <OptionSheet
+        isOpen={isChoosingCity}
+        onClose={() => setIsChoosingCity(false)}
+        title="City"
+        options={[ALL_CITIES, ...cities.map(({ id, name }) => ({ value: id, label: name }))]}
+        value={cityId}
+        onChange={onCityChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { AdminSummary } from '../../types/api';
+import { Section } from '../common';
+import { QueueTile } from './QueueTile';
+
+interface ConsoleQueuesProps {
+  cityId: string | undefined;
+  summary: AdminSummary;
+}
+
+export function ConsoleQueues({ cityId, summary }: ConsoleQueuesProps): ReactNode {
+  const navigation = useAppNavigation();
+
+  return (
+    <Section title="Queues">
+      <View className="flex-row gap-2">
+        <QueueTile
+          icon="shield-checkmark-outline"
+          tone="success"
+          count={summary.pendingListingCount}
+          subject="Listings"
+          task="to verify"
+          onPress={() => navigation.navigate('VerificationQueue', { cityId })}
+        />
+      </View>
+    </Section>
+  );
+}

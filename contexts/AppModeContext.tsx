@@ -1,0 +1,32 @@
+import { createContext, useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import type { AppMode } from '../types/navigation';
+import { useSession } from './SessionContext';
+import { useStoredChoice } from './useStoredChoice';
+
+const STORAGE_KEY = 'chaabi.mode';
+const APP_MODES = ['tenant', 'owner'] as const;
+
+interface AppModeValue {
+  /** Decides which tabs are shown. It grants nothing: every account can rent and list. */
+  mode: AppMode;
+  setMode: (mode: AppMode) => void;
+}
+
+const AppModeContext = createContext<AppModeValue | null>(null);
+
+export function AppModeProvider({ children }: PropsWithChildren): ReactNode {
+  const { user } = useSession();
+  const [storedMode, setMode] = useStoredChoice(STORAGE_KEY, APP_MODES);
+  const mode = user ? storedMode : 'tenant';
+
+  const value = useMemo(() => mode && { mode, setMode }, [mode, setMode]);
+  if (!value) return null;
+
+  return <AppModeContext.Provider value={value}>{children}</AppModeContext.Provider>;
+}
+
+export function useAppMode(): AppModeValue {
+  const value = useContext(AppModeContext);
+  if (!value) throw new Error('useAppMode requires an AppModeProvider ancestor');
+  return value;
+}

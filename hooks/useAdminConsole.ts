@@ -1,0 +1,15 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getAdminSummary, listAdminActions } from '../services/admin';
+import type { AdminAction, AdminSummary } from '../types/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+export function useAdminSummary(cityId: string | undefined): UseQueryResult<AdminSummary> {
+  return useQuery({
+    queryKey: ['admin', 'summary', cityId],
+    queryFn: () => getAdminSummary(cityId),
+  });
+}
+
+export function useAdminActions(): PagedQuery<AdminAction> {
+  return usePagedQuery({ queryKey: ['admin', 'actions'], fetchPage: listAdminActions });
+}

@@ -1,0 +1,16 @@
+/** How the action log names each kind of admin write. */
+export const ADMIN_ACTION_TITLES = {
+  listing_approved: 'Approved a listing',
+  listing_rejected: 'Rejected a listing',
+  listing_unpublished: 'Unpublished a listing',
+  collection_created: 'Created a collection',
+  collection_updated: 'Edited a collection',
+  collection_deleted: 'Deleted a collection',
+  collections_reordered: 'Reordered collections',
+  city_created: 'Added a city',
+  city_updated: 'Edited a city',
+  role_granted: 'Granted a role',
+  role_revoked: 'Revoked a role',
+} as const;
+
+export type AdminActionKind = keyof typeof ADMIN_ACTION_TITLES;

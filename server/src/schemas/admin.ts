@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './common.js';
+
+export const cityFilterSchema = z.object({
+  cityId: idSchema.optional().describe('Without it, every city is included'),
+});
+export type CityFilter = z.infer<typeof cityFilterSchema>;
+
+export const adminSummarySchema = z
+  .object({
+    pendingListingCount: z.int(),
+    guideCount: z.int(),
+    activeCityCount: z.int(),
+  })
+  .meta({ id: 'AdminSummary' });
+export type AdminSummary = z.infer<typeof adminSummarySchema>;
+
+export const adminActionSchema = z
+  .object({
+    id: idSchema,
+    kind: z.string(),
+    title: z.string(),
+    detail: z.string().nullable(),
+    targetId: idSchema,
+    adminName: z.string().nullable().describe('Null for an action of a server command'),
+    subjectName: z.string().nullable().describe('The user whom the action concerns'),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'AdminAction' });
+export type AdminAction = z.infer<typeof adminActionSchema>;
