@@ -1,12 +1,18 @@
 CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agreement_signed', 'active', 'cancelled', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
 CREATE TYPE "public"."furnishing" AS ENUM('unfurnished', 'semi', 'full');--> statement-breakpoint
 CREATE TYPE "public"."paying_guest_occupants" AS ENUM('women', 'men', 'anyone');--> statement-breakpoint
 CREATE TYPE "public"."property_status" AS ENUM('draft', 'pending', 'verified', 'rejected', 'rented', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('flat', 'house', 'pg');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('booking_cancelled', 'late_payment', 'duplicate_payment', 'amount_mismatch');--> statement-breakpoint
+CREATE TYPE "public"."refund_status" AS ENUM('pending', 'processed', 'failed');--> statement-breakpoint
+CREATE TYPE "public"."ticket_side" AS ENUM('user', 'support');--> statement-breakpoint
+CREATE TYPE "public"."ticket_status" AS ENUM('open', 'answered', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('android', 'ios');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('tenant', 'owner', 'guide', 'admin');--> statement-breakpoint
+CREATE SEQUENCE "public"."receipt_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "admin_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"admin_id" uuid,
@@ -77,22 +83,44 @@ CREATE TABLE "notifications" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "payment_attempts" (
+	"gateway_payment_id" text PRIMARY KEY NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"status" "payment_attempt_status" NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"booking_id" uuid NOT NULL,
 	"payer_id" uuid NOT NULL,
+	"payee_id" uuid NOT NULL,
 	"type" "payment_type" NOT NULL,
 	"period_month" date,
 	"amount_paise" bigint NOT NULL,
+	"credit_paise" bigint DEFAULT 0 NOT NULL,
 	"due_date" date NOT NULL,
 	"status" "payment_status" DEFAULT 'due' NOT NULL,
 	"gateway_order_id" text,
 	"gateway_payment_id" text,
+	"method" text,
+	"failure_reason" text,
+	"receipt_number" bigint,
 	"paid_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
+	"uncredited_capture_at" timestamp (3) with time zone,
+	"received_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(paid_at, uncredited_capture_at)) STORED,
+	"checkout_at" timestamp (3) with time zone,
+	"processing_until" timestamp (3) with time zone,
+	"reconcile_at" timestamp (3) with time zone,
+	"remind_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "payments_gateway_order_id_key" UNIQUE("gateway_order_id"),
-	CONSTRAINT "payments_gateway_payment_id_key" UNIQUE("gateway_payment_id")
+	CONSTRAINT "payments_gateway_payment_id_key" UNIQUE("gateway_payment_id"),
+	CONSTRAINT "payments_amount_check" CHECK (amount_paise >= 0 AND credit_paise >= 0),
+	CONSTRAINT "payments_period_check" CHECK ((type = 'rent') = (period_month IS NOT NULL)),
+	CONSTRAINT "payments_paid_check" CHECK ((status = 'paid') = (paid_at IS NOT NULL))
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -152,6 +180,25 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "refunds" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"gateway_payment_id" text NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"reason" "refund_reason" NOT NULL,
+	"status" "refund_status" DEFAULT 'pending' NOT NULL,
+	"idempotency_key" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"gateway_refund_id" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"failure_reason" text,
+	"sync_at" timestamp (3) with time zone,
+	"processed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "refunds_gateway_payment_id_key" UNIQUE("gateway_payment_id"),
+	CONSTRAINT "refunds_amount_check" CHECK (amount_paise > 0),
+	CONSTRAINT "refunds_sync_check" CHECK ((status = 'pending') = (sync_at IS NOT NULL))
+);
+--> statement-breakpoint
 CREATE TABLE "saved_homes" (
 	"user_id" uuid NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -159,6 +206,30 @@ CREATE TABLE "saved_homes" (
 	"title" text NOT NULL,
 	"locality" text NOT NULL,
 	CONSTRAINT "saved_homes_user_id_property_id_pk" PRIMARY KEY("user_id","property_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_replies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"ticket_id" uuid NOT NULL,
+	"position" smallint NOT NULL,
+	"author_id" uuid NOT NULL,
+	"side" "ticket_side" NOT NULL,
+	"message" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"booking_id" uuid,
+	"subject" text NOT NULL,
+	"message" text NOT NULL,
+	"status" "ticket_status" DEFAULT 'open' NOT NULL,
+	"cause_key" text,
+	"unread_reply_count" smallint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"status_changed_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -196,13 +267,21 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KE
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refunds" ADD CONSTRAINT "refunds_gateway_payment_id_payment_attempts_gateway_payment_id_fk" FOREIGN KEY ("gateway_payment_id") REFERENCES "public"."payment_attempts"("gateway_payment_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_homes" ADD CONSTRAINT "saved_homes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_homes" ADD CONSTRAINT "saved_homes_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_replies" ADD CONSTRAINT "ticket_replies_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_time_idx" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
@@ -216,12 +295,28 @@ CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id",
 CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE NOT read;--> statement-breakpoint
 CREATE INDEX "notifications_target_idx" ON "notifications" USING btree ("target_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("user_id","deduplication_key");--> statement-breakpoint
+CREATE INDEX "payment_attempts_payment_idx" ON "payment_attempts" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "payments_booking_idx" ON "payments" USING btree ("booking_id","due_date","id");--> statement-breakpoint
 CREATE INDEX "payments_payer_idx" ON "payments" USING btree ("payer_id","due_date","id");--> statement-breakpoint
+CREATE INDEX "payments_payer_history_idx" ON "payments" USING btree ("payer_id","received_at","id") WHERE received_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payments_payee_paid_idx" ON "payments" USING btree ("payee_id","paid_at","id") WHERE status = 'paid';--> statement-breakpoint
+CREATE INDEX "payments_payee_open_idx" ON "payments" USING btree ("payee_id","due_date","id") WHERE status <> 'paid' AND voided_at IS NULL;--> statement-breakpoint
+CREATE INDEX "payments_overdue_sweep_idx" ON "payments" USING btree ("due_date") WHERE status IN ('due', 'failed') AND voided_at IS NULL;--> statement-breakpoint
+CREATE INDEX "payments_reconcile_idx" ON "payments" USING btree ("reconcile_at") WHERE reconcile_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payments_remind_idx" ON "payments" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
 CREATE INDEX "photos_property_idx" ON "photos" USING btree ("property_id","position");--> statement-breakpoint
 CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE INDEX "refunds_sync_idx" ON "refunds" USING btree ("sync_at") WHERE sync_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "refunds_failed_idx" ON "refunds" USING btree ("created_at","id") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "saved_homes_user_idx" ON "saved_homes" USING btree ("user_id","created_at","property_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ticket_replies_position_key" ON "ticket_replies" USING btree ("ticket_id","position");--> statement-breakpoint
+CREATE INDEX "tickets_user_idx" ON "tickets" USING btree ("user_id","updated_at","id");--> statement-breakpoint
+CREATE INDEX "tickets_queue_idx" ON "tickets" USING btree ("status","status_changed_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_cause_key" ON "tickets" USING btree ("user_id","cause_key");--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_push_id_key" ON "users" USING btree ("push_id") WHERE push_id IS NOT NULL;

@@ -1,9 +1,15 @@
-import { users } from '../../src/db/tables/users.js';
 import type { DevRuntime } from '../devRuntime.js';
-import { seedAccount, TEST_ACCOUNTS } from './accounts.js';
+import { seedCatalog } from './catalog.js';
+import { seedCollections } from './collections.js';
+import { createSeed } from './seed.js';
+import { seedOnce } from './seedOnce.js';
 
-export async function seedDatabaseIfEmpty({ context }: DevRuntime): Promise<void> {
-  if ((await context.db.$count(users)) > 0) return;
+async function seedDatabase(runtime: DevRuntime): Promise<void> {
+  const seed = await createSeed(runtime);
+  await seedCatalog(seed);
+  await seedCollections(seed);
+}
 
-  for (const account of Object.values(TEST_ACCOUNTS)) await seedAccount(context, account);
+export function seedDatabaseIfEmpty(runtime: DevRuntime): Promise<void> {
+  return seedOnce(runtime.context.db, () => seedDatabase(runtime));
 }
