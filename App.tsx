@@ -14,6 +14,7 @@ import { CrashBoundary } from './components/app/CrashBoundary';
 import { AdaptersProvider } from './contexts/AdaptersContext';
 import { AppModeProvider } from './contexts/AppModeContext';
 import { AppearanceProvider } from './contexts/AppearanceContext';
+import { CityProvider } from './contexts/CityContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { monitorConnectivity } from './services/connectivity';
@@ -49,9 +50,11 @@ export function App({ adapters, children }: AppProps): ReactNode {
               <AppearanceProvider>
                 <SessionProvider>
                   <AppModeProvider>
-                    <CrashBoundary>
-                      <NavigationRoot>{children}</NavigationRoot>
-                    </CrashBoundary>
+                    <CityProvider>
+                      <CrashBoundary>
+                        <NavigationRoot>{children}</NavigationRoot>
+                      </CrashBoundary>
+                    </CityProvider>
                   </AppModeProvider>
                 </SessionProvider>
               </AppearanceProvider>

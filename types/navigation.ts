@@ -39,6 +39,7 @@ export type AppStackParamList = PrivateParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TermsOfUse: undefined;
   Privacy: undefined;
+  ListingDetail: { propertyId: string };
   SignIn: { nextRoute?: PrivateRoute } | undefined;
   CompleteProfile: { nextRoute?: PrivateRoute } | undefined;
 };

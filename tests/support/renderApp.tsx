@@ -4,10 +4,12 @@ import { act, cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
 import { startFakeApi, type FakeApi } from '../../dev/api.fake';
+import { storeCityPreference } from '../../services/cityStorage';
 import { setApiUrl } from '../../services/httpClient';
 import { SESSION_STORAGE_KEY } from '../../services/sessionStore';
 import type { DeviceAdapters } from '../../types/adapters';
 import type { User } from '../../types/api';
+import { buildCity } from './records/cities';
 import { createTestAdapters } from './testAdapters';
 
 /** The API of the running test. Set its responses before `renderApp`. */
@@ -28,6 +30,10 @@ beforeEach(async () => {
   setApiUrl(fakeApi.url);
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
+
+  // By default the app has been opened in Bengaluru before.
+  fakeApi.setResponse('get', '/cities', { items: [buildCity()], nextCursor: null });
+  await storeCityPreference({ city: buildCity(), isManual: false, position: null });
 });
 
 afterEach(async () => {
