@@ -12,6 +12,7 @@ CREATE TYPE "public"."ticket_side" AS ENUM('user', 'support');--> statement-brea
 CREATE TYPE "public"."ticket_status" AS ENUM('open', 'answered', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."push_platform" AS ENUM('android', 'ios');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('tenant', 'owner', 'guide', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."visit_status" AS ENUM('requested', 'scheduled', 'completed', 'cancelled', 'no_show');--> statement-breakpoint
 CREATE SEQUENCE "public"."receipt_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1;--> statement-breakpoint
 CREATE TABLE "admin_actions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -67,6 +68,12 @@ CREATE TABLE "collections" (
 	"position" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "collections_size_check" CHECK (cardinality(property_ids) <= 100)
+);
+--> statement-breakpoint
+CREATE TABLE "listing_approvals" (
+	"property_id" uuid PRIMARY KEY NOT NULL,
+	"content" jsonb NOT NULL,
+	"approved_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -259,6 +266,49 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_push_device_check" CHECK (num_nulls(push_id, push_platform, push_session_id) IN (0, 3))
 );
 --> statement-breakpoint
+CREATE TABLE "slot_templates" (
+	"city_id" uuid NOT NULL,
+	"weekday" smallint NOT NULL,
+	"start_hour" smallint NOT NULL,
+	"capacity" integer NOT NULL,
+	CONSTRAINT "slot_templates_pkey" PRIMARY KEY("city_id","weekday","start_hour"),
+	CONSTRAINT "slot_templates_check" CHECK (weekday BETWEEN 1 AND 7 AND start_hour BETWEEN 0 AND 23 AND capacity > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"city_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"template_capacity" integer NOT NULL,
+	"capacity" integer NOT NULL,
+	"booked" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "slots_city_start_key" UNIQUE("city_id","starts_at"),
+	CONSTRAINT "slots_reference_key" UNIQUE("id","city_id","starts_at"),
+	CONSTRAINT "slots_booked_check" CHECK (booked BETWEEN 0 AND capacity)
+);
+--> statement-breakpoint
+CREATE TABLE "visits" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"property_id" uuid NOT NULL,
+	"tenant_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"guide_id" uuid,
+	"slot_id" uuid NOT NULL,
+	"city_id" uuid NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"status" "visit_status" DEFAULT 'requested' NOT NULL,
+	"meeting_point" text,
+	"cancel_cause" text,
+	"is_superseded" boolean DEFAULT false NOT NULL,
+	"is_alert_sent" boolean DEFAULT false NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"marked_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "visits_parties_check" CHECK (tenant_id <> owner_id AND guide_id NOT IN (tenant_id, owner_id)),
+	CONSTRAINT "visits_guide_check" CHECK (status = 'cancelled' OR (status = 'requested') = (guide_id IS NULL)),
+	CONSTRAINT "visits_cancel_cause_check" CHECK ((status = 'cancelled') = (cancel_cause IS NOT NULL))
+);
+--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +316,7 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_tenant_id_users_id_fk" FOREIGN K
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_approvals" ADD CONSTRAINT "listing_approvals_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -284,6 +335,13 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slot_templates" ADD CONSTRAINT "slot_templates_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_tenant_id_users_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_guide_id_users_id_fk" FOREIGN KEY ("guide_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "visits" ADD CONSTRAINT "visits_slot_fk" FOREIGN KEY ("slot_id","city_id","starts_at") REFERENCES "public"."slots"("id","city_id","starts_at") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "admin_actions_time_idx" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_non_terminal_property_key" ON "bookings" USING btree ("property_id") WHERE status IN ('pending_token', 'confirmed', 'agreement_signed', 'active');--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_pending_tenant_key" ON "bookings" USING btree ("tenant_id") WHERE status = 'pending_token';--> statement-breakpoint
@@ -306,7 +364,6 @@ CREATE INDEX "payments_reconcile_idx" ON "payments" USING btree ("reconcile_at")
 CREATE INDEX "payments_remind_idx" ON "payments" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
-CREATE INDEX "photos_property_idx" ON "photos" USING btree ("property_id","position");--> statement-breakpoint
 CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
@@ -319,4 +376,13 @@ CREATE INDEX "tickets_queue_idx" ON "tickets" USING btree ("status","status_chan
 CREATE UNIQUE INDEX "tickets_cause_key" ON "tickets" USING btree ("user_id","cause_key");--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "users_push_id_key" ON "users" USING btree ("push_id") WHERE push_id IS NOT NULL;
+CREATE UNIQUE INDEX "users_push_id_key" ON "users" USING btree ("push_id") WHERE push_id IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_tenant_property_key" ON "visits" USING btree ("tenant_id","property_id") WHERE status IN ('requested', 'scheduled') AND NOT is_superseded;--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_tenant_start_key" ON "visits" USING btree ("tenant_id","starts_at") WHERE status IN ('requested', 'scheduled');--> statement-breakpoint
+CREATE UNIQUE INDEX "visits_guide_start_key" ON "visits" USING btree ("guide_id","starts_at") WHERE status = 'scheduled';--> statement-breakpoint
+CREATE INDEX "visits_tenant_idx" ON "visits" USING btree ("tenant_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "visits_owner_idx" ON "visits" USING btree ("owner_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "visits_guide_idx" ON "visits" USING btree ("guide_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "visits_property_idx" ON "visits" USING btree ("property_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "visits_status_idx" ON "visits" USING btree ("status","starts_at","id") WHERE status IN ('requested', 'scheduled');--> statement-breakpoint
+CREATE INDEX "visits_reminder_idx" ON "visits" USING btree ("remind_at") WHERE remind_at IS NOT NULL;

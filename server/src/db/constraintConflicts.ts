@@ -16,6 +16,14 @@ const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = 
     code: 'booking_pending',
     message: 'Pay for or cancel your other booking first.',
   },
+  visits_tenant_start_key: {
+    code: 'tenant_busy',
+    message: 'You have another visit at this time.',
+  },
+  visits_guide_start_key: {
+    code: 'guide_busy',
+    message: 'This guide has another visit at this time.',
+  },
 };
 
 export function findConstraintConflict(error: unknown): ConflictError | undefined {

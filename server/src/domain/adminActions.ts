@@ -11,6 +11,10 @@ export const ADMIN_ACTION_TITLES = {
   city_updated: 'Edited a city',
   role_granted: 'Granted a role',
   role_revoked: 'Revoked a role',
+  guide_assigned: 'Assigned a guide',
+  meeting_point_changed: 'Changed a meeting point',
+  visit_marked: 'Marked a visit',
+  slot_templates_saved: 'Edited slot templates',
 } as const;
 
 export type AdminActionKind = keyof typeof ADMIN_ACTION_TITLES;

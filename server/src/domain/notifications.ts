@@ -9,7 +9,13 @@ export const NOTIFICATION_CATEGORIES = [
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
 /** The kinds of record that a notification opens. The app maps each one to a screen. */
-export const NOTIFICATION_TARGET_TYPES = ['booking', 'agreement', 'payment', 'property'] as const;
+export const NOTIFICATION_TARGET_TYPES = [
+  'visit',
+  'booking',
+  'agreement',
+  'payment',
+  'property',
+] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
 interface NotificationDefinition {
@@ -19,6 +25,17 @@ interface NotificationDefinition {
 
 export const NOTIFICATION_DEFINITIONS = {
   booking_confirmed: { category: 'bookings', targetType: 'booking' },
+  visit_requested: { category: 'visits', targetType: 'visit' },
+  visit_scheduled: { category: 'visits', targetType: 'visit' },
+  visit_rescheduled: { category: 'visits', targetType: 'visit' },
+  visit_requeued: { category: 'visits', targetType: 'visit' },
+  visit_unassigned: { category: 'visits', targetType: 'visit' },
+  visit_meeting_point_changed: { category: 'visits', targetType: 'visit' },
+  visit_reminder: { category: 'visits', targetType: 'visit' },
+  visit_guide_missing: { category: 'visits', targetType: 'visit' },
+  visit_cancelled: { category: 'visits', targetType: 'visit' },
+  visit_completed: { category: 'visits', targetType: 'visit' },
+  visit_no_show: { category: 'visits', targetType: 'visit' },
 } as const satisfies Record<string, NotificationDefinition>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_DEFINITIONS;

@@ -2,6 +2,7 @@ import type { Queryable } from '../../db/client.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
 import { hasRole, type Caller } from '../../domain/users.js';
 import { findNonTerminalBooking } from '../../repositories/bookings.js';
+import { hasScheduledGuideVisit } from '../../repositories/visits.js';
 
 export interface ListingAccess {
   canView: boolean;
@@ -25,12 +26,16 @@ export async function getListingAccess(
   const isOwner = viewer?.id === property.ownerId;
   const isAdmin = hasRole(viewer, 'admin');
   const isConfirmedTenant = viewerBooking !== undefined && viewerBooking.status !== 'pending_token';
+  const isVisitGuide =
+    viewer !== null &&
+    hasRole(viewer, 'guide') &&
+    (await hasScheduledGuideVisit(db, viewer.id, property.id));
   // A rented listing cannot be edited, so its content is still what an admin approved.
   const isPublic = property.status === 'verified' || property.status === 'rented';
 
   return {
     canView: isPublic || isOwner || isAdmin,
-    canSeeExactLocation: isOwner || isAdmin || isConfirmedTenant,
+    canSeeExactLocation: isOwner || isAdmin || isConfirmedTenant || isVisitGuide,
     canSeeOwnerPhone: isAdmin || isConfirmedTenant,
     canBook: property.status === 'verified' && !isOwner && booking === undefined,
     isOwner,
