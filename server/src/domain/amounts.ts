@@ -1,3 +1,5 @@
+import { normalizeNumericText } from './digits.js';
+
 /** `message` names the cause in the user's words. */
 export type AmountResult = { isValid: true; paise: number } | { isValid: false; message: string };
 
@@ -19,20 +21,6 @@ const AMOUNT_PATTERN = /^(\d(?:[\d, ]*\d)?)?(?:\.(\d*))? ?([a-z]*)$/;
 const RANGE_PATTERN = /\d ?[a-z]* ?(?:-|–|to) ?\D{0,4}\d/;
 /** No grouping, Indian grouping (1,50,000) or international grouping (150,000). */
 const GROUPING_PATTERN = /^(?:\d*|\d{1,2}(?:,\d{2})*,\d{3}|\d{1,3}(?:,\d{3})+)$/;
-/** In each block from Devanagari to Malayalam, the code point of zero ends in hexadecimal 6. */
-const INDIC_DIGIT_PATTERN = /(?=\p{Nd})[\u0966-\u0D6F]/gu;
-
-function normalizeAmountText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/\p{Cf}/gu, '')
-    .replace(INDIC_DIGIT_PATTERN, (digit) => String((digit.charCodeAt(0) - 6) % 16))
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(CURRENCY_PREFIX_PATTERN, '')
-    .replace(SUFFIX_PATTERN, '');
-}
 
 function rejectAmount(message: string): AmountResult {
   return { isValid: false, message };
@@ -43,7 +31,9 @@ function rejectAmount(message: string): AmountResult {
  * The decimal point is shifted in the digit string, so no floating-point error can occur.
  */
 export function parseAmount(text: string): AmountResult {
-  const amountText = normalizeAmountText(text);
+  const amountText = normalizeNumericText(text)
+    .replace(CURRENCY_PREFIX_PATTERN, '')
+    .replace(SUFFIX_PATTERN, '');
   if (amountText === '') return rejectAmount('Enter an amount.');
   if (/^[-−]/.test(amountText)) return rejectAmount('An amount cannot be negative.');
   if (RANGE_PATTERN.test(amountText)) return rejectAmount('Enter one amount, not a range.');

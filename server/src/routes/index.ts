@@ -3,6 +3,7 @@ import { adminRoutes } from './admin.js';
 import { cityRoutes } from './cities.js';
 import type { Route } from './framework/defineRoute.js';
 import { healthRoutes } from './health.js';
+import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
 import { photoRoutes } from './photos.js';
@@ -15,5 +16,6 @@ export const routes: Route[] = [
   ...adminRoutes,
   ...cityRoutes,
   ...listingRoutes,
+  ...listingEditRoutes,
   ...photoRoutes,
 ];

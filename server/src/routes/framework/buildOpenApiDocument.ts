@@ -5,6 +5,7 @@ import {
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import { errorSchema } from '../../schemas/common.js';
+import { listingLimitsSchema } from '../../schemas/listingEdits.js';
 import type { Route } from './defineRoute.js';
 
 type Operation = ZodOpenApiOperationObject;
@@ -55,7 +56,10 @@ export function buildOpenApiDocument(routes: Route[]): object {
   return createDocument({
     openapi: '3.1.0',
     info: { title: 'Chaabi API', version: '1.0.0' },
-    components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    components: {
+      schemas: { ListingLimits: listingLimitsSchema },
+      securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+    },
     paths,
   });
 }

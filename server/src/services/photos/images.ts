@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Transaction } from '../../db/client.js';
 import type { PhotoRow } from '../../db/tables/photos.js';
 import { NotFoundError } from '../../domain/errors.js';
 import type { FileContent } from '../../domain/files.js';
@@ -32,12 +33,32 @@ export async function storeImage(
 ): Promise<StoredImage> {
   const { variants, blurhash } = await encodeImage(content);
   const fileKey = randomUUID();
-  await Promise.all(
-    PHOTO_VARIANTS.map((variant) =>
-      fileStorage.writeFile(getPhotoPath(fileKey, variant), variants[variant])
-    )
-  );
+  try {
+    for (const variant of PHOTO_VARIANTS) {
+      await fileStorage.writeFile(getPhotoPath(fileKey, variant), variants[variant]);
+    }
+  } catch (error) {
+    await fileStorage.deleteDirectory(getPhotoDirectory(fileKey));
+    throw error;
+  }
   return { fileKey, blurhash };
+}
+
+/**
+ * Stores `content`, then runs `attachImage` in a transaction. The files are deleted again unless
+ * that transaction commits a row that `isImageReferenced` finds.
+ */
+export async function storeAndAttachImage<Result>(
+  context: ServiceContext,
+  content: Buffer,
+  attachImage: (tx: Transaction, image: StoredImage) => Promise<Result>
+): Promise<Result> {
+  const image = await storeImage(context, content);
+  try {
+    return await context.db.transaction((tx) => attachImage(tx, image));
+  } finally {
+    await deleteUnreferencedImage(context, image.fileKey);
+  }
 }
 
 export async function readImage(
