@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 
@@ -8,6 +8,13 @@ export async function findProperty(
 ): Promise<PropertyRow | undefined> {
   const [property] = await db.select().from(properties).where(eq(properties.id, propertyId));
   return property;
+}
+
+export async function findPropertiesByIds(
+  db: Queryable,
+  propertyIds: string[]
+): Promise<PropertyRow[]> {
+  return db.select().from(properties).where(inArray(properties.id, propertyIds));
 }
 
 export async function lockProperty(

@@ -1,12 +1,14 @@
 import { accountRoutes } from './accounts.js';
 import { adminRoutes } from './admin.js';
 import { cityRoutes } from './cities.js';
+import { collectionRoutes } from './collections.js';
 import type { Route } from './framework/defineRoute.js';
 import { healthRoutes } from './health.js';
 import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
 import { photoRoutes } from './photos.js';
+import { savedHomeRoutes } from './savedHomes.js';
 
 /** Express matches in this order: a literal path goes before a parameter path that also matches it. */
 export const routes: Route[] = [
@@ -15,6 +17,8 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...adminRoutes,
   ...cityRoutes,
+  ...collectionRoutes,
+  ...savedHomeRoutes,
   ...listingRoutes,
   ...listingEditRoutes,
   ...photoRoutes,

@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/client.js';
-import type { PropertyRow } from '../../db/tables/properties.js';
+import type { CompletePropertyRow, PropertyRow } from '../../db/tables/properties.js';
 import { hasRole, type Caller } from '../../domain/users.js';
 import { findNonTerminalBooking } from '../../repositories/bookings.js';
 import { hasScheduledGuideVisit } from '../../repositories/visits.js';
@@ -12,6 +12,13 @@ export interface ListingAccess {
   isOwner: boolean;
   /** The viewer's non-terminal booking of the listing. */
   bookingId: string | null;
+}
+
+/** A rented listing cannot be edited, so its content is still what an admin approved. */
+export function isPublicListing(
+  property: PropertyRow
+): property is CompletePropertyRow & { status: 'verified' | 'rented' } {
+  return property.status === 'verified' || property.status === 'rented';
 }
 
 /** Decides what `viewer` may see of a listing and do with it. A null `viewer` is a guest. */
@@ -30,11 +37,9 @@ export async function getListingAccess(
     viewer !== null &&
     hasRole(viewer, 'guide') &&
     (await hasScheduledGuideVisit(db, viewer.id, property.id));
-  // A rented listing cannot be edited, so its content is still what an admin approved.
-  const isPublic = property.status === 'verified' || property.status === 'rented';
 
   return {
-    canView: isPublic || isOwner || isAdmin,
+    canView: isPublicListing(property) || isOwner || isAdmin,
     canSeeExactLocation: isOwner || isAdmin || isConfirmedTenant || isVisitGuide,
     canSeeOwnerPhone: isAdmin || isConfirmedTenant,
     canBook: property.status === 'verified' && !isOwner && booking === undefined,

@@ -1,0 +1,84 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/client.js';
+import { cities } from '../db/tables/cities.js';
+import { collections } from '../db/tables/collections.js';
+import { properties, type CompletePropertyRow } from '../db/tables/properties.js';
+import type { PageRequest } from '../domain/paging.js';
+import type { StoredImage } from '../domain/photos.js';
+import { buildKeyset } from './keyset.js';
+
+/** An active collection that has an available home. The image is its first such home's cover. */
+export interface VisibleCollection extends StoredImage {
+  id: string;
+  title: string;
+  position: number;
+  homeCount: number;
+}
+
+const isAvailableMember = and(
+  sql`${properties.id} = ANY(${collections.propertyIds})`,
+  eq(properties.status, 'verified'),
+  // An owner can move a listing to another city after it was added.
+  eq(properties.cityId, collections.cityId)
+);
+
+const memberPosition = sql<number>`array_position(${collections.propertyIds}, ${properties.id})`;
+
+async function selectVisibleCollections(
+  db: Queryable,
+  condition: SQL,
+  { limit, cursor }: PageRequest
+): Promise<VisibleCollection[]> {
+  const keyset = buildKeyset([collections.position, collections.id], 'asc', cursor);
+  return db
+    .select({
+      id: collections.id,
+      title: collections.title,
+      position: collections.position,
+      homeCount: sql<number>`count(*)::int`,
+      fileKey: sql<string>`(array_agg(${properties.coverFileKey} ORDER BY ${memberPosition}))[1]`,
+      blurhash: sql<string>`(array_agg(${properties.coverBlurhash} ORDER BY ${memberPosition}))[1]`,
+    })
+    .from(collections)
+    .innerJoin(cities, eq(cities.id, collections.cityId))
+    .innerJoin(properties, isAvailableMember)
+    .where(and(condition, eq(collections.active, true), eq(cities.active, true), keyset.condition))
+    .groupBy(collections.id)
+    .orderBy(...keyset.order)
+    .limit(limit + 1);
+}
+
+export function findVisibleCollections(
+  db: Queryable,
+  cityId: string,
+  page: PageRequest
+): Promise<VisibleCollection[]> {
+  return selectVisibleCollections(db, eq(collections.cityId, cityId), page);
+}
+
+export async function findVisibleCollection(
+  db: Queryable,
+  collectionId: string
+): Promise<VisibleCollection | undefined> {
+  const [collection] = await selectVisibleCollections(db, eq(collections.id, collectionId), {
+    limit: 1,
+  });
+  return collection;
+}
+
+export async function findCollectionMembers(
+  db: Queryable,
+  collectionId: string,
+  { limit, cursor }: PageRequest
+): Promise<{ property: CompletePropertyRow; position: number }[]> {
+  const keyset = buildKeyset([memberPosition, properties.id], 'asc', cursor);
+  const members = await db
+    .select({ property: properties, position: memberPosition })
+    .from(collections)
+    .innerJoin(properties, isAvailableMember)
+    .where(and(eq(collections.id, collectionId), keyset.condition))
+    .orderBy(...keyset.order)
+    .limit(limit + 1);
+  // `properties_complete_check` holds for every verified row.
+  return members as { property: CompletePropertyRow; position: number }[];
+}
