@@ -23,7 +23,12 @@ export async function startDevRuntime(
   const db = openDatabase(config.databaseUrl, config.databasePoolSize, logger);
   const clock = await openClock(db);
   const standIns = await startStandIns(config);
-  const context = await createContext(config, standIns.endpoints, { db, clock, logger });
+  const pushGateway = config.pushGateway ?? { url: standIns.pushGatewayUrl };
+  const context = await createContext({ ...config, pushGateway }, standIns.endpoints, {
+    db,
+    clock,
+    logger,
+  });
 
   return {
     config,

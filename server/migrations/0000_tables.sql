@@ -1,3 +1,4 @@
+CREATE TYPE "public"."agreement_status" AS ENUM('draft', 'tenant_signed', 'fully_signed');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agreement_signed', 'active', 'cancelled', 'ended');--> statement-breakpoint
 CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
@@ -24,6 +25,24 @@ CREATE TABLE "admin_actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "agreements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"status" "agreement_status" DEFAULT 'draft' NOT NULL,
+	"tenant_sign_name" text,
+	"tenant_signed_at" timestamp (3) with time zone,
+	"owner_sign_name" text,
+	"owner_signed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"tenant_name" text NOT NULL,
+	"owner_name" text NOT NULL,
+	"clauses" jsonb NOT NULL,
+	"terms_text" text NOT NULL,
+	CONSTRAINT "agreements_booking_key" UNIQUE("booking_id"),
+	CONSTRAINT "agreements_tenant_signature_check" CHECK (num_nonnulls(tenant_sign_name, tenant_signed_at) = CASE WHEN status = 'draft' THEN 0 ELSE 2 END),
+	CONSTRAINT "agreements_owner_signature_check" CHECK (num_nonnulls(owner_sign_name, owner_signed_at) = CASE WHEN status = 'fully_signed' THEN 2 ELSE 0 END)
+);
+--> statement-breakpoint
 CREATE TABLE "bookings" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"property_id" uuid NOT NULL,
@@ -35,6 +54,11 @@ CREATE TABLE "bookings" (
 	"status" "booking_status" NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"confirmed_at" timestamp (3) with time zone,
+	"activated_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	"cancel_cause" text,
+	"cancel_reason" text,
 	"city_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"address" text NOT NULL,
@@ -311,6 +335,7 @@ CREATE TABLE "visits" (
 --> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_subject_user_id_users_id_fk" FOREIGN KEY ("subject_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_tenant_id_users_id_fk" FOREIGN KEY ("tenant_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -348,6 +373,8 @@ CREATE UNIQUE INDEX "bookings_pending_tenant_key" ON "bookings" USING btree ("te
 CREATE INDEX "bookings_tenant_idx" ON "bookings" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_idx" ON "bookings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_property_idx" ON "bookings" USING btree ("property_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_expiry_idx" ON "bookings" USING btree ("expires_at") WHERE expires_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "bookings_lease_end_idx" ON "bookings" USING btree ("end_date") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "collections_city_idx" ON "collections" USING btree ("city_id","position","id");--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE NOT read;--> statement-breakpoint

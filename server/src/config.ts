@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { StorageConfig } from './integrations/fileStorage.js';
+import type { PushGatewayConfig } from './integrations/pushGateway.js';
 import type { RateLimitConfig } from './middleware/rateLimits.js';
 
 export type Environment = Record<string, string | undefined>;
@@ -13,6 +14,8 @@ export interface Config {
   databasePoolSize: number;
   googleClientId: string;
   storage: StorageConfig;
+  /** Without a gateway, notifications appear only in the app's list. */
+  pushGateway?: PushGatewayConfig;
   rateLimits: RateLimitConfig;
 }
 
@@ -45,6 +48,9 @@ const environmentSchema = databaseSchema
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, 'expected 0 to 9').transform(Number),
     DATABASE_POOL_SIZE: countSchema.min(5).default(10),
     GOOGLE_WEB_CLIENT_ID: z.string(),
+    PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    PUSH_GATEWAY_TOKEN: z.string().optional(),
+    PUSH_APNS_SANDBOX: z.stringbool().default(false),
     RATE_LIMIT_REQUESTS_PER_ADDRESS: countSchema.default(60_000),
     RATE_LIMIT_GUEST_WRITES_PER_ADDRESS: countSchema.default(1200),
     RATE_LIMIT_WRITES_PER_USER: countSchema.default(300),
@@ -82,6 +88,17 @@ function toStorageConfig(variables: z.output<typeof storageSchema>): StorageConf
   };
 }
 
+function toPushGatewayConfig(
+  variables: z.output<typeof environmentSchema>
+): PushGatewayConfig | undefined {
+  if (!variables.PUSH_GATEWAY_URL) return undefined;
+  return {
+    url: variables.PUSH_GATEWAY_URL,
+    token: variables.PUSH_GATEWAY_TOKEN,
+    usesApnsSandbox: variables.PUSH_APNS_SANDBOX,
+  };
+}
+
 export function readDatabaseUrl(environment: Environment): string {
   return parseEnvironment(databaseSchema, environment).DATABASE_URL;
 }
@@ -96,6 +113,7 @@ export function readConfig(environment: Environment): Config {
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     googleClientId: variables.GOOGLE_WEB_CLIENT_ID,
     storage: toStorageConfig(variables),
+    pushGateway: toPushGatewayConfig(variables),
     rateLimits: {
       requestsPerAddress: variables.RATE_LIMIT_REQUESTS_PER_ADDRESS,
       guestWritesPerAddress: variables.RATE_LIMIT_GUEST_WRITES_PER_ADDRESS,

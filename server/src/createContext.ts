@@ -1,6 +1,7 @@
 import type { Config } from './config.js';
 import { createFileStorage } from './integrations/fileStorage.js';
 import { createIdTokenVerifier } from './integrations/googleIdentity.js';
+import { createPushGateway } from './integrations/pushGateway.js';
 import type { ServiceContext } from './services/context.js';
 
 /** The addresses of hosted services. The entry point chooses them; no setting does. */
@@ -17,5 +18,6 @@ export async function createContext(
     ...resources,
     fileStorage: await createFileStorage(config.storage),
     idTokenVerifier: createIdTokenVerifier(endpoints.googleJwksUrl, config.googleClientId),
+    pushGateway: config.pushGateway && createPushGateway(config.pushGateway),
   };
 }

@@ -4,6 +4,7 @@ import type { Queryable } from './client.js';
 /** The payload of each queued job, by job name. Payloads hold ids only, never personal data. */
 export interface JobPayloads {
   deleteUnreferencedImage: { fileKey: string };
+  pushNotifications: { notificationIds: string[] };
 }
 
 export type JobName = keyof JobPayloads;

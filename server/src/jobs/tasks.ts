@@ -1,6 +1,7 @@
 import type { JobName, JobPayloads } from '../db/jobQueue.js';
 import { purgeExpiredSessions } from '../services/accounts/sessions.js';
 import type { ServiceContext } from '../services/context.js';
+import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
 
 type QueuedTasks = {
@@ -17,6 +18,7 @@ interface PeriodicTask {
 /** Every task can run twice, or on two instances at once, with the effect of one run. */
 export const queuedTasks: QueuedTasks = {
   deleteUnreferencedImage: (context, { fileKey }) => deleteUnreferencedImage(context, fileKey),
+  pushNotifications: (context, { notificationIds }) => pushNotifications(context, notificationIds),
 };
 
 /** Each task sweeps all rows whose deadline has passed, so one run catches up after downtime. */

@@ -3,6 +3,7 @@ import type { Database } from '../db/client.js';
 import type { Clock } from '../domain/clock.js';
 import type { FileStorage } from '../integrations/fileStorage.js';
 import type { IdTokenVerifier } from '../integrations/googleIdentity.js';
+import type { PushGateway } from '../integrations/pushGateway.js';
 
 /** The first parameter of every use case. */
 export interface ServiceContext {
@@ -11,4 +12,6 @@ export interface ServiceContext {
   logger: Logger;
   fileStorage: FileStorage;
   idTokenVerifier: IdTokenVerifier;
+  /** Undefined if the operator runs no gateway. */
+  pushGateway: PushGateway | undefined;
 }

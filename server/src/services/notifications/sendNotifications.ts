@@ -1,11 +1,17 @@
 import type { Transaction } from '../../db/client.js';
+import { splitIntoBatches } from '../../domain/batches.js';
 import { NOTIFICATION_DEFINITIONS, type NotificationKind } from '../../domain/notifications.js';
 import { insertNotifications } from '../../repositories/notifications.js';
+import { enqueuePushJobs } from './pushDelivery.js';
+
+/** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
+const INSERT_BATCH_SIZE = 1000;
 
 /** `title` and `body` also go out as a push message, so they hold no phone, address or bank detail. */
 export interface NewNotification {
   userId: string;
   kind: NotificationKind;
+  /** Names no person and no home: account deletion redacts only `body`. */
   title: string;
   body: string;
   /** The id of the record to open. `kind` determines its type. */
@@ -20,14 +26,13 @@ export async function sendNotifications(
   newNotifications: NewNotification[],
   now: Date
 ): Promise<void> {
-  if (newNotifications.length === 0) return;
+  const values = newNotifications.map((notification) => ({
+    ...notification,
+    targetType: NOTIFICATION_DEFINITIONS[notification.kind].targetType,
+    createdAt: now,
+  }));
 
-  await insertNotifications(
-    tx,
-    newNotifications.map((notification) => ({
-      ...notification,
-      targetType: NOTIFICATION_DEFINITIONS[notification.kind].targetType,
-      createdAt: now,
-    }))
-  );
+  for (const batch of splitIntoBatches(values, INSERT_BATCH_SIZE)) {
+    await enqueuePushJobs(tx, await insertNotifications(tx, batch), now);
+  }
 }
