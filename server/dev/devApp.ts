@@ -9,6 +9,7 @@ import { parseInput } from '../src/routes/framework/createRouter.js';
 import type { DevRuntime } from './devRuntime.js';
 import { runAllJobs } from './jobRuns.js';
 import { TEST_ACCOUNTS } from './seed/accounts.js';
+import { createRazorpayDevRouter } from './standIns/razorpay/devRoutes.js';
 
 const MAX_ADVANCE_SECONDS = 10 * 366 * 24 * 3600;
 
@@ -35,6 +36,7 @@ function createDevRouter({ context, clock, standIns }: DevRuntime): Router {
     response.json({ now: clock.now() });
   });
 
+  router.use(createRazorpayDevRouter(standIns.razorpay));
   router.use(sendErrorResponse);
   return router;
 }

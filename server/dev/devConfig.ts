@@ -16,6 +16,9 @@ const DEVELOPMENT_VARIABLES: Environment = {
   TRUSTED_PROXY_COUNT: '0',
   STORAGE_DRIVER: 'disk',
   GOOGLE_WEB_CLIENT_ID: 'chaabi-development',
+  RAZORPAY_KEY_ID: 'rzp_test_development',
+  RAZORPAY_KEY_SECRET: 'development-key-secret',
+  RAZORPAY_WEBHOOK_SECRET: 'development-webhook-secret',
 };
 
 /** Each development database has its own directory of stored files. */

@@ -22,7 +22,7 @@ export async function startDevRuntime(
 ): Promise<DevRuntime> {
   const db = openDatabase(config.databaseUrl, config.databasePoolSize, logger);
   const clock = await openClock(db);
-  const standIns = await startStandIns(config);
+  const standIns = await startStandIns(config, db, clock);
   const pushGateway = config.pushGateway ?? { url: standIns.pushGatewayUrl };
   const context = await createContext({ ...config, pushGateway }, standIns.endpoints, {
     db,

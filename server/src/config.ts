@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { StorageConfig } from './integrations/fileStorage.js';
 import type { PushGatewayConfig } from './integrations/pushGateway.js';
+import type { RazorpayConfig } from './integrations/razorpay/transport.js';
 import type { RateLimitConfig } from './middleware/rateLimits.js';
 
 export type Environment = Record<string, string | undefined>;
@@ -13,6 +14,7 @@ export interface Config {
   databaseUrl: string;
   databasePoolSize: number;
   googleClientId: string;
+  razorpay: RazorpayConfig;
   storage: StorageConfig;
   /** Without a gateway, notifications appear only in the app's list. */
   pushGateway?: PushGatewayConfig;
@@ -48,6 +50,11 @@ const environmentSchema = databaseSchema
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, 'expected 0 to 9').transform(Number),
     DATABASE_POOL_SIZE: countSchema.min(5).default(10),
     GOOGLE_WEB_CLIENT_ID: z.string(),
+    RAZORPAY_KEY_ID: z.string(),
+    RAZORPAY_KEY_SECRET: z.string(),
+    RAZORPAY_WEBHOOK_SECRET: z.string(),
+    // Three attempts fit within the app's request timeout of 15 seconds.
+    RAZORPAY_TIMEOUT_MS: countSchema.default(4000),
     PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     PUSH_GATEWAY_TOKEN: z.string().optional(),
     PUSH_APNS_SANDBOX: z.stringbool().default(false),
@@ -112,6 +119,12 @@ export function readConfig(environment: Environment): Config {
     databaseUrl: variables.DATABASE_URL,
     databasePoolSize: variables.DATABASE_POOL_SIZE,
     googleClientId: variables.GOOGLE_WEB_CLIENT_ID,
+    razorpay: {
+      keyId: variables.RAZORPAY_KEY_ID,
+      keySecret: variables.RAZORPAY_KEY_SECRET,
+      webhookSecret: variables.RAZORPAY_WEBHOOK_SECRET,
+      timeoutMs: variables.RAZORPAY_TIMEOUT_MS,
+    },
     storage: toStorageConfig(variables),
     pushGateway: toPushGatewayConfig(variables),
     rateLimits: {

@@ -2,11 +2,13 @@ import type { Config } from './config.js';
 import { createFileStorage } from './integrations/fileStorage.js';
 import { createIdTokenVerifier } from './integrations/googleIdentity.js';
 import { createPushGateway } from './integrations/pushGateway.js';
+import { createRazorpayClient } from './integrations/razorpay/client.js';
 import type { ServiceContext } from './services/context.js';
 
 /** The addresses of hosted services. The entry point chooses them; no setting does. */
 export interface Endpoints {
   googleJwksUrl: string;
+  razorpayUrl: string;
 }
 
 export async function createContext(
@@ -18,6 +20,7 @@ export async function createContext(
     ...resources,
     fileStorage: await createFileStorage(config.storage),
     idTokenVerifier: createIdTokenVerifier(endpoints.googleJwksUrl, config.googleClientId),
+    paymentGateway: createRazorpayClient(endpoints.razorpayUrl, config.razorpay, resources.logger),
     pushGateway: config.pushGateway && createPushGateway(config.pushGateway),
   };
 }

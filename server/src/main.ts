@@ -5,11 +5,12 @@ import { openDatabase } from './db/client.js';
 import { systemClock } from './domain/clock.js';
 import { startHttpServer } from './httpServer.js';
 import { GOOGLE_JWKS_URL } from './integrations/googleIdentity.js';
+import { RAZORPAY_API_URL } from './integrations/razorpay/client.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 import { runEntryPoint, waitForShutdownSignal } from './process.js';
 
-const ENDPOINTS: Endpoints = { googleJwksUrl: GOOGLE_JWKS_URL };
+const ENDPOINTS: Endpoints = { googleJwksUrl: GOOGLE_JWKS_URL, razorpayUrl: RAZORPAY_API_URL };
 
 await runEntryPoint(async () => {
   const config = readConfig(process.env);

@@ -5,6 +5,7 @@ import type { Queryable } from './client.js';
 export interface JobPayloads {
   deleteUnreferencedImage: { fileKey: string };
   pushNotifications: { notificationIds: string[] };
+  syncRefund: { refundId: string };
 }
 
 export type JobName = keyof JobPayloads;

@@ -15,6 +15,7 @@ export const ADMIN_ACTION_TITLES = {
   meeting_point_changed: 'Changed a meeting point',
   visit_marked: 'Marked a visit',
   slot_templates_saved: 'Edited slot templates',
+  refund_retried: 'Retried a refund',
 } as const;
 
 export type AdminActionKind = keyof typeof ADMIN_ACTION_TITLES;

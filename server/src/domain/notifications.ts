@@ -36,6 +36,16 @@ export const NOTIFICATION_DEFINITIONS = {
   visit_cancelled: { category: 'visits', targetType: 'visit' },
   visit_completed: { category: 'visits', targetType: 'visit' },
   visit_no_show: { category: 'visits', targetType: 'visit' },
+  payment_paid: { category: 'payments', targetType: 'payment' },
+  payment_received: { category: 'payments', targetType: 'payment' },
+  payment_failed: { category: 'payments', targetType: 'payment' },
+  refund_started: { category: 'payments', targetType: 'payment' },
+  refund_processed: { category: 'payments', targetType: 'payment' },
+  refund_delayed: { category: 'payments', targetType: 'payment' },
+  refund_failed: { category: 'payments', targetType: 'payment' },
+  payment_upcoming: { category: 'reminders', targetType: 'payment' },
+  payment_due_today: { category: 'reminders', targetType: 'payment' },
+  payment_overdue: { category: 'reminders', targetType: 'payment' },
 } as const satisfies Record<string, NotificationDefinition>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_DEFINITIONS;

@@ -4,6 +4,7 @@ import type { Clock } from '../domain/clock.js';
 import type { FileStorage } from '../integrations/fileStorage.js';
 import type { IdTokenVerifier } from '../integrations/googleIdentity.js';
 import type { PushGateway } from '../integrations/pushGateway.js';
+import type { PaymentGateway } from '../integrations/razorpay/client.js';
 
 /** The first parameter of every use case. */
 export interface ServiceContext {
@@ -12,6 +13,7 @@ export interface ServiceContext {
   logger: Logger;
   fileStorage: FileStorage;
   idTokenVerifier: IdTokenVerifier;
+  paymentGateway: PaymentGateway;
   /** Undefined if the operator runs no gateway. */
   pushGateway: PushGateway | undefined;
 }

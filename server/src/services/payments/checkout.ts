@@ -1,0 +1,147 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import type { Queryable } from '../../db/client.js';
+import type { BookingRow } from '../../db/tables/bookings.js';
+import type { PaymentRow } from '../../db/tables/payments.js';
+import { ConflictError, ForbiddenError } from '../../domain/errors.js';
+import {
+  CURRENCY,
+  getPaymentLabel,
+  getUnpayableReason,
+  PAYMENT_TRANSITIONS,
+  PROCESSING_TIMEOUT_MINUTES,
+  type UnpayableReason,
+} from '../../domain/payments.js';
+import { canTransition } from '../../domain/transitions.js';
+import { GatewayError } from '../../integrations/razorpay/transport.js';
+import type { DueWithBooking } from '../../repositories/paymentLists.js';
+import { lockPayment, updatePayment } from '../../repositories/payments.js';
+import type { CheckoutResult, PaymentDetail, PaymentOrder } from '../../schemas/payments.js';
+import type { ServiceContext } from '../context.js';
+import { getPayment, getVisibleDue, type PaymentViewer } from './paymentDetail.js';
+import { reconcileDue } from './reconciliation.js';
+import { settleAttempt } from './settlement.js';
+
+const MAX_CHECKOUT_SECONDS = 30 * 60;
+
+const UNPAYABLE_MESSAGES: Record<UnpayableReason, string> = {
+  voided: 'This payment is no longer due.',
+  paid: 'This is already paid.',
+  processing: 'Your last payment is still being confirmed. Please wait a few minutes.',
+  expired: 'The time to pay for this booking has run out.',
+};
+
+async function getOwnDue(
+  db: Queryable,
+  payer: PaymentViewer,
+  paymentId: string
+): Promise<DueWithBooking> {
+  const row = await getVisibleDue(db, payer, paymentId);
+  if (row.due.payerId !== payer.id) throw new ForbiddenError('Only the tenant can pay this.');
+  return row;
+}
+
+function assertPayable(due: PaymentRow, booking: BookingRow, now: Date): void {
+  const reason = getUnpayableReason(due, booking, now);
+  if (reason !== null) throw new ConflictError(`payment_${reason}`, UNPAYABLE_MESSAGES[reason]);
+}
+
+/** The changes that start the reconciliation schedule of an order from its shortest interval. */
+function getCheckoutChanges(now: Date): Pick<PaymentRow, 'checkoutAt' | 'reconcileAt'> {
+  return { checkoutAt: now, reconcileAt: addMinutes(now, 1) };
+}
+
+function getCheckoutSeconds({ expiresAt }: BookingRow, now: Date): number {
+  if (expiresAt === null) return MAX_CHECKOUT_SECONDS;
+  const remainingSeconds = differenceInSeconds(expiresAt, now, { roundingMethod: 'ceil' });
+  return Math.min(MAX_CHECKOUT_SECONDS, remainingSeconds);
+}
+
+export async function createPaymentOrder(
+  { db, clock, paymentGateway }: ServiceContext,
+  payer: PaymentViewer,
+  paymentId: string
+): Promise<PaymentOrder> {
+  const now = clock.now();
+  const { due, booking } = await getOwnDue(db, payer, paymentId);
+  assertPayable(due, booking, now);
+  const candidateOrderId = due.gatewayOrderId ?? (await paymentGateway.createOrder(due));
+
+  const orderId = await db.transaction(async (tx) => {
+    const lockedDue = await lockPayment(tx, due.id);
+    assertPayable(lockedDue, booking, now);
+    // A concurrent request may have stored its order first.
+    const gatewayOrderId = lockedDue.gatewayOrderId ?? candidateOrderId;
+    await updatePayment(tx, due.id, { gatewayOrderId, ...getCheckoutChanges(now) });
+    return gatewayOrderId;
+  });
+
+  return {
+    orderId,
+    keyId: paymentGateway.keyId,
+    amountPaise: due.amountPaise,
+    currency: CURRENCY,
+    description: getPaymentLabel(due),
+    timeoutSeconds: getCheckoutSeconds(booking, now),
+  };
+}
+
+function markProcessing({ db, clock }: ServiceContext, paymentId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const due = await lockPayment(tx, paymentId);
+    if (due.voidedAt || !canTransition(PAYMENT_TRANSITIONS, due.status, 'processing')) return;
+
+    const now = clock.now();
+    await updatePayment(tx, due.id, {
+      status: 'processing',
+      processingUntil: addMinutes(now, PROCESSING_TIMEOUT_MINUTES),
+      failureReason: null,
+      ...getCheckoutChanges(now),
+    });
+  });
+}
+
+/** Leaves the due to reconciliation if the signature is wrong or the gateway does not answer. */
+async function settleCheckoutResult(
+  context: ServiceContext,
+  storedOrderId: string,
+  { razorpay_payment_id: gatewayPaymentId, razorpay_signature: signature }: CheckoutResult
+): Promise<void> {
+  const { paymentGateway, logger } = context;
+  if (!paymentGateway.verifyCheckoutSignature(storedOrderId, gatewayPaymentId, signature)) {
+    logger.warn({ orderId: storedOrderId }, 'Checkout signature mismatch');
+    return;
+  }
+  try {
+    await settleAttempt(context, await paymentGateway.fetchPayment(gatewayPaymentId));
+  } catch (error) {
+    if (!(error instanceof GatewayError)) throw error;
+  }
+}
+
+export async function confirmPayment(
+  context: ServiceContext,
+  payer: PaymentViewer,
+  paymentId: string,
+  result: CheckoutResult
+): Promise<PaymentDetail> {
+  const { due } = await getOwnDue(context.db, payer, paymentId);
+  if (due.gatewayOrderId === null) {
+    throw new ConflictError('payment_not_started', 'This payment has not been started.');
+  }
+
+  await markProcessing(context, due.id);
+  await settleCheckoutResult(context, due.gatewayOrderId, result);
+  return getPayment(context, payer, due.id);
+}
+
+/** A checkout can report a failure or a cancellation although the bank has taken the money. */
+export async function reconcilePayment(
+  context: ServiceContext,
+  payer: PaymentViewer,
+  paymentId: string
+): Promise<PaymentDetail> {
+  const { due } = await getOwnDue(context.db, payer, paymentId);
+  await reconcileDue(context, due);
+  return getPayment(context, payer, due.id);
+}

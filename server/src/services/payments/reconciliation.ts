@@ -1,0 +1,48 @@
+import type { PaymentRow } from '../../db/tables/payments.js';
+import { getNextReconciliationTime, getUnpaidStatus } from '../../domain/payments.js';
+import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
+import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
+import type { ServiceContext } from '../context.js';
+import { sweepRows } from '../sweep.js';
+import { settleAttempt } from './settlement.js';
+
+/** Makes the due payable again if `processing` has timed out, and schedules its next check. */
+function finishReconciliation({ db, clock }: ServiceContext, paymentId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    let due = await lockPayment(tx, paymentId);
+    const now = clock.now();
+    if (due.processingUntil !== null && due.processingUntil <= now) {
+      const status = getUnpaidStatus(due, now);
+      due = await updatePayment(tx, due.id, { status, processingUntil: null });
+    }
+    await updatePayment(tx, due.id, { reconcileAt: getNextReconciliationTime(due, now) });
+  });
+}
+
+/** Settles every attempt that the gateway has for the order of `due`. */
+export async function reconcileDue(context: ServiceContext, due: PaymentRow): Promise<void> {
+  if (due.gatewayOrderId === null) return;
+
+  const attempts = await context.paymentGateway.fetchOrderPayments(due.gatewayOrderId);
+  // Captures go first, so that the tenant is not told of a failure that a retry has made good.
+  const captures = attempts.filter(({ status }) => status === 'captured');
+  const failures = attempts.filter(({ status }) => status === 'failed');
+  for (const attempt of [...captures, ...failures]) await settleAttempt(context, attempt);
+
+  await finishReconciliation(context, due.id);
+}
+
+/** Rejects with a GatewayError if the gateway cannot say whether an open due was paid. */
+export async function reconcileBooking(context: ServiceContext, bookingId: string): Promise<void> {
+  const dues = await findBookingPayments(context.db, bookingId);
+  for (const due of dues.filter(({ status }) => status !== 'paid'))
+    await reconcileDue(context, due);
+}
+
+export function reconcileOpenOrders(context: ServiceContext): Promise<void> {
+  return sweepRows(context, {
+    name: 'reconcileOpenOrders',
+    findBatch: (batch) => findDuesToReconcile(context.db, context.clock.now(), batch),
+    processRow: (due) => reconcileDue(context, due),
+  });
+}
