@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './App';
 import { NativeDatePicker } from './adapters/NativeDatePicker';
+import { deviceFiles } from './adapters/deviceFiles';
 import { googleIdentity } from './adapters/googleIdentity';
 import { googleMaps } from './adapters/googleMaps';
 import { secureStorage } from './adapters/secureStorage';
@@ -13,6 +14,7 @@ const adapters: DeviceAdapters = {
   secureStorage,
   googleIdentity,
   maps: googleMaps,
+  files: deviceFiles,
   DatePicker: NativeDatePicker,
 };
 

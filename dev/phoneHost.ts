@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { NativeDatePicker } from '../adapters/NativeDatePicker';
+import { deviceFiles } from '../adapters/deviceFiles';
 import { secureStorage } from '../adapters/secureStorage';
 import { toApiUrl, type Host } from './host';
 
 export const phoneHost: Host = {
-  adapters: { secureStorage, DatePicker: NativeDatePicker },
+  adapters: { secureStorage, files: deviceFiles, DatePicker: NativeDatePicker },
   getApiUrl: () => toApiUrl(new URL(`http://${Constants.expoConfig?.hostUri}`).hostname),
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { FileAdapter } from './files';
 import type { MapAdapter } from './map';
 
 export interface SecureStorage {
@@ -33,5 +34,6 @@ export interface DeviceAdapters {
   secureStorage: SecureStorage;
   googleIdentity: GoogleIdentity;
   maps: MapAdapter;
+  files: FileAdapter;
   DatePicker: ComponentType<DatePickerProps>;
 }

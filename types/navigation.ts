@@ -23,6 +23,10 @@ export type AdminParamList = {
 /** Screens that need a session. Sign-in can continue to any of them. */
 export type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
+  NewBooking: { propertyId: string };
+  Bookings: undefined;
+  BookingProgress: { bookingId: string };
+  Agreement: { agreementId: string };
   Notifications: undefined;
   NotificationSettings: undefined;
   Support: undefined;

@@ -10,6 +10,11 @@ export function createTestAdapters(): DeviceAdapters {
     secureStorage: AsyncStorage,
     googleIdentity: { ...fakeGoogleIdentity, requestIdToken: jest.fn(async () => 'id-token') },
     maps: fakeMaps,
+    files: {
+      saveFile: jest.fn(async () => true),
+      shareFile: jest.fn(async () => undefined),
+      previewPdf: jest.fn(async () => undefined),
+    },
     DatePicker: CalendarSheet,
   };
 }
