@@ -28,7 +28,14 @@ export default function createExpoConfig({ config }: ConfigContext): Partial<Exp
           dark: { backgroundColor: '#0F172A' },
         },
       ],
-      ['expo-notifications', { icon: './assets/brand/notification-icon.png', color: '#0869C2' }],
+      [
+        'expo-notifications',
+        {
+          icon: './assets/brand/notification-icon.png',
+          color: '#0869C2',
+          defaultChannel: 'updates',
+        },
+      ],
       [
         'react-native-maps',
         {

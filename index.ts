@@ -5,6 +5,7 @@ import { NativeDatePicker } from './adapters/NativeDatePicker';
 import { deviceFiles } from './adapters/deviceFiles';
 import { googleIdentity } from './adapters/googleIdentity';
 import { googleMaps } from './adapters/googleMaps';
+import { pushService } from './adapters/pushService';
 import { secureStorage } from './adapters/secureStorage';
 import { getBuildSetting } from './config/buildSettings';
 import { setApiUrl } from './services/httpClient';
@@ -13,6 +14,7 @@ import type { DeviceAdapters } from './types/adapters';
 const adapters: DeviceAdapters = {
   secureStorage,
   googleIdentity,
+  push: pushService,
   maps: googleMaps,
   files: deviceFiles,
   DatePicker: NativeDatePicker,

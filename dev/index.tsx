@@ -9,6 +9,7 @@ import { browserHost } from './browser/browserHost';
 import { fakeGoogleIdentity } from './googleIdentity.fake';
 import { fakeMaps } from './maps.fake';
 import { phoneHost } from './phoneHost';
+import { createFakePushService } from './push.fake';
 
 const host = Platform.select({ native: phoneHost, default: browserHost });
 
@@ -16,6 +17,7 @@ const host = Platform.select({ native: phoneHost, default: browserHost });
 const adapters: DeviceAdapters = {
   ...host.adapters,
   googleIdentity: fakeGoogleIdentity,
+  push: createFakePushService(),
   maps: fakeMaps,
 };
 

@@ -29,10 +29,36 @@ export interface DatePickerProps {
   onCancel: () => void;
 }
 
+/** `denied` can be changed only in the phone's Settings. */
+export type PushPermission = 'undetermined' | 'granted' | 'denied';
+
+export interface PushMessage {
+  notificationId: string;
+  targetType: string;
+  targetId: string;
+}
+
+export type PushListener = (message: PushMessage) => void;
+
+/** `onMessage` and `onOpen` return a function that removes `listener`. */
+export interface PushService {
+  platform: 'android' | 'ios';
+  getPermission: () => Promise<PushPermission>;
+  /** Asks for permission if needed. Resolves to the device token, or to null if it is refused. */
+  register(): Promise<string | null>;
+  /** Invalidates the device token, and removes the messages that the phone is displaying. */
+  unregister(): Promise<void>;
+  /** A message has arrived in the foreground. */
+  onMessage(listener: PushListener): () => void;
+  /** The user has tapped a message, including the one that launched the app. */
+  onOpen(listener: PushListener): () => void;
+}
+
 /** Everything that needs native code or a vendor account. An entry point passes these to `App`. */
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
   googleIdentity: GoogleIdentity;
+  push: PushService;
   maps: MapAdapter;
   files: FileAdapter;
   DatePicker: ComponentType<DatePickerProps>;

@@ -44,6 +44,7 @@ export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { StatusBadge } from './StatusBadge';
+export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
 export { Touchable } from './Touchable';

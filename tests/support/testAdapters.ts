@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CalendarSheet } from '../../dev/browser/CalendarSheet';
 import { fakeGoogleIdentity } from '../../dev/googleIdentity.fake';
 import { fakeMaps } from '../../dev/maps.fake';
+import { createFakePushService } from '../../dev/push.fake';
 import type { DeviceAdapters } from '../../types/adapters';
 
 /** Adapters that succeed without asking anything. */
@@ -10,6 +11,7 @@ export function createTestAdapters(): DeviceAdapters {
     secureStorage: AsyncStorage,
     googleIdentity: { ...fakeGoogleIdentity, requestIdToken: jest.fn(async () => 'id-token') },
     maps: fakeMaps,
+    push: createFakePushService(),
     files: {
       saveFile: jest.fn(async () => true),
       shareFile: jest.fn(async () => undefined),

@@ -16,6 +16,8 @@ export const ADMIN_ACTION_TITLES = {
   visit_marked: 'Marked a visit',
   slot_templates_saved: 'Edited slot templates',
   refund_retried: 'Retried a refund',
+  ticket_answered: 'Replied to a ticket',
+  ticket_closed: 'Closed a ticket',
 } as const;
 
 export type AdminActionKind = keyof typeof ADMIN_ACTION_TITLES;

@@ -15,6 +15,7 @@ export const NOTIFICATION_TARGET_TYPES = [
   'agreement',
   'payment',
   'property',
+  'ticket',
 ] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
@@ -46,6 +47,11 @@ export const NOTIFICATION_DEFINITIONS = {
   payment_upcoming: { category: 'reminders', targetType: 'payment' },
   payment_due_today: { category: 'reminders', targetType: 'payment' },
   payment_overdue: { category: 'reminders', targetType: 'payment' },
+  ticket_received: { category: 'support', targetType: 'ticket' },
+  ticket_reopened: { category: 'support', targetType: 'ticket' },
+  ticket_opened: { category: 'support', targetType: 'ticket' },
+  ticket_answered: { category: 'support', targetType: 'ticket' },
+  ticket_closed: { category: 'support', targetType: 'ticket' },
 } as const satisfies Record<string, NotificationDefinition>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_DEFINITIONS;

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { playSelectionHaptic } from '../../utils/haptics';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface SwitchRowProps {
+  label: string;
+  description?: string;
+  leading?: ReactNode;
+  value: boolean;
+  disabled?: boolean;
+  onChange: (value: boolean) => void;
+}
+
+/** An on or off setting in a `RowGroup`. The whole row is the control. */
+export function SwitchRow({
+  label,
+  description,
+  leading,
+  value,
+  disabled = false,
+  onChange,
+}: SwitchRowProps): ReactNode {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => {
+        playSelectionHaptic();
+        onChange(!value);
+      }}
+      className="min-h-14 flex-row items-center gap-3 py-3">
+      {leading}
+      <View className="flex-1">
+        <AppText weight="extrabold">{label}</AppText>
+        {description !== undefined && (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        )}
+      </View>
+      <View aria-hidden style={{ pointerEvents: 'none' }}>
+        <Switch value={value} disabled={disabled} />
+      </View>
+    </Touchable>
+  );
+}
