@@ -8,6 +8,7 @@ import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
 import { photoRoutes } from './photos.js';
+import { searchRoutes } from './search.js';
 import { savedHomeRoutes } from './savedHomes.js';
 
 /** Express matches in this order: a literal path goes before a parameter path that also matches it. */
@@ -17,6 +18,7 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...adminRoutes,
   ...cityRoutes,
+  ...searchRoutes,
   ...collectionRoutes,
   ...savedHomeRoutes,
   ...listingRoutes,

@@ -7,6 +7,7 @@ import {
   integer,
   pgEnum,
   pgTable,
+  point,
   smallint,
   text,
   uuid,
@@ -20,6 +21,7 @@ import {
   type Amenity,
 } from '../../domain/listings.js';
 import { defineId, defineInstant, definePaise } from '../columns.js';
+import { buildAmenityMask, buildMapPoint, buildSearchText } from '../searchExpressions.js';
 import { cities } from './cities.js';
 import { users } from './users.js';
 
@@ -69,6 +71,10 @@ export const properties = pgTable(
     /** Copied from the photo at position 0, so that a list of cards needs no join. */
     coverFileKey: text(),
     coverBlurhash: text(),
+    /** Derived for search. Drizzle cannot declare their indexes: see the `search_indexes` migration. */
+    amenityMask: integer().generatedAlwaysAs(buildAmenityMask()),
+    searchText: text().generatedAlwaysAs(buildSearchText()),
+    mapPoint: point().generatedAlwaysAs(buildMapPoint(snapToGrid('lat'), snapToGrid('lng'))),
     status: propertyStatusEnum().notNull().default('draft'),
     rejectReason: text(),
     /** Increases with each edit. A write that names an older version gets a conflict. */
@@ -118,3 +124,28 @@ export type CompletePropertyRow = PropertyRow & {
 export function isCompleteProperty(property: PropertyRow): property is CompletePropertyRow {
   return SUBMISSION_FIELDS.every((field) => property[field] !== null);
 }
+
+/** The columns that a listing's card shows. */
+export const listingCardColumns = {
+  id: properties.id,
+  cityId: properties.cityId,
+  type: properties.type,
+  bhk: properties.bhk,
+  title: properties.title,
+  locality: properties.locality,
+  approximateLat: properties.approximateLat,
+  approximateLng: properties.approximateLng,
+  rentPaise: properties.rentPaise,
+  depositPaise: properties.depositPaise,
+  tokenPaise: properties.tokenPaise,
+  maintenancePaise: properties.maintenancePaise,
+  furnishing: properties.furnishing,
+  pgOccupants: properties.pgOccupants,
+  pgBedsPerRoom: properties.pgBedsPerRoom,
+  availableFrom: properties.availableFrom,
+  status: properties.status,
+  coverFileKey: properties.coverFileKey,
+  coverBlurhash: properties.coverBlurhash,
+};
+
+export type ListingCardRow = Pick<CompletePropertyRow, keyof typeof listingCardColumns>;

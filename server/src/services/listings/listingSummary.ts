@@ -1,4 +1,4 @@
-import type { CompletePropertyRow, PropertyRow } from '../../db/tables/properties.js';
+import type { ListingCardRow, PropertyRow } from '../../db/tables/properties.js';
 import type { ListingSummary } from '../../schemas/listings.js';
 import type { ImageSet } from '../../schemas/photos.js';
 import { toImageSet } from '../photos/images.js';
@@ -12,7 +12,7 @@ export function toCover({
   return toImageSet({ fileKey: coverFileKey, blurhash: coverBlurhash });
 }
 
-export function toListingSummary(property: CompletePropertyRow): ListingSummary {
+export function toListingSummary(property: ListingCardRow): ListingSummary {
   return {
     id: property.id,
     cityId: property.cityId,

@@ -1,0 +1,96 @@
+import { normalizeSearchText, SUBDIVISION_WORDS } from './searchText.js';
+
+const QUALIFIER_WORDS = new Set([
+  ...SUBDIVISION_WORDS,
+  ...['east', 'west', 'north', 'south'],
+  ...['layout', 'nagar', 'road', 'colony', 'extension'],
+]);
+
+const ABBREVIATIONS = new Map([
+  ['sec', 'sector'],
+  ['ph', 'phase'],
+  ['blk', 'block'],
+  ['rd', 'road'],
+  ['ngr', 'nagar'],
+  ['extn', 'extension'],
+]);
+
+const JOINED_SUFFIX_PATTERN = /\B(nagar|layout)\b/g;
+
+const SUBDIVISION = `(?:${SUBDIVISION_WORDS.join('|')})`;
+const SUBDIVISION_PATTERN = new RegExp(
+  String.raw`\b(?:${SUBDIVISION}[ -]?\d+[a-z]?|\d+(?:st|nd|rd|th)? ${SUBDIVISION})\b`,
+  'gi'
+);
+
+export interface Locality {
+  name: string;
+  /** The words that are particular to the locality. Only these tolerate typos. */
+  words: string[];
+  /** Numbers and common words such as "sector" and "west". One never stands for another. */
+  qualifiers: string[];
+}
+
+function isQualifier(word: string): boolean {
+  return QUALIFIER_WORDS.has(word) || /^\d/.test(word);
+}
+
+export function parseLocality(name: string): Locality {
+  const allWords = normalizeSearchText(name)
+    .replace(JOINED_SUFFIX_PATTERN, ' $1')
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => ABBREVIATIONS.get(word) ?? word);
+  return {
+    name,
+    words: allWords.filter((word) => !isQualifier(word)),
+    qualifiers: allWords.filter(isQualifier),
+  };
+}
+
+/** True if consecutive whole `words` join to `text`. */
+function hasWordRun(words: string[], text: string): boolean {
+  return words.some((_first, start) =>
+    words.some((_last, end) => words.slice(start, end + 1).join('') === text)
+  );
+}
+
+/** "HSR Layout" contains itself and "H.S.R. Layout, Sector 2". */
+export function containsLocality(outer: Locality, inner: Locality): boolean {
+  if (!outer.qualifiers.every((qualifier) => inner.qualifiers.includes(qualifier))) return false;
+  if (outer.words.length === 0) return outer.qualifiers.length > 0;
+  return hasWordRun(inner.words, outer.words.join(''));
+}
+
+/** The names of the `storedLocalities` that lie in `outer`. */
+export function listNamesWithin(outer: Locality, storedLocalities: Locality[]): string[] {
+  return storedLocalities.filter((inner) => containsLocality(outer, inner)).map(({ name }) => name);
+}
+
+/** "HSR Layout, Sector 2" lies in "HSR Layout". */
+function listParents({ name }: Locality): Locality[] {
+  return name
+    .replace(SUBDIVISION_PATTERN, ',')
+    .split(/[,()]| - /)
+    .map((part) => parseLocality(part.trim()))
+    .filter(({ words }) => words.length > 0);
+}
+
+/** What a user can search for: the stored localities and their parents, one spelling of each. */
+export function listSearchableLocalities(storedLocalities: Locality[]): Locality[] {
+  const localitiesByKey = new Map(
+    [...storedLocalities.flatMap(listParents), ...storedLocalities].map((locality) => [
+      [locality.words.join(''), ...locality.qualifiers.toSorted()].join(' '),
+      locality,
+    ])
+  );
+  return [...localitiesByKey.values()];
+}
+
+/** Removes each locality that lies in another one of `localities`. */
+export function selectOutermost(localities: Locality[]): Locality[] {
+  return localities.filter(
+    (inner) =>
+      !localities.some((outer) => containsLocality(outer, inner) && !containsLocality(inner, outer))
+  );
+}

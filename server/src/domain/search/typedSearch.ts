@@ -1,0 +1,146 @@
+import {
+  MAX_LOCALITY_FILTER_COUNT,
+  MAX_SEARCH_TEXT_LENGTH,
+  type SearchFilters,
+} from './filters.js';
+import { HOME_RULES } from './homePhrases.js';
+import type { Locality } from './localities.js';
+import { resolveLocalities } from './localityMatching.js';
+import { applyRules, defineRule, PHRASE_SEPARATOR } from './phraseRules.js';
+import { RENT_RULES } from './rentPhrases.js';
+import { SUBDIVISION_WORDS } from './searchText.js';
+
+const MAX_LOCALITY_WORD_COUNT = 6;
+
+const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
+const NUMBER_WORD_PATTERN = new RegExp(
+  String.raw`\b(?:${NUMBER_WORDS.join('|')})(?=[ -]?(?:bhk|rk|bed|room|sharing)| or | to )`,
+  'g'
+);
+/** The missing spaces of "2bhkhsr" and "hsr2bhk". */
+const JOINED_BHK_PATTERN = /(?<=\d ?bhk)(?=[a-z]{2}|\d|[<>])|(?<=[a-z])(?=\d ?bhk)/g;
+
+const SUBDIVISION = `(?:${SUBDIVISION_WORDS.join('|')}|sec|ph|blk)`;
+const SUBDIVISION_PATTERN = new RegExp(
+  String.raw`\b\d{1,2}(?:st|nd|rd|th) ${SUBDIVISION}\b|\b${SUBDIVISION}[ .-]?\d{1,3}[a-d]?\b(?!,\d{3}| ?(?:bhk|rk|k)\b)`,
+  'g'
+);
+
+const AVAILABLE_NOW =
+  'ready to move(?: in)?|immediate(?:ly)?(?: move[ -]?in)?|available (?:now|today)';
+
+const FILLER_RULE = defineRule(
+  [
+    '(?:no|without|zero) broker(?:age|s)?|(?:direct |by )?owners?|verified|available',
+    '(?:per |a )?month(?:ly)?|pm|budget|price|rent(?:als?)?|lease|to[ -]?let',
+    'homes?|rooms?|propert(?:y|ies)|accommodation|bachelors?|family|families|students?|working',
+    'i|am|want|need|looking|show|find|me|please|any|only|good|best|included',
+    'a|an|the|in|at|on|of|for|from|with|and|or|to|near|around|close',
+    'mein|ke|liye|paas|chahiye|ghar|kiraye|par',
+  ].join('|'),
+  {}
+);
+
+export interface SearchVocabulary {
+  localities: Locality[];
+  /** The current and former names of the city, which add nothing to a search inside it. */
+  cityNames: string[];
+  today: string;
+}
+
+export interface ParsedSearch {
+  filters: SearchFilters;
+  /** The phrases that no rule read: locality names, or words of a title. */
+  freePhrases: string[];
+}
+
+/** Writes "sector 2" as "sector_2", so that no rule takes its number for a BHK or a rent. */
+function prepareText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/['’"“”]/g, '')
+    .replace(/[–—]/g, '-')
+    .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
+    .replace(JOINED_BHK_PATTERN, ' ')
+    .replace(SUBDIVISION_PATTERN, (phrase) => phrase.replace(/[ .-]/, '_'));
+}
+
+function splitPhrases(text: string): string[][] {
+  return text
+    .replace(/[,/&+;]/g, PHRASE_SEPARATOR)
+    .split(PHRASE_SEPARATOR)
+    .map((phrase) => phrase.split(' ').filter((word) => /[\p{L}\p{N}]/u.test(word)))
+    .map((words) => words.map((word) => word.replaceAll('_', ' ')))
+    .filter((words) => words.length > 0);
+}
+
+/** Reads `words` from the left, and takes the longest locality name at each position. */
+function extractLocalities(
+  words: string[],
+  candidates: Locality[]
+): { names: string[]; otherWords: string[] } {
+  const names: string[] = [];
+  const otherWords: string[] = [];
+
+  let start = 0;
+  let end = Math.min(words.length, MAX_LOCALITY_WORD_COUNT);
+  while (start < words.length) {
+    const span = words.slice(start, end);
+    const allowsPrefix = span.length === words.length;
+    const localities = resolveLocalities(span.join(' '), candidates, { allowsPrefix });
+    if (localities.length === 0 && span.length > 1) {
+      end--;
+      continue;
+    }
+    if (localities.length === 0) otherWords.push(...span);
+    names.push(...localities.map(({ name }) => name));
+    start = end;
+    end = Math.min(words.length, start + MAX_LOCALITY_WORD_COUNT);
+  }
+  return { names, otherWords };
+}
+
+/** "Ladies" alone asks for a PG, "2 BHK for ladies" does not, and a PG has beds in place of a BHK. */
+function reconcilePgFilters(filters: SearchFilters): SearchFilters {
+  const { type, bhk, pgOccupants, pgBedsPerRoom } = filters;
+  const isPg = type
+    ? type.every((value) => value === 'pg')
+    : !bhk && (pgOccupants ?? pgBedsPerRoom) !== undefined;
+  if (!isPg) return { ...filters, pgOccupants: undefined, pgBedsPerRoom: undefined };
+
+  const singleRoomBeds = bhk?.includes(0) ? [1] : undefined;
+  return {
+    ...filters,
+    type: ['pg'],
+    bhk: undefined,
+    pgBedsPerRoom: pgBedsPerRoom ?? singleRoomBeds,
+  };
+}
+
+/** Reads a search such as "2bhk hsr under 30k". Words that name no filter become `q`. */
+export function parseTypedSearch(text: string, vocabulary: SearchVocabulary): ParsedSearch {
+  const { filters, remainingText } = applyRules(prepareText(text), [
+    ...HOME_RULES,
+    ...RENT_RULES,
+    defineRule(AVAILABLE_NOW, { availableFrom: vocabulary.today }),
+    FILLER_RULE,
+  ]);
+
+  const phrases = splitPhrases(remainingText);
+  const extractions = phrases.map((words) => extractLocalities(words, vocabulary.localities));
+  const names = [...new Set(extractions.flatMap((extraction) => extraction.names))];
+  const cityWords = vocabulary.cityNames.flatMap((name) => name.toLowerCase().split(' '));
+  const keywords = extractions
+    .flatMap(({ otherWords }) => otherWords)
+    .filter((word) => !cityWords.includes(word));
+
+  return {
+    filters: {
+      ...reconcilePgFilters(filters),
+      localities: names.length > 0 ? names.slice(0, MAX_LOCALITY_FILTER_COUNT) : undefined,
+      q: keywords.length > 0 ? keywords.join(' ').slice(0, MAX_SEARCH_TEXT_LENGTH) : undefined,
+    },
+    freePhrases: phrases.map((words) => words.join(' ')),
+  };
+}

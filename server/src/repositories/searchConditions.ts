@@ -1,0 +1,61 @@
+import { and, eq, gte, inArray, like, lte, sql, type SQL } from 'drizzle-orm';
+import { buildMapPoint } from '../db/searchExpressions.js';
+import { properties } from '../db/tables/properties.js';
+import type { Bounds } from '../domain/search/clusters.js';
+import { toAmenityMask, type SearchFilters } from '../domain/search/filters.js';
+import { toSearchTerms } from '../domain/search/searchText.js';
+
+const TRIGRAM_LENGTH = 3;
+
+/** A literal, because a partial index cannot be matched against a parameter. */
+const IS_VERIFIED = sql`${properties.status} = 'verified'`;
+
+export interface SearchCriteria
+  extends Omit<SearchFilters, 'localities' | 'sort'>, Partial<Bounds> {
+  cityId: string;
+  /** Exact values of the `locality` column. */
+  storedLocalities?: string[];
+}
+
+function matchTerm(term: string): SQL {
+  // The trigram index cannot serve a shorter term, and `LIKE` would still scan all of it.
+  if (term.trim().length < TRIGRAM_LENGTH)
+    return sql`strpos(${properties.searchText}, ${term}) > 0`;
+  return like(properties.searchText, `%${term.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
+function matchAmenities({ amenities }: SearchCriteria): SQL | undefined {
+  if (!amenities) return undefined;
+  const mask = toAmenityMask(amenities);
+  return sql`${properties.amenityMask} & ${mask} = ${mask}`;
+}
+
+function matchViewport({ south, west, north, east }: SearchCriteria): SQL | undefined {
+  if (south === undefined || west === undefined || north === undefined || east === undefined) {
+    return undefined;
+  }
+  return sql`${properties.mapPoint} <@ box(${buildMapPoint(south, west)}, ${buildMapPoint(north, east)})`;
+}
+
+/** Reads only columns that the search indexes include, so a scan of them needs no table row. */
+export function buildSearchCondition(criteria: SearchCriteria): SQL | undefined {
+  const { type, bhk, rentMin, rentMax, furnishing, availableFrom } = criteria;
+  const { pgOccupants, pgBedsPerRoom, storedLocalities, q = '' } = criteria;
+
+  return and(
+    IS_VERIFIED,
+    eq(properties.cityId, criteria.cityId),
+    type && inArray(properties.type, type),
+    bhk && inArray(properties.bhk, bhk),
+    rentMin === undefined ? undefined : gte(properties.rentPaise, rentMin),
+    rentMax === undefined ? undefined : lte(properties.rentPaise, rentMax),
+    furnishing && inArray(properties.furnishing, furnishing),
+    availableFrom === undefined ? undefined : lte(properties.availableFrom, availableFrom),
+    pgOccupants && inArray(properties.pgOccupants, pgOccupants),
+    pgBedsPerRoom && inArray(properties.pgBedsPerRoom, pgBedsPerRoom),
+    storedLocalities && inArray(properties.locality, storedLocalities),
+    matchAmenities(criteria),
+    matchViewport(criteria),
+    ...toSearchTerms(q).map(matchTerm)
+  );
+}
