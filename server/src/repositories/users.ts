@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { users, type UserRow } from '../db/tables/users.js';
 
@@ -32,4 +32,12 @@ export async function updateUser(
   changes: Partial<UserRow>
 ): Promise<UserRow> {
   return getOnlyRow(await db.update(users).set(changes).where(eq(users.id, userId)).returning());
+}
+
+export async function findAdminIds(db: Queryable): Promise<string[]> {
+  const admins = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(arrayContains(users.roles, ['admin']), isNull(users.deletedAt)));
+  return admins.map(({ id }) => id);
 }
