@@ -3,6 +3,7 @@ import type { Queryable } from './client.js';
 
 /** The payload of each queued job, by job name. Payloads hold ids only, never personal data. */
 export interface JobPayloads {
+  storeAgreementPdf: { agreementId: string };
   deleteUnreferencedImage: { fileKey: string };
   pushNotifications: { notificationIds: string[] };
   syncRefund: { refundId: string };

@@ -26,6 +26,11 @@ interface NotificationDefinition {
 
 export const NOTIFICATION_DEFINITIONS = {
   booking_confirmed: { category: 'bookings', targetType: 'booking' },
+  booking_activated: { category: 'bookings', targetType: 'booking' },
+  booking_cancelled: { category: 'bookings', targetType: 'booking' },
+  lease_ended: { category: 'bookings', targetType: 'booking' },
+  agreement_to_sign: { category: 'bookings', targetType: 'agreement' },
+  agreement_signed: { category: 'bookings', targetType: 'agreement' },
   visit_requested: { category: 'visits', targetType: 'visit' },
   visit_scheduled: { category: 'visits', targetType: 'visit' },
   visit_rescheduled: { category: 'visits', targetType: 'visit' },

@@ -15,6 +15,8 @@ export interface ScheduledDue {
   dueDate: BusinessDate;
   /** The first day of the rent period. Null for a token or a deposit. */
   periodMonth: BusinessDate | null;
+  /** The part of the token that is already subtracted from `amountPaise`. */
+  creditPaise?: number;
 }
 
 export interface MoveInRange {
@@ -25,6 +27,10 @@ export interface MoveInRange {
 export function getMoveInRange(today: BusinessDate, availableFrom: BusinessDate): MoveInRange {
   const earliest = getLaterDate(today, availableFrom);
   return { earliest, latest: addDaysToDate(earliest, MOVE_IN_WINDOW_DAYS) };
+}
+
+export function isInMoveInRange(date: BusinessDate, { earliest, latest }: MoveInRange): boolean {
+  return earliest <= date && date <= latest;
 }
 
 /** Returns the last day of the lease. */
@@ -50,8 +56,20 @@ export function buildLeaseDues(lease: Lease, signingDate: BusinessDate): Schedul
   });
 
   return [
-    { type: 'deposit', amountPaise: depositDuePaise, dueDate, periodMonth: null },
-    { type: 'rent', amountPaise: firstRentDuePaise, dueDate, periodMonth: lease.moveIn },
+    {
+      type: 'deposit',
+      amountPaise: depositDuePaise,
+      creditPaise: lease.depositPaise - depositDuePaise,
+      dueDate,
+      periodMonth: null,
+    },
+    {
+      type: 'rent',
+      amountPaise: firstRentDuePaise,
+      creditPaise: lease.rentPaise - firstRentDuePaise,
+      dueDate,
+      periodMonth: lease.moveIn,
+    },
     ...laterRents,
   ];
 }

@@ -1,5 +1,7 @@
 import type { JobName, JobPayloads } from '../db/jobQueue.js';
 import { purgeExpiredSessions } from '../services/accounts/sessions.js';
+import { storeAgreementPdf } from '../services/agreements/agreementPdf.js';
+import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
@@ -17,11 +19,16 @@ interface PeriodicTask {
 
 /** Every task can run twice, or on two instances at once, with the effect of one run. */
 export const queuedTasks: QueuedTasks = {
+  storeAgreementPdf: async (context, { agreementId }) => {
+    await storeAgreementPdf(context, agreementId);
+  },
   deleteUnreferencedImage: (context, { fileKey }) => deleteUnreferencedImage(context, fileKey),
   pushNotifications: (context, { notificationIds }) => pushNotifications(context, notificationIds),
 };
 
 /** Each task sweeps all rows whose deadline has passed, so one run catches up after downtime. */
 export const periodicTasks: PeriodicTask[] = [
+  { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
+  { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },
 ];

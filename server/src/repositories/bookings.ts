@@ -1,7 +1,9 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import type { Queryable } from '../db/client.js';
+import { and, eq, gt, gte, inArray, isNull, lt, lte, or } from 'drizzle-orm';
+import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { NON_TERMINAL_BOOKING_STATUSES } from '../domain/bookings.js';
+import type { BusinessDate } from '../domain/dates.js';
+import type { SweepBatch } from '../domain/sweep.js';
 
 export async function findNonTerminalBooking(
   db: Queryable,
@@ -17,4 +19,110 @@ export async function findNonTerminalBooking(
       )
     );
   return booking;
+}
+
+/** Ordered by property, so that two transactions lock shared bookings in the same order. */
+export async function findNonTerminalBookingsOfUser(
+  db: Queryable,
+  userId: string
+): Promise<BookingRow[]> {
+  return db
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId)),
+        inArray(bookings.status, NON_TERMINAL_BOOKING_STATUSES)
+      )
+    )
+    .orderBy(bookings.propertyId);
+}
+
+export async function findBooking(
+  db: Queryable,
+  bookingId: string
+): Promise<BookingRow | undefined> {
+  const [booking] = await db.select().from(bookings).where(eq(bookings.id, bookingId));
+  return booking;
+}
+
+export async function getBooking(db: Queryable, bookingId: string): Promise<BookingRow> {
+  return getOnlyRow(await db.select().from(bookings).where(eq(bookings.id, bookingId)));
+}
+
+export async function lockBooking(tx: Transaction, bookingId: string): Promise<BookingRow> {
+  return getOnlyRow(
+    await tx.select().from(bookings).where(eq(bookings.id, bookingId)).for('no key update')
+  );
+}
+
+export async function findPendingBooking(
+  db: Queryable,
+  tenantId: string
+): Promise<BookingRow | undefined> {
+  const [booking] = await db
+    .select()
+    .from(bookings)
+    .where(and(eq(bookings.tenantId, tenantId), eq(bookings.status, 'pending_token')));
+  return booking;
+}
+
+export async function countUnpaidBookings(
+  db: Queryable,
+  tenantId: string,
+  since: Date
+): Promise<number> {
+  return db.$count(
+    bookings,
+    and(
+      eq(bookings.tenantId, tenantId),
+      gte(bookings.createdAt, since),
+      isNull(bookings.confirmedAt)
+    )
+  );
+}
+
+export async function insertBooking(
+  db: Queryable,
+  values: typeof bookings.$inferInsert
+): Promise<BookingRow> {
+  return getOnlyRow(await db.insert(bookings).values(values).returning());
+}
+
+export async function updateBooking(
+  db: Queryable,
+  bookingId: string,
+  changes: Partial<BookingRow>
+): Promise<BookingRow> {
+  return getOnlyRow(
+    await db.update(bookings).set(changes).where(eq(bookings.id, bookingId)).returning()
+  );
+}
+
+export async function findExpiredBookings(
+  db: Queryable,
+  now: Date,
+  { afterId, limit }: SweepBatch
+): Promise<{ id: string }[]> {
+  return db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(and(lte(bookings.expiresAt, now), gt(bookings.id, afterId)))
+    .orderBy(bookings.id)
+    .limit(limit);
+}
+
+export async function findLeasesPastEndDate(
+  db: Queryable,
+  today: BusinessDate,
+  { afterId, limit }: SweepBatch
+): Promise<{ id: string }[]> {
+  return db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(eq(bookings.status, 'active'), lt(bookings.endDate, today), gt(bookings.id, afterId))
+    )
+    .orderBy(bookings.id)
+    .limit(limit);
 }

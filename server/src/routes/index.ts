@@ -1,5 +1,7 @@
 import { accountRoutes } from './accounts.js';
 import { adminRoutes } from './admin.js';
+import { agreementRoutes } from './agreements.js';
+import { bookingRoutes } from './bookings.js';
 import { cityRoutes } from './cities.js';
 import { collectionRoutes } from './collections.js';
 import type { Route } from './framework/defineRoute.js';
@@ -24,4 +26,6 @@ export const routes: Route[] = [
   ...listingRoutes,
   ...listingEditRoutes,
   ...photoRoutes,
+  ...bookingRoutes,
+  ...agreementRoutes,
 ];

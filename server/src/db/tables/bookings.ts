@@ -14,6 +14,7 @@ import {
   BOOKING_STATUSES,
   LEASE_MONTHS,
   NON_TERMINAL_BOOKING_STATUSES,
+  type CancelCause,
   type LeaseMonths,
 } from '../../domain/bookings.js';
 import { defineId, defineInstant, definePaise, toSqlList } from '../columns.js';
@@ -44,6 +45,12 @@ export const bookings = pgTable(
     /** When the booking is cancelled unless its current step is done. Null once active or terminal. */
     expiresAt: defineInstant(),
     createdAt: defineInstant().notNull(),
+    confirmedAt: defineInstant(),
+    activatedAt: defineInstant(),
+    cancelledAt: defineInstant(),
+    cancelCause: text().$type<CancelCause>(),
+    /** What the cancelling party wrote for the other party. */
+    cancelReason: text(),
 
     // The listing's terms at the time of booking. Later edits of the listing do not change them.
     cityId: uuid()
@@ -68,6 +75,12 @@ export const bookings = pgTable(
     index('bookings_tenant_idx').on(table.tenantId, table.createdAt, table.id),
     index('bookings_owner_idx').on(table.ownerId, table.createdAt, table.id),
     index('bookings_property_idx').on(table.propertyId, table.createdAt, table.id),
+    index('bookings_expiry_idx')
+      .on(table.expiresAt)
+      .where(sql`expires_at IS NOT NULL`),
+    index('bookings_lease_end_idx')
+      .on(table.endDate)
+      .where(sql`status = 'active'`),
     check('bookings_lease_months_check', sql`lease_months IN ${toSqlList(LEASE_MONTHS)}`),
     check('bookings_parties_check', sql`tenant_id <> owner_id`),
   ]

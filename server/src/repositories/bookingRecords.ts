@@ -1,0 +1,125 @@
+import { and, eq, inArray, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+import type { Queryable } from '../db/client.js';
+import { agreements, type AgreementRow } from '../db/tables/agreements.js';
+import { bookings, type BookingRow } from '../db/tables/bookings.js';
+import { payments, type PaymentRow } from '../db/tables/payments.js';
+import { properties, type PropertyRow } from '../db/tables/properties.js';
+import { users, type UserRow } from '../db/tables/users.js';
+import type { BookingParty, BookingStatus } from '../domain/bookings.js';
+import type { BusinessDate } from '../domain/dates.js';
+import { toPage, type Page, type PageRequest } from '../domain/paging.js';
+import { buildKeyset } from './keyset.js';
+
+export type PartyRecord = Pick<UserRow, 'name' | 'phone' | 'deletedAt'>;
+
+/** A booking with the related rows that its views show. */
+export interface BookingRecord {
+  booking: BookingRow;
+  property: Pick<PropertyRow, 'coverFileKey' | 'coverBlurhash'>;
+  tenant: PartyRecord;
+  owner: PartyRecord;
+  agreement: Pick<AgreementRow, 'id' | 'status' | 'tenantSignedAt' | 'ownerSignedAt'> | null;
+}
+
+interface BookingFilter {
+  role: BookingParty;
+  propertyId?: string;
+  status?: BookingStatus[];
+}
+
+const tenants = alias(users, 'tenants');
+const owners = alias(users, 'owners');
+const PARTY_COLUMNS = { tenant: bookings.tenantId, owner: bookings.ownerId };
+
+async function selectBookingRecords(
+  db: Queryable,
+  condition: SQL | undefined,
+  order: SQL[],
+  limit: number
+): Promise<BookingRecord[]> {
+  return db
+    .select({
+      booking: bookings,
+      property: { coverFileKey: properties.coverFileKey, coverBlurhash: properties.coverBlurhash },
+      tenant: { name: tenants.name, phone: tenants.phone, deletedAt: tenants.deletedAt },
+      owner: { name: owners.name, phone: owners.phone, deletedAt: owners.deletedAt },
+      agreement: {
+        id: agreements.id,
+        status: agreements.status,
+        tenantSignedAt: agreements.tenantSignedAt,
+        ownerSignedAt: agreements.ownerSignedAt,
+      },
+    })
+    .from(bookings)
+    .innerJoin(properties, eq(properties.id, bookings.propertyId))
+    .innerJoin(tenants, eq(tenants.id, bookings.tenantId))
+    .innerJoin(owners, eq(owners.id, bookings.ownerId))
+    .leftJoin(agreements, eq(agreements.bookingId, bookings.id))
+    .where(condition)
+    .orderBy(...order)
+    .limit(limit);
+}
+
+export async function findBookingRecord(
+  db: Queryable,
+  bookingId: string
+): Promise<BookingRecord | undefined> {
+  const [record] = await selectBookingRecords(db, eq(bookings.id, bookingId), [], 1);
+  return record;
+}
+
+export async function findBookingRecordPage(
+  db: Queryable,
+  userId: string,
+  { role, propertyId, status, limit, cursor }: BookingFilter & PageRequest
+): Promise<Page<BookingRecord>> {
+  const keyset = buildKeyset([bookings.createdAt, bookings.id], 'desc', cursor);
+  const condition = and(
+    eq(PARTY_COLUMNS[role], userId),
+    propertyId === undefined ? undefined : eq(bookings.propertyId, propertyId),
+    status && inArray(bookings.status, status),
+    keyset.condition
+  );
+  const records = await selectBookingRecords(db, condition, keyset.order, limit + 1);
+  return toPage(records, limit, ({ booking }) => [booking.createdAt, booking.id]);
+}
+
+/** In payment order: token, deposit, then rent by period. */
+export async function findDuesOfBookings(
+  db: Queryable,
+  bookingIds: string[]
+): Promise<PaymentRow[]> {
+  return db
+    .select()
+    .from(payments)
+    .where(inArray(payments.bookingId, bookingIds))
+    .orderBy(payments.type, payments.periodMonth, payments.dueDate, payments.id);
+}
+
+/**
+ * Returns the first unpaid due of each booking of the tenant, if it is due by `latestDueDate` or the
+ * booking expires without it.
+ */
+export async function findFirstOpenDues(
+  db: Queryable,
+  tenantId: string,
+  latestDueDate: BusinessDate
+): Promise<{ booking: BookingRow; due: PaymentRow }[]> {
+  return db
+    .selectDistinctOn([bookings.id], { booking: bookings, due: payments })
+    .from(bookings)
+    .innerJoin(payments, eq(payments.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.tenantId, tenantId),
+        ne(payments.status, 'paid'),
+        isNull(payments.voidedAt),
+        or(
+          lte(payments.dueDate, latestDueDate),
+          inArray(bookings.status, ['pending_token', 'agreement_signed'])
+        )
+      )
+    )
+    .orderBy(bookings.id, payments.type, payments.periodMonth, payments.dueDate);
+}

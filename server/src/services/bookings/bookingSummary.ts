@@ -1,0 +1,110 @@
+import type { BookingRow } from '../../db/tables/bookings.js';
+import type { PaymentRow } from '../../db/tables/payments.js';
+import { getNextSigner, isAgreementWithdrawn } from '../../domain/agreements.js';
+import { isBeforeActivation, type BookingRole } from '../../domain/bookings.js';
+import { getBookingStage, isMoveInDue } from '../../domain/bookingTimeline.js';
+import { computeBreakdown } from '../../domain/breakdown.js';
+import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
+import { mapPage, type Page } from '../../domain/paging.js';
+import { getPaymentLabel } from '../../domain/payments.js';
+import { getFirstName, type Caller } from '../../domain/users.js';
+import {
+  findBookingRecordPage,
+  findDuesOfBookings,
+  type BookingRecord,
+  type PartyRecord,
+} from '../../repositories/bookingRecords.js';
+import type { BookingListQuery, BookingSummary } from '../../schemas/bookings.js';
+import type { ServiceContext } from '../context.js';
+import { toCover } from '../listings/listingSummary.js';
+
+type BookingBalance = Pick<
+  BookingSummary,
+  'paidPaise' | 'outstandingPaise' | 'overduePaise' | 'paidRentCount' | 'nextDue'
+>;
+
+function sumAmounts(dues: PaymentRow[]): number {
+  return dues.reduce((total, due) => total + due.amountPaise, 0);
+}
+
+function computeBalance(
+  booking: BookingRow,
+  allDues: PaymentRow[],
+  today: BusinessDate
+): BookingBalance {
+  const dues = allDues.filter((due) => due.voidedAt === null);
+  const paidDues = dues.filter((due) => due.status === 'paid');
+  const openDues = dues.filter((due) => due.status !== 'paid');
+  // A token has the booking's 30-minute deadline, which can fall after midnight.
+  const overdueDues = openDues.filter((due) => due.type !== 'token' && due.dueDate < today);
+  const paidMoveInDues = paidDues.filter(
+    (due) => due.type === 'token' || isMoveInDue(due, booking.moveIn)
+  );
+  const [nextDue] = openDues;
+
+  return {
+    paidPaise: sumAmounts(paidDues),
+    outstandingPaise: isBeforeActivation(booking.status)
+      ? computeBreakdown(booking).totalPaise - sumAmounts(paidMoveInDues)
+      : sumAmounts(openDues),
+    overduePaise: sumAmounts(overdueDues),
+    paidRentCount: paidDues.filter((due) => due.type === 'rent').length,
+    nextDue: nextDue ? { ...nextDue, label: getPaymentLabel(nextDue) } : null,
+  };
+}
+
+function getPartyName(party: PartyRecord, isFullNameVisible: boolean): string {
+  if (party.deletedAt) return 'Deleted account';
+  return isFullNameVisible ? party.name : getFirstName(party.name);
+}
+
+/** @param dues The booking's dues, in payment order. */
+export function toBookingSummary(
+  { booking, property, tenant, owner, agreement }: BookingRecord,
+  dues: PaymentRow[],
+  role: BookingRole,
+  now: Date
+): BookingSummary {
+  const isAgreementVisible =
+    agreement !== null && !isAgreementWithdrawn(booking.status, agreement.status);
+  return {
+    id: booking.id,
+    propertyId: booking.propertyId,
+    tenantId: booking.tenantId,
+    title: booking.title,
+    locality: booking.locality,
+    cover: toCover(property),
+    status: booking.status,
+    stage: getBookingStage(booking.status, agreement?.status),
+    role,
+    tenantName: getPartyName(tenant, true),
+    ownerName: getPartyName(owner, role !== 'tenant' || booking.confirmedAt !== null),
+    leaseMonths: booking.leaseMonths,
+    moveIn: booking.moveIn,
+    endDate: booking.endDate,
+    rentPaise: booking.rentPaise,
+    depositPaise: booking.depositPaise,
+    tokenPaise: booking.tokenPaise,
+    ...computeBalance(booking, dues, toBusinessDate(now)),
+    expiresAt: booking.expiresAt,
+    createdAt: booking.createdAt,
+    agreementId: isAgreementVisible ? agreement.id : null,
+    tenantSignedAt: agreement?.tenantSignedAt ?? null,
+    canSign: agreement !== null && getNextSigner(booking, agreement.status, now) === role,
+  };
+}
+
+export async function listBookings(
+  { db, clock }: ServiceContext,
+  caller: Caller,
+  query: BookingListQuery
+): Promise<Page<BookingSummary>> {
+  const page = await findBookingRecordPage(db, caller.id, query);
+  const bookingIds = page.items.map(({ booking }) => booking.id);
+  const dues = await findDuesOfBookings(db, bookingIds);
+
+  return mapPage(page, (record) => {
+    const bookingDues = dues.filter((due) => due.bookingId === record.booking.id);
+    return toBookingSummary(record, bookingDues, query.role, clock.now());
+  });
+}

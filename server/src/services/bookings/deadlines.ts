@@ -1,0 +1,60 @@
+import type { BookingStatus, CancelCause } from '../../domain/bookings.js';
+import { toBusinessDate } from '../../domain/dates.js';
+import { findExpiredBookings, findLeasesPastEndDate } from '../../repositories/bookings.js';
+import type { ServiceContext } from '../context.js';
+import { sendNotifications } from '../notifications/sendNotifications.js';
+import { reconcileBooking } from '../payments/reconciliation.js';
+import { sweepRows } from '../sweep.js';
+import { lockBookingAndProperty } from './bookingLocks.js';
+import { describeLeaseEnd } from './bookingNotifications.js';
+import { cancelLockedBooking } from './cancellation.js';
+import { changeBookingStatus, releaseRentedProperty } from './statusChanges.js';
+
+const TIMEOUT_CAUSES: Partial<Record<BookingStatus, CancelCause>> = {
+  pending_token: 'token_timeout',
+  confirmed: 'signing_timeout',
+  agreement_signed: 'activation_timeout',
+};
+
+async function expireBooking(context: ServiceContext, bookingId: string): Promise<void> {
+  // A capture whose webhook was lost advances the booking, which replaces its deadline.
+  await reconcileBooking(context, bookingId);
+
+  await context.db.transaction(async (tx) => {
+    const booking = await lockBookingAndProperty(tx, bookingId);
+    const now = context.clock.now();
+    const cause = TIMEOUT_CAUSES[booking.status];
+    if (!cause || booking.expiresAt === null || booking.expiresAt > now) return;
+    await cancelLockedBooking(tx, booking, cause, now);
+  });
+}
+
+export function expireBookings(context: ServiceContext): Promise<void> {
+  return sweepRows(context, {
+    name: 'expireBookings',
+    findBatch: (batch) => findExpiredBookings(context.db, context.clock.now(), batch),
+    processRow: ({ id }) => expireBooking(context, id),
+  });
+}
+
+/** Unpaid dues are not voided, so arrears stay payable. */
+async function endLease({ db, clock }: ServiceContext, bookingId: string): Promise<void> {
+  await db.transaction(async (tx) => {
+    const booking = await lockBookingAndProperty(tx, bookingId);
+    const now = clock.now();
+    if (booking.status !== 'active' || booking.endDate >= toBusinessDate(now)) return;
+
+    await changeBookingStatus(tx, booking, { status: 'ended', expiresAt: null });
+    await releaseRentedProperty(tx, booking.propertyId, 'draft');
+    await sendNotifications(tx, describeLeaseEnd(booking), now);
+  });
+}
+
+export function endLeases(context: ServiceContext): Promise<void> {
+  const today = toBusinessDate(context.clock.now());
+  return sweepRows(context, {
+    name: 'endLeases',
+    findBatch: (batch) => findLeasesPastEndDate(context.db, today, batch),
+    processRow: ({ id }) => endLease(context, id),
+  });
+}

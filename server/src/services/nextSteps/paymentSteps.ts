@@ -1,0 +1,70 @@
+import type { Queryable } from '../../db/client.js';
+import type { BookingRow } from '../../db/tables/bookings.js';
+import type { PaymentRow } from '../../db/tables/payments.js';
+import {
+  addDaysToDate,
+  countDaysBetween,
+  formatDate,
+  formatInstant,
+  toBusinessDate,
+  toInstant,
+  type BusinessDate,
+} from '../../domain/dates.js';
+import { formatRupees } from '../../domain/money.js';
+import { findFirstOpenDues } from '../../repositories/bookingRecords.js';
+import type { NextStep } from '../../schemas/nextSteps.js';
+import type { NextStepRequest } from './nextStepSource.js';
+
+const RENT_LOOKAHEAD_DAYS = 7;
+
+type DueDescription = Pick<NextStep, 'title' | 'subtitle' | 'dueAt' | 'isOverdue'>;
+
+function describeDaysLeft(dayCount: number): string {
+  if (dayCount < 0) return 'is overdue';
+  if (dayCount === 0) return 'due today';
+  return dayCount === 1 ? 'due tomorrow' : `due in ${dayCount} days`;
+}
+
+function describeDue(
+  { expiresAt }: BookingRow,
+  due: PaymentRow,
+  today: BusinessDate
+): DueDescription {
+  const amount = formatRupees(due.amountPaise);
+  if (due.type === 'token' && expiresAt) {
+    const subtitle = `${amount} · By ${formatInstant(expiresAt, 'h:mm a')}`;
+    return { title: 'Pay your token', subtitle, dueAt: expiresAt, isOverdue: false };
+  }
+  const daysLeft = countDaysBetween(today, due.dueDate);
+  return {
+    title: `${due.type === 'deposit' ? 'Deposit' : 'Rent'} ${describeDaysLeft(daysLeft)}`,
+    subtitle: `${amount} · ${formatDate(due.dueDate, 'EEE, d MMM')}`,
+    dueAt: toInstant(due.dueDate, '23:59:59'),
+    isOverdue: daysLeft < 0,
+  };
+}
+
+/** Gives a tenant one step per booking: its first unpaid due. */
+export async function findPaymentSteps(
+  db: Queryable,
+  { userId, role, now }: NextStepRequest
+): Promise<NextStep[]> {
+  if (role !== 'tenant') return [];
+  const today = toBusinessDate(now);
+  const rows = await findFirstOpenDues(db, userId, addDaysToDate(today, RENT_LOOKAHEAD_DAYS));
+
+  return rows
+    .filter(
+      ({ booking, due }) =>
+        due.status !== 'processing' && (booking.expiresAt === null || now < booking.expiresAt)
+    )
+    .map(({ booking, due }) => ({
+      ...describeDue(booking, due, today),
+      kind: `pay_${due.type}`,
+      category: 'payment',
+      actionLabel: 'Pay',
+      targetType: 'booking',
+      targetId: booking.id,
+      paymentId: due.id,
+    }));
+}
