@@ -5,6 +5,12 @@ import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
+import { generateSlots } from '../services/visits/slotSchedule.js';
+import {
+  alertUnassignedVisits,
+  cancelUnassignedVisits,
+  sendVisitReminders,
+} from '../services/visits/visitSweeps.js';
 
 type QueuedTasks = {
   [Name in JobName]: (context: ServiceContext, payload: JobPayloads[Name]) => Promise<void>;
@@ -31,4 +37,9 @@ export const periodicTasks: PeriodicTask[] = [
   { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },
+  // Minute 30 in UTC is the full hour in India, so a new day's slots appear at midnight.
+  { name: 'generateSlots', schedule: '30 * * * *', run: generateSlots },
+  { name: 'alertUnassignedVisits', schedule: '* * * * *', run: alertUnassignedVisits },
+  { name: 'cancelUnassignedVisits', schedule: '* * * * *', run: cancelUnassignedVisits },
+  { name: 'sendVisitReminders', schedule: '*/5 * * * *', run: sendVisitReminders },
 ];

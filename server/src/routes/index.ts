@@ -12,6 +12,8 @@ import { notificationRoutes } from './notifications.js';
 import { photoRoutes } from './photos.js';
 import { searchRoutes } from './search.js';
 import { savedHomeRoutes } from './savedHomes.js';
+import { visitAdminRoutes } from './visitAdmin.js';
+import { visitRoutes } from './visits.js';
 
 /** Express matches in this order: a literal path goes before a parameter path that also matches it. */
 export const routes: Route[] = [
@@ -28,4 +30,6 @@ export const routes: Route[] = [
   ...photoRoutes,
   ...bookingRoutes,
   ...agreementRoutes,
+  ...visitRoutes,
+  ...visitAdminRoutes,
 ];

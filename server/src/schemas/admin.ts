@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common.js';
+import { visitQueueSummarySchema } from './visits.js';
 
 export const cityFilterSchema = z.object({
   cityId: idSchema.optional().describe('Without it, every city is included'),
@@ -8,6 +9,7 @@ export type CityFilter = z.infer<typeof cityFilterSchema>;
 
 export const adminSummarySchema = z
   .object({
+    ...visitQueueSummarySchema.shape,
     pendingListingCount: z.int(),
     guideCount: z.int(),
     activeCityCount: z.int(),

@@ -5,12 +5,14 @@ import {
 } from '../../repositories/adminCounts.js';
 import type { AdminSummary, CityFilter } from '../../schemas/admin.js';
 import type { ServiceContext } from '../context.js';
+import { getVisitQueueSummary } from '../visits/visitQueries.js';
 
 export async function getAdminSummary(
-  { db }: ServiceContext,
+  { db, clock }: ServiceContext,
   { cityId }: CityFilter
 ): Promise<AdminSummary> {
   return {
+    ...(await getVisitQueueSummary(db, cityId, clock.now())),
     pendingListingCount: await countPendingListings(db, cityId),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),

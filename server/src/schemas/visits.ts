@@ -1,0 +1,166 @@
+import { z } from 'zod';
+import {
+  FIRST_START_HOUR,
+  LAST_START_HOUR,
+  MAX_SLOT_CAPACITY,
+  type SlotTemplate,
+} from '../domain/slots.js';
+import { ROLES } from '../domain/users.js';
+import { VISIT_OUTCOMES, VISIT_STATUSES, VISIT_VIEWS } from '../domain/visits.js';
+import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
+import { createPageSchema, instantPageQuerySchema } from './paging.js';
+import { imageSchema } from './photos.js';
+import { createLineSchema } from './text.js';
+
+const MAX_MEETING_POINT_LENGTH = 120;
+const MAX_TEMPLATE_COUNT = 7 * 24;
+
+const visitPropertySchema = z
+  .object({
+    id: idSchema,
+    title: z.string(),
+    locality: z.string().nullable(),
+    rentPaise: paiseSchema.nullable(),
+    cover: imageSchema.nullable(),
+    isAvailable: z.boolean(),
+  })
+  .meta({ id: 'VisitProperty' });
+export type VisitProperty = z.infer<typeof visitPropertySchema>;
+
+export const visitSchema = z
+  .object({
+    id: idSchema,
+    status: z.enum(VISIT_STATUSES).meta({ id: 'VisitStatus' }),
+    role: z.enum(ROLES).describe("The viewer's role in this visit"),
+    slotId: idSchema,
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    property: visitPropertySchema,
+    tenantName: z.string().describe('The first name only for the owner'),
+    guide: z
+      .object({ id: idSchema, firstName: z.string(), phone: z.string().nullable() })
+      .nullable(),
+    location: z
+      .object({ address: z.string(), lat: z.number(), lng: z.number() })
+      .nullable()
+      .describe('For the owner, admins, and the guide while the visit is scheduled'),
+    meetingPoint: z.string().nullable(),
+    cancelReason: z.string().nullable(),
+    isActive: z.boolean().describe('Requested or scheduled, and the slot has not ended'),
+    isGuideOverdue: z.boolean().describe('Starts within 1 hour and has no guide'),
+    canChange: z.boolean().describe('The viewer can cancel or reschedule'),
+    canBookProperty: z.boolean(),
+    canVisitAgain: z.boolean(),
+    canAssignGuide: z.boolean(),
+    canSetMeetingPoint: z.boolean(),
+    canMarkOutcome: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Visit' });
+export type Visit = z.infer<typeof visitSchema>;
+
+export const visitPageSchema = createPageSchema(visitSchema)
+  .extend({ totalCount: z.int() })
+  .meta({ id: 'VisitPage' });
+export type VisitPage = z.infer<typeof visitPageSchema>;
+
+const visitViewSchema = z.enum(VISIT_VIEWS);
+
+export const visitListQuerySchema = instantPageQuerySchema.extend({
+  role: z.enum(ROLES).exclude(['admin']).default('tenant'),
+  view: visitViewSchema.default('upcoming'),
+  propertyId: idSchema.optional(),
+});
+export type VisitListQuery = z.infer<typeof visitListQuerySchema>;
+
+export const visitQueueQuerySchema = instantPageQuerySchema.extend({
+  view: visitViewSchema.extract(['unassigned', 'assigned']).default('unassigned'),
+  cityId: idSchema.optional(),
+});
+export type VisitQueueQuery = z.infer<typeof visitQueueQuerySchema>;
+
+export const visitQueueSummarySchema = z.object({
+  unassignedVisitCount: z.int(),
+  urgentVisit: z
+    .object({ id: idSchema, startsAt: instantSchema })
+    .nullable()
+    .describe('The earliest visit that starts within 1 hour and has no guide'),
+});
+export type VisitQueueSummary = z.infer<typeof visitQueueSummarySchema>;
+
+const slotSchema = z.object({ id: idSchema, startsAt: instantSchema }).meta({ id: 'Slot' });
+const slotDaySchema = z
+  .object({ date: businessDateSchema, slots: z.array(slotSchema) })
+  .meta({ id: 'SlotDay' });
+
+export const visitAvailabilitySchema = z
+  .object({
+    property: visitPropertySchema,
+    activeVisit: visitSchema.nullable().describe("The caller's active visit to this home"),
+    refusal: z
+      .object({ code: z.string(), message: z.string() })
+      .nullable()
+      .describe('The error that a new visit would get, whatever its slot'),
+    days: z.array(slotDaySchema),
+  })
+  .meta({ id: 'VisitAvailability' });
+export type VisitAvailability = z.infer<typeof visitAvailabilitySchema>;
+
+export const newVisitSchema = z
+  .object({ id: idSchema.optional(), propertyId: idSchema, slotId: idSchema })
+  .meta({ id: 'NewVisit' });
+export type NewVisit = z.infer<typeof newVisitSchema>;
+
+export const rescheduleRequestSchema = z.object({ slotId: idSchema });
+
+export const guideAssignmentSchema = z.object({ guideId: idSchema });
+
+export const meetingPointRequestSchema = z.object({
+  meetingPoint: createLineSchema(MAX_MEETING_POINT_LENGTH).describe('Empty text removes it'),
+});
+
+export const outcomeRequestSchema = z.object({
+  outcome: z.enum(VISIT_OUTCOMES).meta({ id: 'VisitOutcome' }),
+});
+
+export const guideCandidateSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    cityName: z.string().nullable(),
+    isFree: z.boolean().describe('Has no visit at this time'),
+    upcomingVisitCount: z.int(),
+  })
+  .meta({ id: 'GuideCandidate' });
+export type GuideCandidate = z.infer<typeof guideCandidateSchema>;
+
+const HOUR_MESSAGE = `A slot starts from ${FIRST_START_HOUR}:00 to ${LAST_START_HOUR}:00.`;
+const CAPACITY_MESSAGE = `A slot takes from 1 to ${MAX_SLOT_CAPACITY} visits.`;
+
+const slotTemplateSchema = z.object({
+  weekday: z.int('Choose a day of the week.').min(1).max(7).describe('1 is Monday'),
+  startHour: z.int(HOUR_MESSAGE).min(FIRST_START_HOUR).max(LAST_START_HOUR),
+  capacity: z.int(CAPACITY_MESSAGE).min(1).max(MAX_SLOT_CAPACITY),
+});
+
+function hasDistinctTimes(templates: SlotTemplate[]): boolean {
+  const times = new Set(templates.map(({ weekday, startHour }) => `${weekday}:${startHour}`));
+  return times.size === templates.length;
+}
+
+export const slotTemplatesRequestSchema = z.object({
+  templates: z
+    .array(slotTemplateSchema)
+    .max(MAX_TEMPLATE_COUNT)
+    .refine(hasDistinctTimes, 'Two slots have the same day and time.'),
+});
+
+export const slotScheduleSchema = z
+  .object({
+    templates: z.array(slotTemplateSchema),
+    firstStartHour: z.int(),
+    lastStartHour: z.int(),
+    maxCapacity: z.int(),
+  })
+  .meta({ id: 'SlotSchedule' });
+export type SlotSchedule = z.infer<typeof slotScheduleSchema>;

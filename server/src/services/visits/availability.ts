@@ -1,0 +1,81 @@
+import type { PropertyRow } from '../../db/tables/properties.js';
+import type { VisitRow } from '../../db/tables/visits.js';
+import { toBusinessDate } from '../../domain/dates.js';
+import {
+  ConflictError,
+  ForbiddenError,
+  NotFoundError,
+  type DomainError,
+} from '../../domain/errors.js';
+import { getBookableDates } from '../../domain/slots.js';
+import type { Caller } from '../../domain/users.js';
+import { getEarliestStart, MAX_ACTIVE_VISIT_COUNT } from '../../domain/visits.js';
+import { findProperty } from '../../repositories/properties.js';
+import { findFreeSlots } from '../../repositories/slots.js';
+import { getVisitRecord } from '../../repositories/visitRecords.js';
+import { findActiveTenantVisits } from '../../repositories/visits.js';
+import type { VisitAvailability } from '../../schemas/visits.js';
+import type { ServiceContext } from '../context.js';
+import { getListingAccess } from '../listings/listingAccess.js';
+import { toVisit, toVisitProperty } from './visitResponse.js';
+
+/** Why the tenant cannot book a new visit to `property` in any slot, if they cannot. */
+export function findVisitRefusal(
+  tenantId: string,
+  property: PropertyRow,
+  activeVisits: VisitRow[]
+): DomainError | undefined {
+  if (property.ownerId === tenantId) {
+    return new ForbiddenError('You cannot book a visit to your own home.', 'own_listing');
+  }
+  if (property.status !== 'verified') {
+    return new ConflictError('property_unavailable', 'This home is no longer available.');
+  }
+  if (activeVisits.some((visit) => visit.propertyId === property.id)) {
+    return new ConflictError('visit_exists', 'You already have a visit to this home.');
+  }
+  if (activeVisits.length >= MAX_ACTIVE_VISIT_COUNT) {
+    return new ConflictError(
+      'visit_limit_reached',
+      `You have ${MAX_ACTIVE_VISIT_COUNT} upcoming visits. Finish or cancel one to book another.`
+    );
+  }
+  return undefined;
+}
+
+/** The free slots for a visit to the home, without the times at which the caller has a visit. */
+export async function getVisitAvailability(
+  { db, clock }: ServiceContext,
+  caller: Caller,
+  propertyId: string
+): Promise<VisitAvailability> {
+  const now = clock.now();
+  const property = await findProperty(db, propertyId);
+  if (!property?.cityId) throw new NotFoundError('home');
+
+  const [access, activeVisits, freeSlots] = await Promise.all([
+    getListingAccess(db, caller, property),
+    findActiveTenantVisits(db, caller.id, now),
+    findFreeSlots(db, property.cityId, getEarliestStart(now)),
+  ]);
+  const activeVisit = activeVisits.find((visit) => visit.propertyId === propertyId);
+  if (!access.canView && !activeVisit) throw new NotFoundError('home');
+
+  const busyTimes = new Set(activeVisits.map((visit) => visit.startsAt.getTime()));
+  const offeredSlots = freeSlots
+    .filter((slot) => !busyTimes.has(slot.startsAt.getTime()))
+    .map((slot) => ({ ...slot, date: toBusinessDate(slot.startsAt) }));
+  const refusal = findVisitRefusal(caller.id, property, activeVisits);
+
+  return {
+    property: toVisitProperty(property),
+    activeVisit: activeVisit
+      ? toVisit(await getVisitRecord(db, activeVisit.id), caller, now)
+      : null,
+    refusal: refusal ? { code: refusal.code, message: refusal.message } : null,
+    days: getBookableDates(now).map((date) => ({
+      date,
+      slots: offeredSlots.filter((slot) => slot.date === date),
+    })),
+  };
+}
