@@ -4,6 +4,10 @@ import { storeAgreementPdf } from '../services/agreements/agreementPdf.js';
 import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
+import { markOverdueDues } from '../services/payments/overdue.js';
+import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
+import { syncPendingRefunds, syncRefund } from '../services/payments/refundSync.js';
+import { sendPaymentReminders } from '../services/payments/reminders.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
 import { generateSlots } from '../services/visits/slotSchedule.js';
 import {
@@ -30,10 +34,15 @@ export const queuedTasks: QueuedTasks = {
   },
   deleteUnreferencedImage: (context, { fileKey }) => deleteUnreferencedImage(context, fileKey),
   pushNotifications: (context, { notificationIds }) => pushNotifications(context, notificationIds),
+  syncRefund: (context, { refundId }) => syncRefund(context, refundId),
 };
 
 /** Each task sweeps all rows whose deadline has passed, so one run catches up after downtime. */
 export const periodicTasks: PeriodicTask[] = [
+  { name: 'reconcileOpenOrders', schedule: '* * * * *', run: reconcileOpenOrders },
+  { name: 'syncPendingRefunds', schedule: '* * * * *', run: syncPendingRefunds },
+  { name: 'markOverdueDues', schedule: '* * * * *', run: markOverdueDues },
+  { name: 'sendPaymentReminders', schedule: '* * * * *', run: sendPaymentReminders },
   { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },

@@ -9,6 +9,7 @@ import { healthRoutes } from './health.js';
 import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
+import { paymentRoutes } from './payments.js';
 import { photoRoutes } from './photos.js';
 import { searchRoutes } from './search.js';
 import { savedHomeRoutes } from './savedHomes.js';
@@ -28,6 +29,7 @@ export const routes: Route[] = [
   ...listingRoutes,
   ...listingEditRoutes,
   ...photoRoutes,
+  ...paymentRoutes,
   ...bookingRoutes,
   ...agreementRoutes,
   ...visitRoutes,
