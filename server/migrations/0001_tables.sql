@@ -279,6 +279,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"auth_id" text,
 	"name" text NOT NULL,
+	"name_changed_at" timestamp (3) with time zone,
 	"phone" text,
 	"email" text NOT NULL,
 	"roles" "user_role"[] NOT NULL,

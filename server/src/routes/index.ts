@@ -13,6 +13,7 @@ import { paymentRoutes } from './payments.js';
 import { photoRoutes } from './photos.js';
 import { searchRoutes } from './search.js';
 import { savedHomeRoutes } from './savedHomes.js';
+import { ticketRoutes } from './tickets.js';
 import { visitAdminRoutes } from './visitAdmin.js';
 import { visitRoutes } from './visits.js';
 
@@ -21,6 +22,7 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...accountRoutes,
   ...notificationRoutes,
+  ...ticketRoutes,
   ...adminRoutes,
   ...cityRoutes,
   ...searchRoutes,

@@ -16,6 +16,8 @@ export const users = pgTable(
     /** Google's `sub` claim. Null after the account is deleted. */
     authId: text().unique('users_auth_id_key'),
     name: text().notNull(),
+    /** Tells account deletion which notifications can hold an earlier name. */
+    nameChangedAt: defineInstant(),
     /** E.164. Null until the user completes the profile. */
     phone: text(),
     email: text().notNull(),

@@ -23,7 +23,7 @@ export async function getProfile({ db }: ServiceContext, caller: Caller): Promis
 }
 
 export async function updateProfile(
-  { db }: ServiceContext,
+  { db, clock }: ServiceContext,
   caller: Caller,
   changes: ProfileChanges
 ): Promise<User> {
@@ -32,7 +32,9 @@ export async function updateProfile(
   }
 
   return db.transaction(async (tx) => {
-    const { name, phone, cityId } = await lockCaller(tx, caller);
-    return toUser(await updateUser(tx, caller.id, { name, phone, cityId, ...changes }));
+    const user = await lockCaller(tx, caller);
+    const isRenamed = changes.name !== undefined && changes.name !== user.name;
+    const nameChangedAt = isRenamed ? clock.now() : user.nameChangedAt;
+    return toUser(await updateUser(tx, caller.id, { ...changes, nameChangedAt }));
   });
 }
