@@ -397,6 +397,7 @@ CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booki
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
 CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "properties_queue_idx" ON "properties" USING btree (coalesce(submitted_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
 CREATE INDEX "refunds_sync_idx" ON "refunds" USING btree ("sync_at") WHERE sync_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "refunds_failed_idx" ON "refunds" USING btree ("created_at","id") WHERE status = 'failed';--> statement-breakpoint
@@ -407,6 +408,9 @@ CREATE INDEX "tickets_queue_idx" ON "tickets" USING btree ("status","status_chan
 CREATE UNIQUE INDEX "tickets_cause_key" ON "tickets" USING btree ("user_id","cause_key");--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expiry_idx" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_roles_idx" ON "users" USING gin ("roles");--> statement-breakpoint
+CREATE INDEX "users_name_idx" ON "users" USING btree ("name","id");--> statement-breakpoint
+CREATE INDEX "users_search_idx" ON "users" USING gin ("name" gin_trgm_ops,"email" gin_trgm_ops,"phone" gin_trgm_ops);--> statement-breakpoint
 CREATE UNIQUE INDEX "users_push_id_key" ON "users" USING btree ("push_id") WHERE push_id IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_tenant_property_key" ON "visits" USING btree ("tenant_id","property_id") WHERE status IN ('requested', 'scheduled') AND NOT is_superseded;--> statement-breakpoint
 CREATE UNIQUE INDEX "visits_tenant_start_key" ON "visits" USING btree ("tenant_id","starts_at") WHERE status IN ('requested', 'scheduled');--> statement-breakpoint

@@ -12,6 +12,7 @@ const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = 
     code: 'push_device_in_use',
     message: 'Another account has just turned on notifications on this phone.',
   },
+  cities_name_key: { code: 'city_exists', message: 'This city has already been added.' },
   bookings_pending_tenant_key: {
     code: 'booking_pending',
     message: 'Pay for or cancel your other booking first.',

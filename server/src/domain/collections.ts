@@ -1,1 +1,2 @@
 export const MAX_COLLECTION_SIZE = 100;
+export const MAX_COLLECTIONS_PER_CITY = 20;

@@ -57,6 +57,9 @@ export const NOTIFICATION_DEFINITIONS = {
   ticket_opened: { category: 'support', targetType: 'ticket' },
   ticket_answered: { category: 'support', targetType: 'ticket' },
   ticket_closed: { category: 'support', targetType: 'ticket' },
+  listing_approved: { category: 'listings', targetType: 'property' },
+  listing_rejected: { category: 'listings', targetType: 'property' },
+  listing_unpublished: { category: 'listings', targetType: 'property' },
 } as const satisfies Record<string, NotificationDefinition>;
 
 export type NotificationKind = keyof typeof NOTIFICATION_DEFINITIONS;

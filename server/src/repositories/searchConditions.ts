@@ -4,6 +4,7 @@ import { properties } from '../db/tables/properties.js';
 import type { Bounds } from '../domain/search/clusters.js';
 import { toAmenityMask, type SearchFilters } from '../domain/search/filters.js';
 import { toSearchTerms } from '../domain/search/searchText.js';
+import { toContainsPattern } from './likePatterns.js';
 
 const TRIGRAM_LENGTH = 3;
 
@@ -21,7 +22,7 @@ function matchTerm(term: string): SQL {
   // The trigram index cannot serve a shorter term, and `LIKE` would still scan all of it.
   if (term.trim().length < TRIGRAM_LENGTH)
     return sql`strpos(${properties.searchText}, ${term}) > 0`;
-  return like(properties.searchText, `%${term.replace(/[\\%_]/g, '\\$&')}%`);
+  return like(properties.searchText, toContainsPattern(term));
 }
 
 function matchAmenities({ amenities }: SearchCriteria): SQL | undefined {

@@ -1,5 +1,8 @@
 import { accountRoutes } from './accounts.js';
 import { adminRoutes } from './admin.js';
+import { adminCityRoutes } from './adminCities.js';
+import { adminCollectionRoutes } from './adminCollections.js';
+import { adminUserRoutes } from './adminUsers.js';
 import { agreementRoutes } from './agreements.js';
 import { bookingRoutes } from './bookings.js';
 import { cityRoutes } from './cities.js';
@@ -9,11 +12,13 @@ import { healthRoutes } from './health.js';
 import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
+import { ownerRoutes } from './owners.js';
 import { paymentRoutes } from './payments.js';
 import { photoRoutes } from './photos.js';
-import { searchRoutes } from './search.js';
 import { savedHomeRoutes } from './savedHomes.js';
+import { searchRoutes } from './search.js';
 import { ticketRoutes } from './tickets.js';
+import { verificationRoutes } from './verification.js';
 import { visitAdminRoutes } from './visitAdmin.js';
 import { visitRoutes } from './visits.js';
 
@@ -24,6 +29,11 @@ export const routes: Route[] = [
   ...notificationRoutes,
   ...ticketRoutes,
   ...adminRoutes,
+  ...verificationRoutes,
+  ...adminCollectionRoutes,
+  ...adminCityRoutes,
+  ...adminUserRoutes,
+  ...ownerRoutes,
   ...cityRoutes,
   ...searchRoutes,
   ...collectionRoutes,

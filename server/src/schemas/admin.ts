@@ -11,6 +11,7 @@ export const adminSummarySchema = z
   .object({
     ...visitQueueSummarySchema.shape,
     pendingListingCount: z.int(),
+    activeCollectionCount: z.int(),
     guideCount: z.int(),
     activeCityCount: z.int(),
   })

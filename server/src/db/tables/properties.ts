@@ -87,6 +87,9 @@ export const properties = pgTable(
   },
   (table) => [
     index('properties_owner_idx').on(table.ownerId, table.createdAt, table.id),
+    index('properties_queue_idx')
+      .on(sql`coalesce(submitted_at, created_at)`, table.id)
+      .where(sql`status = 'pending'`),
     check('properties_bhk_check', sql`bhk BETWEEN 0 AND 5`),
     check('properties_rent_check', sql`rent_paise BETWEEN 100000 AND 50000000`),
     check('properties_deposit_check', sql`deposit_paise BETWEEN 0 AND 12 * rent_paise`),

@@ -34,6 +34,14 @@ export const users = pgTable(
     deletedAt: defineInstant(),
   },
   (table) => [
+    index('users_roles_idx').using('gin', table.roles),
+    index('users_name_idx').on(table.name, table.id),
+    index('users_search_idx').using(
+      'gin',
+      table.name.op('gin_trgm_ops'),
+      table.email.op('gin_trgm_ops'),
+      table.phone.op('gin_trgm_ops')
+    ),
     uniqueIndex('users_push_id_key')
       .on(table.pushId)
       .where(sql`push_id IS NOT NULL`),

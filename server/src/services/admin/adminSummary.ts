@@ -1,8 +1,7 @@
-import {
-  countActiveCities,
-  countPendingListings,
-  countUsersWithRole,
-} from '../../repositories/adminCounts.js';
+import { countActiveCities } from '../../repositories/adminCities.js';
+import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countUsersWithRole } from '../../repositories/userRoles.js';
+import { countPendingListings } from '../../repositories/verification.js';
 import type { AdminSummary, CityFilter } from '../../schemas/admin.js';
 import type { ServiceContext } from '../context.js';
 import { getVisitQueueSummary } from '../visits/visitQueries.js';
@@ -14,6 +13,7 @@ export async function getAdminSummary(
   return {
     ...(await getVisitQueueSummary(db, cityId, clock.now())),
     pendingListingCount: await countPendingListings(db, cityId),
+    activeCollectionCount: await countActiveCollections(db, cityId),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),
   };

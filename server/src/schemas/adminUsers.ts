@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { GRANTABLE_ROLES } from '../domain/roles.js';
+import { MAX_NAME_LENGTH } from '../domain/users.js';
+import { idParamsSchema } from './common.js';
+import { createCursorSchema, limitSchema } from './paging.js';
+import { createLineSchema } from './text.js';
+
+const MAX_SEARCH_LENGTH = 100;
+
+const grantableRoleSchema = z.enum(GRANTABLE_ROLES);
+
+export const userSearchQuerySchema = z.object({
+  q: createLineSchema(MAX_SEARCH_LENGTH).optional().describe('Part of a name, email or phone'),
+  role: grantableRoleSchema.optional(),
+  limit: limitSchema,
+  cursor: createCursorSchema(createLineSchema(MAX_NAME_LENGTH)).optional(),
+});
+export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
+
+export const userRoleParamsSchema = idParamsSchema.extend({ role: grantableRoleSchema });

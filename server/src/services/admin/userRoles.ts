@@ -1,0 +1,93 @@
+import type { Transaction } from '../../db/client.js';
+import type { UserRow } from '../../db/tables/users.js';
+import type { AdminActionKind } from '../../domain/adminActions.js';
+import { ConflictError, NotFoundError } from '../../domain/errors.js';
+import { mapPage, type Page } from '../../domain/paging.js';
+import { requireAnotherAdmin, type GrantableRole } from '../../domain/roles.js';
+import { hasRole, isProfileComplete } from '../../domain/users.js';
+import { findUserPage, lockUserAndAdmins, type UserSearch } from '../../repositories/userRoles.js';
+import { lockUser, updateUser } from '../../repositories/users.js';
+import type { UserSearchQuery } from '../../schemas/adminUsers.js';
+import { phoneSchema, type User } from '../../schemas/users.js';
+import { toUser } from '../accounts/profile.js';
+import type { ServiceContext } from '../context.js';
+import { requeueGuideVisits } from '../visits/assignment.js';
+import { recordAdminAction } from './adminActions.js';
+
+const ROLE_LABELS: Record<GrantableRole, string> = { guide: 'Guide', admin: 'Admin' };
+const PHONE_SEARCH_PATTERN = /^[\s+(]*\d[\d\s()-]*$/;
+
+interface RoleChange {
+  /** Null for the server command. */
+  adminId: string | null;
+  userId: string;
+  role: GrantableRole;
+}
+
+function parseSearchText(text = ''): UserSearch {
+  if (!PHONE_SEARCH_PATTERN.test(text)) return { text };
+  return { phoneDigits: phoneSchema.safeParse(text).data ?? text.replace(/\D/g, '') };
+}
+
+function requireExistingUser(user: UserRow | undefined): UserRow {
+  if (!user || user.deletedAt) throw new NotFoundError('user');
+  return user;
+}
+
+function recordRoleChange(
+  tx: Transaction,
+  kind: AdminActionKind,
+  { adminId, userId, role }: RoleChange,
+  now: Date
+): Promise<void> {
+  return recordAdminAction(
+    tx,
+    { adminId, kind, targetId: userId, subjectUserId: userId, detail: ROLE_LABELS[role] },
+    now
+  );
+}
+
+export async function searchUsers(
+  { db }: ServiceContext,
+  { q, role, ...pageRequest }: UserSearchQuery
+): Promise<Page<User>> {
+  return mapPage(await findUserPage(db, { role, ...parseSearchText(q) }, pageRequest), toUser);
+}
+
+export async function grantRole(
+  { db, clock }: Pick<ServiceContext, 'db' | 'clock'>,
+  change: RoleChange
+): Promise<User> {
+  const { userId, role } = change;
+
+  return db.transaction(async (tx) => {
+    const user = requireExistingUser(await lockUser(tx, userId));
+    if (hasRole(user, role)) return toUser(user);
+    if (role === 'guide' && !isProfileComplete(user)) {
+      throw new ConflictError(
+        'guide_profile_incomplete',
+        'Tenants call their guide, so this person has to add a name and phone number first.'
+      );
+    }
+
+    await recordRoleChange(tx, 'role_granted', change, clock.now());
+    return toUser(await updateUser(tx, userId, { roles: [...user.roles, role] }));
+  });
+}
+
+export async function revokeRole({ db, clock }: ServiceContext, change: RoleChange): Promise<User> {
+  const { userId, role } = change;
+
+  return db.transaction(async (tx) => {
+    const lockedUsers = await lockUserAndAdmins(tx, userId);
+    const user = requireExistingUser(lockedUsers.find(({ id }) => id === userId));
+    if (!hasRole(user, role)) return toUser(user);
+
+    if (role === 'admin') requireAnotherAdmin(lockedUsers, userId);
+    if (role === 'guide') await requeueGuideVisits(tx, userId, clock.now());
+
+    await recordRoleChange(tx, 'role_revoked', change, clock.now());
+    const roles = user.roles.filter((heldRole) => heldRole !== role);
+    return toUser(await updateUser(tx, userId, { roles }));
+  });
+}
