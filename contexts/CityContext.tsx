@@ -19,7 +19,8 @@ import { useProfileCitySync } from './useProfileCitySync';
 interface CityValue {
   /** Null until a city has been detected or picked. */
   city: City | null;
-  /** A manual choice, which is the default, holds wherever the phone is. */
+  /** The user picked `city`, so it holds wherever the phone is. */
+  isManual: boolean;
   selectCity: (city: City, source?: 'manual' | 'detected') => void;
   /** The phone's last known position, rounded to about 100 m. It can be outside `city`. */
   position: GeoPoint | null;
@@ -78,9 +79,10 @@ export function CityProvider({ children }: PropsWithChildren): ReactNode {
   }, [choice, position]);
 
   const city = choice?.city ?? null;
+  const isManual = choice?.isManual ?? false;
   const value = useMemo(
-    () => ({ city, selectCity, position, setPosition }),
-    [city, selectCity, position, setPosition]
+    () => ({ city, isManual, selectCity, position, setPosition }),
+    [city, isManual, selectCity, position, setPosition]
   );
   if (!isRestored) return null;
 

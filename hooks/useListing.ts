@@ -1,7 +1,13 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { getListing } from '../services/listings';
 import { PUBLIC_SCOPE } from '../services/queryClient';
-import type { Listing } from '../types/api';
+import type { Listing, ListingSummary } from '../types/api';
 
 /** The key of the `ListingSummary` of the card that opened a home. */
 export function getListingSummaryKey(propertyId: string): QueryKey {
@@ -10,4 +16,12 @@ export function getListingSummaryKey(propertyId: string): QueryKey {
 
 export function useListing(propertyId: string): UseQueryResult<Listing> {
   return useQuery({ queryKey: ['listing', propertyId], queryFn: () => getListing(propertyId) });
+}
+
+export function useCachedListingSummary(propertyId: string): ListingSummary | undefined {
+  const queryClient = useQueryClient();
+  return useMemo(
+    () => queryClient.getQueryData<ListingSummary>(getListingSummaryKey(propertyId)),
+    [queryClient, propertyId]
+  );
 }

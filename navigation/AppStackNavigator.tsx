@@ -7,6 +7,9 @@ import { AdminActionLogScreen } from '../screens/admin/AdminActionLogScreen';
 import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { ComparisonScreen } from '../screens/saved/ComparisonScreen';
+import { CityPickerScreen } from '../screens/search/CityPickerScreen';
+import { ListingDetailScreen } from '../screens/search/ListingDetailScreen';
 import type { AppStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { STACK_OPTIONS } from './stackOptions';
@@ -17,6 +20,9 @@ export function AppStackNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="CityPicker" component={CityPickerScreen} />
+      <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="Comparison" component={ComparisonScreen} />
       <Stack.Screen name="SignIn" component={SignInScreen} />
 
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>

@@ -1,5 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { CollectionHomesScreen } from '../screens/search/CollectionHomesScreen';
+import { CollectionsScreen } from '../screens/search/CollectionsScreen';
 import { HomeScreen } from '../screens/search/HomeScreen';
 import type { HomeStackParamList } from '../types/navigation';
 import { STACK_OPTIONS } from './stackOptions';
@@ -10,6 +12,8 @@ export function HomeStackNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Collections" component={CollectionsScreen} />
+      <Stack.Screen name="CollectionHomes" component={CollectionHomesScreen} />
     </Stack.Navigator>
   );
 }

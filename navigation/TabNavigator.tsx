@@ -4,6 +4,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { SessionGate } from '../components/auth/SessionGate';
 import { TabBar } from '../components/navigation/TabBar';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
 import { isPrivateQuery } from '../services/queryClient';
 import type { TabParamList } from '../types/navigation';
 import { HomeStackNavigator } from './HomeStackNavigator';
@@ -35,6 +36,14 @@ export function TabNavigator(): ReactNode {
       screenOptions={{ headerShown: false }}
       screenListeners={{ tabPress: refreshPrivateQueries }}>
       <Tab.Screen name="HomeTab" component={HomeStackNavigator} />
+      <Tab.Screen
+        name="Saved"
+        component={SavedHomesScreen}
+        layout={requireSession({
+          tabTitle: 'Saved',
+          message: 'Keep the homes you like in one place, and compare them side by side.',
+        })}
+      />
       <Tab.Screen
         name="Account"
         component={AccountScreen}

@@ -10,9 +10,24 @@ export const linking: LinkingOptions<AppStackParamList> = {
     screens: {
       Tabs: {
         screens: {
-          HomeTab: { screens: { Home: '' } },
+          HomeTab: {
+            initialRouteName: 'Home',
+            screens: {
+              Home: '',
+              Collections: 'cities/:cityId/collections',
+              CollectionHomes: 'collections/:collectionId',
+            },
+          },
+          Saved: 'saved',
           Account: 'profile',
         },
+      },
+      CityPicker: 'cities',
+      ListingDetail: 'homes/:propertyId',
+      Comparison: {
+        path: 'compare/:propertyIds',
+        parse: { propertyIds: (value) => value.split(',') },
+        stringify: { propertyIds: (ids) => ids.join(',') },
       },
       SignIn: 'sign-in',
       AdminConsole: 'admin',

@@ -6,10 +6,13 @@ export type AppMode = 'tenant' | 'owner';
 /** Screens inside the Home tab, which keep the tab bar visible. */
 export type HomeStackParamList = {
   Home: undefined;
+  Collections: { cityId: string };
+  CollectionHomes: { collectionId: string };
 };
 
 export type TabParamList = {
   HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
+  Saved: undefined;
   Account: undefined;
 };
 
@@ -43,8 +46,10 @@ export type AppStackParamList = PrivateParamList & {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   TermsOfUse: undefined;
   Privacy: undefined;
+  CityPicker: undefined;
+  Comparison: { propertyIds: string[] };
   ListingDetail: { propertyId: string };
-  SignIn: { nextRoute?: PrivateRoute } | undefined;
+  SignIn: { nextRoute?: PrivateRoute; propertyIdToSave?: string } | undefined;
   CompleteProfile: { nextRoute?: PrivateRoute } | undefined;
 };
 

@@ -16,6 +16,7 @@ interface TabAppearance {
 
 const TABS: Record<keyof TabParamList, TabAppearance> = {
   HomeTab: { label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
+  Saved: { label: 'Saved', icon: 'heart-outline', selectedIcon: 'heart' },
   Account: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
 };
 

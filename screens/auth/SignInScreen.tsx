@@ -6,6 +6,7 @@ import { AppText, IconTile, Notice } from '../../components/common';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useSignIn } from '../../hooks/useAccount';
 import { useConnectivity } from '../../hooks/useConnectivity';
+import { useSetHomeSaved } from '../../hooks/useSavedHomes';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { User } from '../../types/api';
 import type { LabelledIcon } from '../../types/display';
@@ -22,10 +23,13 @@ export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): R
   const { isOffline } = useConnectivity();
   const insets = useScreenInsets();
   const signIn = useSignIn();
-  const nextRoute = route.params?.nextRoute;
+  const setHomeSaved = useSetHomeSaved();
+  const { nextRoute, propertyIdToSave } = route.params ?? {};
 
   function continueAfterSignIn(user: User | null): void {
     if (!user) return;
+    if (propertyIdToSave) setHomeSaved({ propertyId: propertyIdToSave, isSaved: true });
+
     if (!user.isProfileComplete) navigation.replace('CompleteProfile', { nextRoute });
     else if (nextRoute) navigation.dispatch(StackActions.replace(nextRoute.name, nextRoute.params));
     else navigation.goBack();

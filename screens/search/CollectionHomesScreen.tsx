@@ -1,0 +1,52 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, EmptyView, PagedList, Screen, ScreenHeader } from '../../components/common';
+import { ListingCard, ListingCardSkeleton } from '../../components/listings/ListingCard';
+import { SaveButton } from '../../components/saved/SaveButton';
+import { useCollectionHomes } from '../../hooks/useCollections';
+import type { HomeStackParamList } from '../../types/navigation';
+import { formatQuantity } from '../../utils/text';
+
+export function CollectionHomesScreen({
+  navigation,
+  route,
+}: StackScreenProps<HomeStackParamList, 'CollectionHomes'>): ReactNode {
+  const query = useCollectionHomes(route.params.collectionId);
+  const collection = query.data?.firstPage?.collection;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={collection?.title ?? 'Collection'}
+        trailing={
+          collection && (
+            <AppText variant="label" color="textSecondary">
+              {formatQuantity(collection.homeCount, 'home')}
+            </AppText>
+          )
+        }
+      />
+      <PagedList
+        query={query}
+        renderItem={(listing) => (
+          <ListingCard listing={listing} accessory={<SaveButton listing={listing} />} />
+        )}
+        skeleton={
+          <View className="gap-3 px-gutter pt-1">
+            <ListingCardSkeleton />
+            <ListingCardSkeleton />
+          </View>
+        }
+        emptyView={
+          <EmptyView
+            illustration="noListings"
+            title="These homes are taken"
+            message="You can still search every verified home in the city."
+            action={{ label: 'See all homes', onPress: () => navigation.replace('Results') }}
+          />
+        }
+      />
+    </Screen>
+  );
+}
