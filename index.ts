@@ -6,6 +6,7 @@ import { deviceFiles } from './adapters/deviceFiles';
 import { googleIdentity } from './adapters/googleIdentity';
 import { googleMaps } from './adapters/googleMaps';
 import { pushService } from './adapters/pushService';
+import { razorpayCheckout } from './adapters/razorpayCheckout';
 import { secureStorage } from './adapters/secureStorage';
 import { getBuildSetting } from './config/buildSettings';
 import { setApiUrl } from './services/httpClient';
@@ -14,6 +15,7 @@ import type { DeviceAdapters } from './types/adapters';
 const adapters: DeviceAdapters = {
   secureStorage,
   googleIdentity,
+  checkout: razorpayCheckout,
   push: pushService,
   maps: googleMaps,
   files: deviceFiles,

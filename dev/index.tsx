@@ -5,7 +5,9 @@ import { App } from '../App';
 import { setApiUrl } from '../services/httpClient';
 import type { DeviceAdapters } from '../types/adapters';
 import { AccountChooserSheet } from './AccountChooserSheet';
+import { TestPaymentSheet } from './TestPaymentSheet';
 import { browserHost } from './browser/browserHost';
+import { fakeCheckout } from './checkout.fake';
 import { fakeGoogleIdentity } from './googleIdentity.fake';
 import { fakeMaps } from './maps.fake';
 import { phoneHost } from './phoneHost';
@@ -17,6 +19,7 @@ const host = Platform.select({ native: phoneHost, default: browserHost });
 const adapters: DeviceAdapters = {
   ...host.adapters,
   googleIdentity: fakeGoogleIdentity,
+  checkout: fakeCheckout,
   push: createFakePushService(),
   maps: fakeMaps,
 };
@@ -25,6 +28,7 @@ function DevelopmentApp(): ReactNode {
   return (
     <App adapters={adapters}>
       <AccountChooserSheet />
+      <TestPaymentSheet />
     </App>
   );
 }

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CheckoutAdapter } from './checkout';
 import type { FileAdapter } from './files';
 import type { MapAdapter } from './map';
 
@@ -58,6 +59,7 @@ export interface PushService {
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
   googleIdentity: GoogleIdentity;
+  checkout: CheckoutAdapter;
   push: PushService;
   maps: MapAdapter;
   files: FileAdapter;

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { PaymentType, PaymentView } from './api';
 
 export type AppMode = 'tenant' | 'owner';
 
@@ -13,6 +14,7 @@ export type HomeStackParamList = {
 export type TabParamList = {
   HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
   Saved: undefined;
+  Payments: undefined;
   Account: undefined;
 };
 
@@ -20,6 +22,7 @@ export type TabParamList = {
 export type AdminParamList = {
   AdminConsole: undefined;
   AdminActionLog: undefined;
+  FailedRefunds: undefined;
   VerificationQueue: { cityId?: string } | undefined;
 };
 
@@ -30,6 +33,9 @@ export type PrivateParamList = AdminParamList & {
   Bookings: undefined;
   BookingProgress: { bookingId: string };
   Agreement: { agreementId: string };
+  PaymentList: { view: PaymentView; type?: PaymentType };
+  PaymentReceipt: { paymentId: string };
+  RentSchedule: { bookingId: string };
   Notifications: undefined;
   NotificationSettings: undefined;
   Support: undefined;

@@ -13,6 +13,8 @@ const VARIANTS = {
   primary: { className: '', color: 'onAction' },
   outline: { className: 'border-[1.5px] border-primary bg-surface', color: 'primary' },
   tonal: { className: 'bg-info-container', color: 'primary' },
+  /** For a button on a gradient. */
+  surface: { className: 'bg-surface', color: 'primary' },
   neutral: { className: 'border border-border bg-surface', color: 'textPrimary' },
   destructive: { className: 'bg-danger-container', color: 'danger' },
   text: { className: '', color: 'primary' },

@@ -1,0 +1,77 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getToday } from '../../services/serverClock';
+import type { Payment } from '../../types/api';
+import { formatRupees } from '../../utils/money';
+import { formatPaymentDate, getDueAppearance } from '../../utils/payments';
+import { AppText, Button, GradientFill, HeroSkyline, StatusBadge } from '../common';
+import { PayDueButton } from './PayDueButton';
+
+const BUTTON_CLASS_NAME = 'mt-3 min-w-[120px] self-start';
+
+interface NextDueCardProps {
+  /** Null when nothing is due. */
+  payment: Payment | null;
+}
+
+function BrandCard({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View className="min-h-[112px] justify-center overflow-hidden rounded-sheet px-5 py-4">
+      <GradientFill gradient="brand" />
+      <HeroSkyline />
+      {children}
+    </View>
+  );
+}
+
+export function NextDueCard({ payment }: NextDueCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const today = getToday();
+
+  if (payment === null) {
+    return (
+      <BrandCard>
+        <AppText variant="title" color="onBrand">
+          Nothing due
+        </AppText>
+        <AppText variant="label" color="onBrand">
+          You are all paid up.
+        </AppText>
+      </BrandCard>
+    );
+  }
+
+  return (
+    <BrandCard>
+      <View className="flex-row items-center justify-between gap-2">
+        <AppText weight="bold" color="onBrand">
+          Next due
+        </AppText>
+        <StatusBadge variant="surface" {...getDueAppearance(payment, today)} />
+      </View>
+      <AppText variant="display" color="onBrand">
+        {formatRupees(payment.amountPaise)}
+      </AppText>
+      <AppText variant="label" color="onBrand">
+        {payment.label} · {formatPaymentDate(payment.dueDate, today, 'EEE, d MMM')}
+      </AppText>
+      {payment.canPay ? (
+        <PayDueButton
+          paymentId={payment.id}
+          variant="surface"
+          label="Pay now"
+          className={BUTTON_CLASS_NAME}
+        />
+      ) : (
+        <Button
+          variant="surface"
+          size="small"
+          label="View status"
+          className={BUTTON_CLASS_NAME}
+          onPress={() => navigation.navigate('PaymentReceipt', { paymentId: payment.id })}
+        />
+      )}
+    </BrandCard>
+  );
+}

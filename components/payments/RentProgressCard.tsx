@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Payment } from '../../types/api';
+import { formatRupees } from '../../utils/money';
+import { isOpenDue, sumPayments } from '../../utils/payments';
+import { AppText, Card, FigureRow } from '../common';
+
+interface RentProgressCardProps {
+  /** Every rent due of one lease. */
+  dues: Payment[];
+}
+
+function getSegmentClassName({ status, voidedAt }: Payment): string {
+  if (voidedAt !== null) return 'bg-border';
+  if (status === 'paid') return 'bg-primary';
+  return status === 'overdue' ? 'bg-danger' : 'bg-primary-soft';
+}
+
+export function RentProgressCard({ dues }: RentProgressCardProps): ReactNode {
+  const applicableDues = dues.filter((due) => due.voidedAt === null);
+  const paidDues = applicableDues.filter((due) => due.status === 'paid');
+
+  return (
+    <Card size="large" className="gap-3 p-4">
+      <View>
+        <AppText variant="subheading">{dues[0]?.homeTitle}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {applicableDues.length === 0
+            ? 'No rent is due on this booking'
+            : `${paidDues.length} of ${applicableDues.length} months paid`}
+        </AppText>
+      </View>
+      <View aria-hidden className="flex-row gap-[3px]">
+        {dues.map((due) => (
+          <View key={due.id} className={`h-2 flex-1 rounded-full ${getSegmentClassName(due)}`} />
+        ))}
+      </View>
+      <FigureRow
+        figures={[
+          { label: 'Paid', value: formatRupees(sumPayments(paidDues)) },
+          { label: 'Remaining', value: formatRupees(sumPayments(dues.filter(isOpenDue))) },
+          { label: 'Total rent', value: formatRupees(sumPayments(applicableDues)) },
+        ]}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { getPayment, getPaymentSummary, listPayments } from '../services/payments';
+import type {
+  Payment,
+  PaymentDetail,
+  PaymentSummary,
+  PaymentType,
+  PaymentView,
+} from '../types/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const PROCESSING_POLL_INTERVAL_MS = 5000;
+
+/** One page holds the rent dues of the longest lease. */
+const RENT_SCHEDULE_LIMIT = 50;
+
+/** A processing payment settles with no action from the user, so its screen polls. */
+function getPollInterval(payments: (Payment | undefined)[] = []): number | false {
+  const isProcessing = payments.some((payment) => payment?.status === 'processing');
+  return isProcessing && PROCESSING_POLL_INTERVAL_MS;
+}
+
+export function usePaymentSummary(type?: PaymentType): UseQueryResult<PaymentSummary> {
+  return useQuery({
+    queryKey: ['payments', 'summary', type],
+    queryFn: () => getPaymentSummary(type),
+    refetchInterval: ({ state }) => getPollInterval(state.data?.upcoming),
+  });
+}
+
+export function usePayment(paymentId: string): UseQueryResult<PaymentDetail> {
+  return useQuery({
+    queryKey: ['payments', 'detail', paymentId],
+    queryFn: () => getPayment(paymentId),
+    refetchInterval: ({ state }) => getPollInterval([state.data]),
+  });
+}
+
+export function usePaymentList(
+  view: PaymentView,
+  type: PaymentType | undefined
+): PagedQuery<Payment> {
+  return usePagedQuery({
+    queryKey: ['payments', 'list', view, type],
+    fetchPage: (cursor, signal) => listPayments({ view, type, cursor }, signal),
+  });
+}
+
+export function useRentSchedule(bookingId: string): UseQueryResult<Payment[]> {
+  return useQuery({
+    queryKey: ['payments', 'schedule', bookingId],
+    queryFn: async () =>
+      (await listPayments({ bookingId, type: 'rent', limit: RENT_SCHEDULE_LIMIT })).items,
+    refetchInterval: ({ state }) => getPollInterval(state.data),
+  });
+}
