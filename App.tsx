@@ -15,6 +15,7 @@ import { AdaptersProvider } from './contexts/AdaptersContext';
 import { AppModeProvider } from './contexts/AppModeContext';
 import { AppearanceProvider } from './contexts/AppearanceContext';
 import { CityProvider } from './contexts/CityContext';
+import { ListingDraftsProvider } from './contexts/ListingDraftsContext';
 import { SessionProvider } from './contexts/SessionContext';
 import { NavigationRoot } from './navigation/NavigationRoot';
 import { monitorConnectivity } from './services/connectivity';
@@ -51,9 +52,11 @@ export function App({ adapters, children }: AppProps): ReactNode {
                 <SessionProvider>
                   <AppModeProvider>
                     <CityProvider>
-                      <CrashBoundary>
-                        <NavigationRoot>{children}</NavigationRoot>
-                      </CrashBoundary>
+                      <ListingDraftsProvider>
+                        <CrashBoundary>
+                          <NavigationRoot>{children}</NavigationRoot>
+                        </CrashBoundary>
+                      </ListingDraftsProvider>
                     </CityProvider>
                   </AppModeProvider>
                 </SessionProvider>

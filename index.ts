@@ -5,6 +5,7 @@ import { NativeDatePicker } from './adapters/NativeDatePicker';
 import { deviceFiles } from './adapters/deviceFiles';
 import { googleIdentity } from './adapters/googleIdentity';
 import { googleMaps } from './adapters/googleMaps';
+import { photoFiles } from './adapters/photoFiles';
 import { pushService } from './adapters/pushService';
 import { razorpayCheckout } from './adapters/razorpayCheckout';
 import { secureStorage } from './adapters/secureStorage';
@@ -19,6 +20,7 @@ const adapters: DeviceAdapters = {
   push: pushService,
   maps: googleMaps,
   files: deviceFiles,
+  photoFiles,
   DatePicker: NativeDatePicker,
 };
 

@@ -3,7 +3,7 @@ import type { DeviceAdapters } from '../types/adapters';
 
 /** Where the development app runs: on a phone, or in the browser preview. */
 export interface Host {
-  adapters: Pick<DeviceAdapters, 'secureStorage' | 'files' | 'DatePicker'>;
+  adapters: Pick<DeviceAdapters, 'secureStorage' | 'files' | 'photoFiles' | 'DatePicker'>;
   getApiUrl(): string;
 }
 

@@ -55,6 +55,17 @@ export interface PushService {
   onOpen(listener: PushListener): () => void;
 }
 
+/** Keeps picked JPEG photos outside the cache directory, which the system can empty at any time. */
+export interface PhotoFiles {
+  /** Copies the file at `sourceUri`, and resolves to the URI of the copy. */
+  saveFile(photoId: string, sourceUri: string): Promise<string>;
+  findFileUri(photoId: string): Promise<string | null>;
+  /** Does nothing if there is no such file. */
+  deleteFile(photoId: string): Promise<void>;
+  /** The `FormData` value that uploads the JPEG at any local `uri`. */
+  createFormPart(uri: string): Promise<Blob>;
+}
+
 /** Everything that needs native code or a vendor account. An entry point passes these to `App`. */
 export interface DeviceAdapters {
   secureStorage: SecureStorage;
@@ -63,5 +74,6 @@ export interface DeviceAdapters {
   push: PushService;
   maps: MapAdapter;
   files: FileAdapter;
+  photoFiles: PhotoFiles;
   DatePicker: ComponentType<DatePickerProps>;
 }

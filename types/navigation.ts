@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { PaymentType, PaymentView } from './api';
+import type { PaymentType, PaymentView, ListingStep } from './api';
 
 export type AppMode = 'tenant' | 'owner';
 
@@ -29,6 +29,8 @@ export type AdminParamList = {
 /** Screens that need a session. Sign-in can continue to any of them. */
 export type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
+  /** Without `propertyId` it adds a listing. Without `step` it opens the first incomplete one. */
+  ListingWizard: { propertyId?: string; step?: ListingStep } | undefined;
   NewBooking: { propertyId: string };
   Bookings: undefined;
   BookingProgress: { bookingId: string };

@@ -1,4 +1,5 @@
 export { ActionBar } from './ActionBar';
+export { AmountField } from './AmountField';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { BackButton } from './BackButton';

@@ -4,6 +4,7 @@ import { fakeGoogleIdentity } from '../../dev/googleIdentity.fake';
 import { fakeMaps } from '../../dev/maps.fake';
 import { createFakePushService } from '../../dev/push.fake';
 import type { DeviceAdapters } from '../../types/adapters';
+import { createMemoryPhotoFiles } from './memoryPhotoFiles';
 import { CHECKOUT_RESULT } from './records/payments';
 
 /** Adapters that succeed without asking anything. */
@@ -21,6 +22,7 @@ export function createTestAdapters(): DeviceAdapters {
       shareFile: jest.fn(async () => undefined),
       previewPdf: jest.fn(async () => undefined),
     },
+    photoFiles: createMemoryPhotoFiles(),
     DatePicker: CalendarSheet,
   };
 }
