@@ -3,11 +3,13 @@ import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
+import { seedTickets } from './tickets.js';
 
 async function seedDatabase(runtime: DevRuntime): Promise<void> {
   const seed = await createSeed(runtime);
   await seedCatalog(seed);
   await seedCollections(seed);
+  await seedTickets(seed);
 }
 
 export function seedDatabaseIfEmpty(runtime: DevRuntime): Promise<void> {

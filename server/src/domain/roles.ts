@@ -4,6 +4,8 @@ import { hasRole, type Role } from './users.js';
 export const GRANTABLE_ROLES = ['guide', 'admin'] as const satisfies Role[];
 export type GrantableRole = (typeof GRANTABLE_ROLES)[number];
 
+export const LAST_ADMIN_MESSAGE = 'Chaabi needs an admin. Make someone else an admin first.';
+
 /** @param lockedUsers Includes every admin, locked, so that two removals cannot both pass. */
 export function requireAnotherAdmin(
   lockedUsers: { id: string; roles: Role[] }[],
@@ -11,9 +13,6 @@ export function requireAnotherAdmin(
 ): void {
   const adminIds = lockedUsers.filter((user) => hasRole(user, 'admin')).map(({ id }) => id);
   if (adminIds.length === 1 && adminIds[0] === removedUserId) {
-    throw new ConflictError(
-      'last_admin',
-      'Chaabi needs an admin. Make someone else an admin first.'
-    );
+    throw new ConflictError('last_admin', LAST_ADMIN_MESSAGE);
   }
 }

@@ -10,6 +10,14 @@ export async function findAgreement(
   return agreement;
 }
 
+export async function findBookingAgreement(
+  db: Queryable,
+  bookingId: string
+): Promise<AgreementRow | undefined> {
+  const [agreement] = await db.select().from(agreements).where(eq(agreements.bookingId, bookingId));
+  return agreement;
+}
+
 export async function getAgreement(db: Queryable, agreementId: string): Promise<AgreementRow> {
   return getOnlyRow(await db.select().from(agreements).where(eq(agreements.id, agreementId)));
 }

@@ -1,9 +1,11 @@
+import { deletionPreviewSchema } from '../schemas/accountDeletion.js';
 import {
   profileChangesSchema,
   sessionSchema,
   signInRequestSchema,
   userSchema,
 } from '../schemas/users.js';
+import { deleteAccount, previewAccountDeletion } from '../services/accounts/deletion.js';
 import { getProfile, updateProfile } from '../services/accounts/profile.js';
 import { signInWithGoogle, signOut } from '../services/accounts/sessions.js';
 import { defineRoute } from './framework/defineRoute.js';
@@ -46,5 +48,23 @@ export const accountRoutes = [
     body: profileChangesSchema,
     response: userSchema,
     handle: ({ context, caller, body }) => updateProfile(context, caller, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/deletion',
+    operationId: 'previewAccountDeletion',
+    summary: 'Get what deleting the account would do',
+    access: 'user',
+    response: deletionPreviewSchema,
+    handle: ({ context, caller }) => previewAccountDeletion(context, caller),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: "Delete the signed-in user's account",
+    access: 'user',
+    response: null,
+    handle: ({ context, caller }) => deleteAccount(context, caller),
   }),
 ];

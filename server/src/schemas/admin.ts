@@ -11,6 +11,7 @@ export const adminSummarySchema = z
   .object({
     ...visitQueueSummarySchema.shape,
     pendingListingCount: z.int(),
+    openTicketCount: z.int().describe('In every city'),
     activeCollectionCount: z.int(),
     guideCount: z.int(),
     activeCityCount: z.int(),

@@ -1,5 +1,6 @@
 import { countActiveCities } from '../../repositories/adminCities.js';
 import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countOpenTickets } from '../../repositories/tickets.js';
 import { countUsersWithRole } from '../../repositories/userRoles.js';
 import { countPendingListings } from '../../repositories/verification.js';
 import type { AdminSummary, CityFilter } from '../../schemas/admin.js';
@@ -14,6 +15,7 @@ export async function getAdminSummary(
     ...(await getVisitQueueSummary(db, cityId, clock.now())),
     pendingListingCount: await countPendingListings(db, cityId),
     activeCollectionCount: await countActiveCollections(db, cityId),
+    openTicketCount: await countOpenTickets(db),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),
   };

@@ -1,3 +1,5 @@
+import type { UserRow } from '../../db/tables/users.js';
+import { findBookingAgreement } from '../../repositories/agreements.js';
 import type { Queryable } from '../../db/client.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { formatReceiptNumber, getMethodLabel, getRentPeriodEnd } from '../../domain/receipts.js';
@@ -23,23 +25,29 @@ export async function getVisibleDue(
   return row;
 }
 
+/** A receipt outlives an account, so a deleted party keeps the name from the signed agreement. */
+function getPartyName(user: UserRow, nameInAgreement: string | undefined): string {
+  return user.deletedAt && nameInAgreement ? nameInAgreement : user.name;
+}
+
 export async function getPayment(
   { db, clock }: ServiceContext,
   viewer: PaymentViewer,
   paymentId: string
 ): Promise<PaymentDetail> {
   const { due, booking } = await getVisibleDue(db, viewer, paymentId);
-  const [refunds, tenant, owner] = await Promise.all([
+  const [refunds, tenant, owner, agreement] = await Promise.all([
     findPaymentRefunds(db, [due.id]),
     getUser(db, due.payerId),
     getUser(db, due.payeeId),
+    findBookingAgreement(db, booking.id),
   ]);
   const isPayer = due.payerId === viewer.id;
 
   return {
     ...toPayment({ due, booking }, refunds, viewer.id, clock.now()),
-    tenantName: tenant.name || 'Former tenant',
-    ownerName: owner.name || 'Former owner',
+    tenantName: getPartyName(tenant, agreement?.tenantName),
+    ownerName: getPartyName(owner, agreement?.ownerName),
     locality: booking.locality,
     periodEnd: due.periodMonth && getRentPeriodEnd(booking.moveIn, due.periodMonth),
     receiptNumber: due.receiptNumber === null ? null : formatReceiptNumber(due.receiptNumber),

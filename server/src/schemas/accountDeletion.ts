@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const deletionPreviewSchema = z
+  .object({
+    blockedReason: z.string().nullable().describe('Null if the account can be deleted'),
+    bookingCount: z.int().describe('The bookings that deletion cancels'),
+    visitCount: z.int().describe('The visits that deletion cancels'),
+    listingCount: z.int().describe('The listings that deletion archives'),
+  })
+  .meta({ id: 'DeletionPreview' });
+export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;
