@@ -22,6 +22,7 @@ interface PagedQueryOptions<ResultPage> {
   queryKey: QueryKey;
   fetchPage: (cursor: string | undefined, signal: AbortSignal) => Promise<ResultPage>;
   enabled?: boolean;
+  refetchInterval?: number;
   /** Keeps the items of the previous `queryKey` visible while the new one loads. */
   keepsPreviousItems?: boolean;
 }
@@ -37,11 +38,13 @@ export function usePagedQuery<ResultPage extends Page<unknown>>({
   queryKey,
   fetchPage,
   enabled,
+  refetchInterval,
   keepsPreviousItems,
 }: PagedQueryOptions<ResultPage>): UseInfiniteQueryResult<PagedData<ResultPage>> {
   return useInfiniteQuery({
     queryKey,
     enabled,
+    refetchInterval,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,

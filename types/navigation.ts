@@ -14,6 +14,7 @@ export type HomeStackParamList = {
 export type TabParamList = {
   HomeTab: NavigatorScreenParams<HomeStackParamList> | undefined;
   Saved: undefined;
+  Visits: { view?: 'upcoming' | 'past' } | undefined;
   Payments: undefined;
   Account: undefined;
 };
@@ -22,6 +23,8 @@ export type TabParamList = {
 export type AdminParamList = {
   AdminConsole: undefined;
   AdminActionLog: undefined;
+  VisitQueue: { cityId?: string } | undefined;
+  SlotTemplates: { cityId?: string } | undefined;
   FailedRefunds: undefined;
   VerificationQueue: { cityId?: string } | undefined;
 };
@@ -31,6 +34,11 @@ export type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
   /** Without `propertyId` it adds a listing. Without `step` it opens the first incomplete one. */
   ListingWizard: { propertyId?: string; step?: ListingStep } | undefined;
+  /** With `visitId` it reschedules that visit. */
+  VisitBooking: { propertyId: string; visitId?: string };
+  VisitDetail: { visitId: string };
+  OwnerVisits: undefined;
+  GuideTasks: undefined;
   NewBooking: { propertyId: string };
   Bookings: undefined;
   BookingProgress: { bookingId: string };

@@ -16,6 +16,10 @@ export function toBusinessDate(instant: string | Date): string {
   return toIndiaIsoString(instant).slice(0, 10);
 }
 
+export function getIndiaHour(instant: string | Date): number {
+  return Number(toIndiaIsoString(instant).slice(11, 13));
+}
+
 /** Midnight of `date` in the phone's time zone, for calendars and date-fns. */
 export function toLocalDate(date: string): Date {
   return parseISO(date);

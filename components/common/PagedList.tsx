@@ -16,6 +16,8 @@ interface PagedListProps<Item> {
   emptyView: ReactElement;
   /** Scrolls with the items. It is hidden in the loading, empty and error states. */
   header?: ReactElement;
+  /** Follows the last item. */
+  footer?: ReactNode;
   skeleton?: ReactNode;
 }
 
@@ -50,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   emptyView,
   header,
+  footer,
   skeleton,
 }: PagedListProps<Item>): ReactNode {
   const insets = useScreenInsets();
@@ -76,7 +79,12 @@ export function PagedList<Item extends { id: string }>({
             renderItem={({ item, index }) => renderItem(item, index)}
             ItemSeparatorComponent={ItemSeparator}
             ListHeaderComponent={header}
-            ListFooterComponent={<NextPageFooter query={query} />}
+            ListFooterComponent={
+              <>
+                <NextPageFooter query={query} />
+                {footer}
+              </>
+            }
             onEndReached={loadNextPage}
             onEndReachedThreshold={1}
             refreshControl={refreshControl}

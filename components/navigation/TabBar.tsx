@@ -17,6 +17,7 @@ interface TabAppearance {
 const TABS: Record<keyof TabParamList, TabAppearance> = {
   HomeTab: { label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
   Saved: { label: 'Saved', icon: 'heart-outline', selectedIcon: 'heart' },
+  Visits: { label: 'Visits', icon: 'calendar-outline', selectedIcon: 'calendar' },
   Payments: { label: 'Payments', icon: 'wallet-outline', selectedIcon: 'wallet' },
   Account: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
 };
