@@ -1,23 +1,31 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppFrame } from '../components/app/AppFrame';
+import { PushHandler } from '../components/notifications/PushHandler';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { AppStackNavigator } from './AppStackNavigator';
 import { linking } from './linking';
 
 export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
   const { isDark, colors } = useAppearance();
+  const [isReady, setIsReady] = useState(false);
   const theme: Theme = {
     ...DefaultTheme,
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
 
+  function handleReady(): void {
+    setIsReady(true);
+    hideSplashScreen();
+  }
+
   return (
-    <NavigationContainer linking={linking} theme={theme} onReady={hideSplashScreen}>
+    <NavigationContainer linking={linking} theme={theme} onReady={handleReady}>
       <AppFrame>
         <AppStackNavigator />
+        {isReady && <PushHandler />}
         {children}
       </AppFrame>
     </NavigationContainer>

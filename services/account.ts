@@ -1,4 +1,4 @@
-import type { ProfileChanges, Session, User } from '../types/api';
+import type { DeletionPreview, ProfileChanges, Session, User } from '../types/api';
 import { callApi } from './httpClient';
 
 export function createSession(idToken: string): Promise<Session> {
@@ -15,4 +15,12 @@ export function getProfile(): Promise<User> {
 
 export function updateProfile(changes: ProfileChanges): Promise<User> {
   return callApi('patch', '/me', { body: changes });
+}
+
+export function getDeletionPreview(): Promise<DeletionPreview> {
+  return callApi('get', '/me/deletion');
+}
+
+export function deleteAccount(): Promise<void> {
+  return callApi('delete', '/me');
 }

@@ -23,6 +23,7 @@ export type TabParamList = {
 export type AdminParamList = {
   AdminConsole: undefined;
   AdminActionLog: undefined;
+  TicketQueue: undefined;
   VisitQueue: { cityId?: string } | undefined;
   SlotTemplates: { cityId?: string } | undefined;
   FailedRefunds: undefined;
@@ -51,7 +52,6 @@ export type PrivateParamList = AdminParamList & {
   Support: undefined;
   NewTicket: { bookingId?: string } | undefined;
   TicketThread: { ticketId: string };
-  TicketQueue: undefined;
 };
 
 export type PrivateRoute = {

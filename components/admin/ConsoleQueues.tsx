@@ -24,6 +24,14 @@ export function ConsoleQueues({ cityId, summary }: ConsoleQueuesProps): ReactNod
           task="to verify"
           onPress={() => navigation.navigate('VerificationQueue', { cityId })}
         />
+        <QueueTile
+          icon="chatbubbles-outline"
+          tone="warning"
+          count={summary.openTicketCount}
+          subject="Tickets"
+          task="to answer"
+          onPress={() => navigation.navigate('TicketQueue')}
+        />
       </View>
     </Section>
   );

@@ -1,24 +1,22 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AccountIdentity } from '../../components/account/AccountIdentity';
+import { AppearanceRow } from '../../components/account/AppearanceRow';
+import { DeleteAccountRow } from '../../components/account/DeleteAccountRow';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { ModeSwitchCard } from '../../components/account/ModeSwitchCard';
-import {
-  ConfirmDialog,
-  HeroHeader,
-  MenuRow,
-  RowGroup,
-  Screen,
-  ScrollContent,
-} from '../../components/common';
+import { NotificationSettingsRow } from '../../components/account/NotificationSettingsRow';
+import { SignOutRow } from '../../components/account/SignOutRow';
+import { HeroHeader, MenuRow, RowGroup, Screen, ScrollContent } from '../../components/common';
+import { UnreadRepliesBadge } from '../../components/support/UnreadRepliesBadge';
 import { useCurrentUser } from '../../contexts/SessionContext';
-import { useSignOut } from '../../hooks/useAccount';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useUnreadReplyCount } from '../../hooks/useTickets';
 
 export function AccountScreen(): ReactNode {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
-  const signOut = useSignOut();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const unreadReplyCount = useUnreadReplyCount();
 
   return (
     <Screen>
@@ -45,23 +43,21 @@ export function AccountScreen(): ReactNode {
             label="Name and phone"
             onPress={() => navigation.navigate('PersonalDetails')}
           />
-        </RowGroup>
-        <RowGroup>
+          <NotificationSettingsRow />
+          <AppearanceRow />
           <MenuRow
-            variant="action"
-            icon="log-out-outline"
-            label="Sign out"
-            onPress={() => setIsConfirmingSignOut(true)}
+            icon="help-circle-outline"
+            label="Support"
+            badge={<UnreadRepliesBadge count={unreadReplyCount} />}
+            onPress={() => navigation.navigate('Support')}
           />
         </RowGroup>
+        <RowGroup>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </RowGroup>
+        <LegalLinks />
       </ScrollContent>
-      <ConfirmDialog
-        isOpen={isConfirmingSignOut}
-        title="Sign out of Chaabi?"
-        message="Your bookings, visits and payments stay in your account."
-        confirmButton={{ label: 'Sign out', isLoading: signOut.isPending, onPress: signOut.mutate }}
-        onCancel={() => setIsConfirmingSignOut(false)}
-      />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInHero } from '../../components/auth/SignInHero';
 import { AppText, IconTile, Notice } from '../../components/common';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -57,6 +58,12 @@ export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): R
           disabled={signIn.isPending || isOffline}
           onPress={() => signIn.mutate(undefined, { onSuccess: continueAfterSignIn })}
         />
+        <View>
+          <AppText variant="caption" color="textSecondary" className="text-center">
+            By continuing, you agree to our
+          </AppText>
+          <LegalLinks separator="and" />
+        </View>
       </View>
     </ScrollView>
   );

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { useCloseTicket } from '../../hooks/useTickets';
+import { Button, ConfirmDialog } from '../common';
+
+interface CloseTicketButtonProps {
+  ticketId: string;
+}
+
+export function CloseTicketButton({ ticketId }: CloseTicketButtonProps): ReactNode {
+  const closeTicket = useCloseTicket();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  function openDialog(): void {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  return (
+    <>
+      <Button
+        requiresConnection
+        variant="neutral"
+        size="small"
+        label="Close ticket"
+        onPress={openDialog}
+      />
+      <ConfirmDialog
+        isOpen={isConfirming}
+        title="Close this ticket?"
+        message="The conversation stays readable, but nobody can reply to it."
+        confirmButton={{
+          label: 'Close ticket',
+          requiresConnection: true,
+          isLoading: closeTicket.isPending,
+          onPress: () => closeTicket.mutate(ticketId),
+        }}
+        cancelLabel="Keep it open"
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,33 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { getNotificationSettings, updateNotificationSettings } from '../services/notifications';
+import type { NotificationSettings } from '../types/api';
+
+const QUERY_KEY = ['notificationSettings'];
+
+export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
+  return useQuery({ queryKey: QUERY_KEY, queryFn: getNotificationSettings });
+}
+
+export function useUpdateNotificationSettings(): UseMutationResult<
+  NotificationSettings,
+  Error,
+  Partial<NotificationSettings>
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: { skipsRefresh: true },
+    mutationFn: updateNotificationSettings,
+    // Responses for two switches can arrive in either order, so each applies only its own change.
+    onSuccess: (saved, changes) =>
+      queryClient.setQueryData<NotificationSettings>(QUERY_KEY, (cached) => ({
+        ...(cached ?? saved),
+        ...changes,
+      })),
+  });
+}

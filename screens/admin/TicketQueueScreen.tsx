@@ -1,0 +1,58 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  EmptyView,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '../../components/common';
+import type { EmptyViewProps } from '../../components/common/EmptyView';
+import { TicketCard } from '../../components/support/TicketCard';
+import { TICKET_STATUSES } from '../../constants/tickets';
+import { useTicketQueue } from '../../hooks/useTickets';
+import type { TicketStatus } from '../../types/api';
+import { getKeys } from '../../utils/arrays';
+
+const STATUS_OPTIONS = getKeys(TICKET_STATUSES).map((value) => ({
+  value,
+  label: TICKET_STATUSES[value].label,
+}));
+
+const EMPTY_VIEWS: Record<TicketStatus, EmptyViewProps> = {
+  open: {
+    illustration: 'success',
+    title: 'Nobody is waiting',
+    message: 'New tickets appear here, with the longest wait first.',
+  },
+  answered: {
+    illustration: 'noResults',
+    title: 'No answered tickets',
+    message: 'A ticket stays here from your reply until the user writes again.',
+  },
+  closed: {
+    illustration: 'noResults',
+    title: 'No closed tickets',
+    message: 'Close a ticket once its question is settled.',
+  },
+};
+
+export function TicketQueueScreen(): ReactNode {
+  const [status, setStatus] = useState<TicketStatus>('open');
+  const queueQuery = useTicketQueue(status);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Support tickets" />
+      <View className="px-gutter pb-3 pt-1">
+        <SegmentedControl options={STATUS_OPTIONS} value={status} onChange={setStatus} />
+      </View>
+      <PagedList
+        key={status}
+        query={queueQuery}
+        renderItem={(ticket) => <TicketCard ticket={ticket} viewerSide="support" />}
+        emptyView={<EmptyView {...EMPTY_VIEWS[status]} />}
+      />
+    </Screen>
+  );
+}

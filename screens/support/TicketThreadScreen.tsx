@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { QueryView, Screen, ScreenHeader } from '../../components/common';
+import { CloseTicketButton } from '../../components/support/CloseTicketButton';
+import { TicketConversation } from '../../components/support/TicketConversation';
+import { useTicket } from '../../hooks/useTickets';
+import type { AppScreenProps } from '../../types/navigation';
+
+export function TicketThreadScreen({ route }: AppScreenProps<'TicketThread'>): ReactNode {
+  const { ticketId } = route.params;
+  const ticketQuery = useTicket(ticketId);
+
+  return (
+    // A push message can change `ticketId`, and a typed reply must not move to the other ticket.
+    <Screen key={ticketId}>
+      <ScreenHeader
+        title="Ticket"
+        trailing={ticketQuery.data?.canClose && <CloseTicketButton ticketId={ticketId} />}
+      />
+      <QueryView query={ticketQuery}>
+        {(ticket) => <TicketConversation ticket={ticket} onRefresh={ticketQuery.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

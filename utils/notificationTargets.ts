@@ -1,0 +1,25 @@
+import type { NotificationTargetType } from '../types/api';
+import type { PrivateRoute } from '../types/navigation';
+import { getKeys } from './arrays';
+
+const ROUTES_BY_TARGET_TYPE: Record<NotificationTargetType, (targetId: string) => PrivateRoute> = {
+  visit: (visitId) => ({ name: 'VisitDetail', params: { visitId } }),
+  booking: (bookingId) => ({ name: 'BookingProgress', params: { bookingId } }),
+  agreement: (agreementId) => ({ name: 'Agreement', params: { agreementId } }),
+  payment: (paymentId) => ({ name: 'PaymentReceipt', params: { paymentId } }),
+  property: (propertyId) => ({ name: 'PropertyDashboard', params: { propertyId } }),
+  ticket: (ticketId) => ({ name: 'TicketThread', params: { ticketId } }),
+};
+
+/** A newer server can send a `targetType` that this version lacks. The list then shows its text. */
+export function getTargetRoute({
+  targetType,
+  targetId,
+}: {
+  targetType: string;
+  targetId: string;
+}): PrivateRoute {
+  const knownType = getKeys(ROUTES_BY_TARGET_TYPE).find((type) => type === targetType);
+  if (!knownType) return { name: 'Notifications', params: undefined };
+  return ROUTES_BY_TARGET_TYPE[knownType](targetId);
+}
