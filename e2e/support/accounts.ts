@@ -2,6 +2,11 @@
 export const ACCOUNTS = {
   newTenant: 'rohit@example.com',
   activeTenant: 'ananya@example.com',
+  bookingTenant: 'kavya@example.com',
+  signedTenant: 'imran@example.com',
+  depositTenant: 'sneha@example.com',
+  overdueTenant: 'varun@example.com',
+  formerTenant: 'karthik@example.com',
   owner: 'meera@example.com',
   guide: 'suresh@example.com',
   admin: 'priya@example.com',

@@ -49,6 +49,41 @@ export const TEST_ACCOUNTS = {
     roles: [...DEFAULT_ROLES, 'admin'],
     description: 'Admin',
   },
+  bookingTenant: {
+    email: 'kavya@example.com',
+    name: 'Kavya Reddy',
+    phone: '+919123456770',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with a token to pay and an agreement to sign',
+  },
+  signedTenant: {
+    email: 'imran@example.com',
+    name: 'Imran Qureshi',
+    phone: '+919123456771',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant who is waiting for the owner to sign',
+  },
+  depositTenant: {
+    email: 'sneha@example.com',
+    name: 'Sneha Kulkarni',
+    phone: '+919123456772',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with a deposit to pay',
+  },
+  overdueTenant: {
+    email: 'varun@example.com',
+    name: 'Varun Malhotra',
+    phone: '+919123456773',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with overdue rent',
+  },
+  formerTenant: {
+    email: 'karthik@example.com',
+    name: 'Karthik Nair',
+    phone: '+919123456774',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with an ended lease and a refund',
+  },
 } satisfies Record<string, TestAccount>;
 
 /** Creates the account's user if it is missing, and returns it. */

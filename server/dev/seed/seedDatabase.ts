@@ -1,4 +1,5 @@
 import type { DevRuntime } from '../devRuntime.js';
+import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
 import { createSeed } from './seed.js';
@@ -9,6 +10,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   const seed = await createSeed(runtime);
   await seedCatalog(seed);
   await seedCollections(seed);
+  await seedBookings(seed);
   await seedTickets(seed);
 }
 
