@@ -20,6 +20,12 @@ import { TicketThreadScreen } from '../screens/support/TicketThreadScreen';
 import type { AppStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { STACK_OPTIONS } from './stackOptions';
+import { SlotTemplatesScreen } from '../screens/admin/SlotTemplatesScreen';
+import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
+import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
+import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
+import { VisitBookingScreen } from '../screens/visits/VisitBookingScreen';
+import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 
 const Stack = createStackNavigator<AppStackParamList>();
 
@@ -37,6 +43,9 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Stack.Screen name="VisitBooking" component={VisitBookingScreen} />
+        <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+        <Stack.Screen name="OwnerVisits" component={OwnerVisitsScreen} />
         <Stack.Screen name="Notifications" component={NotificationListScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Support" component={TicketListScreen} />
@@ -48,7 +57,14 @@ export function AppStackNavigator(): ReactNode {
         screenLayout={({ children }) => <RoleGate requiredRole="admin">{children}</RoleGate>}>
         <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
         <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
+        <Stack.Screen name="VisitQueue" component={VisitQueueScreen} />
+        <Stack.Screen name="SlotTemplates" component={SlotTemplatesScreen} />
         <Stack.Screen name="TicketQueue" component={TicketQueueScreen} />
+      </Stack.Group>
+
+      <Stack.Group
+        screenLayout={({ children }) => <RoleGate requiredRole="guide">{children}</RoleGate>}>
+        <Stack.Screen name="GuideTasks" component={GuideTasksScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

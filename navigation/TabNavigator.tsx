@@ -8,6 +8,7 @@ import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
 import { isPrivateQuery } from '../services/queryClient';
 import type { TabParamList } from '../types/navigation';
 import { HomeStackNavigator } from './HomeStackNavigator';
+import { VisitsScreen } from '../screens/visits/VisitsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -42,6 +43,15 @@ export function TabNavigator(): ReactNode {
         layout={requireSession({
           tabTitle: 'Saved',
           message: 'Keep the homes you like in one place, and compare them side by side.',
+        })}
+      />
+      <Tab.Screen
+        name="Visits"
+        component={VisitsScreen}
+        layout={requireSession({
+          tabTitle: 'My visits',
+          illustration: 'noVisits',
+          message: 'Book a free guided visit to any home, and keep track of it here.',
         })}
       />
       <Tab.Screen

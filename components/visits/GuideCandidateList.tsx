@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Avatar, Button, ListRow, ListSkeleton, Notice, QueryView, StatusBadge } from '../common';
+import { useAssignGuide, useGuideCandidates } from '../../hooks/useVisitAdmin';
+import type { GuideCandidate, Visit } from '../../types/api';
+import { formatQuantity } from '../../utils/text';
+import { showToast } from '../../utils/toast';
+
+interface GuideCandidateListProps {
+  visit: Visit;
+  onAssigned: () => void;
+}
+
+function describeCandidate({ cityName, upcomingVisitCount }: GuideCandidate): string {
+  return [cityName, formatQuantity(upcomingVisitCount, 'upcoming visit')]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function GuideCandidateList({ visit, onAssigned }: GuideCandidateListProps): ReactNode {
+  const candidatesQuery = useGuideCandidates(visit.id);
+  const assignment = useAssignGuide(visit.id);
+
+  function assignGuide(guide: GuideCandidate): void {
+    assignment.mutate(guide.id, {
+      onSuccess() {
+        showToast('success', `${guide.name} will guide this visit`);
+        onAssigned();
+      },
+    });
+  }
+
+  function renderAction(guide: GuideCandidate): ReactNode {
+    if (guide.id === visit.guide?.id) return <StatusBadge label="Assigned" tone="success" />;
+    if (!guide.isFree) return <StatusBadge label="Busy" tone="muted" />;
+
+    const isChosen = assignment.variables === guide.id;
+    return (
+      <Button
+        requiresConnection
+        variant="tonal"
+        size="small"
+        label="Assign"
+        accessibilityLabel={`Assign ${guide.name}`}
+        disabled={assignment.isPending && !isChosen}
+        isLoading={assignment.isPending && isChosen}
+        onPress={() => assignGuide(guide)}
+      />
+    );
+  }
+
+  return (
+    <QueryView query={candidatesQuery} skeleton={<ListSkeleton rowCount={3} className="" />}>
+      {(guides) => (
+        <View>
+          {guides.length === 0 && (
+            <Notice
+              tone="warning"
+              message="There are no guides yet. Add one under Guides and roles."
+            />
+          )}
+          {guides.map((guide) => (
+            <ListRow
+              key={guide.id}
+              leading={<Avatar name={guide.name} tone={guide.isFree ? 'success' : 'muted'} />}
+              title={guide.name}
+              subtitle={describeCandidate(guide)}
+              action={renderAction(guide)}
+            />
+          ))}
+        </View>
+      )}
+    </QueryView>
+  );
+}

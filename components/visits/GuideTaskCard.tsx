@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { getToday } from '../../services/serverClock';
+import type { Visit } from '../../types/api';
+import { formatTime, toBusinessDate } from '../../utils/dates';
+import { VisitCard } from './VisitCard';
+import { OutcomeButtons } from './OutcomeButtons';
+import { StaffVisitLinks } from './StaffVisitLinks';
+
+interface GuideTaskCardProps {
+  visit: Visit;
+}
+
+export function GuideTaskCard({ visit }: GuideTaskCardProps): ReactNode {
+  const isToday = toBusinessDate(visit.startsAt) === getToday();
+
+  return (
+    <VisitCard visit={visit} title={isToday ? formatTime(visit.startsAt) : undefined}>
+      <StaffVisitLinks visit={visit} />
+      <OutcomeButtons visit={visit} />
+    </VisitCard>
+  );
+}

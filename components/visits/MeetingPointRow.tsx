@@ -1,0 +1,60 @@
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { Button, FormTextField, MenuRow, Notice, Sheet } from '../common';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useSetMeetingPoint } from '../../hooks/useVisits';
+import { showFieldErrors } from '../../services/formErrors';
+import type { Visit } from '../../types/api';
+
+interface MeetingPointRowProps {
+  visit: Visit;
+}
+
+/** Shows the meeting point to the guide or an admin, and opens a sheet that edits it. */
+export function MeetingPointRow({ visit }: MeetingPointRowProps): ReactNode {
+  const update = useSetMeetingPoint(visit.id);
+  const { isOffline } = useConnectivity();
+  const [isEditing, setIsEditing] = useState(false);
+  const form = useForm({ values: { meetingPoint: visit.meetingPoint ?? '' } });
+
+  const submitForm = form.handleSubmit(({ meetingPoint }) =>
+    update.mutate(meetingPoint, {
+      onSuccess: () => setIsEditing(false),
+      onError: (error) => showFieldErrors(form, error),
+    })
+  );
+
+  return (
+    <>
+      <MenuRow
+        icon="flag-outline"
+        label={visit.meetingPoint ? `Meet at ${visit.meetingPoint}` : 'Add a meeting point'}
+        onPress={() => setIsEditing(true)}
+      />
+      <Sheet
+        isOpen={isEditing}
+        onClose={() => setIsEditing(false)}
+        title="Meeting point"
+        footer={
+          <Button
+            requiresConnection
+            label="Save"
+            isLoading={update.isPending}
+            onPress={submitForm}
+            className="flex-1"
+          />
+        }>
+        <FormTextField
+          control={form.control}
+          name="meetingPoint"
+          label="Landmark"
+          placeholder="Metro station, gate B"
+          hint="The tenant sees this. Choose a public place, not the home’s address."
+          enterKeyHint="done"
+          onSubmitEditing={() => void submitForm()}
+        />
+        {isOffline && <Notice tone="warning" message="Reconnect to save the meeting point." />}
+      </Sheet>
+    </>
+  );
+}

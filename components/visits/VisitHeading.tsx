@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, StatusBadge } from '../common';
+import { getToday } from '../../services/serverClock';
+import type { Visit } from '../../types/api';
+import { formatVisitStart, getVisitBadge } from '../../utils/visits';
+
+interface VisitHeadingProps {
+  visit: Visit;
+  /** Defaults to the visit's day and time. */
+  title?: string;
+}
+
+export function VisitHeading({
+  visit,
+  title = formatVisitStart(visit.startsAt, getToday()),
+}: VisitHeadingProps): ReactNode {
+  return (
+    <View className="flex-row items-center gap-2">
+      <AppText variant="subheading" className="flex-1">
+        {title}
+      </AppText>
+      <StatusBadge {...getVisitBadge(visit)} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AppText, ListRow, StatusBadge } from '../common';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Visit } from '../../types/api';
+import { formatTime } from '../../utils/dates';
+import { getVisitBadge } from '../../utils/visits';
+
+interface VisitRowProps {
+  visit: Visit;
+  /** Defaults to the home's title. */
+  subtitle?: string;
+}
+
+/** A visit in a `RowGroup`, for its owner or its guide. */
+export function VisitRow({ visit, subtitle = visit.property.title }: VisitRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const [time, meridiem] = formatTime(visit.startsAt).split(' ');
+
+  return (
+    <ListRow
+      leading={
+        <View className="min-w-[52px] items-center rounded-input bg-surface-muted px-1.5 py-1">
+          <AppText weight="extrabold">{time}</AppText>
+          <AppText variant="micro" color="textSecondary">
+            {meridiem}
+          </AppText>
+        </View>
+      }
+      title={visit.tenantName}
+      subtitle={subtitle}
+      trailing={<StatusBadge {...getVisitBadge(visit)} />}
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+    />
+  );
+}

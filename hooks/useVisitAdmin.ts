@@ -1,0 +1,53 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  assignGuide,
+  getSlotSchedule,
+  listGuideCandidates,
+  listVisitQueue,
+  saveSlotSchedule,
+  type SlotTemplate,
+  type VisitQueueQuery,
+} from '../services/visits';
+import type { GuideCandidate, SlotSchedule, Visit, VisitPage } from '../types/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { VISIT_POLL_INTERVAL_MS } from './useVisits';
+
+export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPage> {
+  return usePagedQuery({
+    queryKey: ['visitQueue', query],
+    fetchPage: (cursor) => listVisitQueue({ ...query, cursor }),
+    refetchInterval: VISIT_POLL_INTERVAL_MS,
+  });
+}
+
+export function useGuideCandidates(visitId: string): UseQueryResult<GuideCandidate[]> {
+  return useQuery({
+    queryKey: ['guideCandidates', visitId],
+    queryFn: () => listGuideCandidates(visitId),
+  });
+}
+
+/** Takes the guide's id. */
+export function useAssignGuide(visitId: string): UseMutationResult<Visit, Error, string> {
+  return useMutation({ mutationFn: (guideId) => assignGuide(visitId, guideId) });
+}
+
+export function useSlotSchedule(cityId: string): UseQueryResult<SlotSchedule> {
+  return useQuery({ queryKey: ['slotSchedule', cityId], queryFn: () => getSlotSchedule(cityId) });
+}
+
+export function useSaveSlotSchedule(
+  cityId: string
+): UseMutationResult<SlotSchedule, Error, SlotTemplate[]> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (templates) => saveSlotSchedule(cityId, templates),
+    onSuccess: (schedule) => queryClient.setQueryData(['slotSchedule', cityId], schedule),
+  });
+}
