@@ -2,11 +2,13 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getAdminSummary, listAdminActions } from '../services/admin';
 import type { AdminAction, AdminSummary } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 
 export function useAdminSummary(cityId: string | undefined): UseQueryResult<AdminSummary> {
   return useQuery({
     queryKey: ['admin', 'summary', cityId],
     queryFn: () => getAdminSummary(cityId),
+    refetchInterval: VISIT_POLL_INTERVAL_MS,
   });
 }
 

@@ -15,6 +15,11 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
     <Section title="Manage">
       <RowGroup>
         <MenuRow
+          icon="time-outline"
+          label="Slot templates"
+          onPress={() => navigation.navigate('SlotTemplates', { cityId })}
+        />
+        <MenuRow
           icon="reader-outline"
           label="Action log"
           onPress={() => navigation.navigate('AdminActionLog')}

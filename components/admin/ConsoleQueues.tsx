@@ -25,6 +25,14 @@ export function ConsoleQueues({ cityId, summary }: ConsoleQueuesProps): ReactNod
           onPress={() => navigation.navigate('VerificationQueue', { cityId })}
         />
         <QueueTile
+          icon="walk-outline"
+          tone="info"
+          count={summary.unassignedVisitCount}
+          subject="Visits"
+          task="to assign"
+          onPress={() => navigation.navigate('VisitQueue', { cityId })}
+        />
+        <QueueTile
           icon="chatbubbles-outline"
           tone="warning"
           count={summary.openTicketCount}

@@ -5,6 +5,7 @@ import { ConsoleQueues } from '../../components/admin/ConsoleQueues';
 import { ListSkeleton, QueryView, Screen, ScrollContent } from '../../components/common';
 import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
+import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
 
 export function AdminConsoleScreen(): ReactNode {
   const [cityId, setCityId] = useState<string>();
@@ -19,6 +20,7 @@ export function AdminConsoleScreen(): ReactNode {
         <QueryView query={summaryQuery} skeleton={<ListSkeleton className="" />}>
           {(summary) => (
             <>
+              {summary.urgentVisit && <UrgentVisitAlert visit={summary.urgentVisit} />}
               <ConsoleQueues cityId={cityId} summary={summary} />
               <ConsoleMenu cityId={cityId} summary={summary} />
             </>
