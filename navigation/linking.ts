@@ -1,6 +1,9 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { PROPERTY_TYPES } from '../constants/listings';
+import { SORT_OPTIONS } from '../constants/search';
 import type { AppStackParamList } from '../types/navigation';
+import { getKeys } from '../utils/arrays';
 
 export const linking: LinkingOptions<AppStackParamList> = {
   prefixes: [createURL('/')],
@@ -14,6 +17,13 @@ export const linking: LinkingOptions<AppStackParamList> = {
             initialRouteName: 'Home',
             screens: {
               Home: '',
+              Results: {
+                path: 'search',
+                parse: {
+                  type: (text) => getKeys(PROPERTY_TYPES).find((type) => type === text),
+                  sort: (text) => SORT_OPTIONS.find(({ value }) => value === text)?.value,
+                },
+              },
               Collections: 'cities/:cityId/collections',
               CollectionHomes: 'collections/:collectionId',
             },

@@ -1,12 +1,20 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { PaymentType, PaymentView, ListingStep } from './api';
+import type { PaymentType, PaymentView, ListingStep, PropertyType, SearchSort } from './api';
 
 export type AppMode = 'tenant' | 'owner';
+
+export interface ResultsParams {
+  type?: PropertyType;
+  sort?: SearchSort;
+  /** Starts with the search field focused, or with the filter sheet open. */
+  open?: 'search' | 'filters';
+}
 
 /** Screens inside the Home tab, which keep the tab bar visible. */
 export type HomeStackParamList = {
   Home: undefined;
+  Results: ResultsParams | undefined;
   Collections: { cityId: string };
   CollectionHomes: { collectionId: string };
 };

@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   /** Follows the last item. */
   footer?: ReactNode;
   skeleton?: ReactNode;
+  /** Extra space after the last item, for a button that floats over the list. */
+  bottomClearance?: number;
 }
 
 function ItemSeparator(): ReactNode {
@@ -54,6 +56,7 @@ export function PagedList<Item extends { id: string }>({
   header,
   footer,
   skeleton,
+  bottomClearance = 0,
 }: PagedListProps<Item>): ReactNode {
   const insets = useScreenInsets();
   const refreshControl = useRefreshControl(query.refetch);
@@ -96,7 +99,7 @@ export function PagedList<Item extends { id: string }>({
             contentContainerStyle={{
               paddingHorizontal: GUTTER,
               paddingTop: 4,
-              paddingBottom: insets.bottom + GUTTER,
+              paddingBottom: insets.bottom + GUTTER + bottomClearance,
             }}
           />
         )

@@ -1,3 +1,4 @@
+import { normalizeNumericText } from '../digits.js';
 import {
   MAX_LOCALITY_FILTER_COUNT,
   MAX_SEARCH_TEXT_LENGTH,
@@ -56,9 +57,7 @@ export interface ParsedSearch {
 
 /** Writes "sector 2" as "sector_2", so that no rule takes its number for a BHK or a rent. */
 function prepareText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .toLowerCase()
+  return normalizeNumericText(text)
     .replace(/['’"“”]/g, '')
     .replace(/[–—]/g, '-')
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1))

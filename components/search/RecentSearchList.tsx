@@ -1,0 +1,51 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  clearRecentSearches,
+  loadRecentSearches,
+  type RecentSearch,
+} from '../../services/recentSearches';
+import type { SearchFilters } from '../../types/api';
+import { IconTile, ListRow, RowGroup, Section, TextLink } from '../common';
+
+interface RecentSearchListProps {
+  cityId: string;
+  onSelect: (filters: SearchFilters) => void;
+}
+
+export function RecentSearchList({ cityId, onSelect }: RecentSearchListProps): ReactNode {
+  const [searches, setSearches] = useState<RecentSearch[]>([]);
+
+  useEffect(() => {
+    void loadRecentSearches(cityId).then(setSearches);
+  }, [cityId]);
+
+  function clearSearches(): void {
+    setSearches([]);
+    void clearRecentSearches(cityId);
+  }
+
+  if (searches.length === 0) return null;
+
+  return (
+    <Section
+      title="Recent searches"
+      trailing={
+        <TextLink
+          label="Clear"
+          accessibilityLabel="Clear recent searches"
+          onPress={clearSearches}
+        />
+      }>
+      <RowGroup>
+        {searches.map(({ label, filters }) => (
+          <ListRow
+            key={label}
+            title={label}
+            leading={<IconTile icon="time-outline" tone="muted" size={36} />}
+            onPress={() => onSelect(filters)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,47 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ReactNode } from 'react';
+import { EmptyView, QueryView, Screen, ScreenHeader } from '../../components/common';
+import { CityResults } from '../../components/search/CityResults';
+import { ResultsSkeleton } from '../../components/search/ResultsList';
+import { useCity } from '../../contexts/CityContext';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCities } from '../../hooks/useCities';
+import type { HomeStackParamList } from '../../types/navigation';
+
+/** A link can open the results before the app has a city. */
+function CityPrompt(): ReactNode {
+  const navigation = useAppNavigation();
+  const cities = useCities();
+
+  return (
+    <>
+      <ScreenHeader title="Search" />
+      <QueryView query={cities} skeleton={<ResultsSkeleton />}>
+        {() => (
+          <EmptyView
+            illustration="noResults"
+            title="Where are you looking?"
+            message="Choose a city to see its verified homes."
+            action={{ label: 'Choose a city', onPress: () => navigation.navigate('CityPicker') }}
+          />
+        )}
+      </QueryView>
+    </>
+  );
+}
+
+export function ResultsScreen({
+  route: { params },
+}: StackScreenProps<HomeStackParamList, 'Results'>): ReactNode {
+  const { city } = useCity();
+
+  return (
+    <Screen>
+      {city ? (
+        <CityResults key={JSON.stringify([city.id, params])} {...params} city={city} />
+      ) : (
+        <CityPrompt />
+      )}
+    </Screen>
+  );
+}
