@@ -34,6 +34,12 @@ beforeEach(async () => {
   // By default the app has been opened in Bengaluru before.
   fakeApi.setResponse('get', '/cities', { items: [buildCity()], nextCursor: null });
   await storeCityPreference({ city: buildCity(), isManual: false, position: null });
+
+  // Home mounts under every linked screen.
+  const emptyPage = { items: [], nextCursor: null };
+  fakeApi.setResponse('get', '/collections', emptyPage);
+  fakeApi.setResponse('get', '/saved-homes/ids', emptyPage);
+  fakeApi.setResponse('get', '/properties', { ...emptyPage, totalCount: 0, isCountCapped: false });
 });
 
 afterEach(async () => {
