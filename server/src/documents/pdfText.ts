@@ -76,9 +76,11 @@ export function drawLines(pdf: Pdf, lines: TextLine[], x: number, y: number): vo
     let runX = x;
     for (const run of splitFontRuns(text, style.weight)) {
       const runWidth = measureRun(pdf, run, style);
+      // Without `features`, pdfkit shapes each word alone and places the words from left to right.
+      const features = run.isRightToLeft ? [] : undefined;
       pdf
         .fillColor(style.color)
-        .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic' });
+        .text(run.text, runX, baselineY, { lineBreak: false, baseline: 'alphabetic', features });
       runX += runWidth;
     }
     lineTop += style.lineHeight;
