@@ -64,6 +64,7 @@ export const propertyDashboardSchema = z
   .object({
     listing: ownedListingSchema,
     rentReceivedPaise: paiseSchema,
+    visitCount: z.int(),
     bookingCount: z.int(),
     agreementToSign: agreementToSignSchema.nullable(),
   })

@@ -9,6 +9,7 @@ import { draftAgreement } from '../agreements/draftAgreement.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { describeActivation, describeConfirmation } from './bookingNotifications.js';
 import { changeBookingStatus } from './statusChanges.js';
+import { cancelOtherTenantVisits } from '../visits/cancellation.js';
 
 async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
   await changeBookingStatus(tx, booking, {
@@ -17,6 +18,7 @@ async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): 
     expiresAt: getSigningDeadline(now),
   });
   await updateProperty(tx, booking.propertyId, { status: 'rented' });
+  await cancelOtherTenantVisits(tx, booking, now);
   const agreement = await draftAgreement(tx, booking, now);
   await sendNotifications(tx, describeConfirmation(booking, agreement), now);
 }

@@ -7,6 +7,7 @@ import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { ServiceContext } from '../context.js';
 import { loadEditableListing, loadListingActions, lockOwnProperty } from './editableListing.js';
 import { saveNextVersion } from './listingWrites.js';
+import { cancelPropertyVisits } from '../visits/cancellation.js';
 
 /** The caller has locked `property` and has checked that it has no non-terminal booking. */
 export async function archiveLockedListing(
@@ -15,6 +16,7 @@ export async function archiveLockedListing(
   now: Date
 ): Promise<PropertyRow> {
   if (property.status === 'archived') return property;
+  await cancelPropertyVisits(tx, property.id, now);
   return saveNextVersion(tx, property, { status: 'archived', rejectReason: null }, now);
 }
 

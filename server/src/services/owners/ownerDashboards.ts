@@ -15,6 +15,7 @@ import type { ServiceContext } from '../context.js';
 import { toCover } from '../listings/listingSummary.js';
 import { toOwnedListing } from './ownedListings.js';
 import { listOverdueIncome, listRecentIncome } from './ownerIncome.js';
+import { countVisits } from '../../repositories/visitRecords.js';
 
 const CHART_MONTH_COUNT = 6;
 const OVERDUE_PREVIEW_COUNT = 3;
@@ -53,9 +54,10 @@ export async function getPropertyDashboard(
   const property = await findProperty(db, propertyId);
   if (property?.ownerId !== caller.id) throw new NotFoundError('home');
 
-  const [booking, rent, bookingCount, [agreementRow]] = await Promise.all([
+  const [booking, rent, visitCount, bookingCount, [agreementRow]] = await Promise.all([
     findNonTerminalBooking(db, propertyId),
     sumRentOfProperty(db, property),
+    countVisits(db, { view: 'all', propertyId }, clock.now()),
     countPropertyBookings(db, propertyId),
     findAgreementsToSign(db, { ownerId: caller.id, propertyId }, clock.now()),
   ]);
@@ -63,6 +65,7 @@ export async function getPropertyDashboard(
   return {
     listing: toOwnedListing({ property, hasNonTerminalBooking: booking !== undefined }),
     rentReceivedPaise: rent.totalPaise,
+    visitCount,
     bookingCount,
     agreementToSign: agreementRow ? toAgreementToSign(agreementRow) : null,
   };

@@ -1,6 +1,6 @@
-import { NotFoundError } from '../../domain/errors.js';
+import { ForbiddenError, NotFoundError } from '../../domain/errors.js';
 import { mapPage, type PageRequest } from '../../domain/paging.js';
-import type { Caller } from '../../domain/users.js';
+import { hasRole, type Caller } from '../../domain/users.js';
 import {
   countVisits,
   findVisitPage,
@@ -39,11 +39,14 @@ async function loadVisitPage(
   return { ...mapPage(page, (record) => toVisit(record, caller, now)), totalCount };
 }
 
-export function listVisits(
+export async function listVisits(
   context: ServiceContext,
   caller: Caller,
   { role, view, propertyId, ...pageRequest }: VisitListQuery
 ): Promise<VisitPage> {
+  if (role === 'guide' && !hasRole(caller, 'guide')) {
+    throw new ForbiddenError('Only a Chaabi guide can do this.');
+  }
   const filter = { view, propertyId, [PARTY_COLUMNS[role]]: caller.id };
   return loadVisitPage(context, caller, filter, pageRequest);
 }
