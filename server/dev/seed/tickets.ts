@@ -84,6 +84,7 @@ async function seedTicket({ context, accounts }: Seed, example: TicketExample): 
     bookingId: booking?.id,
   });
   for (const [index, [side, reply]] of replies.entries()) {
+    await markTicketRead(context, callers[side], id);
     await replyToTicket(getContextAtStep(index + 1), callers[side], id, { message: reply });
   }
   if (example.isClosed) {

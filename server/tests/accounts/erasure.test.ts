@@ -1,0 +1,161 @@
+import { sql } from 'drizzle-orm';
+import { expect, it } from 'vitest';
+import { savedHomes } from '../../src/db/tables/savedHomes.js';
+import {
+  createConfirmedBooking,
+  createSignedBooking,
+  createTenantSignedBooking,
+} from '../support/factories/bookings.js';
+import { createProperty } from '../support/factories/properties.js';
+import { createTicket, postReply } from '../support/factories/tickets.js';
+import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
+import {
+  createGuide,
+  createRequestedVisit,
+  createScheduledVisit,
+} from '../support/factories/visits.js';
+import { runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
+
+setUpTestServer();
+
+const PERSON = {
+  name: 'Zubin Wadia',
+  phone: '+919988776655',
+  email: 'private@example.org',
+  authId: 'google-subject-42',
+};
+const PUSH_ID = 'device-token-42';
+const PERSONAL_VALUES = ['Zubin', 'Wadia', '9988776655', PERSON.email, PERSON.authId, PUSH_ID];
+
+const HOME = {
+  address: '7B, Gulmohar Towers',
+  description: 'Zubin lives downstairs.',
+  houseRules: ['Ask Zubin before painting'],
+  lat: 12.912345678,
+  lng: 77.641234567,
+};
+const HOME_VALUES = ['Gulmohar', '12.912345678', '77.641234567'];
+
+/** Reads every column of every table as text, so a table that is added later is searched too. */
+async function findTablesContaining(values: string[]) {
+  const { db } = testServer.context;
+  const { rows: tables } = await db.execute<{ name: string }>(sql`
+    SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
+    WHERE schemaname IN ('public', 'graphile_worker') ORDER BY name
+  `);
+
+  const matchingTables = [];
+  for (const { name } of tables) {
+    const { rows } = await db.execute(sql.raw(`SELECT to_jsonb(record) FROM ${name} AS record`));
+    const content = JSON.stringify(rows).toLowerCase();
+    if (values.some((value) => content.includes(value.toLowerCase()))) matchingTables.push(name);
+  }
+  return matchingTables;
+}
+
+async function deleteAccount(user: TestUser) {
+  await user.api.delete('/me').expect(204);
+  await runQueuedJobs();
+}
+
+/** Gives `user` a push device, a visit, a ticket and a booking at each stage. */
+async function createHistory(user: TestUser, role: 'tenant' | 'owner') {
+  const home = role === 'owner' ? HOME : {};
+  const options = { [role]: user, propertyFields: home };
+  const typedText = 'Call Zubin on 9988776655';
+
+  await user.api.put('/me/push-device', { pushId: PUSH_ID, platform: 'ios' }).expect(204);
+  const ticket = await createTicket(user, { subject: typedText, message: typedText });
+  await postReply(await createAdmin(), ticket, 'Hello Zubin').expect(201);
+
+  const { visitId, guide } = await createScheduledVisit({ [role]: user });
+  await guide.api
+    .put(`/visits/${visitId}/meeting-point`, { meetingPoint: 'Zubin waits at the gate' })
+    .expect(200);
+
+  const { booking } = await createConfirmedBooking(options);
+  await user.api.post(`/bookings/${booking.id}/cancel`, { reason: typedText }).expect(200);
+  await createTenantSignedBooking(options);
+  await createSignedBooking(options);
+}
+
+async function createReviewedListing(owner: TestUser) {
+  const admin = await createAdmin();
+  const property = await createProperty({ ...HOME, ownerId: owner.id, status: 'pending' });
+  const path = `/admin/properties/${property.id}`;
+  await admin.api.post(`${path}/approve`, { version: 1 }).expect(200);
+  await admin.api
+    .post(`${path}/unpublish`, { reason: 'Zubin has left Gulmohar Towers' })
+    .expect(204);
+  return property;
+}
+
+it("leaves a tenant's personal data only in the signed agreement", async () => {
+  const tenant = await createUser(PERSON);
+  await createHistory(tenant, 'tenant');
+
+  await deleteAccount(tenant);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual(['public.agreements']);
+});
+
+it("leaves an owner's personal data, address, pin and photos only in the signed agreement", async () => {
+  const owner = await createOwner(PERSON);
+  await createHistory(owner, 'owner');
+  const { coverFileKey } = await createReviewedListing(owner);
+
+  await deleteAccount(owner);
+
+  const values = [...PERSONAL_VALUES, ...HOME_VALUES, coverFileKey];
+  expect(await findTablesContaining(values)).toEqual(['public.agreements']);
+});
+
+it('deletes an agreement that only the tenant has signed', async () => {
+  const { tenant } = await createTenantSignedBooking({ tenant: await createUser(PERSON) });
+
+  await deleteAccount(tenant);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual([]);
+});
+
+it('leaves nothing of a guide whose visit went to another guide', async () => {
+  const { guide, admin, visitId } = await createScheduledVisit({
+    guide: await createGuide(PERSON),
+  });
+  const otherGuide = await createGuide();
+  await admin.api.put(`/admin/visits/${visitId}/guide`, { guideId: otherGuide.id }).expect(200);
+
+  await deleteAccount(guide);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual([]);
+});
+
+it("leaves nothing of an admin, whose replies stay as support's", async () => {
+  const admin = await createAdmin(PERSON);
+  const user = await createAdmin();
+  const ticket = await createTicket(user);
+  await postReply(admin, ticket, 'Refund sent.');
+
+  await deleteAccount(admin);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual([]);
+  expect((await user.api.get(`/tickets/${ticket.id}`)).body.preview).toBe('Refund sent.');
+});
+
+it("removes a user's earlier name from other people's notifications", async () => {
+  const { tenant } = await createRequestedVisit({ tenant: await createUser(PERSON) });
+  await tenant.api.patch('/me', { name: 'Farhan Mistry' }).expect(200);
+
+  await deleteAccount(tenant);
+
+  expect(await findTablesContaining([...PERSONAL_VALUES, 'Farhan'])).toEqual([]);
+});
+
+it('deletes saved homes', async () => {
+  const user = await createUser();
+  await user.api.put(`/saved-homes/${(await createProperty()).id}`).expect(204);
+
+  await deleteAccount(user);
+
+  expect(await testServer.context.db.$count(savedHomes)).toBe(0);
+});
