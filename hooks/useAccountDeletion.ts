@@ -1,6 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useListingDrafts } from '../contexts/ListingDraftsContext';
 import { useSession } from '../contexts/SessionContext';
 import { deleteAccount, getDeletionPreview } from '../services/account';
+import { clearAllRecentSearches } from '../services/recentSearches';
 import type { DeletionPreview } from '../types/api';
 import { showToast } from '../utils/toast';
 
@@ -11,11 +13,14 @@ export function useDeletionPreview(): UseMutationResult<DeletionPreview, Error, 
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { endSession } = useSession();
+  const draftStore = useListingDrafts().store;
 
   return useMutation({
     meta: { skipsRefresh: true },
     mutationFn: deleteAccount,
     async onSuccess() {
+      // The account is gone, so the session ends even if the phone's storage fails.
+      await Promise.allSettled([draftStore.deleteAllDrafts(), clearAllRecentSearches()]);
       await endSession();
       showToast('success', 'Your account has been deleted.');
     },

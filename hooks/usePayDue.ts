@@ -5,6 +5,7 @@ import { confirmPayment, createPaymentOrder, reconcilePayment } from '../service
 import type { CheckoutOutcome } from '../types/checkout';
 import { playSuccessHaptic } from '../utils/haptics';
 import { showToast } from '../utils/toast';
+import { usePushPermissionRequests } from './usePushPermission';
 
 const MUTATION_KEY = ['payDue'];
 
@@ -49,13 +50,17 @@ export function usePayDue(): DuePayment {
   const { checkout } = useAdapters();
   const user = useCurrentUser();
   const queryClient = useQueryClient();
+  const { requestPermissionOnce } = usePushPermissionRequests();
   const mutation = useMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn(paymentId: string) {
       const order = await createPaymentOrder(paymentId);
       return getPaymentOutcome(paymentId, await checkout.openCheckout(order, user));
     },
-    onSuccess: announceOutcome,
+    onSuccess(outcome) {
+      announceOutcome(outcome);
+      if (outcome === 'paid') requestPermissionOnce();
+    },
   });
 
   async function payDue(paymentId: string): Promise<PaymentOutcome> {

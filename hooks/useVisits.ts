@@ -20,6 +20,7 @@ import {
 } from '../services/visits';
 import type { Visit, VisitAvailability, VisitOutcome, VisitPage } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { usePushPermissionRequests } from './usePushPermission';
 
 /** A visit's allowed actions change with time, so screens that stay open for work poll. */
 export const VISIT_POLL_INTERVAL_MS = 30_000;
@@ -55,11 +56,13 @@ export function useReserveSlot(
   visitId: string | undefined
 ): UseMutationResult<Visit, Error, string> {
   const [newVisitId] = useState(randomUUID);
+  const { requestPermissionOnce } = usePushPermissionRequests();
   return useMutation({
     mutationFn: (slotId) =>
       visitId
         ? rescheduleVisit(visitId, slotId)
         : createVisit({ id: newVisitId, propertyId, slotId }),
+    onSuccess: requestPermissionOnce,
   });
 }
 

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SearchFilters } from '../types/api';
 
 const MAX_RECENT_SEARCH_COUNT = 5;
+const STORAGE_KEY_PREFIX = 'chaabi.recentSearches.';
 
 /** It keeps the parsed filters, so repeating it needs no connection for results that are cached. */
 export interface RecentSearch {
@@ -10,7 +11,7 @@ export interface RecentSearch {
 }
 
 function getStorageKey(cityId: string): string {
-  return `chaabi.recentSearches.${cityId}`;
+  return `${STORAGE_KEY_PREFIX}${cityId}`;
 }
 
 /** Newest first. Unreadable storage counts as no searches. */
@@ -30,4 +31,9 @@ export async function addRecentSearch(cityId: string, search: RecentSearch): Pro
 
 export function clearRecentSearches(cityId: string): Promise<void> {
   return AsyncStorage.removeItem(getStorageKey(cityId));
+}
+
+export async function clearAllRecentSearches(): Promise<void> {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(STORAGE_KEY_PREFIX)));
 }

@@ -84,8 +84,9 @@ async function createReviewedListing(owner: TestUser) {
   const property = await createProperty({ ...HOME, ownerId: owner.id, status: 'pending' });
   const path = `/admin/properties/${property.id}`;
   await admin.api.post(`${path}/approve`, { version: 1 }).expect(200);
+  const { version } = (await owner.api.get(`/properties/${property.id}`)).body;
   await admin.api
-    .post(`${path}/unpublish`, { reason: 'Zubin has left Gulmohar Towers' })
+    .post(`${path}/unpublish`, { version, reason: 'Zubin has left Gulmohar Towers' })
     .expect(204);
   return property;
 }
