@@ -1,4 +1,11 @@
-import { createContext, useContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import type { AppMode } from '../types/navigation';
 import { useSession } from './SessionContext';
 import { useStoredChoice } from './useStoredChoice';
@@ -18,6 +25,11 @@ export function AppModeProvider({ children }: PropsWithChildren): ReactNode {
   const { user } = useSession();
   const [storedMode, setMode] = useStoredChoice(STORAGE_KEY, APP_MODES);
   const mode = user ? storedMode : 'tenant';
+
+  // The next person to sign in on this phone starts as a tenant.
+  useEffect(() => {
+    if (!user && storedMode === 'owner') setMode('tenant');
+  }, [user, storedMode, setMode]);
 
   const value = useMemo(() => mode && { mode, setMode }, [mode, setMode]);
   if (!value) return null;

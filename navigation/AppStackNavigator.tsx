@@ -8,24 +8,33 @@ import { NotificationSettingsScreen } from '../screens/account/NotificationSetti
 import { PersonalDetailsScreen } from '../screens/account/PersonalDetailsScreen';
 import { AdminActionLogScreen } from '../screens/admin/AdminActionLogScreen';
 import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
+import { CityEditorScreen } from '../screens/admin/CityEditorScreen';
+import { CollectionEditorScreen } from '../screens/admin/CollectionEditorScreen';
+import { ListingReviewScreen } from '../screens/admin/ListingReviewScreen';
+import { ManagedCitiesScreen } from '../screens/admin/ManagedCitiesScreen';
+import { ManagedCollectionsScreen } from '../screens/admin/ManagedCollectionsScreen';
+import { PublishedListingsScreen } from '../screens/admin/PublishedListingsScreen';
+import { SlotTemplatesScreen } from '../screens/admin/SlotTemplatesScreen';
 import { TicketQueueScreen } from '../screens/admin/TicketQueueScreen';
+import { UserRolesScreen } from '../screens/admin/UserRolesScreen';
+import { VerificationQueueScreen } from '../screens/admin/VerificationQueueScreen';
+import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
+import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
+import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
 import { ComparisonScreen } from '../screens/saved/ComparisonScreen';
 import { CityPickerScreen } from '../screens/search/CityPickerScreen';
 import { ListingDetailScreen } from '../screens/search/ListingDetailScreen';
 import { NewTicketScreen } from '../screens/support/NewTicketScreen';
 import { TicketListScreen } from '../screens/support/TicketListScreen';
 import { TicketThreadScreen } from '../screens/support/TicketThreadScreen';
+import { VisitBookingScreen } from '../screens/visits/VisitBookingScreen';
+import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import type { AppStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
 import { STACK_OPTIONS } from './stackOptions';
-import { SlotTemplatesScreen } from '../screens/admin/SlotTemplatesScreen';
-import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
-import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
-import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
-import { VisitBookingScreen } from '../screens/visits/VisitBookingScreen';
-import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 
 const Stack = createStackNavigator<AppStackParamList>();
 
@@ -43,6 +52,7 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Stack.Screen name="PropertyDashboard" component={PropertyDashboardScreen} />
         <Stack.Screen name="VisitBooking" component={VisitBookingScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
         <Stack.Screen name="OwnerVisits" component={OwnerVisitsScreen} />
@@ -57,6 +67,14 @@ export function AppStackNavigator(): ReactNode {
         screenLayout={({ children }) => <RoleGate requiredRole="admin">{children}</RoleGate>}>
         <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
         <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
+        <Stack.Screen name="VerificationQueue" component={VerificationQueueScreen} />
+        <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
+        <Stack.Screen name="PublishedListings" component={PublishedListingsScreen} />
+        <Stack.Screen name="ManagedCollections" component={ManagedCollectionsScreen} />
+        <Stack.Screen name="CollectionEditor" component={CollectionEditorScreen} />
+        <Stack.Screen name="ManagedCities" component={ManagedCitiesScreen} />
+        <Stack.Screen name="CityEditor" component={CityEditorScreen} />
+        <Stack.Screen name="UserRoles" component={UserRolesScreen} />
         <Stack.Screen name="VisitQueue" component={VisitQueueScreen} />
         <Stack.Screen name="SlotTemplates" component={SlotTemplatesScreen} />
         <Stack.Screen name="TicketQueue" component={TicketQueueScreen} />

@@ -3,12 +3,18 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { SessionGate } from '../components/auth/SessionGate';
 import { TabBar } from '../components/navigation/TabBar';
+import { useAppMode } from '../contexts/AppModeContext';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { OwnerLeasesScreen } from '../screens/owner/OwnerLeasesScreen';
+import { OwnerListingsScreen } from '../screens/owner/OwnerListingsScreen';
+import { OwnerOverviewScreen } from '../screens/owner/OwnerOverviewScreen';
+import { OwnerRentScreen } from '../screens/owner/OwnerRentScreen';
 import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
+import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import { isPrivateQuery } from '../services/queryClient';
 import type { TabParamList } from '../types/navigation';
+import { FIRST_TABS, getTabMode } from '../utils/tabs';
 import { HomeStackNavigator } from './HomeStackNavigator';
-import { VisitsScreen } from '../screens/visits/VisitsScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -25,17 +31,29 @@ function requireSession(
 
 export function TabNavigator(): ReactNode {
   const queryClient = useQueryClient();
+  const { mode, setMode } = useAppMode();
 
   // A tab stays mounted, so opening it again would not otherwise show other people's changes.
   function refreshPrivateQueries(): void {
     void queryClient.invalidateQueries({ predicate: isPrivateQuery }, { cancelRefetch: false });
   }
 
+  function switchToModeOfTab(tabName: string): void {
+    const tabMode = getTabMode(tabName);
+    if (tabMode && tabMode !== mode) setMode(tabMode);
+  }
+
   return (
     <Tab.Navigator
+      initialRouteName={FIRST_TABS[mode]}
+      // TabBar handles the back button, because its target depends on the mode.
+      backBehavior="none"
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenListeners={{ tabPress: refreshPrivateQueries }}>
+      screenListeners={({ route }) => ({
+        tabPress: refreshPrivateQueries,
+        focus: () => switchToModeOfTab(route.name),
+      })}>
       <Tab.Screen name="HomeTab" component={HomeStackNavigator} />
       <Tab.Screen
         name="Saved"
@@ -54,6 +72,16 @@ export function TabNavigator(): ReactNode {
           message: 'Book a free guided visit to any home, and keep track of it here.',
         })}
       />
+      <Tab.Group
+        screenLayout={requireSession({
+          tabTitle: 'Your homes',
+          message: 'List a home, sign its lease and collect rent, with no brokerage.',
+        })}>
+        <Tab.Screen name="OwnerOverview" component={OwnerOverviewScreen} />
+        <Tab.Screen name="OwnerListings" component={OwnerListingsScreen} />
+        <Tab.Screen name="OwnerLeases" component={OwnerLeasesScreen} />
+        <Tab.Screen name="OwnerRent" component={OwnerRentScreen} />
+      </Tab.Group>
       <Tab.Screen
         name="Account"
         component={AccountScreen}

@@ -1,6 +1,14 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
-import type { PaymentType, PaymentView, ListingStep, PropertyType, SearchSort } from './api';
+import type {
+  ListingStep,
+  PaymentType,
+  PaymentView,
+  PropertyStatus,
+  PropertyType,
+  SearchSort,
+} from './api';
 
 export type AppMode = 'tenant' | 'owner';
 
@@ -24,6 +32,10 @@ export type TabParamList = {
   Saved: undefined;
   Visits: { view?: 'upcoming' | 'past' } | undefined;
   Payments: undefined;
+  OwnerOverview: undefined;
+  OwnerListings: { status?: PropertyStatus } | undefined;
+  OwnerLeases: undefined;
+  OwnerRent: { view?: 'received' | 'unpaid' | 'overdue' } | undefined;
   Account: undefined;
 };
 
@@ -31,6 +43,13 @@ export type TabParamList = {
 export type AdminParamList = {
   AdminConsole: undefined;
   AdminActionLog: undefined;
+  ListingReview: { propertyId: string; cityId?: string };
+  PublishedListings: { cityId?: string } | undefined;
+  ManagedCollections: { cityId?: string } | undefined;
+  CollectionEditor: { cityId: string; collectionId?: string };
+  ManagedCities: undefined;
+  CityEditor: { cityId?: string } | undefined;
+  UserRoles: undefined;
   TicketQueue: undefined;
   VisitQueue: { cityId?: string } | undefined;
   SlotTemplates: { cityId?: string } | undefined;
@@ -41,6 +60,7 @@ export type AdminParamList = {
 /** Screens that need a session. Sign-in can continue to any of them. */
 export type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
+  PropertyDashboard: { propertyId: string };
   /** Without `propertyId` it adds a listing. Without `step` it opens the first incomplete one. */
   ListingWizard: { propertyId?: string; step?: ListingStep } | undefined;
   /** With `visitId` it reschedules that visit. */
@@ -79,5 +99,10 @@ export type AppStackParamList = PrivateParamList & {
 
 export type AppScreenProps<Name extends keyof AppStackParamList> = StackScreenProps<
   AppStackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<
+  TabParamList,
   Name
 >;

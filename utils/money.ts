@@ -13,3 +13,17 @@ export function formatRupees(amountPaise: number): string {
   const fraction = paise === 0 ? '' : `.${String(paise).padStart(2, '0')}`;
   return `${sign}₹${formatCount(rupees)}${fraction}`;
 }
+
+const COMPACT_UNITS = [
+  { suffix: 'Cr', rupees: 1_00_00_000 },
+  { suffix: 'L', rupees: 1_00_000 },
+  { suffix: 'K', rupees: 1_000 },
+];
+
+/** 15000000 becomes `₹1.5L`. It rounds, so it suits a chart's axis and not a price. */
+export function formatCompactRupees(amountPaise: number): string {
+  const rupees = amountPaise / PAISE_PER_RUPEE;
+  const unit = COMPACT_UNITS.find((candidate) => rupees >= candidate.rupees);
+  if (!unit) return formatRupees(amountPaise);
+  return `₹${Number((rupees / unit.rupees).toFixed(1))}${unit.suffix}`;
+}

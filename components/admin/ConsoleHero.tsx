@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCities } from '../../hooks/useCities';
+import { useCityFilterOptions } from '../../hooks/useManagedCities';
 import { AppText, BackButton, HeroHeader, Icon, OptionSheet, Touchable } from '../common';
-
-const ALL_CITIES = { value: undefined, label: 'All cities' };
 
 interface ConsoleHeroProps {
   /** Undefined for all cities. */
@@ -12,9 +10,9 @@ interface ConsoleHeroProps {
 }
 
 export function ConsoleHero({ cityId, onCityChange }: ConsoleHeroProps): ReactNode {
-  const cities = useCities().data ?? [];
+  const cityOptions = useCityFilterOptions();
   const [isChoosingCity, setIsChoosingCity] = useState(false);
-  const cityName = cities.find((city) => city.id === cityId)?.name ?? ALL_CITIES.label;
+  const cityName = cityOptions.find(({ value }) => value === cityId)?.label ?? 'Inactive city';
 
   return (
     <View className="pb-4">
@@ -42,7 +40,7 @@ export function ConsoleHero({ cityId, onCityChange }: ConsoleHeroProps): ReactNo
         isOpen={isChoosingCity}
         onClose={() => setIsChoosingCity(false)}
         title="City"
-        options={[ALL_CITIES, ...cities.map(({ id, name }) => ({ value: id, label: name }))]}
+        options={cityOptions}
         value={cityId}
         onChange={onCityChange}
       />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { AdminSummary } from '../../types/api';
+import { formatQuantity } from '../../utils/text';
 import { MenuRow, RowGroup, Section } from '../common';
 
 interface ConsoleMenuProps {
@@ -15,9 +16,32 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
     <Section title="Manage">
       <RowGroup>
         <MenuRow
+          icon="albums-outline"
+          label="Collections"
+          value={`${summary.activeCollectionCount} active`}
+          onPress={() => navigation.navigate('ManagedCollections', { cityId })}
+        />
+        <MenuRow
           icon="time-outline"
           label="Slot templates"
           onPress={() => navigation.navigate('SlotTemplates', { cityId })}
+        />
+        <MenuRow
+          icon="people-outline"
+          label="Guides and roles"
+          value={formatQuantity(summary.guideCount, 'guide')}
+          onPress={() => navigation.navigate('UserRoles')}
+        />
+        <MenuRow
+          icon="home-outline"
+          label="Live listings"
+          onPress={() => navigation.navigate('PublishedListings', { cityId })}
+        />
+        <MenuRow
+          icon="map-outline"
+          label="Cities"
+          value={`${summary.activeCityCount} active`}
+          onPress={() => navigation.navigate('ManagedCities')}
         />
         <MenuRow
           icon="reader-outline"

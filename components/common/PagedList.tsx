@@ -19,6 +19,8 @@ interface PagedListProps<Item> {
   /** Follows the last item. */
   footer?: ReactNode;
   skeleton?: ReactNode;
+  /** Replaces `query.refetch` for pull to refresh, on a screen that shows other queries too. */
+  onRefresh?: () => Promise<unknown>;
   /** Extra space after the last item, for a button that floats over the list. */
   bottomClearance?: number;
 }
@@ -57,9 +59,10 @@ export function PagedList<Item extends { id: string }>({
   footer,
   skeleton,
   bottomClearance = 0,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const insets = useScreenInsets();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
 
   function loadNextPage(): void {
     if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

@@ -1,9 +1,13 @@
 import MaskedView from '@react-native-masked-view/masked-view';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAppMode } from '../../contexts/AppModeContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import type { IconName } from '../../types/display';
 import type { TabParamList } from '../../types/navigation';
+import { FIRST_TABS, getTabMode } from '../../utils/tabs';
 import { AppText, GradientFill, Icon, Touchable } from '../common';
 
 const ICON_SIZE = 24;
@@ -19,6 +23,10 @@ const TABS: Record<keyof TabParamList, TabAppearance> = {
   Saved: { label: 'Saved', icon: 'heart-outline', selectedIcon: 'heart' },
   Visits: { label: 'Visits', icon: 'calendar-outline', selectedIcon: 'calendar' },
   Payments: { label: 'Payments', icon: 'wallet-outline', selectedIcon: 'wallet' },
+  OwnerOverview: { label: 'Overview', icon: 'grid-outline', selectedIcon: 'grid' },
+  OwnerListings: { label: 'Listings', icon: 'business-outline', selectedIcon: 'business' },
+  OwnerLeases: { label: 'Leases', icon: 'document-text-outline', selectedIcon: 'document-text' },
+  OwnerRent: { label: 'Rent', icon: 'wallet-outline', selectedIcon: 'wallet' },
   Account: { label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
 };
 
@@ -32,15 +40,27 @@ function GradientIcon({ name }: { name: IconName }): ReactNode {
   );
 }
 
+/** The navigator holds the tabs of both modes, so any tab can be linked to. The bar shows one mode. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { mode } = useAppMode();
+  const isFocused = useIsFocused();
+  const selectedName = state.routes[state.index]?.name;
+  const visibleMode = getTabMode(selectedName) ?? mode;
+  const visibleRoutes = state.routes.filter(
+    ({ name }) => (getTabMode(name) ?? visibleMode) === visibleMode
+  );
+
+  const firstTab = FIRST_TABS[visibleMode];
+  useBackButton(isFocused && selectedName !== firstTab, () => navigation.navigate(firstTab));
+
   return (
     <View
       role="tablist"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}
       className="flex-row border-t border-border bg-surface px-2">
-      {state.routes.map((route, index) => {
+      {visibleRoutes.map((route) => {
         const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
-        const isSelected = index === state.index;
+        const isSelected = route.name === selectedName;
 
         function selectTab(): void {
           navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });

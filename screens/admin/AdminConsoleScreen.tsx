@@ -2,12 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { ConsoleHero } from '../../components/admin/ConsoleHero';
 import { ConsoleMenu } from '../../components/admin/ConsoleMenu';
 import { ConsoleQueues } from '../../components/admin/ConsoleQueues';
-import { ListSkeleton, QueryView, Screen, ScrollContent } from '../../components/common';
+import { NextToVerifySection } from '../../components/admin/NextToVerifySection';
+import { ListSkeleton, Notice, QueryView, Screen, ScrollContent } from '../../components/common';
+import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
 import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
-import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
+import type { AppScreenProps } from '../../types/navigation';
 
-export function AdminConsoleScreen(): ReactNode {
+export function AdminConsoleScreen({ navigation }: AppScreenProps<'AdminConsole'>): ReactNode {
   const [cityId, setCityId] = useState<string>();
   const summaryQuery = useAdminSummary(cityId);
   const refreshQueries = useRefreshPrivateQueries();
@@ -21,7 +23,15 @@ export function AdminConsoleScreen(): ReactNode {
           {(summary) => (
             <>
               {summary.urgentVisit && <UrgentVisitAlert visit={summary.urgentVisit} />}
+              {summary.activeCityCount === 0 && (
+                <Notice
+                  tone="warning"
+                  message="No one can list or search until a city is active."
+                  action={{ label: 'Add city', onPress: () => navigation.navigate('CityEditor') }}
+                />
+              )}
               <ConsoleQueues cityId={cityId} summary={summary} />
+              <NextToVerifySection cityId={cityId} />
               <ConsoleMenu cityId={cityId} summary={summary} />
             </>
           )}

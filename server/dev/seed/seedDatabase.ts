@@ -11,6 +11,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedCatalog(seed);
   await seedCollections(seed);
   await seedBookings(seed);
+  await seedVerification(seed);
   await seedTickets(seed);
 }
 

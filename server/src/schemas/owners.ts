@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { PROPERTY_STATUSES } from '../domain/listings.js';
 import { idSchema, instantSchema, paiseSchema } from './common.js';
 import { listingActionsSchema } from './listingEdits.js';
 import { listingEntrySchema } from './listingEntries.js';
@@ -14,7 +13,14 @@ export const ownedListingQuerySchema = instantPageQuerySchema.extend({
 export type OwnedListingQuery = z.infer<typeof ownedListingQuerySchema>;
 
 const listingCountsSchema = z
-  .record(z.enum(PROPERTY_STATUSES), z.int())
+  .object({
+    draft: z.int(),
+    pending: z.int(),
+    verified: z.int(),
+    rejected: z.int(),
+    rented: z.int(),
+    archived: z.int(),
+  })
   .meta({ id: 'ListingCounts' });
 export type ListingCounts = z.infer<typeof listingCountsSchema>;
 

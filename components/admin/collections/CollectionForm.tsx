@@ -1,0 +1,93 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useSaveCollection } from '../../../hooks/useManagedCollections';
+import { showFieldErrors } from '../../../services/formErrors';
+import type { ManagedCollection } from '../../../types/api';
+import {
+  ActionBar,
+  Button,
+  FormTextField,
+  RowGroup,
+  ScrollContent,
+  SwitchRow,
+  UnsavedInputGuard,
+} from '../../common';
+import { ChosenHomes } from './ChosenHomes';
+import { HomePicker } from './HomePicker';
+
+interface CollectionFormProps {
+  cityId: string;
+  /** Undefined for a new collection. */
+  collection: ManagedCollection | undefined;
+  onSaved: () => void;
+}
+
+export function CollectionForm({ cityId, collection, onSaved }: CollectionFormProps): ReactNode {
+  const [id] = useState(() => collection?.id ?? randomUUID());
+  const [isPickingHomes, setIsPickingHomes] = useState(false);
+  const saving = useSaveCollection(collection === undefined);
+  const form = useForm({
+    defaultValues: {
+      title: collection?.title ?? '',
+      active: collection?.active ?? true,
+      homes: collection?.homes ?? [],
+    },
+  });
+  const activeField = useController({ control: form.control, name: 'active' }).field;
+  const homesField = useController({ control: form.control, name: 'homes' }).field;
+
+  const submitForm = form.handleSubmit(({ homes, ...values }) =>
+    saving.mutate(
+      { ...values, id, cityId, propertyIds: homes.map((home) => home.id) },
+      { onSuccess: onSaved, onError: (error) => showFieldErrors(form, error) }
+    )
+  );
+
+  return (
+    <>
+      {isPickingHomes ? (
+        <HomePicker
+          cityId={cityId}
+          homes={homesField.value}
+          onChange={homesField.onChange}
+          onDone={() => setIsPickingHomes(false)}
+        />
+      ) : (
+        <>
+          <ScrollContent>
+            <FormTextField
+              control={form.control}
+              name="title"
+              label="Title"
+              placeholder="Near the metro"
+            />
+            <RowGroup>
+              <SwitchRow
+                label="Active"
+                description="Tenants in this city see it on Home."
+                value={activeField.value}
+                onChange={activeField.onChange}
+              />
+            </RowGroup>
+            <ChosenHomes
+              homes={homesField.value}
+              onChange={homesField.onChange}
+              onAdd={() => setIsPickingHomes(true)}
+            />
+          </ScrollContent>
+          <ActionBar offlineMessage="Reconnect to save this collection.">
+            <Button
+              requiresConnection
+              label="Save collection"
+              isLoading={saving.isPending}
+              onPress={submitForm}
+              className="flex-1"
+            />
+          </ActionBar>
+        </>
+      )}
+      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+    </>
+  );
+}

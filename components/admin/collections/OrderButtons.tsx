@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../common';
+
+interface OrderButtonsProps {
+  /** Names the item for screen readers. */
+  title: string;
+  index: number;
+  itemCount: number;
+  disabled?: boolean;
+  onMove: (toIndex: number) => void;
+}
+
+export function OrderButtons({
+  title,
+  index,
+  itemCount,
+  disabled = false,
+  onMove,
+}: OrderButtonsProps): ReactNode {
+  return (
+    <View className="flex-row">
+      <IconButton
+        variant="plain"
+        color="primary"
+        icon="arrow-up"
+        label={`Move ${title} up`}
+        disabled={disabled || index === 0}
+        onPress={() => onMove(index - 1)}
+      />
+      <IconButton
+        variant="plain"
+        color="primary"
+        icon="arrow-down"
+        label={`Move ${title} down`}
+        disabled={disabled || index === itemCount - 1}
+        onPress={() => onMove(index + 1)}
+      />
+    </View>
+  );
+}

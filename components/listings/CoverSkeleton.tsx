@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ListSkeleton, Skeleton } from '../common';
+
+/** The loading state of a screen that has a cover photo above its cards. */
+export function CoverSkeleton(): ReactNode {
+  return (
+    <View className="gap-3 px-gutter pt-1">
+      <Skeleton className="h-44 rounded-sheet" />
+      <Skeleton className="h-6 w-3/4 rounded-full" />
+      <ListSkeleton rowCount={3} className="" />
+    </View>
+  );
+}

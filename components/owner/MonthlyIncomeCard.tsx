@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMonthlyIncome } from '../../hooks/useOwner';
+import { formatRupees } from '../../utils/money';
+import { formatMonth, shiftMonth } from '../../utils/months';
+import { AppText, Card, Divider, FigureRow, IconButton } from '../common';
+
+interface MonthlyIncomeCardProps {
+  month: string;
+  onMonthChange: (month: string) => void;
+}
+
+function formatLoadedAmount(amountPaise: number | undefined): string {
+  return amountPaise === undefined ? '–' : formatRupees(amountPaise);
+}
+
+export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardProps): ReactNode {
+  const income = useMonthlyIncome(month).data;
+
+  return (
+    <Card className="px-4 pb-3">
+      <View className="-mx-3 flex-row items-center justify-between">
+        <IconButton
+          variant="plain"
+          color="primary"
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
+        <AppText role="heading" aria-live="polite" variant="subheading">
+          {formatMonth(month)}
+        </AppText>
+        <IconButton
+          variant="plain"
+          color="primary"
+          icon="chevron-forward"
+          label="Next month"
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
+        />
+      </View>
+      <View className="gap-3">
+        <Divider />
+        <FigureRow
+          figures={[
+            { label: 'Rent received', value: formatLoadedAmount(income?.rentReceivedPaise) },
+            { label: 'Deposits', value: formatLoadedAmount(income?.depositsReceivedPaise) },
+            { label: 'Still due', value: formatLoadedAmount(income?.unpaidPaise) },
+          ]}
+        />
+      </View>
+    </Card>
+  );
+}

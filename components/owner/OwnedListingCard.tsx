@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { PROPERTY_STATUSES } from '../../constants/listings';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { OwnedListing } from '../../types/api';
+import { formatLocalityAndRent } from '../../utils/listingEntries';
+import { Notice, RemoteImage } from '../common';
+import { ListingRowCard } from './ListingRowCard';
+
+interface OwnedListingCardProps {
+  listing: OwnedListing;
+  hasLocalChanges: boolean;
+}
+
+export function OwnedListingCard({ listing, hasLocalChanges }: OwnedListingCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const params = { propertyId: listing.id };
+  const isDraft = listing.status === 'draft';
+
+  function openWizard(): void {
+    navigation.navigate('ListingWizard', params);
+  }
+
+  return (
+    <ListingRowCard
+      photo={<RemoteImage image={listing.cover} className="flex-1" />}
+      badge={PROPERTY_STATUSES[listing.status]}
+      title={listing.title}
+      subtitle={formatLocalityAndRent(listing) || 'No address yet'}
+      onPress={() => navigation.navigate('PropertyDashboard', params)}>
+      {listing.rejectReason !== null && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          message={listing.rejectReason}
+          action={{ label: 'Fix', onPress: openWizard }}
+        />
+      )}
+      {isDraft && !hasLocalChanges && (
+        <Notice
+          tone="info"
+          icon="create-outline"
+          message={`Step ${listing.nextStep} of 6 is next.`}
+          action={{ label: 'Continue', onPress: openWizard }}
+        />
+      )}
+      {hasLocalChanges && (
+        <Notice
+          tone="warning"
+          icon="phone-portrait-outline"
+          message="Some changes are only on this phone."
+          action={{ label: 'Continue', onPress: openWizard }}
+        />
+      )}
+    </ListingRowCard>
+  );
+}

@@ -1,0 +1,45 @@
+import { Fragment, type ReactNode } from 'react';
+import type { PagedQuery } from '../../../hooks/usePagedQuery';
+import type { IconName } from '../../../types/display';
+import { Button, IconTile, ListRow, ListSkeleton, QueryView, RowGroup } from '../../common';
+
+interface PagedRowGroupProps<Item> {
+  query: PagedQuery<Item>;
+  renderItem: (item: Item) => ReactNode;
+  emptyState: { icon: IconName; title: string; message: string };
+}
+
+/** A short paged list inside a scrolling screen, where `PagedList` cannot be nested. */
+export function PagedRowGroup<Item extends { id: string }>({
+  query,
+  renderItem,
+  emptyState,
+}: PagedRowGroupProps<Item>): ReactNode {
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton rowCount={1} className="" />}>
+      {({ items }) => (
+        <RowGroup>
+          {items.length === 0 && (
+            <ListRow
+              leading={<IconTile icon={emptyState.icon} tone="muted" />}
+              title={emptyState.title}
+              subtitle={emptyState.message}
+            />
+          )}
+          {items.map((item) => (
+            <Fragment key={item.id}>{renderItem(item)}</Fragment>
+          ))}
+          {query.hasNextPage && (
+            <Button
+              requiresConnection
+              variant="text"
+              label="Show more"
+              isLoading={query.isFetchingNextPage}
+              onPress={query.fetchNextPage}
+            />
+          )}
+        </RowGroup>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,61 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { FORM_MUTATION_META } from '../services/formErrors';
+import {
+  createCollection,
+  deleteCollection,
+  editCollection,
+  listManagedCollections,
+  reorderCollections,
+  type CollectionSave,
+} from '../services/managedCollections';
+import type { ManagedCollection } from '../types/api';
+
+function getCollectionsKey(cityId: string): string[] {
+  return ['admin', 'collections', cityId];
+}
+
+export function useManagedCollections(cityId: string): UseQueryResult<ManagedCollection[]> {
+  return useQuery({
+    queryKey: getCollectionsKey(cityId),
+    queryFn: () => listManagedCollections(cityId),
+  });
+}
+
+export function useSaveCollection(
+  isNew: boolean
+): UseMutationResult<ManagedCollection, Error, CollectionSave> {
+  return useMutation({
+    meta: FORM_MUTATION_META,
+    mutationFn: isNew ? createCollection : editCollection,
+  });
+}
+
+export function useDeleteCollection(): UseMutationResult<void, Error, string> {
+  return useMutation({ mutationFn: deleteCollection });
+}
+
+/** Shows the new order at once. The refresh after a failure restores the stored order. */
+export function useReorderCollections(
+  cityId: string
+): UseMutationResult<void, Error, ManagedCollection[]> {
+  const queryClient = useQueryClient();
+  const queryKey = getCollectionsKey(cityId);
+
+  return useMutation({
+    mutationFn: (collections) =>
+      reorderCollections(
+        cityId,
+        collections.map(({ id }) => id)
+      ),
+    async onMutate(collections) {
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, collections);
+    },
+  });
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  Button,
+  EmptyView,
+  PagedList,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from '../../components/common';
+import { ListingStatusTabs } from '../../components/owner/ListingStatusTabs';
+import { LocalDraftList } from '../../components/owner/LocalDraftList';
+import { OwnedListingCard } from '../../components/owner/OwnedListingCard';
+import { useLocalDrafts } from '../../hooks/useLocalDrafts';
+import { useOpenPrivateRoute } from '../../hooks/useOpenPrivateRoute';
+import { useOwnedListings } from '../../hooks/useOwner';
+import type { PropertyStatus } from '../../types/api';
+import type { TabScreenProps } from '../../types/navigation';
+
+export function OwnerListingsScreen({
+  navigation,
+  route,
+}: TabScreenProps<'OwnerListings'>): ReactNode {
+  const status = route.params?.status;
+  const openPrivateRoute = useOpenPrivateRoute();
+  const listingsQuery = useOwnedListings(status);
+  const localDrafts = useLocalDrafts();
+
+  const showsDrafts = status === undefined || status === 'draft';
+  // Offline with nothing cached, the server's list is missing, so every local draft needs a row.
+  const isListUnavailable = listingsQuery.isPaused && !listingsQuery.data;
+  const unlistedDrafts = localDrafts.filter(
+    (draft) => showsDrafts && (isListUnavailable || !draft.isOnServer)
+  );
+  const hasOnlyLocalDrafts =
+    unlistedDrafts.length > 0 && (isListUnavailable || listingsQuery.data?.items.length === 0);
+
+  function openWizard(): void {
+    openPrivateRoute({ name: 'ListingWizard', params: {} });
+  }
+
+  function selectStatus(newStatus: PropertyStatus | undefined): void {
+    navigation.setParams({ status: newStatus });
+  }
+
+  const emptyView = status ? (
+    <EmptyView
+      illustration="noResults"
+      title={`No ${status} listings`}
+      message="None of your homes has this status."
+      action={{ label: 'Show all', variant: 'tonal', onPress: () => selectStatus(undefined) }}
+    />
+  ) : (
+    <EmptyView
+      illustration="noListings"
+      title="No listings yet"
+      message="List your home in six short steps, and pay no brokerage."
+      action={{ label: 'List your home', onPress: openWizard }}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        variant="tab"
+        title="My listings"
+        trailing={<Button size="small" icon="add" label="Add property" onPress={openWizard} />}
+      />
+      <View className="px-gutter pb-2">
+        <ListingStatusTabs
+          status={status}
+          listingCounts={listingsQuery.data?.firstPage?.listingCounts}
+          onChange={selectStatus}
+        />
+      </View>
+      {hasOnlyLocalDrafts ? (
+        <ScrollContent onRefresh={listingsQuery.refetch}>
+          <LocalDraftList drafts={unlistedDrafts} />
+        </ScrollContent>
+      ) : (
+        <PagedList
+          key={status}
+          query={listingsQuery}
+          header={<LocalDraftList drafts={unlistedDrafts} />}
+          renderItem={(listing) => (
+            <OwnedListingCard
+              listing={listing}
+              hasLocalChanges={localDrafts.some(({ id }) => id === listing.id)}
+            />
+          )}
+          emptyView={emptyView}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card, QueryView, Screen, ScrollContent, Skeleton } from '../../components/common';
+import { FirstListingInvitation } from '../../components/owner/FirstListingInvitation';
+import {
+  ListingCountsSection,
+  OverdueSection,
+  ToSignSection,
+} from '../../components/owner/OverviewSections';
+import { OwnerHero } from '../../components/owner/OwnerHero';
+import { RentChartCard } from '../../components/owner/RentChartCard';
+import { useOwnerOverview } from '../../hooks/useOwner';
+import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
+import type { OwnerOverview } from '../../types/api';
+
+function OverviewSkeleton(): ReactNode {
+  return (
+    <View className="gap-3 p-4">
+      <Skeleton className="h-4 w-1/2 rounded-full" />
+      <Skeleton className="h-8 w-2/5 rounded-full" />
+      <Skeleton className="h-32 rounded-input" />
+    </View>
+  );
+}
+
+function renderOverview(overview: OwnerOverview): ReactNode {
+  const hasListings = Object.values(overview.listingCounts).some(
+    (listingCount) => listingCount > 0
+  );
+  if (!hasListings) return <FirstListingInvitation />;
+
+  return (
+    <>
+      <RentChartCard months={overview.months} />
+      <ToSignSection overview={overview} />
+      <OverdueSection overview={overview} />
+      <ListingCountsSection overview={overview} />
+    </>
+  );
+}
+
+export function OwnerOverviewScreen(): ReactNode {
+  const overviewQuery = useOwnerOverview();
+  const refreshQueries = useRefreshPrivateQueries();
+  const content = (
+    <QueryView query={overviewQuery} skeleton={<OverviewSkeleton />}>
+      {renderOverview}
+    </QueryView>
+  );
+
+  return (
+    <Screen>
+      <ScrollContent
+        hero={<OwnerHero firstName={overviewQuery.data?.firstName} />}
+        onRefresh={refreshQueries}>
+        {/* The loading and error states overlap the hero, so they need a card behind them. */}
+        {overviewQuery.data ? (
+          content
+        ) : (
+          <Card size="large" className="">
+            {content}
+          </Card>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

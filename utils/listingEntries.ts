@@ -1,0 +1,8 @@
+import type { ListingEntry } from '../types/api';
+import { formatRupees } from './money';
+
+/** `HSR Layout · ₹20,000 /month`, without the parts that a draft does not have yet. */
+export function formatLocalityAndRent({ locality, rentPaise }: ListingEntry): string {
+  const rent = rentPaise !== null && `${formatRupees(rentPaise)}\u00A0/month`;
+  return [locality, rent].filter(Boolean).join(' · ');
+}
