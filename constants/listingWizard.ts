@@ -32,7 +32,14 @@ export const PHOTOS_STEP = 3;
 export const LAST_STEP = 6;
 export const STEP_NUMBERS: ListingStep[] = [1, 2, 3, 4, 5, 6];
 
-export const WIZARD_STEPS: Record<ListingStep, { name: string; fields: ListingFieldName[] }> = {
+interface WizardStep {
+  name: string;
+  /** For the header, if `name` is too long for it. */
+  shortName?: string;
+  fields: ListingFieldName[];
+}
+
+export const WIZARD_STEPS: Record<ListingStep, WizardStep> = {
   1: {
     name: 'Basics',
     fields: [
@@ -51,6 +58,7 @@ export const WIZARD_STEPS: Record<ListingStep, { name: string; fields: ListingFi
   3: { name: 'Photos', fields: [] },
   4: {
     name: 'Rent and deposit',
+    shortName: 'Rent',
     fields: ['rentPaise', 'depositPaise', 'tokenPaise', 'maintenancePaise'],
   },
   5: { name: 'Amenities', fields: ['furnishing', 'amenities', 'houseRules'] },

@@ -23,6 +23,7 @@ import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
 import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
+import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
 import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
 import { ComparisonScreen } from '../screens/saved/ComparisonScreen';
 import { CityPickerScreen } from '../screens/search/CityPickerScreen';
@@ -52,6 +53,7 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Stack.Screen name="ListingWizard" component={ListingWizardScreen} />
         <Stack.Screen name="PropertyDashboard" component={PropertyDashboardScreen} />
         <Stack.Screen name="VisitBooking" component={VisitBookingScreen} />
         <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />

@@ -2,6 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { PROPERTY_TYPES } from '../constants/listings';
 import { SORT_OPTIONS } from '../constants/search';
+import { STEP_NUMBERS } from '../constants/listingWizard';
 import type { AppStackParamList } from '../types/navigation';
 import { getKeys } from '../utils/arrays';
 
@@ -53,6 +54,10 @@ export const linking: LinkingOptions<AppStackParamList> = {
       SignIn: 'sign-in',
       TermsOfUse: 'terms',
       Privacy: 'privacy',
+      ListingWizard: {
+        path: 'listings/edit/:propertyId?',
+        parse: { step: (text) => STEP_NUMBERS.find((step) => step === Number(text)) },
+      },
       PropertyDashboard: 'owner/listings/:propertyId',
       AdminConsole: 'admin',
       AdminActionLog: 'admin/actions',

@@ -3,6 +3,7 @@ import type { DraftPhoto, ListingDraft, ListingFormValues } from '../../types/li
 import { getKeys, moveItem } from '../../utils/arrays';
 import { pickFields } from '../../utils/listingForm';
 import { getStepParts } from '../../utils/listingValidation';
+import { createDraftFromListing } from './draftState';
 
 /** Fields of one step depend on each other, so an edit clears the server's errors for its whole step. */
 export function setDraftValues(
@@ -18,6 +19,11 @@ export function setDraftValues(
     values: { ...draft.values, ...values },
     serverErrors: pickFields(draft.serverErrors, keptParts),
   };
+}
+
+/** Drops every edit that the server does not have. */
+export function revertDraft(draft: ListingDraft): ListingDraft {
+  return draft.serverListing ? createDraftFromListing(draft.serverListing) : draft;
 }
 
 export function addDraftPhoto(draft: ListingDraft, photo: DraftPhoto): ListingDraft {
