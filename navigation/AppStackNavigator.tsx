@@ -19,12 +19,16 @@ import { TicketQueueScreen } from '../screens/admin/TicketQueueScreen';
 import { UserRolesScreen } from '../screens/admin/UserRolesScreen';
 import { VerificationQueueScreen } from '../screens/admin/VerificationQueueScreen';
 import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
+import { FailedRefundsScreen } from '../screens/admin/FailedRefundsScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
 import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
 import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
+import { PaymentListScreen } from '../screens/payments/PaymentListScreen';
+import { PaymentReceiptScreen } from '../screens/payments/PaymentReceiptScreen';
+import { RentScheduleScreen } from '../screens/payments/RentScheduleScreen';
 import { ComparisonScreen } from '../screens/saved/ComparisonScreen';
 import { CityPickerScreen } from '../screens/search/CityPickerScreen';
 import { ListingDetailScreen } from '../screens/search/ListingDetailScreen';
@@ -53,6 +57,9 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Stack.Screen name="PaymentList" component={PaymentListScreen} />
+        <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
+        <Stack.Screen name="RentSchedule" component={RentScheduleScreen} />
         <Stack.Screen name="ListingWizard" component={ListingWizardScreen} />
         <Stack.Screen name="PropertyDashboard" component={PropertyDashboardScreen} />
         <Stack.Screen name="VisitBooking" component={VisitBookingScreen} />
@@ -69,6 +76,7 @@ export function AppStackNavigator(): ReactNode {
         screenLayout={({ children }) => <RoleGate requiredRole="admin">{children}</RoleGate>}>
         <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
         <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
+        <Stack.Screen name="FailedRefunds" component={FailedRefundsScreen} />
         <Stack.Screen name="VerificationQueue" component={VerificationQueueScreen} />
         <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
         <Stack.Screen name="PublishedListings" component={PublishedListingsScreen} />

@@ -9,6 +9,7 @@ import { OwnerLeasesScreen } from '../screens/owner/OwnerLeasesScreen';
 import { OwnerListingsScreen } from '../screens/owner/OwnerListingsScreen';
 import { OwnerOverviewScreen } from '../screens/owner/OwnerOverviewScreen';
 import { OwnerRentScreen } from '../screens/owner/OwnerRentScreen';
+import { PaymentsScreen } from '../screens/payments/PaymentsScreen';
 import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
 import { isPrivateQuery } from '../services/queryClient';
@@ -82,6 +83,15 @@ export function TabNavigator(): ReactNode {
         <Tab.Screen name="OwnerLeases" component={OwnerLeasesScreen} />
         <Tab.Screen name="OwnerRent" component={OwnerRentScreen} />
       </Tab.Group>
+      <Tab.Screen
+        name="Payments"
+        component={PaymentsScreen}
+        layout={requireSession({
+          tabTitle: 'Payments',
+          illustration: 'noPayments',
+          message: 'Pay your token, deposit and rent, and keep every receipt in one place.',
+        })}
+      />
       <Tab.Screen
         name="Account"
         component={AccountScreen}
