@@ -22,6 +22,10 @@ import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
 import { FailedRefundsScreen } from '../screens/admin/FailedRefundsScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AgreementScreen } from '../screens/booking/AgreementScreen';
+import { BookingProgressScreen } from '../screens/booking/BookingProgressScreen';
+import { BookingsScreen } from '../screens/booking/BookingsScreen';
+import { NewBookingScreen } from '../screens/booking/NewBookingScreen';
 import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
 import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
@@ -57,6 +61,10 @@ export function AppStackNavigator(): ReactNode {
       <Stack.Group screenLayout={({ children }) => <SessionGate>{children}</SessionGate>}>
         <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         <Stack.Screen name="PersonalDetails" component={PersonalDetailsScreen} />
+        <Stack.Screen name="NewBooking" component={NewBookingScreen} />
+        <Stack.Screen name="Bookings" component={BookingsScreen} />
+        <Stack.Screen name="BookingProgress" component={BookingProgressScreen} />
+        <Stack.Screen name="Agreement" component={AgreementScreen} />
         <Stack.Screen name="PaymentList" component={PaymentListScreen} />
         <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
         <Stack.Screen name="RentSchedule" component={RentScheduleScreen} />

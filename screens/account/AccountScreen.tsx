@@ -39,6 +39,11 @@ export function AccountScreen(): ReactNode {
         )}
         <RowGroup>
           <MenuRow
+            icon="document-text-outline"
+            label="Bookings and agreements"
+            onPress={() => navigation.navigate('Bookings')}
+          />
+          <MenuRow
             icon="person-outline"
             label="Name and phone"
             onPress={() => navigation.navigate('PersonalDetails')}

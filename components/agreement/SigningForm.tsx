@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useSignAgreement } from '../../hooks/useAgreement';
+import { showFieldErrors } from '../../services/formErrors';
+import type { Agreement } from '../../types/api';
+import { formatDateTime } from '../../utils/dates';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  Checkbox,
+  FormTextField,
+  Notice,
+  ScrollContent,
+  Section,
+  UnsavedInputGuard,
+} from '../common';
+import { AgreementSummaryCard } from './AgreementSummaryCard';
+import { DownloadAgreementButton } from './DownloadAgreementButton';
+
+interface SigningFormProps {
+  agreement: Agreement;
+}
+
+export function SigningForm({ agreement }: SigningFormProps): ReactNode {
+  const signing = useSignAgreement(agreement.id);
+  const form = useForm({ defaultValues: { signName: '', consent: false } });
+  const { errors, isDirty } = form.formState;
+  const isTenant = agreement.role === 'tenant';
+
+  const submitForm = form.handleSubmit(
+    ({ signName }) =>
+      signing.mutate(
+        { signName, consent: true },
+        { onError: (error) => showFieldErrors(form, error) }
+      ),
+    // On a small phone the fields start below the fold. Focus scrolls them and their error into view.
+    () => form.setFocus('signName')
+  );
+
+  return (
+    <>
+      <ScrollContent>
+        <AgreementSummaryCard agreement={agreement} />
+        <Section
+          title="Your signature"
+          trailing={
+            agreement.signBy !== null && (
+              <AppText
+                variant="caption"
+                color="textSecondary">{`By ${formatDateTime(agreement.signBy)}`}</AppText>
+            )
+          }>
+          <FormTextField
+            control={form.control}
+            name="signName"
+            label="Type your full name"
+            autoCapitalize="words"
+            autoCorrect={false}
+            enterKeyHint="done"
+          />
+          <Controller
+            control={form.control}
+            name="consent"
+            rules={{ required: 'Tick the box to agree to the terms.' }}
+            render={({ field }) => (
+              <Checkbox
+                label="I have read the terms and agree that my typed name is my signature."
+                isChecked={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          {errors.consent && (
+            <AppText role="alert" variant="caption" color="danger">
+              {errors.consent.message}
+            </AppText>
+          )}
+          <Notice
+            message={`You can download the PDF after ${isTenant ? 'the owner signs' : 'you sign'}.`}
+          />
+        </Section>
+      </ScrollContent>
+      <ActionBar offlineMessage="Reconnect to sign.">
+        <DownloadAgreementButton agreement={agreement} />
+        <Button
+          requiresConnection
+          icon="create-outline"
+          label="Sign"
+          isLoading={signing.isPending}
+          onPress={submitForm}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedInputGuard hasUnsavedInput={isDirty} />
+    </>
+  );
+}

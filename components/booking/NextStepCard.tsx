@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useNextSteps } from '../../hooks/useBookings';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useOpenPrivateRoute } from '../../hooks/useOpenPrivateRoute';
+import { usePayDue } from '../../hooks/usePayDue';
+import type { BookingParty, NextStep } from '../../types/api';
+import type { IconName } from '../../types/display';
+import { getTargetRoute } from '../../utils/notificationTargets';
+import { Button, IconTile, ListRow, RowGroup } from '../common';
+
+const VISIBLE_STEP_COUNT = 3;
+
+const CATEGORY_ICONS: Record<NextStep['category'], IconName> = {
+  payment: 'time-outline',
+  document: 'create-outline',
+};
+
+interface NextStepRowProps {
+  step: NextStep;
+}
+
+function NextStepRow({ step }: NextStepRowProps): ReactNode {
+  const openPrivateRoute = useOpenPrivateRoute();
+  const { isOffline } = useConnectivity();
+  const { payDue, payingId } = usePayDue();
+  const { paymentId } = step;
+  const openTarget = (): void => openPrivateRoute(getTargetRoute(step));
+
+  return (
+    <ListRow
+      leading={
+        <IconTile
+          icon={CATEGORY_ICONS[step.category]}
+          tone={step.isOverdue ? 'danger' : 'warning'}
+        />
+      }
+      title={step.title}
+      subtitle={isOffline && paymentId ? `${step.subtitle}\nReconnect to pay` : step.subtitle}
+      onPress={openTarget}
+      action={
+        <Button
+          size="small"
+          label={step.actionLabel}
+          accessibilityLabel={`${step.actionLabel}: ${step.title}`}
+          requiresConnection={paymentId !== null}
+          isLoading={payingId !== null}
+          onPress={paymentId ? () => void payDue(paymentId) : openTarget}
+        />
+      }
+    />
+  );
+}
+
+interface NextStepCardProps {
+  /** Without it, the card has the user's steps both as tenant and as owner. */
+  party?: BookingParty;
+}
+
+/** Renders nothing for a guest, or for a user with no pending step. */
+export function NextStepCard({ party }: NextStepCardProps): ReactNode {
+  const steps = useNextSteps(party).slice(0, VISIBLE_STEP_COUNT);
+  if (steps.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {steps.map((step) => (
+        <NextStepRow key={`${step.kind}:${step.targetId}`} step={step} />
+      ))}
+    </RowGroup>
+  );
+}

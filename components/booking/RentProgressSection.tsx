@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Booking, Payment } from '../../types/api';
+import { describePendingStep } from '../../utils/bookings';
+import { formatDate } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { AppText, Card, FigureRow, Notice, Section } from '../common';
+
+const SEGMENT_CLASS_NAMES: Record<Payment['status'], string> = {
+  paid: 'bg-success',
+  overdue: 'bg-danger',
+  processing: 'bg-primary-soft',
+  failed: 'bg-border',
+  due: 'bg-border',
+};
+
+interface RentProgressSectionProps {
+  booking: Booking;
+}
+
+export function RentProgressSection({ booking }: RentProgressSectionProps): ReactNode {
+  const rentDues = booking.payments.filter((due) => due.type === 'rent' && due.voidedAt === null);
+  const pendingStep = describePendingStep(booking);
+
+  return (
+    <Section
+      title="Rent"
+      trailing={
+        <AppText
+          variant="label"
+          color="textSecondary">{`${booking.paidRentCount} of ${rentDues.length} paid`}</AppText>
+      }>
+      <Card className="gap-3.5 p-4">
+        <View aria-hidden className="h-1.5 flex-row gap-[3px]">
+          {rentDues.map((due) => (
+            <View
+              key={due.id}
+              className={`flex-1 rounded-full ${SEGMENT_CLASS_NAMES[due.status]}`}
+            />
+          ))}
+        </View>
+        <FigureRow
+          figures={[
+            { label: 'Monthly rent', value: formatRupees(booking.rentPaise) },
+            { label: 'Deposit', value: formatRupees(booking.depositPaise) },
+            { label: 'Last day', value: formatDate(booking.endDate) },
+          ]}
+        />
+        {pendingStep !== null && (
+          <Notice
+            icon="time-outline"
+            tone={booking.overduePaise > 0 ? 'danger' : 'muted'}
+            message={pendingStep}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,103 @@
+import { ACCOUNTS } from '../support/accounts';
+import { findSeededBooking } from '../support/bookings';
+import { expect, test } from '../support/fixtures';
+import { findSunlitFlat } from '../support/listings';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { completeCheckout } from '../support/payments';
+import { captureScreen } from '../support/screenshots';
+
+test('new booking', async ({ page, api, signInAs }) => {
+  const listing = await findSunlitFlat(api);
+  await signInAs(ACCOUNTS.newTenant);
+  await page.goto(`/homes/${listing.id}/book`);
+  await expect(page.getByText('What you pay')).toBeVisible();
+  await captureScreen(page, 'bookings/new');
+
+  await page.getByRole('button', { name: 'Refund policy' }).click();
+  await captureScreen(page, 'bookings/refund-policy');
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByText(/^Stamp duty is paid/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'bookings/new-terms');
+
+  await page.getByRole('button', { name: 'Pay token ₹5,000' }).click();
+  await completeCheckout(page, 'cancellation');
+  await expect(page.getByRole('timer')).toBeVisible();
+  await captureScreen(page, 'bookings/token-due');
+
+  await goOffline(page, api);
+  await expect(page.getByText('Reconnect to pay.')).toBeVisible();
+  await captureScreen(page, 'bookings/detail-offline');
+});
+
+test('refused booking', async ({ page, api, signInAs }) => {
+  const listing = await findSunlitFlat(api);
+  const booking = await findSeededBooking(await signInAs(ACCOUNTS.bookingTenant), 'tenant_to_sign');
+  await page.goto(`/homes/${listing.id}/book`);
+  await expect(page.getByText(/awaits its token/)).toBeVisible();
+  await captureScreen(page, 'bookings/new-blocked');
+
+  await page.goto(`/homes/${booking.propertyId}/book`);
+  await expect(page.getByText('Not available to book')).toBeVisible();
+  await captureScreen(page, 'bookings/new-unavailable');
+
+  await page.getByRole('button', { name: 'See other homes' }).click();
+  await expect(page.getByText('Pay your token')).toBeVisible();
+  await captureScreen(page, 'bookings/next-steps');
+});
+
+test('confirmed booking', async ({ page, signInAs }) => {
+  const booking = await findSeededBooking(await signInAs(ACCOUNTS.bookingTenant), 'tenant_to_sign');
+  await page.goto(`/bookings/${booking.id}`);
+  await expect(page.getByText('Your turn')).toBeVisible();
+  await captureScreen(page, 'bookings/confirmed');
+
+  await page.getByRole('button', { name: 'Cancel booking' }).click();
+  await captureScreen(page, 'bookings/cancel-sheet');
+});
+
+const LATER_STAGES = [
+  ['deposit-due', ACCOUNTS.depositTenant, 'payment_due'],
+  ['active', ACCOUNTS.activeTenant, 'active'],
+  ['overdue', ACCOUNTS.overdueTenant, 'active'],
+  ['cancelled', ACCOUNTS.formerTenant, 'cancelled'],
+  ['ended', ACCOUNTS.formerTenant, 'ended'],
+] as const;
+
+test('later stages', async ({ page, signInAs }) => {
+  test.slow();
+  for (const [captureName, email, stage] of LATER_STAGES) {
+    const booking = await findSeededBooking(await signInAs(email), stage);
+    await page.goto(`/bookings/${booking.id}`);
+    await expect(page.getByRole('button', { name: 'Get help with this booking' })).toBeVisible();
+    await captureScreen(page, `bookings/${captureName}`);
+  }
+});
+
+test('booking list', async ({ page, signInAs }) => {
+  await signInAs(ACCOUNTS.owner);
+  await page.goto('/profile');
+  await page.getByRole('button', { name: 'Bookings and agreements' }).click();
+  await expect(page.getByText('No bookings yet')).toBeVisible();
+  await captureScreen(page, 'bookings/list-empty');
+
+  await page.getByText('As owner').click();
+  await expect(page.getByText('To sign', { exact: true })).toBeVisible();
+  await captureScreen(page, 'bookings/list');
+
+  await page.getByText('To sign', { exact: true }).click();
+  await expect(page.getByText('Your turn')).toBeVisible();
+  await captureScreen(page, 'bookings/owner-to-sign');
+});
+
+test('loading and error', async ({ page, api, signInAs }) => {
+  const booking = await findSeededBooking(await signInAs(ACCOUNTS.activeTenant), 'active');
+  await stallRequests(page, api, '/bookings');
+  await page.goto(`/bookings/${booking.id}`);
+  await expect(page.getByRole('heading', { name: 'Booking', exact: true })).toBeVisible();
+  await captureScreen(page, 'bookings/detail-loading');
+
+  await failRequests(page, api, '/bookings');
+  await page.reload();
+  await expect(page.getByText('That did not load')).toBeVisible();
+  await captureScreen(page, 'bookings/detail-error');
+});

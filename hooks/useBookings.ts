@@ -1,0 +1,60 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useSession } from '../contexts/SessionContext';
+import {
+  cancelBooking,
+  getBooking,
+  listBookings,
+  listNextSteps,
+  type BookingListQuery,
+} from '../services/bookings';
+import { FORM_MUTATION_META } from '../services/formErrors';
+import type { Booking, BookingParty, BookingSummary, NextStep } from '../types/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const BOOKING_POLL_INTERVAL_MS = 10_000;
+const NEXT_STEPS_POLL_INTERVAL_MS = 60_000;
+
+export function useBookingList(
+  filter: Omit<BookingListQuery, 'cursor'>
+): PagedQuery<BookingSummary> {
+  return usePagedQuery({
+    queryKey: ['bookings', 'list', filter],
+    fetchPage: (cursor, signal) => listBookings({ ...filter, cursor }, signal),
+  });
+}
+
+/** Polls while a deadline runs, because the other party, a webhook or the deadline can change the booking. */
+export function useBooking(bookingId: string): UseQueryResult<Booking> {
+  return useQuery({
+    queryKey: ['bookings', bookingId],
+    queryFn: () => getBooking(bookingId),
+    refetchInterval: ({ state }) => (state.data?.expiresAt ? BOOKING_POLL_INTERVAL_MS : false),
+  });
+}
+
+export function useCancelBooking(bookingId: string): UseMutationResult<Booking, Error, string> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: FORM_MUTATION_META,
+    mutationFn: (reason) => cancelBooking(bookingId, reason),
+    onSuccess: (booking) => queryClient.setQueryData(['bookings', bookingId], booking),
+  });
+}
+
+/** Empty for a guest, and until the steps have loaded. */
+export function useNextSteps(party?: BookingParty): NextStep[] {
+  const { user } = useSession();
+  const { data = [] } = useQuery({
+    queryKey: ['nextSteps', user?.id, party],
+    queryFn: () => listNextSteps(party),
+    enabled: user !== null,
+    refetchInterval: NEXT_STEPS_POLL_INTERVAL_MS,
+  });
+  return data;
+}

@@ -1,0 +1,58 @@
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { createBooking, previewBooking, type LeaseChoice } from '../services/bookings';
+import type { BookingPreview } from '../types/api';
+import { useAppNavigation } from './useAppNavigation';
+import { usePayDue } from './usePayDue';
+
+export interface NewBookingFlow {
+  previewQuery: UseQueryResult<BookingPreview>;
+  choice: LeaseChoice;
+  changeChoice: (changes: LeaseChoice) => void;
+  /** Books on the terms of `preview`, opens the payment sheet, then opens the booking. */
+  bookAndPay: (preview: BookingPreview) => void;
+  isSubmitting: boolean;
+}
+
+export function useNewBooking(propertyId: string): NewBookingFlow {
+  const navigation = useAppNavigation();
+  const { payDue } = usePayDue();
+  const [choice, setChoice] = useState<LeaseChoice>({});
+  const [bookingId, setBookingId] = useState(() => randomUUID());
+
+  const previewQuery = useQuery({
+    queryKey: ['bookingPreview', propertyId, choice],
+    queryFn: () => previewBooking(propertyId, choice),
+    placeholderData: keepPreviousData,
+    // A cached preview could show terms that the owner has since changed.
+    gcTime: 0,
+  });
+
+  const submission = useMutation({
+    meta: { handledErrorCodes: ['listing_changed'] },
+    mutationFn: createBooking,
+    async onSuccess(booking) {
+      if (booking.canPay && booking.nextDue) await payDue(booking.nextDue.id);
+      if (navigation.isFocused()) navigation.replace('BookingProgress', { bookingId: booking.id });
+    },
+  });
+
+  return {
+    previewQuery,
+    choice,
+    changeChoice(changes) {
+      setChoice({ ...choice, ...changes });
+      // With the old id, a request that timed out would come back with its old terms.
+      setBookingId(randomUUID());
+    },
+    bookAndPay: ({ propertyVersion, leaseMonths, moveIn }) =>
+      submission.mutate({ id: bookingId, propertyId, propertyVersion, leaseMonths, moveIn }),
+    isSubmitting: submission.isPending || submission.isSuccess,
+  };
+}

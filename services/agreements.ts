@@ -1,0 +1,10 @@
+import type { Agreement, Signature } from '../types/api';
+import { callApi } from './httpClient';
+
+export function getAgreement(agreementId: string): Promise<Agreement> {
+  return callApi('get', '/agreements/{id}', { params: { id: agreementId } });
+}
+
+export function signAgreement(agreementId: string, signature: Signature): Promise<Agreement> {
+  return callApi('post', '/agreements/{id}/sign', { params: { id: agreementId }, body: signature });
+}
