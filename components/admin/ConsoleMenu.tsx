@@ -44,6 +44,12 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
           onPress={() => navigation.navigate('ManagedCities')}
         />
         <MenuRow
+          icon="arrow-undo-outline"
+          label="Failed refunds"
+          value={summary.failedRefundCount > 0 ? `${summary.failedRefundCount} to retry` : 'None'}
+          onPress={() => navigation.navigate('FailedRefunds')}
+        />
+        <MenuRow
           icon="reader-outline"
           label="Action log"
           onPress={() => navigation.navigate('AdminActionLog')}

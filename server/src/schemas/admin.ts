@@ -13,6 +13,7 @@ export const adminSummarySchema = z
     pendingListingCount: z.int(),
     openTicketCount: z.int().describe('In every city'),
     activeCollectionCount: z.int(),
+    failedRefundCount: z.int(),
     guideCount: z.int(),
     activeCityCount: z.int(),
   })

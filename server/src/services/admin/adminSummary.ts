@@ -16,6 +16,7 @@ export async function getAdminSummary(
     pendingListingCount: await countPendingListings(db, cityId),
     activeCollectionCount: await countActiveCollections(db, cityId),
     openTicketCount: await countOpenTickets(db),
+    failedRefundCount: await countFailedRefunds(db),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),
   };
