@@ -28,6 +28,15 @@ export function AccountScreen(): ReactNode {
         }>
         <AccountIdentity user={user} />
         <ModeSwitchCard />
+        {user.roles.includes('guide') && (
+          <RowGroup>
+            <MenuRow
+              icon="walk-outline"
+              label="Guide tasks"
+              onPress={() => navigation.navigate('GuideTasks')}
+            />
+          </RowGroup>
+        )}
         {user.roles.includes('admin') && (
           <RowGroup>
             <MenuRow
