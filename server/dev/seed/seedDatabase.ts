@@ -5,6 +5,7 @@ import { seedCollections } from './collections.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
 import { seedTickets } from './tickets.js';
+import { seedVerification } from './verification.js';
 
 async function seedDatabase(runtime: DevRuntime): Promise<void> {
   const seed = await createSeed(runtime);
