@@ -61,7 +61,7 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
 
   return (
     <>
-      <View aria-hidden={overlay === 'search'} className="flex-1">
+      <View testID="results" aria-hidden={overlay === 'search'} className="flex-1">
         {isMapShown && (
           <ResultsMap
             city={city}

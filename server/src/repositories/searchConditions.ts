@@ -5,7 +5,6 @@ import type { Bounds } from '../domain/search/clusters.js';
 import { toAmenityMask, type SearchFilters } from '../domain/search/filters.js';
 import { toSearchTerms } from '../domain/search/searchText.js';
 import { toContainsPattern } from './likePatterns.js';
-import { toContainsPattern } from './likePatterns.js';
 
 const TRIGRAM_LENGTH = 3;
 

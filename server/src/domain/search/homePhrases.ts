@@ -12,9 +12,9 @@ const AMENITY_PHRASES: Record<Amenity, string> = {
   parking: '(?:(?:car|bike|covered) )?parking',
   power_backup: '(?:power )?back[ -]?up|generator|inverter',
   wifi: 'wi[ -]?fi|internet',
-  water_24x7: '24(?:[x×*/]7| ?hours?| ?hrs?) water(?: supply)?',
+  water_24x7: '24(?:[x×*/-]7| ?hours?| ?hrs?) water(?: supply)?',
   gym: 'gym',
-  security: 'security|gated(?: community| society)?',
+  security: 'security(?! deposit)|gated(?: community| society)?',
   air_conditioning: String.raw`a[/.]?c|air[ -]?condition(?:ing|ed|er)`,
   balcony: 'balcony|balconies',
   geyser: 'geyser|hot water',
@@ -51,7 +51,7 @@ const BHK_RULES = [
 ];
 
 const PG_RULES = [
-  defineRule(`([1-6])${SHARING}`, ([count]) => ({ pgBedsPerRoom: [Number(count)] })),
+  defineRule(`([1-6])(?: beds?)?${SHARING}`, ([count]) => ({ pgBedsPerRoom: [Number(count)] })),
   defineRule(`single${SHARING}|private room`, { pgBedsPerRoom: [1] }),
   defineRule(`(?:double|twin)${SHARING}`, { pgBedsPerRoom: [2] }),
   defineRule(`triple${SHARING}`, { pgBedsPerRoom: [3] }),

@@ -38,9 +38,10 @@ function getLongName({ words, qualifiers }: Locality): string {
 
 function getNameCost(typed: Locality, candidate: Locality): number {
   const text = typed.words.join('');
-  // "Sector 2" alone names every Sector 2, unless a locality has exactly that name.
-  if (text === '' && candidate.words.length > 0) {
-    return typed.qualifiers.length > 1 ? PREFIX_COST : NO_MATCH;
+  if (text === '') {
+    const isSameName =
+      candidate.words.length === 0 && typed.qualifiers.length === candidate.qualifiers.length;
+    return isSameName ? 0 : NO_MATCH;
   }
   return Math.min(
     countTypos(text, candidate.words.join('')),
@@ -60,7 +61,12 @@ function getNameOrPrefixCost(typed: Locality, candidate: Locality): number {
   const isPrefix =
     typed.words.join('').length >= MIN_RESOLVED_PREFIX_LENGTH &&
     getLongName(candidate).startsWith(getTypedPrefix(typed, candidate));
-  return Math.min(getNameCost(typed, candidate), isPrefix ? PREFIX_COST : NO_MATCH);
+  // "Sector 2" alone names every Sector 2, unless a locality has exactly that name.
+  const isSubdivision = typed.words.length === 0 && typed.qualifiers.length > 1;
+  return Math.min(
+    getNameCost(typed, candidate),
+    isPrefix || isSubdivision ? PREFIX_COST : NO_MATCH
+  );
 }
 
 function getSuggestionCost(typed: Locality, candidate: Locality): number {

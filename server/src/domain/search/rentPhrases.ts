@@ -12,9 +12,10 @@ const AROUND_FRACTION = 0.2;
 const CURRENCY = String.raw`(?:₹|rs\.?|inr|rupees?)`;
 const NUMBER = String.raw`\d+(?:,\d{2,3})*(?:\.\d+)?`;
 const UNIT = '(?:k|thousand|lakhs?|lacs?|l)';
-const OTHER_MEASURE = String.raw`[.,]?\d| ?(?:sq|sft|km|mins|minute|year|yr|month\b|months|floor)`;
-const AMOUNT = String.raw`((?:${CURRENCY} ?)?${NUMBER}(?!${OTHER_MEASURE})(?: ?${UNIT})?)(?: ?/-| ${CURRENCY}(?! ?\d))?`;
+const OTHER_MEASURE = String.raw`[.,]?\d| ?(?:sq|sft|km|mins|minute|min walk|year|yr|month\b|months|floor)`;
+const AMOUNT = String.raw`((?:${CURRENCY} ?)?${NUMBER}(?!${OTHER_MEASURE})(?: ?${UNIT})?)(?: ?/-| ?${CURRENCY}(?! ?\d))?`;
 
+const OTHER_COST = '(?:(?:security )?deposit|advance|maintenance)';
 const MAX_PREFIX = String.raw`(?:under|below|within|up ?to|max(?:imum)?|less than|at most|not? (?:more than|above|over)|<=?)`;
 const MAX_SUFFIX = '(?:max|or less|or below|and below|tak|ke andar|se kam)';
 const MIN_PREFIX = String.raw`(?:above|over|more than|min(?:imum)?|at ?least|starting(?: from| at)?|from|>=?)`;
@@ -38,8 +39,13 @@ function readRange([firstText = '', secondText = '']: string[]): SearchFilters |
   const unit = /[a-z]*$/.exec(secondText)?.[0] ?? '';
   const firstInUnit = readRent(firstText + unit) ?? Infinity;
   const first = firstInUnit <= second ? firstInUnit : readRent(firstText);
-  if (first === undefined) return undefined;
-  return { rentMin: Math.min(first, second), rentMax: Math.max(first, second) };
+  return first === undefined ? undefined : { rentMin: first, rentMax: second };
+}
+
+/** "30k-20k" means the same as "20k-30k". */
+export function orderRentRange(filters: SearchFilters): SearchFilters {
+  const { rentMin = 0, rentMax = Infinity } = filters;
+  return rentMin > rentMax ? { ...filters, rentMin: rentMax, rentMax: rentMin } : filters;
 }
 
 /** An amount by itself is a budget, unless it looks like a house number or a PIN code. */
@@ -57,6 +63,9 @@ function defineRentRule(source: string, toFilters: (paise: number) => SearchFilt
 }
 
 export const RENT_RULES: PhraseRule[] = [
+  // These have no filter, and their amounts must not be read as the rent.
+  defineRule(`${OTHER_COST} (?:${MAX_PREFIX} ?|of )?${AMOUNT}`, {}),
+  defineRule(`(?:${MAX_PREFIX} ?)?${AMOUNT} ${OTHER_COST}`, {}),
   defineRule(`(?:between |from )?${AMOUNT} ?(?:-|to|and|se) ?${AMOUNT}(?: tak)?`, readRange),
   defineRentRule(`${MAX_PREFIX} ?(?:rent |budget )?${AMOUNT}`, (rentMax) => ({ rentMax })),
   defineRentRule(`${MIN_PREFIX} ?(?:rent |budget )?${AMOUNT}`, (rentMin) => ({ rentMin })),
@@ -66,5 +75,5 @@ export const RENT_RULES: PhraseRule[] = [
     rentMin: Math.round(paise * (1 - AROUND_FRACTION)),
     rentMax: Math.round(paise * (1 + AROUND_FRACTION)),
   })),
-  defineRule(AMOUNT, readBudget),
+  defineRule(String.raw`${AMOUNT}(?!-\d)`, readBudget),
 ];

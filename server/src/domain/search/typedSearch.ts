@@ -8,7 +8,7 @@ import { HOME_RULES } from './homePhrases.js';
 import type { Locality } from './localities.js';
 import { resolveLocalities } from './localityMatching.js';
 import { applyRules, defineRule, PHRASE_SEPARATOR } from './phraseRules.js';
-import { RENT_RULES } from './rentPhrases.js';
+import { orderRentRange, RENT_RULES } from './rentPhrases.js';
 import { SUBDIVISION_WORDS } from './searchText.js';
 
 const MAX_LOCALITY_WORD_COUNT = 6;
@@ -35,8 +35,8 @@ const FILLER_RULE = defineRule(
     '(?:no|without|zero) broker(?:age|s)?|(?:direct |by )?owners?|verified|available',
     '(?:per |a )?month(?:ly)?|pm|budget|price|rent(?:als?)?|lease|to[ -]?let',
     'homes?|rooms?|propert(?:y|ies)|accommodation|bachelors?|family|families|students?|working',
-    'i|am|want|need|looking|show|find|me|please|any|only|good|best|included',
-    'a|an|the|in|at|on|of|for|from|with|and|or|to|near|around|close',
+    'i|im|am|want|need|looking|show|find|me|please|any|only|good|best|included',
+    'a|an|the|in|at|on|for|from|with|and|or|to|near|around|close',
     'mein|ke|liye|paas|chahiye|ghar|kiraye|par',
   ].join('|'),
   {}
@@ -67,7 +67,8 @@ function prepareText(text: string): string {
 
 function splitPhrases(text: string): string[][] {
   return text
-    .replace(/[,/&+;]/g, PHRASE_SEPARATOR)
+    .replace(/[,!?]/g, ' ')
+    .replace(/[/&+;]/g, PHRASE_SEPARATOR)
     .split(PHRASE_SEPARATOR)
     .map((phrase) => phrase.split(' ').filter((word) => /[\p{L}\p{N}]/u.test(word)))
     .map((words) => words.map((word) => word.replaceAll('_', ' ')))
@@ -129,14 +130,15 @@ export function parseTypedSearch(text: string, vocabulary: SearchVocabulary): Pa
   const phrases = splitPhrases(remainingText);
   const extractions = phrases.map((words) => extractLocalities(words, vocabulary.localities));
   const names = [...new Set(extractions.flatMap((extraction) => extraction.names))];
-  const cityWords = vocabulary.cityNames.flatMap((name) => name.toLowerCase().split(' '));
+  // These are dropped only now, since a name can contain them: "East of Kailash", "Navi Mumbai".
+  const ignoredWords = ['of', ...vocabulary.cityNames.join(' ').toLowerCase().split(' ')];
   const keywords = extractions
     .flatMap(({ otherWords }) => otherWords)
-    .filter((word) => !cityWords.includes(word));
+    .filter((word) => !ignoredWords.includes(word));
 
   return {
     filters: {
-      ...reconcilePgFilters(filters),
+      ...orderRentRange(reconcilePgFilters(filters)),
       localities: names.length > 0 ? names.slice(0, MAX_LOCALITY_FILTER_COUNT) : undefined,
       q: keywords.length > 0 ? keywords.join(' ').slice(0, MAX_SEARCH_TEXT_LENGTH) : undefined,
     },
