@@ -17,7 +17,6 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
   const navigation = useAppNavigation();
   const retry = useRetryRefund();
   const amount = formatRupees(refund.amountPaise);
-  const tenantName = refund.tenantName || 'Former tenant';
 
   return (
     <Card className="gap-3 p-4">
@@ -30,7 +29,7 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
             label={`Failed ${formatQuantity(refund.failureCount, 'time')}`}
           />
         </View>
-        <AppText weight="bold">{tenantName}</AppText>
+        <AppText weight="bold">{refund.tenantName}</AppText>
         <AppText variant="caption" color="textSecondary">
           {refund.homeTitle}
         </AppText>
@@ -55,7 +54,7 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
           size="small"
           icon="refresh"
           label="Retry"
-          accessibilityLabel={`Retry the refund of ${amount} to ${tenantName}`}
+          accessibilityLabel={`Retry the refund of ${amount} to ${refund.tenantName}`}
           isLoading={retry.isPending}
           onPress={() => retry.mutate(refund.id)}
           className="flex-1"

@@ -2,6 +2,7 @@ import type { DevRuntime } from '../devRuntime.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
+import { seedFailedRefund } from './refunds.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
 import { seedTickets } from './tickets.js';
@@ -12,6 +13,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedCatalog(seed);
   await seedCollections(seed);
   await seedBookings(seed);
+  await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
 }

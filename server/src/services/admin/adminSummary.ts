@@ -1,5 +1,6 @@
 import { countActiveCities } from '../../repositories/adminCities.js';
 import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countFailedRefunds } from '../../repositories/refunds.js';
 import { countOpenTickets } from '../../repositories/tickets.js';
 import { countUsersWithRole } from '../../repositories/userRoles.js';
 import { countPendingListings } from '../../repositories/verification.js';

@@ -1,9 +1,11 @@
 import type { UserRow } from '../../db/tables/users.js';
 import { findBookingAgreement } from '../../repositories/agreements.js';
 import type { Queryable } from '../../db/client.js';
+import type { BookingRow } from '../../db/tables/bookings.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { formatReceiptNumber, getMethodLabel, getRentPeriodEnd } from '../../domain/receipts.js';
 import { hasRole, type Caller } from '../../domain/users.js';
+import { findBookingAgreement } from '../../repositories/agreements.js';
 import { findDueWithBooking, type DueWithBooking } from '../../repositories/paymentLists.js';
 import { findPaymentRefunds } from '../../repositories/refunds.js';
 import { getUser } from '../../repositories/users.js';
@@ -30,6 +32,18 @@ function getPartyName(user: UserRow, nameInAgreement: string | undefined): strin
   return user.deletedAt && nameInAgreement ? nameInAgreement : user.name;
 }
 
+/** The agreement's names survive a renamed or deleted account, so a receipt never changes parties. */
+async function getPartyNames(
+  db: Queryable,
+  booking: BookingRow
+): Promise<Pick<PaymentDetail, 'tenantName' | 'ownerName'>> {
+  const agreement = await findBookingAgreement(db, booking.id);
+  return {
+    tenantName: agreement?.tenantName ?? (await getUser(db, booking.tenantId)).name,
+    ownerName: agreement?.ownerName ?? (await getUser(db, booking.ownerId)).name,
+  };
+}
+
 export async function getPayment(
   { db, clock }: ServiceContext,
   viewer: PaymentViewer,
@@ -38,8 +52,7 @@ export async function getPayment(
   const { due, booking } = await getVisibleDue(db, viewer, paymentId);
   const [refunds, tenant, owner, agreement] = await Promise.all([
     findPaymentRefunds(db, [due.id]),
-    getUser(db, due.payerId),
-    getUser(db, due.payeeId),
+    getPartyNames(db, booking),
     findBookingAgreement(db, booking.id),
   ]);
   const isPayer = due.payerId === viewer.id;
