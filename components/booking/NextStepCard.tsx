@@ -13,6 +13,7 @@ const VISIBLE_STEP_COUNT = 3;
 const CATEGORY_ICONS: Record<NextStep['category'], IconName> = {
   payment: 'time-outline',
   document: 'create-outline',
+  visit: 'calendar-clear-outline',
 };
 
 interface NextStepRowProps {

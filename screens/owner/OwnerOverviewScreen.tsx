@@ -12,6 +12,7 @@ import { RentChartCard } from '../../components/owner/RentChartCard';
 import { useOwnerOverview } from '../../hooks/useOwner';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
 import type { OwnerOverview } from '../../types/api';
+import { VisitsTodaySection } from '../../components/visits/VisitsTodaySection';
 
 function OverviewSkeleton(): ReactNode {
   return (
@@ -33,6 +34,7 @@ function renderOverview(overview: OwnerOverview): ReactNode {
     <>
       <RentChartCard months={overview.months} />
       <ToSignSection overview={overview} />
+      <VisitsTodaySection />
       <OverdueSection overview={overview} />
       <ListingCountsSection overview={overview} />
     </>

@@ -8,10 +8,9 @@ import {
   SegmentedControl,
 } from '../../components/common';
 import { useVisitList } from '../../hooks/useVisits';
-import type { TabParamList } from '../../types/navigation';
+import type { TabScreenProps } from '../../types/navigation';
 import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 import { TenantVisitCard } from '../../components/visits/TenantVisitCard';
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 
 const EMPTY_TEXTS = {
   upcoming: {
@@ -21,10 +20,7 @@ const EMPTY_TEXTS = {
   past: { title: 'No past visits', message: 'The homes you have been to will be listed here.' },
 };
 
-export function VisitsScreen({
-  navigation,
-  route,
-}: BottomTabScreenProps<TabParamList, 'Visits'>): ReactNode {
+export function VisitsScreen({ navigation, route }: TabScreenProps<'Visits'>): ReactNode {
   const view = route.params?.view === 'past' ? 'past' : 'upcoming';
   const visitsQuery = useVisitList({ view });
   const upcomingCount = useVisitList({ view: 'upcoming' }).data?.firstPage?.totalCount;

@@ -37,6 +37,7 @@ export function DashboardSummaryCard({ dashboard }: DashboardSummaryCardProps): 
         <FigureRow
           figures={[
             { label: 'Rent received', value: formatRupees(dashboard.rentReceivedPaise) },
+            { label: 'Visits', value: formatCount(dashboard.visitCount) },
             { label: 'Bookings', value: formatCount(dashboard.bookingCount) },
             { label: 'To sign', value: dashboard.agreementToSign ? '1' : '0' },
           ]}

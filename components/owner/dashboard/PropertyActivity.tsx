@@ -6,16 +6,38 @@ import { SegmentedControl } from '../../common';
 import { IncomingPaymentRow } from '../IncomingPaymentRow';
 import { PagedRowGroup } from './PagedRowGroup';
 import { PropertyBookingRow } from './PropertyBookingRow';
+import { useVisitList } from '../../../hooks/useVisits';
+import { getToday } from '../../../services/serverClock';
+import { formatVisitDay } from '../../../utils/visits';
+import { VisitRow } from '../../visits/VisitRow';
 
-type ActivityTab = 'bookings' | 'rent';
+type ActivityTab = 'visits' | 'bookings' | 'rent';
 
 const TAB_OPTIONS: Option<ActivityTab>[] = [
+  { value: 'visits', label: 'Visits' },
   { value: 'bookings', label: 'Bookings' },
   { value: 'rent', label: 'Rent' },
 ];
 
 interface PropertyActivityProps {
   propertyId: string;
+}
+
+function PropertyVisits({ propertyId }: PropertyActivityProps): ReactNode {
+  const visitsQuery = useVisitList({ role: 'owner', view: 'all', propertyId });
+  return (
+    <PagedRowGroup
+      query={visitsQuery}
+      renderItem={(visit) => (
+        <VisitRow visit={visit} subtitle={formatVisitDay(visit.startsAt, getToday())} />
+      )}
+      emptyState={{
+        icon: 'calendar-clear-outline',
+        title: 'No visits yet',
+        message: 'We notify you when a tenant books a visit.',
+      }}
+    />
+  );
 }
 
 function PropertyBookings({ propertyId }: PropertyActivityProps): ReactNode {
@@ -54,6 +76,7 @@ export function PropertyActivity({ propertyId }: PropertyActivityProps): ReactNo
   return (
     <>
       <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={setTab} />
+      {tab === 'visits' && <PropertyVisits propertyId={propertyId} />}
       {tab === 'bookings' && <PropertyBookings propertyId={propertyId} />}
       {tab === 'rent' && <PropertyRent propertyId={propertyId} />}
     </>

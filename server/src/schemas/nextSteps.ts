@@ -10,7 +10,7 @@ export const nextStepQuerySchema = z.object({
 export const nextStepSchema = z
   .object({
     kind: z.string().describe('What is pending, such as pay_token or sign_agreement'),
-    category: z.enum(['payment', 'document']),
+    category: z.enum(['payment', 'document', 'visit']),
     title: z.string(),
     subtitle: z.string(),
     actionLabel: z.string(),
