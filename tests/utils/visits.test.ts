@@ -1,0 +1,22 @@
+import { formatVisitStart, groupSlotsByPeriod } from '../../utils/visits';
+
+it.each([
+  ['2027-01-07T05:30:00Z', 'Yesterday · 11:00 AM'],
+  ['2027-01-08T01:30:00Z', 'Today · 7:00 AM'],
+  ['2027-01-09T05:30:00Z', 'Tomorrow · 11:00 AM'],
+  ['2027-01-12T11:30:00Z', 'Tue, 12 Jan · 5:00 PM'],
+  ['2026-12-30T11:30:00Z', '30 Dec 2026 · 5:00 PM'],
+])('formats %s as %s', (startsAt, expected) => {
+  expect(formatVisitStart(startsAt, '2027-01-08')).toBe(expected);
+});
+
+it.each([
+  ['11:00', 'Morning'],
+  ['12:00', 'Afternoon'],
+  ['16:00', 'Afternoon'],
+  ['17:00', 'Evening'],
+])('groups a slot at %s in India under %s', (time, label) => {
+  const slots = [{ id: 'slot-1', startsAt: `2027-01-09T${time}:00+05:30` }];
+
+  expect(groupSlotsByPeriod(slots)).toMatchObject([{ label, slots }]);
+});
