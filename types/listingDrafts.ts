@@ -41,7 +41,7 @@ export interface ListingDraft {
   values: ListingFormValues;
   photos: DraftPhoto[];
   removedPhotoIds: string[];
-  /** An edit that was sent and got no response. The server may have applied it. */
+  /** The fields of a sent request whose effect is unknown. While it is set, `serverListing` is stale. */
   unconfirmedChanges: Partial<ListingFields> | null;
   serverErrors: ListingErrors;
   /** Fields that were edited both here and on another device. The user chooses which to keep. */

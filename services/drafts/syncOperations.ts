@@ -89,9 +89,9 @@ async function sendOperation(
       return store.updateDraft(id, (draft) => confirmChanges(draft, listing));
     }
     case 'uploadPhoto':
-      await uploadPhoto(store, id, operation.photoId, operation.localUri);
-      // An upload changes the listing's version, also when its response is lost.
-      return refreshDraft(store, id);
+      // An upload changes the listing's version, and its response does not include the new one.
+      store.updateDraft(id, (draft) => ({ ...draft, unconfirmedChanges: {} }));
+      return uploadPhoto(store, id, operation.photoId, operation.localUri);
     case 'removePhoto':
       return storeServerListing(store, await removeListingPhoto(id, operation.photoId));
     case 'reorderPhotos': {

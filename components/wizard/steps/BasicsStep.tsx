@@ -5,7 +5,7 @@ import { BHK_VALUES, PG_OCCUPANTS, PROPERTY_TYPES } from '../../../constants/lis
 import type { WizardForm } from '../../../hooks/useWizardForm';
 import { getKeys } from '../../../utils/arrays';
 import { formatBhk } from '../../../utils/listings';
-import { AppText, FieldFrame, Icon, OptionTile, TextField } from '../../common';
+import { AppText, Icon, OptionTile, TextField } from '../../common';
 import { ChoiceField } from '../ChoiceField';
 import { StepHeading } from './StepHeading';
 
