@@ -16,7 +16,7 @@ import { formatDateTime } from '../../utils/dates';
 
 function AdminActionCard({ action }: { action: AdminAction }): ReactNode {
   const description = [action.subjectName, action.detail].filter(Boolean).join(' · ');
-  const author = action.adminName === null ? 'Server command' : action.adminName || 'Deleted user';
+  const author = action.adminName ?? 'Server command';
 
   return (
     <Card className="flex-row gap-3 p-4">

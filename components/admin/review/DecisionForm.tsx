@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useApproveListing, useRejectListing } from '../../../hooks/useVerification';
-import { hasErrorCode } from '../../../services/errors';
-import { showFieldErrors } from '../../../services/formErrors';
 import type { ListingReview, ReviewOutcome } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
 import { ActionBar, Button, ScrollContent, UnsavedInputGuard } from '../../common';
-import { ReasonField } from './ReasonField';
+import { ReasonField, showReasonError } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
 interface DecisionFormProps {
@@ -40,10 +38,7 @@ export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
       { version, reason },
       {
         onSuccess: (outcome) => openNextListing(outcome, 'Rejected. The owner has your reason.'),
-        onError: (error) => {
-          showFieldErrors(form, error);
-          if (hasErrorCode(error, 'validation_failed')) form.setFocus('reason');
-        },
+        onError: (error) => showReasonError(form, error),
       }
     )
   );

@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useUnpublishListing } from '../../../hooks/useVerification';
-import { hasErrorCode } from '../../../services/errors';
-import { showFieldErrors } from '../../../services/formErrors';
 import type { ListingReview } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
 import { ActionBar, Button, Notice, ScrollContent, UnsavedInputGuard } from '../../common';
-import { ReasonField } from './ReasonField';
+import { ReasonField, showReasonError } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
 interface UnpublishFormProps {
@@ -28,10 +26,7 @@ export function UnpublishForm({ review }: UnpublishFormProps): ReactNode {
           showToast('success', 'Unpublished. The owner has your reason.');
           navigation.popTo('PublishedListings', { cityId });
         },
-        onError: (error) => {
-          showFieldErrors(form, error);
-          if (hasErrorCode(error, 'validation_failed')) form.setFocus('reason');
-        },
+        onError: (error) => showReasonError(form, error),
       }
     )
   );

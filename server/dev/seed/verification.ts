@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns/subHours';
-import { randomUUID } from 'node:crypto';
 import type { CompletePropertyRow } from '../../src/db/tables/properties.js';
 import { addDaysToDate, toBusinessDate } from '../../src/domain/dates.js';
-import { DEFAULT_ROLES, type Caller } from '../../src/domain/users.js';
+import { DEFAULT_ROLES } from '../../src/domain/users.js';
 import { updateProperty } from '../../src/repositories/properties.js';
 import { approveListing, rejectListing } from '../../src/services/admin/listingDecisions.js';
 import { seedAccount } from './accounts.js';
+import { toCaller } from './bookingSteps.js';
 import { seedListing, type ListingValues } from './listings.js';
 import type { Seed } from './seed.js';
 
@@ -15,10 +15,6 @@ const PG_OWNER = {
   phone: '+919845012345',
   roles: DEFAULT_ROLES,
 };
-
-function getAdminCaller({ accounts }: Seed): Caller {
-  return { ...accounts.admin, sessionId: randomUUID() };
-}
 
 function seedSubmission(
   seed: Seed,
@@ -81,7 +77,7 @@ async function seedResubmission(seed: Seed): Promise<void> {
     lat: 12.9817,
     lng: 77.6229,
   });
-  await approveListing(seed.context, getAdminCaller(seed), id, { version });
+  await approveListing(seed.context, toCaller(seed.accounts.admin), id, { version });
   await updateProperty(db, id, {
     status: 'pending',
     version: version + 1,
@@ -102,7 +98,7 @@ async function seedRejection(seed: Seed): Promise<void> {
     rentPaise: 15_000_00,
     depositPaise: 45_000_00,
   });
-  await rejectListing(seed.context, getAdminCaller(seed), id, {
+  await rejectListing(seed.context, toCaller(seed.accounts.admin), id, {
     version,
     reason: 'The address and map pin don’t match.',
   });
