@@ -7,11 +7,15 @@ import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
 import { seedTickets } from './tickets.js';
 import { seedVerification } from './verification.js';
+import { seedSlots } from './slots.js';
+import { seedVisits } from './visits.js';
 
 async function seedDatabase(runtime: DevRuntime): Promise<void> {
   const seed = await createSeed(runtime);
   await seedCatalog(seed);
   await seedCollections(seed);
+  await seedSlots(seed);
+  await seedVisits(seed);
   await seedBookings(seed);
   await seedFailedRefund(seed);
   await seedVerification(seed);
