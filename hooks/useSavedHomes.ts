@@ -33,6 +33,8 @@ export function useIsHomeSaved(propertyId: string): boolean {
     // A list mounts a heart for each card that scrolls into view, which must not cause a request.
     staleTime: 60_000,
     retryOnMount: false,
+    // Empty hearts then keep their result, and do not re-render, when the ids arrive.
+    placeholderData: [],
     select: (savedIds) => savedIds.includes(propertyId),
   });
   return user !== null && isSaved;

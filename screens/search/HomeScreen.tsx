@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { NextStepCard } from '../../components/booking/NextStepCard';
 import { CitySetup } from '../../components/city/CitySetup';
 import { UnsupportedAreaNotice } from '../../components/city/UnsupportedAreaNotice';
 import { Screen, ScrollContent } from '../../components/common';
@@ -24,6 +25,7 @@ export function HomeScreen(): ReactNode {
           <View className="gap-3">
             <UnsupportedAreaNotice />
             <TypeShortcuts />
+            <NextStepCard />
           </View>
           <CollectionsSection cityId={city.id} />
           <SuggestedHomesSection city={city} />

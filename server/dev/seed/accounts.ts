@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import type { UserRow } from '../../src/db/tables/users.js';
-import { DEFAULT_ROLES, type Role } from '../../src/domain/users.js';
+import { DEFAULT_ROLES, type Caller, type Role } from '../../src/domain/users.js';
 import { upsertUser } from '../../src/repositories/users.js';
 import type { ServiceContext } from '../../src/services/context.js';
 import { getGoogleSubject } from '../standIns/google.js';
@@ -93,4 +94,9 @@ export function seedAccount(
 ): Promise<UserRow> {
   const authId = getGoogleSubject(email);
   return upsertUser(db, { authId, email, name, phone, roles, createdAt: clock.now() });
+}
+
+/** Lets a seed step call a use case as `user`. */
+export function toCaller(user: UserRow): Caller {
+  return { ...user, sessionId: randomUUID() };
 }

@@ -27,7 +27,7 @@ function buildCollections(
   return THEMES.flatMap(([title, matches], position) => {
     const members = homes.filter(matches);
     // The first home gives the collection its cover, which no other collection should have.
-    const firstHome = members.find((home) => !usedCovers.has(home.coverFileKey));
+    const firstHome = members.findLast((home) => !usedCovers.has(home.coverFileKey));
     if (!firstHome || members.length < MIN_COLLECTION_SIZE) return [];
     usedCovers.add(firstHome.coverFileKey);
 

@@ -19,7 +19,7 @@ export function selectPhotos({ type, bhk, furnishing }: HomeLayout, index: numbe
   const sharedAreas: PhotoName[] = [...takePhotos(KITCHEN_PHOTOS), exterior];
 
   if (type === 'pg') return [...takePhotos(PG_ROOM_PHOTOS, 2), ...sharedAreas];
-  if (furnishing === 'unfurnished') return [...takePhotos(UNFURNISHED_ROOM_PHOTOS, 2), exterior];
+  if (furnishing === 'unfurnished') return takePhotos([...UNFURNISHED_ROOM_PHOTOS, exterior], 3);
   if (bhk === 0) return [...takePhotos(BEDROOM_PHOTOS), ...sharedAreas];
   return [...takePhotos(LIVING_ROOM_PHOTOS), ...takePhotos(BEDROOM_PHOTOS, bhk), ...sharedAreas];
 }

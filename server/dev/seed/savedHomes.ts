@@ -4,6 +4,8 @@ import { bookings } from '../../src/db/tables/bookings.js';
 import { properties, type PropertyRow } from '../../src/db/tables/properties.js';
 import { updateProperty } from '../../src/repositories/properties.js';
 import { saveHome } from '../../src/services/savedHomes/savedHomes.js';
+import { toCaller } from './accounts.js';
+import { seedListing } from './listings.js';
 import type { Seed } from './seed.js';
 
 function findNewestFlats({ context: { db }, cities }: Seed): Promise<PropertyRow[]> {

@@ -3,6 +3,7 @@ import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
 import { seedFailedRefund } from './refunds.js';
+import { seedSavedHomes } from './savedHomes.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
 import { seedTickets } from './tickets.js';
@@ -17,6 +18,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedSlots(seed);
   await seedVisits(seed);
   await seedBookings(seed);
+  await seedSavedHomes(seed);
   await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
