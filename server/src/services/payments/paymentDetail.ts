@@ -1,5 +1,3 @@
-import type { UserRow } from '../../db/tables/users.js';
-import { findBookingAgreement } from '../../repositories/agreements.js';
 import type { Queryable } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { NotFoundError } from '../../domain/errors.js';
@@ -27,11 +25,6 @@ export async function getVisibleDue(
   return row;
 }
 
-/** A receipt outlives an account, so a deleted party keeps the name from the signed agreement. */
-function getPartyName(user: UserRow, nameInAgreement: string | undefined): string {
-  return user.deletedAt && nameInAgreement ? nameInAgreement : user.name;
-}
-
 /** The agreement's names survive a renamed or deleted account, so a receipt never changes parties. */
 async function getPartyNames(
   db: Queryable,
@@ -50,17 +43,15 @@ export async function getPayment(
   paymentId: string
 ): Promise<PaymentDetail> {
   const { due, booking } = await getVisibleDue(db, viewer, paymentId);
-  const [refunds, tenant, owner, agreement] = await Promise.all([
+  const [refunds, partyNames] = await Promise.all([
     findPaymentRefunds(db, [due.id]),
     getPartyNames(db, booking),
-    findBookingAgreement(db, booking.id),
   ]);
   const isPayer = due.payerId === viewer.id;
 
   return {
     ...toPayment({ due, booking }, refunds, viewer.id, clock.now()),
-    tenantName: getPartyName(tenant, agreement?.tenantName),
-    ownerName: getPartyName(owner, agreement?.ownerName),
+    ...partyNames,
     locality: booking.locality,
     periodEnd: due.periodMonth && getRentPeriodEnd(booking.moveIn, due.periodMonth),
     receiptNumber: due.receiptNumber === null ? null : formatReceiptNumber(due.receiptNumber),
