@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useCity } from '../../contexts/CityContext';
 import type { City } from '../../types/api';
 import { filterCities } from '../../utils/cities';
-import { Avatar, EmptyView, ListRow, RowGroup, StatusBadge } from '../common';
+import { Avatar, EmptyView, Icon, ListRow, RowGroup } from '../common';
 
 interface CityListProps {
   cities: City[];
@@ -52,9 +53,15 @@ export function CityList({
           title={city.name}
           subtitle={describeCity(city)}
           leading={
-            <Avatar name={city.name} tone={city.id === currentCityId ? 'success' : 'muted'} />
+            <Avatar name={city.name} tone={city.id === currentCityId ? 'success' : 'info'} />
           }
-          trailing={city.id === currentCityId && <StatusBadge label="Current" tone="success" />}
+          trailing={
+            city.id === currentCityId && (
+              <View aria-label="Current city">
+                <Icon name="checkmark-circle" size={22} color="success" />
+              </View>
+            )
+          }
           onPress={() => onSelect(city)}
         />
       ))}

@@ -14,7 +14,7 @@ export function FactTiles({ facts }: FactTilesProps): ReactNode {
         <View
           key={label}
           accessible
-          className="grow flex-row items-center gap-2 rounded-card bg-surface-muted px-2.5 py-2.5">
+          className="grow flex-row items-center gap-1.5 rounded-card bg-surface-muted py-2.5 pl-2.5 pr-1.5">
           <Icon name={icon} size={19} color="primary" />
           <View>
             <AppText variant="label" weight="extrabold">

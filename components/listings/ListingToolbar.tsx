@@ -1,5 +1,7 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { ListingSummary } from '../../types/api';
 import { shareListing } from '../../utils/shareListing';
@@ -13,6 +15,7 @@ interface ListingToolbarProps {
 }
 
 export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): ReactNode {
+  const { background } = useAppearance().colors;
   const insets = useScreenInsets();
   const isPublic = listing.status === 'verified' || listing.status === 'rented';
 
@@ -20,6 +23,11 @@ export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): Reac
     <View
       style={{ paddingTop: insets.top }}
       className={`absolute left-0 right-0 top-0 z-10 flex-row items-center gap-3 px-gutter pb-2 ${isOpaque ? 'border-b border-border bg-background' : ''}`}>
+      {/* Keeps the status bar legible over any photo. */}
+      <LinearGradient
+        colors={[`${background}CC`, `${background}00`]}
+        style={StyleSheet.absoluteFill}
+      />
       <BackButton />
       <AppText variant="subheading" numberOfLines={1} className="flex-1">
         {isOpaque && listing.title}

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { AppText, IconButton, Touchable } from '../common';
 import type { GalleryPhoto } from './galleryPhoto';
 import { PhotoPager } from './PhotoPager';
@@ -17,6 +18,7 @@ interface PhotoViewerProps {
 
 /** The full-screen gallery. It is visible while it is mounted. */
 export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps): ReactNode {
+  const { colors } = useAppearance();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [index, setIndex] = useState(initialIndex);
@@ -37,8 +39,12 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
         <View
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-          className="flex-1 bg-inverse">
+          style={{
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            backgroundColor: colors.inverse,
+          }}
+          className="flex-1">
           <View className="flex-row items-center justify-between py-2 pl-gutter pr-3">
             <AppText role="heading" variant="subheading" color="onInverse">
               {`Photo ${index + 1} of ${photos.length}`}
@@ -73,7 +79,10 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
                 aria-label={`Show photo ${photoIndex + 1}`}
                 aria-selected={photoIndex === index}
                 onPress={() => showPhoto(photoIndex)}
-                className={`h-12 w-12 overflow-hidden rounded-input border-2 ${photoIndex === index ? 'border-inverse-primary' : 'border-inverse opacity-60'}`}>
+                style={{
+                  borderColor: photoIndex === index ? colors.inversePrimary : colors.inverse,
+                }}
+                className={`h-12 w-12 overflow-hidden rounded-input border-2 ${photoIndex === index ? '' : 'opacity-60'}`}>
                 <Image source={photo.thumbnailUri ?? photo.uri} style={StyleSheet.absoluteFill} />
               </Touchable>
             ))}

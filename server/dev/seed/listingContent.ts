@@ -136,7 +136,7 @@ export function generateHomeContent(
 
   return {
     title: `${random.pickItem(ADJECTIVES)} ${homeName} ${highlight}`,
-    description: `A ${homeName} ${highlight}, with daylight in every room. ${FURNISHING_DESCRIPTIONS[furnishing]}\n\n${describeLocation(random, landmark)}`,
+    description: `A ${homeName} ${highlight}. Every room gets daylight. ${FURNISHING_DESCRIPTIONS[furnishing]}\n\n${describeLocation(random, landmark)}`,
     amenities: [
       ...new Set([...buildingAmenities, highlightedAmenity, ...FURNISHING_AMENITIES[furnishing]]),
     ],

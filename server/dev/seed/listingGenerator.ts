@@ -8,7 +8,7 @@ import { generateHomeContent, generatePgContent } from './listingContent.js';
 import { selectPhotos, type HomeLayout } from './listingPhotos.js';
 import type { ListingValues } from './listings.js';
 import { LOCALITIES } from './localities.js';
-import { createRandom, getCyclicItem, type Random } from './random.js';
+import { createRandom, createStableId, getCyclicItem, type Random } from './random.js';
 import type { Seed } from './seed.js';
 
 /** The length shares no factor with a city's locality count, so each locality gets a mix. */
@@ -29,7 +29,7 @@ const LAYOUTS: (HomeLayout & { pgOccupants?: PgOccupants })[] = [
   { type: 'flat', bhk: 3, furnishing: 'semi' },
   { type: 'house', bhk: 1, furnishing: 'unfurnished' },
   { type: 'pg', bhk: 0, furnishing: 'full', pgOccupants: 'anyone' },
-  { type: 'flat', bhk: 0, furnishing: 'semi' },
+  { type: 'flat', bhk: 2, furnishing: 'semi' },
   { type: 'pg', bhk: 0, furnishing: 'full', pgOccupants: 'women' },
   { type: 'flat', bhk: 2, furnishing: 'full' },
 ];
@@ -107,6 +107,8 @@ export function generateListings(
       ...layout,
       ...content,
       ...generateAmounts(random, layout, typicalRent),
+      // The id breaks ties in every sort order.
+      id: createStableId(`${cityName} ${index}`),
       ownerId: random.pickItem(owners).id,
       cityId: seed.cities[cityName].id,
       address: `${random.getInteger(11, 98)}, ${random.pickItem(BUILDING_NAMES)} ${random.pickItem(BUILDING_SUFFIXES)}, ${random.getInteger(4, 19)}th Cross`,

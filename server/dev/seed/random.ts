@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 const MODULUS = 2_147_483_647;
 const MULTIPLIER = 48_271;
 
@@ -14,6 +16,12 @@ export function getCyclicItem<Item>(items: readonly Item[], index: number): Item
   const item = items[index % items.length];
   if (item === undefined) throw new Error('Expected items to have at least 1 element');
   return item;
+}
+
+/** The same `name` gives the same version 4 UUID on every run. */
+export function createStableId(name: string): string {
+  const hash = createHash('sha256').update(name).digest('hex');
+  return hash.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-4$3-8$4-$5');
 }
 
 /** A Lehmer generator. The same `initialState` gives the same sequence on every run. */
