@@ -6,6 +6,7 @@ import { CITY_NAMES } from './cities.js';
 import { generateListings } from './listingGenerator.js';
 import { insertListings, seedListing } from './listings.js';
 import { SUNLIT_FLAT_COVER } from './photoFiles.js';
+import { createStableId } from './random.js';
 import type { Seed } from './seed.js';
 
 const BENGALURU_LISTING_COUNT = 114;
@@ -41,6 +42,7 @@ function seedOwners({ context }: Seed): Promise<UserRow[]> {
 async function seedSunlitFlat(seed: Seed): Promise<void> {
   const now = seed.context.clock.now();
   await seedListing(seed, {
+    id: createStableId('Sunlit flat'),
     title: 'Sunlit 2 BHK with balcony',
     description:
       'A corner flat on the third floor, with morning sun in the living room and a balcony that looks over the trees. It comes with a sofa, a dining table, two queen beds and a modular kitchen.\n\nThe cafés of 27th Main are a five-minute walk away, and Agara Lake and Outer Ring Road are close by.',
