@@ -10,31 +10,31 @@ interface CategoryAppearance extends LabelledIcon {
 export const NOTIFICATION_CATEGORIES: Record<NotificationCategory, CategoryAppearance> = {
   visits: {
     label: 'Visits',
-    description: 'Your guide, changes and the day’s reminder',
+    description: 'Your guide and any changes',
     icon: 'walk-outline',
     tone: 'info',
   },
   bookings: {
-    label: 'Bookings and agreements',
-    description: 'Confirmations and your turn to sign',
+    label: 'Bookings',
+    description: 'Status and your turn to sign',
     icon: 'document-text-outline',
     tone: 'info',
   },
   payments: {
     label: 'Payments',
-    description: 'Receipts, failed payments and refunds',
+    description: 'Receipts, failures, refunds',
     icon: 'wallet-outline',
     tone: 'success',
   },
   reminders: {
     label: 'Rent reminders',
-    description: 'Before, on and after the due date',
+    description: 'Around each due date',
     icon: 'time-outline',
     tone: 'warning',
   },
   listings: {
     label: 'Listings',
-    description: 'Verification of the homes you list',
+    description: 'Approvals and rejections',
     icon: 'home-outline',
     tone: 'success',
   },

@@ -32,7 +32,7 @@ export function DeleteAccountRow(): ReactNode {
       {typeof preview?.blockedReason === 'string' && (
         <ConfirmDialog
           {...dialogProps}
-          title="You can’t delete your account yet"
+          title="You can’t delete it yet"
           message={preview.blockedReason}
           confirmButton={{ label: 'Contact support', variant: 'tonal', onPress: contactSupport }}
           cancelLabel="Close"

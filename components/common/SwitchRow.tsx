@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -23,6 +24,8 @@ export function SwitchRow({
   disabled = false,
   onChange,
 }: SwitchRowProps): ReactNode {
+  const { colors } = useAppearance();
+
   return (
     <Touchable
       role="switch"
@@ -45,7 +48,16 @@ export function SwitchRow({
         )}
       </View>
       <View aria-hidden style={{ pointerEvents: 'none' }}>
-        <Switch value={value} disabled={disabled} />
+        <Switch
+          color={colors.onInverse}
+          thumbColor={colors.onInverse}
+          trackColor={{
+            true: disabled ? colors.primarySoft : colors.primary,
+            false: colors.borderStrong,
+          }}
+          value={value}
+          disabled={disabled}
+        />
       </View>
     </Touchable>
   );

@@ -45,7 +45,7 @@ export function ReplyComposer({ ticketId }: ReplyComposerProps): ReactNode {
             fontFamily: FONT_FAMILIES.semibold,
             fontSize: TEXT_STYLES.body.fontSize,
           }}
-          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-border-strong px-4 py-2.5"
+          className="max-h-32 min-h-11 flex-1 rounded-[22px] border border-border-strong px-4 py-2.5 outline-none focus:border-primary"
         />
         <IconButton
           variant={canSend ? 'primary' : 'muted'}

@@ -68,7 +68,7 @@ export function TicketConversation({ ticket, onRefresh }: TicketConversationProp
           <ReplyComposer ticketId={ticket.id} />
         ) : (
           <Notice
-            tone="muted"
+            tone="info"
             icon="lock-closed-outline"
             message="This ticket is closed."
             action={isOwnTicket ? newTicketAction : undefined}

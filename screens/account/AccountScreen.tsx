@@ -26,50 +26,52 @@ export function AccountScreen(): ReactNode {
             <View className="h-6" />
           </HeroHeader>
         }>
-        <AccountIdentity user={user} />
-        <ModeSwitchCard />
-        {user.roles.includes('guide') && (
+        <View className="gap-3">
+          <AccountIdentity user={user} />
+          <ModeSwitchCard />
+          {user.roles.includes('guide') && (
+            <RowGroup>
+              <MenuRow
+                icon="walk-outline"
+                label="Guide tasks"
+                onPress={() => navigation.navigate('GuideTasks')}
+              />
+            </RowGroup>
+          )}
+          {user.roles.includes('admin') && (
+            <RowGroup>
+              <MenuRow
+                icon="speedometer-outline"
+                label="Admin console"
+                onPress={() => navigation.navigate('AdminConsole')}
+              />
+            </RowGroup>
+          )}
           <RowGroup>
             <MenuRow
-              icon="walk-outline"
-              label="Guide tasks"
-              onPress={() => navigation.navigate('GuideTasks')}
+              icon="person-outline"
+              label="Name and phone"
+              onPress={() => navigation.navigate('PersonalDetails')}
             />
-          </RowGroup>
-        )}
-        {user.roles.includes('admin') && (
-          <RowGroup>
             <MenuRow
-              icon="speedometer-outline"
-              label="Admin console"
-              onPress={() => navigation.navigate('AdminConsole')}
+              icon="document-text-outline"
+              label="Bookings and agreements"
+              onPress={() => navigation.navigate('Bookings')}
+            />
+            <NotificationSettingsRow />
+            <AppearanceRow />
+            <MenuRow
+              icon="help-circle-outline"
+              label="Support"
+              badge={<UnreadRepliesBadge count={unreadReplyCount} />}
+              onPress={() => navigation.navigate('Support')}
             />
           </RowGroup>
-        )}
-        <RowGroup>
-          <MenuRow
-            icon="document-text-outline"
-            label="Bookings and agreements"
-            onPress={() => navigation.navigate('Bookings')}
-          />
-          <MenuRow
-            icon="person-outline"
-            label="Name and phone"
-            onPress={() => navigation.navigate('PersonalDetails')}
-          />
-          <NotificationSettingsRow />
-          <AppearanceRow />
-          <MenuRow
-            icon="help-circle-outline"
-            label="Support"
-            badge={<UnreadRepliesBadge count={unreadReplyCount} />}
-            onPress={() => navigation.navigate('Support')}
-          />
-        </RowGroup>
-        <RowGroup>
-          <SignOutRow />
-          <DeleteAccountRow />
-        </RowGroup>
+          <RowGroup>
+            <SignOutRow />
+            <DeleteAccountRow />
+          </RowGroup>
+        </View>
         <LegalLinks />
       </ScrollContent>
     </Screen>

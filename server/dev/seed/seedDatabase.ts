@@ -4,6 +4,7 @@ import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
 import { seedFailedRefund } from './refunds.js';
 import { seedSavedHomes } from './savedHomes.js';
+import { markOldNotificationsRead } from './notifications.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
 import { seedTickets } from './tickets.js';
@@ -22,6 +23,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
+  await markOldNotificationsRead(seed);
 }
 
 export function seedDatabaseIfEmpty(runtime: DevRuntime): Promise<void> {

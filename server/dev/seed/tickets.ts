@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
 import type { TicketSide } from '../../src/domain/tickets.js';
 import { findNonTerminalBookingsOfUser } from '../../src/repositories/bookings.js';
@@ -9,6 +8,7 @@ import {
   markTicketRead,
   replyToTicket,
 } from '../../src/services/support/ticketThread.js';
+import { toCaller } from './accounts.js';
 import type { Seed } from './seed.js';
 
 const REPLY_DELAY_MINUTES = 37;
@@ -67,8 +67,8 @@ const EXAMPLES: TicketExample[] = [
 async function seedTicket({ context, accounts }: Seed, example: TicketExample): Promise<void> {
   const { subject, message, replies = [] } = example;
   const callers = {
-    user: { ...accounts[example.account], sessionId: randomUUID() },
-    support: { ...accounts.admin, sessionId: randomUUID() },
+    user: toCaller(accounts[example.account]),
+    support: toCaller(accounts.admin),
   };
   function getContextAtStep(stepIndex: number): ServiceContext {
     const ageMinutes = example.ageHours * 60 - stepIndex * REPLY_DELAY_MINUTES;

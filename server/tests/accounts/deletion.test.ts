@@ -179,6 +179,18 @@ describe('listings', () => {
     expect((await findProperty(testServer.context.db, property.id))?.status).toBe('archived');
   });
 
+  it("keeps a tenant's lists readable after the owner's listing is erased", async () => {
+    const { owner, tenant, property } = await createRequestedVisit();
+    await tenant.api.put(`/saved-homes/${property.id}`).expect(204);
+    await createConfirmedBooking({ owner, tenant, property });
+
+    await deleteAccount(owner);
+
+    const paths = ['/saved-homes', '/bookings', '/payments', '/me/next-steps'];
+    const responses = await Promise.all(paths.map((path) => tenant.api.get(path)));
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+  });
+
   it('deletes the photo files', async () => {
     const draft = await createDraft(1);
     const [photo] = (await draft.readListing()).photos;
