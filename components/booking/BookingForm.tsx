@@ -11,12 +11,12 @@ import {
   Button,
   Card,
   DateField,
-  Icon,
   Notice,
   ScrollContent,
   Section,
   StatusBadge,
 } from '../common';
+import { SecurePaymentNote } from '../payments/SecurePaymentNote';
 import { BookingTerms } from './BookingTerms';
 import { BreakdownCard } from './BreakdownCard';
 import { HomeRow } from './HomeRow';
@@ -37,17 +37,6 @@ function CostSection({ preview }: Pick<BookingFormProps, 'preview'>): ReactNode 
         />
       )}
     </Section>
-  );
-}
-
-function SecurePaymentNote(): ReactNode {
-  return (
-    <View className="flex-row items-center justify-center gap-1.5">
-      <Icon name="lock-closed" size={13} color="textSecondary" />
-      <AppText variant="micro" color="textSecondary">
-        Secure payment with Razorpay
-      </AppText>
-    </View>
   );
 }
 

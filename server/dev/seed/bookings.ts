@@ -9,6 +9,8 @@ import {
 } from '../../src/domain/dates.js';
 import { cancelBooking } from '../../src/services/bookings/cancelBooking.js';
 import { endLeases } from '../../src/services/bookings/deadlines.js';
+import { markOverdueDues } from '../../src/services/payments/overdue.js';
+import { sendPaymentReminders } from '../../src/services/payments/reminders.js';
 import { BOOKED_HOMES } from './bookedHomes.js';
 import {
   getContextAt,
@@ -116,4 +118,6 @@ export async function seedBookings(seed: Seed): Promise<void> {
   await seedPastBookings(seed, now);
   await seedRunningLeases(seed, toBusinessDate(now));
   await seedOpenBookings(seed, now);
+  await markOverdueDues(seed.context);
+  await sendPaymentReminders(seed.context);
 }

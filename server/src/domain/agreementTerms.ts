@@ -37,10 +37,11 @@ export function formatFullAddress(address: string, locality: string, cityName: s
     .map((part) => part.trim())
     .filter((part) => part !== '');
   const typedNames = addressParts.map((part) => part.replace(/[\s-]*\d{6}$/, '').toLowerCase());
-  const missingNames = [...locality.split(', '), cityName].filter(
-    (name) => !typedNames.includes(name.toLowerCase())
-  );
-  return [...addressParts, ...missingNames].join(', ');
+  const isTyped = (name: string): boolean => typedNames.includes(name.toLowerCase());
+  if (isTyped(cityName)) return addressParts.join(', ');
+
+  const missingLocalityParts = locality.split(', ').filter((name) => !isTyped(name));
+  return [...addressParts, ...missingLocalityParts, cityName].join(', ');
 }
 
 export function isRegistrationCompulsory(leaseMonths: number, state: string): boolean {

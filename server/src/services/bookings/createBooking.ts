@@ -56,11 +56,14 @@ function checkRequestedTerms(
   }
 }
 
-async function checkDailyLimit(
+async function checkTenantLimits(
   tx: Transaction,
   tenantId: string,
   today: BusinessDate
 ): Promise<void> {
+  if (await findPendingBooking(tx, tenantId)) {
+    throw new ConflictError('booking_pending', 'Pay for or cancel your other booking first.');
+  }
   const unpaidCount = await countUnpaidBookings(tx, tenantId, toInstant(today));
   if (unpaidCount >= MAX_UNPAID_BOOKINGS_PER_DAY) {
     throw new ConflictError(
@@ -70,7 +73,7 @@ async function checkDailyLimit(
   }
 }
 
-/** The unique indexes of `bookings` refuse a second open booking of the home, and a second pending one of the tenant. */
+/** `bookings_non_terminal_property_key` refuses the insert while another booking holds the home. */
 function insertPendingBooking(
   tx: Transaction,
   tenantId: string,
@@ -117,7 +120,7 @@ export async function createBooking(
     const now = context.clock.now();
     const today = toBusinessDate(now);
     checkRequestedTerms(property, request, today);
-    await checkDailyLimit(tx, caller.id, today);
+    await checkTenantLimits(tx, caller.id, today);
 
     const booking = await insertPendingBooking(tx, caller.id, property, request, now);
     await createDues(

@@ -43,10 +43,14 @@ export function signAgreement(user: TestUser, agreementId: string | null, fields
   });
 }
 
+export function getNextDueId(booking: Booking) {
+  if (!booking.nextDue) throw new Error(`Booking ${booking.id} has no unpaid due`);
+  return booking.nextDue.id;
+}
+
 /** Pays the booking's first unpaid due, and returns the booking after the payment. */
 export async function payNextDue(tenant: TestUser, booking: Booking) {
-  if (!booking.nextDue) throw new Error(`Booking ${booking.id} has no unpaid due`);
-  await payDue(tenant, booking.nextDue.id);
+  await payDue(tenant, getNextDueId(booking));
   return readBooking(tenant, booking.id);
 }
 
