@@ -98,5 +98,5 @@ export const SUGGESTED_HOUSE_RULES = [
   'No pets',
   'Quiet after 10 PM',
   'No parties',
-  'No drilling without asking',
+  'No drilling',
 ];

@@ -32,9 +32,10 @@ export function useOpenDraft(propertyId: string | undefined): OpenDraft {
   const listing = listingQuery.data;
 
   const canOpen = isLoaded && (!needsListing || listing !== undefined);
-  const createInitialDraft = useEffectEvent(() =>
-    listing ? createDraftFromListing(listing) : createEmptyDraft(id, city?.id ?? null)
-  );
+  const createInitialDraft = useEffectEvent(() => {
+    if (draft) return draft;
+    return listing ? createDraftFromListing(listing) : createEmptyDraft(id, city?.id ?? null);
+  });
   useEffect(
     () => (canOpen ? sync.openDraft(createInitialDraft()) : undefined),
     [sync, id, canOpen]

@@ -4,7 +4,7 @@ import { TextInput } from 'react-native-paper';
 import { LISTING_LIMITS, SUGGESTED_HOUSE_RULES } from '../../constants/listingWizard';
 import type { WizardForm } from '../../hooks/useWizardForm';
 import { checkHouseRule } from '../../utils/listingValidation';
-import { Chip, FieldFrame, Icon, TextField } from '../common';
+import { AppText, Chip, Icon, Notice, Section, TextField } from '../common';
 
 interface HouseRulesFieldProps {
   form: WizardForm;
@@ -14,6 +14,7 @@ interface HouseRulesFieldProps {
 export function HouseRulesField({ form }: HouseRulesFieldProps): ReactNode {
   const { houseRules } = form.values;
   const { maxHouseRuleCount, maxHouseRuleLength } = LISTING_LIMITS;
+  const serverError = form.draft.serverErrors.houseRules;
   const isFull = houseRules.length >= maxHouseRuleCount;
 
   function addRule(rule: string): void {
@@ -31,54 +32,45 @@ export function HouseRulesField({ form }: HouseRulesFieldProps): ReactNode {
   }
 
   return (
-    <FieldFrame
-      label="House rules"
-      hint={
-        isFull
-          ? `You can have up to ${maxHouseRuleCount} rules.`
-          : 'They become part of the rental agreement.'
-      }
-      error={form.draft.serverErrors.houseRules}>
-      <View className="gap-2.5">
-        {houseRules.map((rule, index) => (
-          <TextField
-            key={index}
-            label={`Rule ${index + 1}`}
-            value={rule}
-            onChangeText={(text) => setRule(index, text)}
-            error={checkHouseRule(rule)}
-            autoFocus={rule === ''}
-            maxLength={maxHouseRuleLength}
-            right={
-              <TextInput.Icon
-                icon={() => <Icon name="close" color="textSecondary" />}
-                accessibilityLabel={`Remove rule ${index + 1}`}
-                forceTextInputFocus={false}
-                onPress={() => removeRule(index)}
-              />
-            }
-          />
-        ))}
-        {!isFull && (
-          <View className="flex-row flex-wrap gap-2">
-            {SUGGESTED_HOUSE_RULES.filter((rule) => !houseRules.includes(rule)).map((rule) => (
-              <Chip
-                key={rule}
-                role="button"
-                icon="add"
-                label={rule}
-                onPress={() => addRule(rule)}
-              />
-            ))}
-            <Chip
-              role="button"
-              icon="create-outline"
-              label="Write your own"
-              onPress={() => addRule('')}
+    <Section title="House rules">
+      <AppText
+        variant="caption"
+        color="textSecondary">{`Up to ${maxHouseRuleCount}. They become part of the rental agreement.`}</AppText>
+      {serverError !== undefined && (
+        <Notice tone="danger" icon="alert-circle" message={serverError} />
+      )}
+      {houseRules.map((rule, index) => (
+        <TextField
+          key={index}
+          label={`Rule ${index + 1}`}
+          value={rule}
+          onChangeText={(text) => setRule(index, text)}
+          error={checkHouseRule(rule)}
+          autoFocus={rule === ''}
+          maxLength={maxHouseRuleLength}
+          right={
+            <TextInput.Icon
+              icon={() => <Icon name="close" color="textSecondary" />}
+              accessibilityLabel={`Remove rule ${index + 1}`}
+              forceTextInputFocus={false}
+              onPress={() => removeRule(index)}
             />
-          </View>
-        )}
-      </View>
-    </FieldFrame>
+          }
+        />
+      ))}
+      {!isFull && (
+        <View className="flex-row flex-wrap gap-2">
+          {SUGGESTED_HOUSE_RULES.filter((rule) => !houseRules.includes(rule)).map((rule) => (
+            <Chip key={rule} role="button" icon="add" label={rule} onPress={() => addRule(rule)} />
+          ))}
+          <Chip
+            role="button"
+            icon="create-outline"
+            label="Write your own"
+            onPress={() => addRule('')}
+          />
+        </View>
+      )}
+    </Section>
   );
 }

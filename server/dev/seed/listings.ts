@@ -25,8 +25,15 @@ export async function insertListings(
       position,
     }));
     const [cover] = photoRows;
+    const submittedAt = values.status === 'draft' ? null : values.createdAt;
     return {
-      property: { ...values, id, coverFileKey: cover?.fileKey, coverBlurhash: cover?.blurhash },
+      property: {
+        submittedAt,
+        ...values,
+        id,
+        coverFileKey: cover?.fileKey,
+        coverBlurhash: cover?.blurhash,
+      },
       photoRows,
     };
   });

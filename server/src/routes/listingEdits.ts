@@ -15,8 +15,8 @@ import {
   discardDraft,
   duplicateListing,
 } from '../services/listings/draftListings.js';
-import { getEditableListing } from '../services/listings/editableListing.js';
 import { submitListing, updateListing } from '../services/listings/editListing.js';
+import { getEditableListing } from '../services/listings/editableListing.js';
 import {
   addListingPhoto,
   removeListingPhoto,

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { REVERIFIED_PARTS } from '../domain/listingFields.js';
 import { LISTING_LIMITS } from '../domain/listingLimits.js';
-import { MAX_PHOTO_COUNT } from '../domain/listings.js';
 import { LISTING_STEPS } from '../domain/listingSteps.js';
+import { MAX_PHOTO_COUNT } from '../domain/listings.js';
 import { idSchema } from './common.js';
 import { listingFieldsInputSchema, listingFieldsSchema } from './listingFields.js';
 import { propertyStatusSchema } from './listings.js';

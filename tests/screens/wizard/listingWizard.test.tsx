@@ -40,6 +40,11 @@ async function openWizard(
   await screen.findByRole('button', { name: /^Step/ });
 }
 
+/** Paper shows a placeholder after a timer, which must not fire during a press. */
+async function waitForPlaceholders() {
+  await screen.findAllByPlaceholderText(/\w/);
+}
+
 function enterText(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   fireEvent(screen.getByLabelText(label), 'blur');
@@ -98,6 +103,7 @@ describe('a draft', () => {
     await openWizard(buildEditableListing(), 2, {
       maps: { ...fakeMaps, isConfigured: () => false },
     });
+    await waitForPlaceholders();
     setDevicePosition({ lat: 12.93, lng: 77.62 });
 
     await pressButton('Use my location');
@@ -134,6 +140,7 @@ describe('a draft', () => {
 
   it('asks who a PG is for', async () => {
     await openWizard(buildEditableListing(), 1);
+    await waitForPlaceholders();
 
     await userEvent.press(screen.getByRole('radio', { name: 'PG' }));
     await pressButton('Next: address');
@@ -156,6 +163,7 @@ describe('a verified listing', () => {
 
   it('saves a new title with no warning', async () => {
     await openWizard(buildVerifiedListing(), 1);
+    await waitForPlaceholders();
     enterText('Title', 'Airy 2 BHK');
 
     await pressButton('Save');

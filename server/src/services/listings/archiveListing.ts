@@ -5,9 +5,9 @@ import type { Caller } from '../../domain/users.js';
 import { lockUnarchivedProperties } from '../../repositories/listingEdits.js';
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { ServiceContext } from '../context.js';
+import { cancelPropertyVisits } from '../visits/cancellation.js';
 import { loadEditableListing, loadListingActions, lockOwnProperty } from './editableListing.js';
 import { saveNextVersion } from './listingWrites.js';
-import { cancelPropertyVisits } from '../visits/cancellation.js';
 
 /** The caller has locked `property` and has checked that it has no non-terminal booking. */
 export async function archiveLockedListing(
