@@ -58,7 +58,6 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
             message="The booking was cancelled. This agreement is kept for your records."
           />
         )}
-        <AgreementSummaryCard agreement={agreement} />
         <Section title="Signatures">
           <RowGroup>
             <SignatureRow agreement={agreement} party="tenant" />
@@ -69,6 +68,9 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
               message={`The ${status === 'draft' ? 'tenant' : 'owner'} has until ${formatDateTime(signBy)} to sign. The PDF is ready after both signatures.`}
             />
           )}
+        </Section>
+        <Section title="Terms">
+          <AgreementSummaryCard agreement={agreement} />
         </Section>
         <RowGroup>
           <MenuRow

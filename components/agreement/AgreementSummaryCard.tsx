@@ -16,7 +16,7 @@ export function AgreementSummaryCard({ agreement }: AgreementSummaryCardProps): 
 
   return (
     <Card className="gap-3.5 px-4 pt-4">
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <PartyIdentity party="tenant" name={agreement.tenantName} />
         <PartyIdentity party="owner" name={agreement.ownerName} />
       </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { NewBookingFlow } from '../../hooks/useNewBooking';
 import type { BookingPreview } from '../../types/api';
@@ -48,6 +48,9 @@ interface BookingFormProps {
 export function BookingForm({ preview, flow }: BookingFormProps): ReactNode {
   const navigation = useAppNavigation();
   const [initialVersion] = useState(preview.propertyVersion);
+  // Enlarged text leaves no room for the end date beside the move-in date.
+  const isTextEnlarged = useWindowDimensions().fontScale > 1;
+  const endDateText = `Ends ${formatDate(preview.endDate)}`;
   // During a submission, the pending booking is the one that this form has just made.
   const blockingBookingId = flow.isSubmitting ? null : preview.pendingBookingId;
 
@@ -89,7 +92,8 @@ export function BookingForm({ preview, flow }: BookingFormProps): ReactNode {
             value={preview.moveIn}
             minimumDate={preview.moveInRange.earliest}
             maximumDate={preview.moveInRange.latest}
-            note={`Ends ${formatDate(preview.endDate)}`}
+            note={isTextEnlarged ? undefined : endDateText}
+            hint={isTextEnlarged ? endDateText : undefined}
             onChange={(moveIn) => flow.changeChoice({ moveIn })}
           />
         </View>

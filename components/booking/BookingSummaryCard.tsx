@@ -29,7 +29,7 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
             {booking.title}
           </AppText>
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {`${otherPartyName} · ${formatRupees(booking.rentPaise)}`}
+            {`${otherPartyName} · ${formatRupees(booking.rentPaise)} /month`}
           </AppText>
           <AppText variant="caption" color="textSecondary">
             {formatLeaseTerm(booking)}

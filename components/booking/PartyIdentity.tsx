@@ -15,9 +15,9 @@ export function PartyIdentity({ party, name, phone }: PartyIdentityProps): React
   const label = PARTY_LABELS[party];
 
   return (
-    <View className="flex-1 flex-row items-center gap-2.5">
+    <View className="shrink grow flex-row items-center gap-2.5">
       <Avatar name={name} tone={party === 'owner' ? 'success' : 'info'} />
-      <View accessible className="flex-1">
+      <View accessible className="shrink">
         <AppText weight="extrabold" numberOfLines={3}>
           {name}
         </AppText>

@@ -29,7 +29,7 @@ export function AgreementScreen({ route, navigation }: AppScreenProps<'Agreement
       />
       {isWithdrawn ? (
         <EmptyView
-          illustration="noListings"
+          illustration="noResults"
           title="Booking cancelled"
           message={getErrorMessage(query.error)}
           action={{ label: 'Back', onPress: navigation.goBack }}

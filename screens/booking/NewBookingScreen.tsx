@@ -18,7 +18,7 @@ export function NewBookingScreen({ route, navigation }: AppScreenProps<'NewBooki
       {/* The tenant's own payment also makes the home unavailable, just before this screen closes. */}
       {isRefused && !flow.isSubmitting ? (
         <EmptyView
-          illustration="noListings"
+          illustration="noResults"
           title="Not available to book"
           message={getErrorMessage(error)}
           action={{ label: 'See other homes', onPress: navigation.popToTop }}

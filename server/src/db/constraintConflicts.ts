@@ -13,10 +13,6 @@ const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = 
     message: 'Another account has just turned on notifications on this phone.',
   },
   cities_name_key: { code: 'city_exists', message: 'This city has already been added.' },
-  bookings_pending_tenant_key: {
-    code: 'booking_pending',
-    message: 'Pay for or cancel your other booking first.',
-  },
   visits_tenant_start_key: {
     code: 'tenant_busy',
     message: 'You have another visit at this time.',
