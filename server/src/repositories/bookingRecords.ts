@@ -11,7 +11,7 @@ import type { BusinessDate } from '../domain/dates.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset } from './keyset.js';
 
-export type PartyRecord = Pick<UserRow, 'name' | 'phone' | 'deletedAt'>;
+type PartyRecord = Pick<UserRow, 'name' | 'phone'>;
 
 /** A booking with the related rows that its views show. */
 export interface BookingRecord {
@@ -42,8 +42,8 @@ async function selectBookingRecords(
     .select({
       booking: bookings,
       property: { coverFileKey: properties.coverFileKey, coverBlurhash: properties.coverBlurhash },
-      tenant: { name: tenants.name, phone: tenants.phone, deletedAt: tenants.deletedAt },
-      owner: { name: owners.name, phone: owners.phone, deletedAt: owners.deletedAt },
+      tenant: { name: tenants.name, phone: tenants.phone },
+      owner: { name: owners.name, phone: owners.phone },
       agreement: {
         id: agreements.id,
         status: agreements.status,

@@ -12,7 +12,6 @@ import {
   findBookingRecordPage,
   findDuesOfBookings,
   type BookingRecord,
-  type PartyRecord,
 } from '../../repositories/bookingRecords.js';
 import type { BookingListQuery, BookingSummary } from '../../schemas/bookings.js';
 import type { ServiceContext } from '../context.js';
@@ -53,11 +52,6 @@ function computeBalance(
   };
 }
 
-function getPartyName(party: PartyRecord, isFullNameVisible: boolean): string {
-  if (party.deletedAt) return 'Deleted account';
-  return isFullNameVisible ? party.name : getFirstName(party.name);
-}
-
 /** @param dues The booking's dues, in payment order. */
 export function toBookingSummary(
   { booking, property, tenant, owner, agreement }: BookingRecord,
@@ -65,6 +59,7 @@ export function toBookingSummary(
   role: BookingRole,
   now: Date
 ): BookingSummary {
+  const canSeeOwnerFullName = role !== 'tenant' || booking.confirmedAt !== null;
   const isAgreementVisible =
     agreement !== null && !isAgreementWithdrawn(booking.status, agreement.status);
   return {
@@ -77,8 +72,8 @@ export function toBookingSummary(
     status: booking.status,
     stage: getBookingStage(booking.status, agreement?.status),
     role,
-    tenantName: getPartyName(tenant, true),
-    ownerName: getPartyName(owner, role !== 'tenant' || booking.confirmedAt !== null),
+    tenantName: tenant.name,
+    ownerName: canSeeOwnerFullName ? owner.name : getFirstName(owner.name),
     leaseMonths: booking.leaseMonths,
     moveIn: booking.moveIn,
     endDate: booking.endDate,
