@@ -15,8 +15,8 @@ const SLOT_ENDED: StatusAppearance = { label: 'Slot ended', tone: 'warning', ico
 
 const DAY_PERIODS = [
   { label: 'Morning', icon: 'partly-sunny-outline', startHour: 0, endHour: 12 },
-  { label: 'Afternoon', icon: 'sunny-outline', startHour: 12, endHour: 17 },
-  { label: 'Evening', icon: 'moon-outline', startHour: 17, endHour: 24 },
+  { label: 'Afternoon', icon: 'sunny-outline', startHour: 12, endHour: 16 },
+  { label: 'Evening', icon: 'moon-outline', startHour: 16, endHour: 24 },
 ] as const;
 
 export function getVisitBadge({ status, isActive }: Visit): StatusAppearance {

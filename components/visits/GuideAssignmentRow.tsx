@@ -40,7 +40,7 @@ export function GuideAssignmentRow({ visit }: GuideAssignmentRowProps): ReactNod
         <Notice
           tone="danger"
           icon="alert-circle-outline"
-          message={`It will be cancelled at ${formatTime(startsAt)} without a guide.`}
+          message={`Without a guide, this visit will be cancelled at ${formatTime(startsAt)}.`}
         />
       )}
       {isOffline && <Notice message="Reconnect to assign a guide." />}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, Button, ListRow, ListSkeleton, Notice, QueryView, StatusBadge } from '../common';
 import { useAssignGuide, useGuideCandidates } from '../../hooks/useVisitAdmin';
@@ -20,6 +20,7 @@ function describeCandidate({ cityName, upcomingVisitCount }: GuideCandidate): st
 export function GuideCandidateList({ visit, onAssigned }: GuideCandidateListProps): ReactNode {
   const candidatesQuery = useGuideCandidates(visit.id);
   const assignment = useAssignGuide(visit.id);
+  const [showsOtherCities, setShowsOtherCities] = useState(false);
 
   function assignGuide(guide: GuideCandidate): void {
     assignment.mutate(guide.id, {
@@ -49,27 +50,39 @@ export function GuideCandidateList({ visit, onAssigned }: GuideCandidateListProp
     );
   }
 
+  function renderGuides(guides: GuideCandidate[]): ReactNode {
+    const visibleGuides = guides.filter((guide) => guide.isLocal || showsOtherCities);
+    return (
+      <View>
+        {visibleGuides.length === 0 && (
+          <Notice
+            tone="warning"
+            message="This city has no guides yet. Add one under Guides and roles."
+          />
+        )}
+        {visibleGuides.map((guide) => (
+          <ListRow
+            key={guide.id}
+            leading={<Avatar name={guide.name} tone={guide.isFree ? 'success' : 'muted'} />}
+            title={guide.name}
+            subtitle={describeCandidate(guide)}
+            action={renderAction(guide)}
+          />
+        ))}
+        {visibleGuides.length < guides.length && (
+          <Button
+            variant="text"
+            label="Show guides in other cities"
+            onPress={() => setShowsOtherCities(true)}
+          />
+        )}
+      </View>
+    );
+  }
+
   return (
     <QueryView query={candidatesQuery} skeleton={<ListSkeleton rowCount={3} className="" />}>
-      {(guides) => (
-        <View>
-          {guides.length === 0 && (
-            <Notice
-              tone="warning"
-              message="There are no guides yet. Add one under Guides and roles."
-            />
-          )}
-          {guides.map((guide) => (
-            <ListRow
-              key={guide.id}
-              leading={<Avatar name={guide.name} tone={guide.isFree ? 'success' : 'muted'} />}
-              title={guide.name}
-              subtitle={describeCandidate(guide)}
-              action={renderAction(guide)}
-            />
-          ))}
-        </View>
-      )}
+      {renderGuides}
     </QueryView>
   );
 }

@@ -25,7 +25,7 @@ export function VisitBookingScreen({
     const { activeVisit, refusal, days } = availability;
     const earliestDay = days.find((day) => day.slots.length > 0);
 
-    if (activeVisit && activeVisit.id !== visitId) {
+    if (activeVisit && (activeVisit.id !== visitId || !activeVisit.canChange)) {
       return (
         <ScrollContent onRefresh={availabilityQuery.refetch}>
           <Notice

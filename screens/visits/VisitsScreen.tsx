@@ -17,7 +17,7 @@ const EMPTY_TEXTS = {
     title: 'No visits planned',
     message: 'Pick a home you like, and a Chaabi guide will show you around for free.',
   },
-  past: { title: 'No past visits', message: 'The homes you have been to will be listed here.' },
+  past: { title: 'No past visits', message: 'Homes you have visited appear here.' },
 };
 
 export function VisitsScreen({ navigation, route }: TabScreenProps<'Visits'>): ReactNode {

@@ -12,6 +12,7 @@ export interface GuideCandidateRow {
   name: string;
   cityName: string | null;
   isFree: boolean;
+  isLocal: boolean;
   upcomingVisitCount: number;
 }
 
@@ -22,11 +23,18 @@ export async function findGuideCandidates(
   now: Date
 ): Promise<GuideCandidateRow[]> {
   const isFree = sql<boolean>`bool_or(${eq(visits.startsAt, visit.startsAt)}) IS NOT TRUE`;
-  const isLocal = sql`(${eq(users.cityId, visit.cityId)}) IS NOT FALSE`;
+  const isLocal = sql<boolean>`(${eq(users.cityId, visit.cityId)}) IS NOT FALSE`;
   const upcomingVisitCount = count(visits.id);
 
   return db
-    .select({ id: users.id, name: users.name, cityName: cities.name, isFree, upcomingVisitCount })
+    .select({
+      id: users.id,
+      name: users.name,
+      cityName: cities.name,
+      isFree,
+      isLocal,
+      upcomingVisitCount,
+    })
     .from(users)
     .leftJoin(cities, eq(cities.id, users.cityId))
     .leftJoin(visits, and(eq(visits.guideId, users.id), matchActiveVisits(now)))

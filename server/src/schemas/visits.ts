@@ -129,6 +129,7 @@ export const guideCandidateSchema = z
     name: z.string(),
     cityName: z.string().nullable(),
     isFree: z.boolean().describe('Has no visit at this time'),
+    isLocal: z.boolean().describe("Is in the visit's city, or has no city"),
     upcomingVisitCount: z.int(),
   })
   .meta({ id: 'GuideCandidate' });

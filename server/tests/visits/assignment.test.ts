@@ -135,7 +135,7 @@ describe('guide candidates', () => {
     expect(response.body.items).toMatchObject([
       { name: 'Unloaded', isFree: true, upcomingVisitCount: 0 },
       { name: 'Loaded', isFree: true, upcomingVisitCount: 1 },
-      { name: 'Distant', isFree: true, upcomingVisitCount: 0 },
+      { name: 'Distant', isFree: true, isLocal: false, upcomingVisitCount: 0 },
       { name: 'Busy', isFree: false, upcomingVisitCount: 1 },
     ]);
   });

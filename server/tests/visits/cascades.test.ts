@@ -61,6 +61,20 @@ describe('when a home is withdrawn', () => {
     expect((await getVisit(tenant, visitId)).status).toBe('cancelled');
   });
 
+  it('cancels its visits when an edit is rejected', async () => {
+    const { tenant, owner, admin, property, visitId } = await createScheduledVisit();
+    await owner.api
+      .patch(`/properties/${property.id}`, { version: 1, rentPaise: 22_000_00 })
+      .expect(200);
+
+    await admin.api.post(`/admin/properties/${property.id}/reject`, {
+      version: 2,
+      reason: 'The photos show another home.',
+    });
+
+    expect((await getVisit(tenant, visitId)).status).toBe('cancelled');
+  });
+
   it('leaves no active visit from a concurrent request', async () => {
     const { owner, property, slot } = await createRequestedVisit();
     const tenant = await createUser();

@@ -139,6 +139,8 @@ export async function rejectListing(
     requireStatus(property, 'pending');
 
     const now = clock.now();
+    // Visits from before an edit returned the listing to `pending` can still be active.
+    await cancelPropertyVisits(tx, propertyId, now);
     const rejected = await updateProperty(tx, propertyId, {
       status: 'rejected',
       rejectReason: reason,
