@@ -9,7 +9,7 @@ const NOT_GIVEN = 'Not given';
 
 export interface ComparisonCell {
   text: string;
-  /** The value is better than that of at least one other home, and no home has a better one. */
+  /** The lowest of differing costs, or an amenity that the home has. */
   isBest?: boolean;
 }
 
@@ -71,7 +71,7 @@ export function listAmenityRows(homes: ComparedHome[]): ComparisonRow[] {
 
     const cells = offers.map((isOffered) => ({
       text: isOffered ? 'Yes' : 'No',
-      isBest: isOffered && offers.includes(false),
+      isBest: isOffered,
     }));
     return { label: AMENITIES[amenity].label, cells };
   });

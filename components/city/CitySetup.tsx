@@ -46,7 +46,7 @@ export function CitySetup(): ReactNode {
   return (
     <ScrollContent hero={<SetupHero title="Let’s find your home" />}>
       <EmptyView
-        illustration="noListings"
+        illustration="noResults"
         title="Finding your city…"
         message="Your location is used only to show homes near you."
         action={{

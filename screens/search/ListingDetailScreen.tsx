@@ -46,7 +46,7 @@ function UnlistedView(): ReactNode {
     <EmptyView
       illustration="noResults"
       title="This home is not listed now"
-      message="The owner has taken it down or is updating it."
+      message="The owner has taken it down, or is updating its details."
       action={{ label: 'See other homes', onPress: openResults }}
     />
   );
