@@ -1,7 +1,11 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanup, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The library's own cleanup first yields to timers, and a navigator's timer then updates outside `act`.
+afterEach(cleanup);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
