@@ -1,0 +1,63 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createFakePushService } from '../../../dev/push.fake';
+import type { NotificationTargetType } from '../../../types/api';
+import { pressButton } from '../../support/interactions';
+import { buildNotification } from '../../support/records/notifications';
+import { buildTicket } from '../../support/records/tickets';
+import { buildUser } from '../../support/records/users';
+import { fakeApi, renderApp } from '../../support/renderApp';
+
+/** The request with which each target's screen loads the record `record-1`. */
+const RECORD_PATHS: Record<NotificationTargetType, string> = {
+  visit: '/visits/record-1',
+  booking: '/bookings/record-1',
+  agreement: '/agreements/record-1',
+  payment: '/payments/record-1',
+  property: '/owner/properties/record-1',
+  ticket: '/tickets/record-1',
+};
+
+function buildPushMessage(targetType: string) {
+  return { notificationId: 'notification-1', targetType, targetId: 'record-1' };
+}
+
+async function launchFromPushMessage(targetType: string) {
+  const push = createFakePushService();
+  push.emitOpen(buildPushMessage(targetType));
+  await renderApp({ path: 'profile', user: buildUser(), adapters: { push } });
+}
+
+it.each(Object.entries(RECORD_PATHS))('opens a %s from a cold start', async (targetType, path) => {
+  await launchFromPushMessage(targetType);
+
+  await waitFor(() => expect(fakeApi.getRequests('get', path)).not.toEqual([]));
+});
+
+it('opens the list for a target type that the app does not know', async () => {
+  await launchFromPushMessage('parking_pass');
+
+  expect(await screen.findByRole('heading', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
+it('opens the record of a notification in the list and marks it read', async () => {
+  fakeApi.setResponse('get', '/notifications', { items: [buildNotification()], nextCursor: null });
+  fakeApi.setResponse('get', '/tickets/{id}', buildTicket());
+  await renderApp({ path: 'notifications', user: buildUser() });
+
+  await pressButton(/Support has replied/);
+
+  expect(await screen.findByText('Refund not received')).toBeOnTheScreen();
+  expect(fakeApi.getRequests('post', '/notifications/notification-1/read')).toHaveLength(1);
+});
+
+it('refreshes the open screen when a message arrives', async () => {
+  const push = createFakePushService();
+  fakeApi.setResponse('get', '/notifications', { items: [], nextCursor: null });
+  await renderApp({ path: 'notifications', user: buildUser(), adapters: { push } });
+  await screen.findByText('You’re all caught up');
+  fakeApi.setResponse('get', '/notifications', { items: [buildNotification()], nextCursor: null });
+
+  act(() => push.emitMessage(buildPushMessage('ticket')));
+
+  expect(await screen.findByText('Support has replied')).toBeOnTheScreen();
+});
