@@ -7,7 +7,6 @@ import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import {
   ActionBar,
-  AppText,
   Button,
   Card,
   DateField,

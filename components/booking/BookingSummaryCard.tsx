@@ -22,9 +22,12 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
       onPress={() => navigation.navigate('BookingProgress', { bookingId: booking.id })}
       className="gap-2.5 p-2.5">
       <View className="flex-row items-center gap-3">
-        <RemoteImage image={booking.cover} className="h-[88px] w-[84px] rounded-input" />
+        <RemoteImage image={booking.cover} className="h-[88px] w-[76px] rounded-input" />
         <View className="flex-1">
-          <StatusBadge {...appearance} className="mb-1 self-start" />
+          <View className="mb-1 flex-row items-center justify-between">
+            <StatusBadge {...appearance} />
+            <Icon name="chevron-forward" size={18} color="textSecondary" />
+          </View>
           <AppText weight="extrabold" numberOfLines={2}>
             {booking.title}
           </AppText>
@@ -35,7 +38,6 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
             {formatLeaseTerm(booking)}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
       {pendingStep !== null && (
         <Notice

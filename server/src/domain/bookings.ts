@@ -1,8 +1,8 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addDaysToDate, toInstant, type BusinessDate } from './dates.js';
-import { hasRole, type Caller } from './users.js';
 import type { TransitionTable } from './transitions.js';
+import { hasRole, type Caller } from './users.js';
 
 export const LEASE_MONTHS = [6, 11, 23] as const;
 export type LeaseMonths = (typeof LEASE_MONTHS)[number];

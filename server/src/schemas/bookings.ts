@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import {
+  BOOKING_STAGES,
+  TIMELINE_STEP_KINDS,
+  TIMELINE_STEP_STATES,
+} from '../domain/bookingTimeline.js';
+import {
   BOOKING_PARTIES,
   BOOKING_ROLES,
   BOOKING_STATUSES,
   LEASE_MONTHS,
   MAX_CANCEL_REASON_LENGTH,
 } from '../domain/bookings.js';
-import {
-  BOOKING_STAGES,
-  TIMELINE_STEP_KINDS,
-  TIMELINE_STEP_STATES,
-} from '../domain/bookingTimeline.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { instantPageQuerySchema } from './paging.js';
 import { paymentSchema, refundSchema } from './payments.js';

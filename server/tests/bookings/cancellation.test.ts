@@ -9,10 +9,10 @@ import {
   payNextDue,
   readBooking,
   requestBooking,
+  getNextDueId,
 } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import { attemptPayment, deliverWebhook, openOrder } from '../support/payments.js';
-import { getNextDueId } from '../support/factories/bookings.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();

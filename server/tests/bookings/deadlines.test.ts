@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { expireBookings } from '../../src/services/bookings/deadlines.js';
 import { getPropertyStatus, listNotificationBodies } from '../support/bookingEffects.js';
 import {
   createActiveBooking,
@@ -13,7 +14,6 @@ import {
 import { attemptPayment, failGateway, openOrder } from '../support/payments.js';
 import { setClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import { expireBookings } from '../../src/services/bookings/deadlines.js';
 
 setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { AGREEMENT_STATUSES } from '../../domain/agreements.js';
 import type { Clause } from '../../domain/agreementTerms.js';
+import { AGREEMENT_STATUSES } from '../../domain/agreements.js';
 import { defineId, defineInstant } from '../columns.js';
 import { bookings } from './bookings.js';
 

@@ -1,10 +1,10 @@
+import { KEY_CLAUSE_TITLES } from '../../domain/agreementTerms.js';
 import {
   getAgreementFileName,
   getNextSigner,
   hashTermsText,
   isAgreementWithdrawn,
 } from '../../domain/agreements.js';
-import { KEY_CLAUSE_TITLES } from '../../domain/agreementTerms.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
 import { findAgreement } from '../../repositories/agreements.js';

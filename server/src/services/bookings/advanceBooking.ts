@@ -1,15 +1,15 @@
 import type { Transaction } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
-import { getSigningDeadline } from '../../domain/bookings.js';
 import { isMoveInDue } from '../../domain/bookingTimeline.js';
+import { getSigningDeadline } from '../../domain/bookings.js';
 import { findBookingPayments } from '../../repositories/payments.js';
 import { updateProperty } from '../../repositories/properties.js';
 import { draftAgreement } from '../agreements/draftAgreement.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
+import { cancelOtherTenantVisits } from '../visits/cancellation.js';
 import { describeActivation, describeConfirmation } from './bookingNotifications.js';
 import { changeBookingStatus } from './statusChanges.js';
-import { cancelOtherTenantVisits } from '../visits/cancellation.js';
 
 async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
   await changeBookingStatus(tx, booking, {

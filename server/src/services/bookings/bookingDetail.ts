@@ -1,11 +1,11 @@
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { formatFullAddress } from '../../domain/agreementTerms.js';
+import { buildTimeline } from '../../domain/bookingTimeline.js';
 import {
   CANCEL_CAUSE_MESSAGES,
   isBeforeActivation,
   isContactShared,
 } from '../../domain/bookings.js';
-import { buildTimeline } from '../../domain/bookingTimeline.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { NotFoundError } from '../../domain/errors.js';

@@ -1,8 +1,8 @@
 import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getNextSigner, isAgreementWithdrawn } from '../../domain/agreements.js';
-import { isBeforeActivation, type BookingRole } from '../../domain/bookings.js';
 import { getBookingStage, isMoveInDue } from '../../domain/bookingTimeline.js';
+import { isBeforeActivation, type BookingRole } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
 import { mapPage, type Page } from '../../domain/paging.js';
