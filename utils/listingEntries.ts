@@ -4,5 +4,5 @@ import { formatRupees } from './money';
 /** `HSR Layout · ₹20,000 /month`, without the parts that a draft does not have yet. */
 export function formatLocalityAndRent({ locality, rentPaise }: ListingEntry): string {
   const rent = rentPaise !== null && `${formatRupees(rentPaise)}\u00A0/month`;
-  return [locality, rent].filter(Boolean).join(' · ');
+  return [locality?.split(',')[0], rent].filter(Boolean).join(' · ');
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { LAST_STEP } from '../../constants/listingWizard';
 import { PROPERTY_STATUSES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OwnedListing } from '../../types/api';
@@ -39,7 +40,7 @@ export function OwnedListingCard({ listing, hasLocalChanges }: OwnedListingCardP
         <Notice
           tone="info"
           icon="create-outline"
-          message={`Step ${listing.nextStep} of 6 is next.`}
+          message={`Step ${listing.nextStep} of ${LAST_STEP} is next.`}
           action={{ label: 'Continue', onPress: openWizard }}
         />
       )}

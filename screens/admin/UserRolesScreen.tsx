@@ -17,6 +17,7 @@ import { useUserSearch } from '../../hooks/useUserRoles';
 import type { GrantableRole } from '../../services/userRoles';
 import type { User } from '../../types/api';
 import type { Option } from '../../types/display';
+import { formatPhone } from '../../utils/text';
 
 const ROLE_FILTERS: Option<GrantableRole | undefined>[] = [
   { value: undefined, label: 'Everyone' },
@@ -65,7 +66,7 @@ export function UserRolesScreen(): ReactNode {
             <ListRow
               leading={<Avatar name={user.name || user.email} />}
               title={user.name || 'No name yet'}
-              subtitle={user.email}
+              subtitle={user.phone ? formatPhone(user.phone) : user.email}
               trailing={<RoleBadges user={user} />}
               onPress={() => openUser(user)}
             />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   EmptyView,
@@ -17,6 +17,9 @@ import { useOwnedListings } from '../../hooks/useOwner';
 import type { PropertyStatus } from '../../types/api';
 import type { TabScreenProps } from '../../types/navigation';
 
+/** The title and the full button label fit on one line from this width, at the default text size. */
+const FULL_HEADER_WIDTH = 375;
+
 export function OwnerListingsScreen({
   navigation,
   route,
@@ -25,6 +28,9 @@ export function OwnerListingsScreen({
   const openPrivateRoute = useOpenPrivateRoute();
   const listingsQuery = useOwnedListings(status);
   const localDrafts = useLocalDrafts();
+
+  const { width, fontScale } = useWindowDimensions();
+  const addLabel = width / fontScale < FULL_HEADER_WIDTH ? 'Add' : 'Add property';
 
   const showsDrafts = status === undefined || status === 'draft';
   // Offline with nothing cached, the server's list is missing, so every local draft needs a row.
@@ -64,7 +70,15 @@ export function OwnerListingsScreen({
       <ScreenHeader
         variant="tab"
         title="My listings"
-        trailing={<Button size="small" icon="add" label="Add property" onPress={openWizard} />}
+        trailing={
+          <Button
+            size="small"
+            icon="add"
+            label={addLabel}
+            accessibilityLabel="Add property"
+            onPress={openWizard}
+          />
+        }
       />
       <View className="px-gutter pb-2">
         <ListingStatusTabs

@@ -44,49 +44,49 @@ export function CollectionForm({ cityId, collection, onSaved }: CollectionFormPr
     )
   );
 
+  if (isPickingHomes) {
+    return (
+      <HomePicker
+        cityId={cityId}
+        homes={homesField.value}
+        onChange={homesField.onChange}
+        onDone={() => setIsPickingHomes(false)}
+      />
+    );
+  }
+
   return (
     <>
-      {isPickingHomes ? (
-        <HomePicker
-          cityId={cityId}
+      <ScrollContent>
+        <FormTextField
+          control={form.control}
+          name="title"
+          label="Title"
+          placeholder="Near the metro"
+        />
+        <RowGroup>
+          <SwitchRow
+            label="Active"
+            description="Tenants in this city see it on Home."
+            value={activeField.value}
+            onChange={activeField.onChange}
+          />
+        </RowGroup>
+        <ChosenHomes
           homes={homesField.value}
           onChange={homesField.onChange}
-          onDone={() => setIsPickingHomes(false)}
+          onAdd={() => setIsPickingHomes(true)}
         />
-      ) : (
-        <>
-          <ScrollContent>
-            <FormTextField
-              control={form.control}
-              name="title"
-              label="Title"
-              placeholder="Near the metro"
-            />
-            <RowGroup>
-              <SwitchRow
-                label="Active"
-                description="Tenants in this city see it on Home."
-                value={activeField.value}
-                onChange={activeField.onChange}
-              />
-            </RowGroup>
-            <ChosenHomes
-              homes={homesField.value}
-              onChange={homesField.onChange}
-              onAdd={() => setIsPickingHomes(true)}
-            />
-          </ScrollContent>
-          <ActionBar offlineMessage="Reconnect to save this collection.">
-            <Button
-              requiresConnection
-              label="Save collection"
-              isLoading={saving.isPending}
-              onPress={submitForm}
-              className="flex-1"
-            />
-          </ActionBar>
-        </>
-      )}
+      </ScrollContent>
+      <ActionBar offlineMessage="Reconnect to save this collection.">
+        <Button
+          requiresConnection
+          label="Save collection"
+          isLoading={saving.isPending}
+          onPress={submitForm}
+          className="flex-1"
+        />
+      </ActionBar>
       <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
     </>
   );

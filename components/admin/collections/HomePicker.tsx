@@ -1,6 +1,6 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { useBackButton } from '../../../hooks/useBackButton';
 import type { ListingEntry } from '../../../types/api';
 import { formatQuantity } from '../../../utils/text';
 import { ActionBar, Button, Card, Icon, Touchable } from '../../common';
@@ -15,7 +15,8 @@ interface HomePickerProps {
 }
 
 export function HomePicker({ cityId, homes, onChange, onDone }: HomePickerProps): ReactNode {
-  useBackButton(true, onDone);
+  // Going back returns to the form instead of leaving the editor.
+  usePreventRemove(true, onDone);
 
   function renderListing(listing: ListingEntry): ReactElement {
     const isChosen = homes.some(({ id }) => id === listing.id);

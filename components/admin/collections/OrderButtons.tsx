@@ -20,6 +20,16 @@ export function OrderButtons({
 }: OrderButtonsProps): ReactNode {
   return (
     <View className="flex-row">
+      {index > 1 && (
+        <IconButton
+          variant="plain"
+          color="primary"
+          icon="push-outline"
+          label={`Move ${title} to the top`}
+          disabled={disabled}
+          onPress={() => onMove(0)}
+        />
+      )}
       <IconButton
         variant="plain"
         color="primary"

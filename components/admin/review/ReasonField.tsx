@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { hasErrorCode } from '../../../services/errors';
 import { showFieldErrors } from '../../../services/formErrors';
 import type { Option } from '../../../types/display';
-import { ChipTabs, FormTextField } from '../../common';
+import { ChipTabs, FieldFrame, FormTextField } from '../../common';
 
 const PRESET_REASONS: Option<string>[] = [
   { label: 'Wrong pin', value: 'The address and map pin don’t match.' },
@@ -31,7 +31,10 @@ export function ReasonField({ control, label }: ReasonFieldProps): ReactNode {
   const { field } = useController({ control, name: 'reason' });
 
   return (
-    <View className="gap-2">
+    <View className="gap-3">
+      <FieldFrame label="Common problems">
+        <ChipTabs options={PRESET_REASONS} value={field.value} onChange={field.onChange} />
+      </FieldFrame>
       <FormTextField
         multiline
         control={control}
@@ -39,7 +42,6 @@ export function ReasonField({ control, label }: ReasonFieldProps): ReactNode {
         label={label}
         placeholder="Tell the owner what to fix"
       />
-      <ChipTabs options={PRESET_REASONS} value={field.value} onChange={field.onChange} />
     </View>
   );
 }

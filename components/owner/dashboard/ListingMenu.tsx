@@ -1,14 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useConnectivity } from '../../../hooks/useConnectivity';
-import {
-  useArchiveListing,
-  useDiscardDraft,
-  useDuplicateListing,
-} from '../../../hooks/useListingActions';
+import { useArchiveListing, useDuplicateListing } from '../../../hooks/useListingActions';
 import type { OwnedListing } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
 import { ConfirmDialog, MenuRow, Notice, RowGroup, Section } from '../../common';
+import { DiscardDraftDialog } from '../DiscardDraftDialog';
 
 type ListingAction = 'duplicate' | 'archive' | 'discard';
 
@@ -21,7 +18,6 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
   const { isOffline } = useConnectivity();
   const duplication = useDuplicateListing();
   const archiving = useArchiveListing();
-  const discarding = useDiscardDraft();
   const [actionToConfirm, setActionToConfirm] = useState<ListingAction | null>(null);
   const isPublic = listing.status === 'verified' || listing.status === 'rented';
 
@@ -41,10 +37,6 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
       onSuccess: () => showToast('success', 'The listing is archived.'),
       onSettled: closeDialog,
     });
-  }
-
-  function confirmDiscarding(): void {
-    discarding.mutate(listing.id, { onSuccess: () => navigation.goBack(), onSettled: closeDialog });
   }
 
   const dialogProps = {
@@ -113,18 +105,10 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
           onPress: confirmArchiving,
         }}
       />
-      <ConfirmDialog
-        {...dialogProps}
-        isOpen={actionToConfirm === 'discard'}
-        title="Delete this draft?"
-        message="Its details and photos cannot be restored."
-        confirmButton={{
-          label: 'Delete',
-          variant: 'destructive',
-          requiresConnection: true,
-          isLoading: discarding.isPending,
-          onPress: confirmDiscarding,
-        }}
+      <DiscardDraftDialog
+        propertyId={actionToConfirm === 'discard' ? listing.id : null}
+        onClose={closeDialog}
+        onDiscarded={() => navigation.goBack()}
       />
     </Section>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { LAST_STEP } from '../../../constants/listingWizard';
 import type { Tone } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useRelistListing } from '../../../hooks/useListingActions';
@@ -71,7 +72,7 @@ export function ListingTaskCard({
           icon="create-outline"
           tone="info"
           title="Finish your listing"
-          message={`Continue from step ${listing.nextStep} of 6`}
+          message={`Continue from step ${listing.nextStep} of ${LAST_STEP}`}
           action={<Button size="small" label="Continue" onPress={openWizard} />}
         />
       );
