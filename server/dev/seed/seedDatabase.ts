@@ -2,14 +2,15 @@ import type { DevRuntime } from '../devRuntime.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
+import { markOldNotificationsRead } from './notifications.js';
+import { seedOwnerIncome } from './ownerIncome.js';
 import { seedFailedRefund } from './refunds.js';
 import { seedSavedHomes } from './savedHomes.js';
-import { markOldNotificationsRead } from './notifications.js';
 import { createSeed } from './seed.js';
 import { seedOnce } from './seedOnce.js';
+import { seedSlots } from './slots.js';
 import { seedTickets } from './tickets.js';
 import { seedVerification } from './verification.js';
-import { seedSlots } from './slots.js';
 import { seedVisits } from './visits.js';
 
 async function seedDatabase(runtime: DevRuntime): Promise<void> {
@@ -18,6 +19,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedCollections(seed);
   await seedSlots(seed);
   await seedVisits(seed);
+  await seedOwnerIncome(seed);
   await seedBookings(seed);
   await seedSavedHomes(seed);
   await seedFailedRefund(seed);
