@@ -1,6 +1,7 @@
 import type { ListingQuery } from '../services/search';
 import type { GeoPoint, ListingSummary, MapBounds } from '../types/api';
 import { containsPoint, getPointBounds } from '../utils/mapBounds';
+import { useConnectivity } from './useConnectivity';
 import { useListingResults, type ListingResults } from './useListingResults';
 
 interface MapHomes {
@@ -17,14 +18,18 @@ export function useMapHomes(
   selectedPoint: GeoPoint | undefined
 ): MapHomes {
   const pointBounds = selectedPoint && getPointBounds([selectedPoint]);
-  const viewportResults = useListingResults({ ...query, ...viewport });
+  // Offline, the strip falls back to the cached homes of the list.
+  const { isOffline } = useConnectivity();
+  const viewportResults = useListingResults(isOffline ? query : { ...query, ...viewport });
   const pointResults = useListingResults({ ...query, ...pointBounds }, pointBounds !== undefined);
   if (!pointBounds) return { homes: viewportResults.data?.items, results: viewportResults };
 
   const viewportHomes = viewportResults.data?.items ?? [];
   if (!pointResults.data || pointResults.isPlaceholderData) {
     const knownHomes = viewportHomes.filter((home) => containsPoint(pointBounds, home));
-    return { homes: knownHomes.length > 0 ? knownHomes : undefined, results: pointResults };
+    return knownHomes.length > 0
+      ? { homes: knownHomes, results: viewportResults }
+      : { homes: undefined, results: pointResults };
   }
   if (pointResults.hasNextPage) return { homes: pointResults.data.items, results: pointResults };
 

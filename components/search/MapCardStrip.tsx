@@ -1,4 +1,4 @@
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import type { ListingSummary } from '../../types/api';
@@ -11,6 +11,8 @@ const CARD_INSET = 2 * GUTTER + 8;
 
 interface MapCardStripProps {
   homes: ListingSummary[];
+  /** The strip returns to its first card when this changes. */
+  resetKey: string;
   /** Called with the index of the card in view. It must be a stable function. */
   onActiveChange: (index: number) => void;
   onEndReached: () => void;
@@ -18,16 +20,22 @@ interface MapCardStripProps {
 
 export function MapCardStrip({
   homes,
+  resetKey,
   onActiveChange,
   onEndReached,
 }: MapCardStripProps): ReactNode {
+  const listRef = useRef<FlatList<ListingSummary>>(null);
   const cardWidth = useWindowDimensions().width - CARD_INSET;
   const interval = cardWidth + CARD_GAP;
 
-  useLayoutEffect(() => onActiveChange(0), [onActiveChange]);
+  useLayoutEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    onActiveChange(0);
+  }, [resetKey, onActiveChange]);
 
   return (
     <FlatList
+      ref={listRef}
       horizontal
       testID="map-cards"
       data={homes}
@@ -49,6 +57,7 @@ export function MapCardStrip({
         onActiveChange(Math.round(nativeEvent.contentOffset.x / interval))
       }
       onEndReached={onEndReached}
+      style={{ flexGrow: 0 }}
       contentContainerStyle={{
         paddingLeft: GUTTER,
         paddingRight: CARD_INSET - GUTTER - CARD_GAP,

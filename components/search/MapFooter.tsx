@@ -16,6 +16,7 @@ export interface MapMessageProps {
 interface MapFooterProps {
   homes: ListingSummary[] | undefined;
   results: ListingResults;
+  resetKey: string;
   /** True if the markers or the cards failed to load. */
   hasFailed: boolean;
   emptyMessage: MapMessageProps;
@@ -39,6 +40,7 @@ function MapMessage({ action, ...rowProps }: MapMessageProps): ReactNode {
 export function MapFooter({
   homes,
   results,
+  resetKey,
   hasFailed,
   emptyMessage,
   onRetry,
@@ -69,5 +71,12 @@ export function MapFooter({
   }
   if (homes.length === 0) return <MapMessage {...emptyMessage} />;
 
-  return <MapCardStrip homes={homes} onActiveChange={onActiveChange} onEndReached={loadNextPage} />;
+  return (
+    <MapCardStrip
+      homes={homes}
+      resetKey={resetKey}
+      onActiveChange={onActiveChange}
+      onEndReached={loadNextPage}
+    />
+  );
 }

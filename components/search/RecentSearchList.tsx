@@ -5,11 +5,17 @@ import {
   type RecentSearch,
 } from '../../services/recentSearches';
 import type { SearchFilters } from '../../types/api';
+import { listFilterChips } from '../../utils/searchFilters';
 import { IconTile, ListRow, RowGroup, Section, TextLink } from '../common';
 
 interface RecentSearchListProps {
   cityId: string;
   onSelect: (filters: SearchFilters) => void;
+}
+
+function describeSearch(filters: SearchFilters): { title: string; subtitle?: string } {
+  const [title = '', ...details] = listFilterChips(filters).map(({ label }) => label);
+  return { title, subtitle: details.length > 0 ? details.join(' · ') : undefined };
 }
 
 export function RecentSearchList({ cityId, onSelect }: RecentSearchListProps): ReactNode {
@@ -40,7 +46,7 @@ export function RecentSearchList({ cityId, onSelect }: RecentSearchListProps): R
         {searches.map(({ label, filters }) => (
           <ListRow
             key={label}
-            title={label}
+            {...describeSearch(filters)}
             leading={<IconTile icon="time-outline" tone="muted" size={36} />}
             onPress={() => onSelect(filters)}
           />

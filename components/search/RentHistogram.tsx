@@ -20,7 +20,7 @@ export function RentHistogram({
   const highestCount = Math.max(1, ...homeCounts);
 
   return (
-    <View style={{ height: MAX_BAR_HEIGHT }} className="flex-row items-end">
+    <View style={{ height: MAX_BAR_HEIGHT }} className="flex-row items-end gap-0.5">
       {homeCounts.map((homeCount, index) => (
         <View
           key={index}
@@ -31,7 +31,7 @@ export function RentHistogram({
                 ? interpolateColor(index, [start, end], gradients.tabIcon)
                 : colors.border,
           }}
-          className="mx-px flex-1 rounded-t"
+          className="flex-1 rounded-t"
         />
       ))}
     </View>

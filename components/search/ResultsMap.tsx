@@ -1,8 +1,11 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useMapClusters, type ListingResults } from '../../hooks/useListingResults';
 import { useLocateDevice } from '../../hooks/useLocateDevice';
 import { useMapHomes } from '../../hooks/useMapHomes';
+import { useResultsRegion } from '../../hooks/useResultsRegion';
 import type { ListingQuery } from '../../services/search';
 import type { City, GeoPoint, MapBounds, MapCluster } from '../../types/api';
 import type { MapHandle, MapRegion } from '../../types/map';
@@ -10,8 +13,6 @@ import { playSelectionHaptic } from '../../utils/haptics';
 import {
   containsPoint,
   getCloserRegion,
-  getEnclosingRegion,
-  getPointBounds,
   getRegionBounds,
   isSinglePoint,
 } from '../../utils/mapBounds';
@@ -23,7 +24,6 @@ import { createClusterPin } from './ClusterMarkers';
 import { MapFooter, type MapMessageProps } from './MapFooter';
 import { ViewToggle } from './ViewToggle';
 
-const CITY_SPAN_METERS = 20_000;
 const NEARBY_SPAN_METERS = 4000;
 /** The height of the card strip at the default text size. */
 const FOOTER_HEIGHT = 128;
@@ -39,12 +39,6 @@ interface ResultsMapProps {
   onShowList: () => void;
 }
 
-function getResultsRegion(homes: GeoPoint[] | undefined, city: City): MapRegion {
-  return homes?.length
-    ? getEnclosingRegion(getPointBounds(homes))
-    : createRegion(city, CITY_SPAN_METERS);
-}
-
 export function ResultsMap({
   city,
   query,
@@ -53,31 +47,20 @@ export function ResultsMap({
   onReset,
   onShowList,
 }: ResultsMapProps): ReactNode {
+  const { background } = useAppearance().colors;
   const mapRef = useRef<MapHandle>(null);
   const { locateDevice, isLocating } = useLocateDevice();
   const [viewport, setViewport] = useState<MapBounds>();
   const [selectedPoint, setSelectedPoint] = useState<GeoPoint>();
   const [selectionCount, setSelectionCount] = useState(0);
   const [activeIndex, setActiveIndex] = useState(0);
+  const resultsRegion = useResultsRegion(mapRef, city, query, results);
   const clusters = useMapClusters(query, viewport);
   const strip = useMapHomes(query, viewport, selectedPoint);
 
-  // The strip remounts at its first card whenever it is asked for other homes, or a marker is pressed.
-  const stripKey = JSON.stringify([query, selectedPoint ?? viewport, selectionCount]);
   const activeHome = strip.homes?.[activeIndex];
   const activeCluster =
     activeHome && clusters.data?.find(({ bounds }) => containsPoint(bounds, activeHome));
-
-  // The map moves when the search names another area. Other filters leave it where the user put it.
-  const resultsRegion = getResultsRegion(results.data?.items, city);
-  const areaKey = JSON.stringify([query.localities, query.q]);
-  const hasCurrentResults = results.isSuccess && !results.isPlaceholderData;
-  const shownAreaKeyRef = useRef(hasCurrentResults ? areaKey : undefined);
-  useEffect(() => {
-    if (!hasCurrentResults || shownAreaKeyRef.current === areaKey) return;
-    shownAreaKeyRef.current = areaKey;
-    mapRef.current?.moveTo(resultsRegion);
-  }, [hasCurrentResults, areaKey, resultsRegion]);
 
   function changeViewport(region: MapRegion): void {
     const bounds = getRegionBounds(region);
@@ -137,6 +120,10 @@ export function ResultsMap({
         onRegionChange={changeViewport}
         placeholderText={activeHome ? `${activeHome.locality}, ${city.name}` : city.name}
         className="absolute inset-0">
+        <LinearGradient
+          colors={[background, `${background}CC`, `${background}00`]}
+          style={{ height: headerHeight, pointerEvents: 'none' }}
+        />
         <View style={{ bottom: FOOTER_HEIGHT }} className="absolute right-gutter">
           <IconButton
             icon="locate-outline"
@@ -152,16 +139,14 @@ export function ResultsMap({
         onPress={onShowList}
         className="self-center"
       />
-      <View>
-        <MapFooter
-          key={stripKey}
-          {...strip}
-          hasFailed={clusters.isLoadingError || strip.results.isLoadingError}
-          emptyMessage={emptyMessage}
-          onRetry={retryFailedQueries}
-          onActiveChange={setActiveIndex}
-        />
-      </View>
+      <MapFooter
+        resetKey={JSON.stringify([query, selectedPoint ?? viewport, selectionCount])}
+        {...strip}
+        hasFailed={clusters.isLoadingError || strip.results.isLoadingError}
+        emptyMessage={emptyMessage}
+        onRetry={retryFailedQueries}
+        onActiveChange={setActiveIndex}
+      />
     </View>
   );
 }

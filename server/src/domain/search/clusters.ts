@@ -4,7 +4,7 @@ import { APPROXIMATE_GRID_DEGREES, type GeoPoint } from '../geo.js';
 const MAX_CELLS_PER_SIDE = 32;
 
 /** The room that a price marker needs, as fractions of the width of a phone's map. */
-const MARKER_WIDTH_FRACTION = 0.22;
+const MARKER_WIDTH_FRACTION = 0.18;
 const MARKER_HEIGHT_FRACTION = 0.13;
 
 export interface Bounds {

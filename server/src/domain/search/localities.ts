@@ -27,6 +27,8 @@ export interface Locality {
   name: string;
   /** The words that are particular to the locality. Only these tolerate typos. */
   words: string[];
+  /** `words` without spaces. */
+  key: string;
   /** Numbers and common words such as "sector" and "west". One never stands for another. */
   qualifiers: string[];
 }
@@ -41,11 +43,8 @@ export function parseLocality(name: string): Locality {
     .split(' ')
     .filter(Boolean)
     .map((word) => ABBREVIATIONS.get(word) ?? word);
-  return {
-    name,
-    words: allWords.filter((word) => !isQualifier(word)),
-    qualifiers: allWords.filter(isQualifier),
-  };
+  const words = allWords.filter((word) => !isQualifier(word));
+  return { name, words, key: words.join(''), qualifiers: allWords.filter(isQualifier) };
 }
 
 /** True if consecutive whole `words` join to `text`. */
@@ -59,7 +58,7 @@ function hasWordRun(words: string[], text: string): boolean {
 export function containsLocality(outer: Locality, inner: Locality): boolean {
   if (!outer.qualifiers.every((qualifier) => inner.qualifiers.includes(qualifier))) return false;
   if (outer.words.length === 0) return outer.qualifiers.length > 0;
-  return hasWordRun(inner.words, outer.words.join(''));
+  return inner.key.includes(outer.key) && hasWordRun(inner.words, outer.key);
 }
 
 /** The names of the `storedLocalities` that lie in `outer`. */
@@ -80,7 +79,7 @@ function listParents({ name }: Locality): Locality[] {
 export function listSearchableLocalities(storedLocalities: Locality[]): Locality[] {
   const localitiesByKey = new Map(
     [...storedLocalities.flatMap(listParents), ...storedLocalities].map((locality) => [
-      [locality.words.join(''), ...locality.qualifiers.toSorted()].join(' '),
+      [locality.key, ...locality.qualifiers.toSorted()].join(' '),
       locality,
     ])
   );

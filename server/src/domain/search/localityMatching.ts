@@ -24,7 +24,10 @@ function getMaxTypoCount(name: string): number {
 
 function countTypos(text: string, expected: string): number {
   const maxTypoCount = getMaxTypoCount(expected);
+  // Two cheap lower bounds rule out most names before the edit distance is computed.
   if (Math.abs(text.length - expected.length) > maxTypoCount) return NO_MATCH;
+  if ([...expected].filter((letter) => !text.includes(letter)).length > maxTypoCount)
+    return NO_MATCH;
 
   // A different first letter more often means a different word, so it counts twice.
   const typoCount = getEditDistance(text, expected) + (text[0] === expected[0] ? 0 : 1);
@@ -32,21 +35,18 @@ function countTypos(text: string, expected: string): number {
 }
 
 /** The name with its first qualifier, which a user can misspell or leave unfinished too. */
-function getLongName({ words, qualifiers }: Locality): string {
-  return [...words, ...qualifiers.slice(0, 1)].join('');
+function getLongName({ key, qualifiers: [firstQualifier = ''] }: Locality): string {
+  return key + firstQualifier;
 }
 
 function getNameCost(typed: Locality, candidate: Locality): number {
-  const text = typed.words.join('');
+  const text = typed.key;
   if (text === '') {
     const isSameName =
       candidate.words.length === 0 && typed.qualifiers.length === candidate.qualifiers.length;
     return isSameName ? 0 : NO_MATCH;
   }
-  return Math.min(
-    countTypos(text, candidate.words.join('')),
-    countTypos(text, getLongName(candidate))
-  );
+  return Math.min(countTypos(text, candidate.key), countTypos(text, getLongName(candidate)));
 }
 
 /** Joins the typed words, without a last one that is the start of a qualifier, as in "hsr lay". */
@@ -59,7 +59,7 @@ function getTypedPrefix({ words }: Locality, candidate: Locality): string {
 
 function getNameOrPrefixCost(typed: Locality, candidate: Locality): number {
   const isPrefix =
-    typed.words.join('').length >= MIN_RESOLVED_PREFIX_LENGTH &&
+    typed.key.length >= MIN_RESOLVED_PREFIX_LENGTH &&
     getLongName(candidate).startsWith(getTypedPrefix(typed, candidate));
   // "Sector 2" alone names every Sector 2, unless a locality has exactly that name.
   const isSubdivision = typed.words.length === 0 && typed.qualifiers.length > 1;

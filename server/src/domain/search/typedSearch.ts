@@ -12,6 +12,8 @@ import { orderRentRange, RENT_RULES } from './rentPhrases.js';
 import { SUBDIVISION_WORDS } from './searchText.js';
 
 const MAX_LOCALITY_WORD_COUNT = 6;
+/** Each run of words is compared with every locality, so the words after these are not looked up. */
+const MAX_LOOKED_UP_WORD_COUNT = 10;
 
 const NUMBER_WORDS = ['one', 'two', 'three', 'four', 'five'];
 const NUMBER_WORD_PATTERN = new RegExp(
@@ -85,7 +87,7 @@ function extractLocalities(
 
   let start = 0;
   let end = Math.min(words.length, MAX_LOCALITY_WORD_COUNT);
-  while (start < words.length) {
+  while (start < Math.min(words.length, MAX_LOOKED_UP_WORD_COUNT)) {
     const span = words.slice(start, end);
     const allowsPrefix = span.length === words.length;
     const localities = resolveLocalities(span.join(' '), candidates, { allowsPrefix });
@@ -98,7 +100,7 @@ function extractLocalities(
     start = end;
     end = Math.min(words.length, start + MAX_LOCALITY_WORD_COUNT);
   }
-  return { names, otherWords };
+  return { names, otherWords: [...otherWords, ...words.slice(start)] };
 }
 
 /** "Ladies" alone asks for a PG, "2 BHK for ladies" does not, and a PG has beds in place of a BHK. */
