@@ -11,10 +11,9 @@ import {
   listGuideCandidates,
   listVisitQueue,
   saveSlotSchedule,
-  type SlotTemplate,
   type VisitQueueQuery,
 } from '../services/visits';
-import type { GuideCandidate, SlotSchedule, Visit, VisitPage } from '../types/api';
+import type { GuideCandidate, SlotSchedule, SlotTemplate, Visit, VisitPage } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 

@@ -3,6 +3,7 @@ import type {
   GuideCandidate,
   NewVisit,
   SlotSchedule,
+  SlotTemplate,
   Visit,
   VisitAvailability,
   VisitOutcome,
@@ -12,7 +13,6 @@ import { callApi } from './httpClient';
 
 export type VisitListQuery = ApiQuery<'get', '/visits'>;
 export type VisitQueueQuery = ApiQuery<'get', '/admin/visits'>;
-export type SlotTemplate = SlotSchedule['templates'][number];
 
 export function getVisitAvailability(propertyId: string): Promise<VisitAvailability> {
   return callApi('get', '/properties/{id}/slots', { params: { id: propertyId } });

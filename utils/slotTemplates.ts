@@ -1,4 +1,4 @@
-import type { SlotTemplate } from '../services/visits';
+import type { SlotTemplate } from '../types/api';
 import type { Option } from '../types/display';
 
 type SlotTime = Pick<SlotTemplate, 'weekday' | 'startHour'>;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { Button, ConfirmDialog } from '../common';
 import { useCancelVisit } from '../../hooks/useVisits';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
 import { showToast } from '../../utils/toast';
 import { formatVisitStart } from '../../utils/visits';
+import { Button, ConfirmDialog } from '../common';
 
 interface CancelVisitButtonProps {
   visit: Visit;

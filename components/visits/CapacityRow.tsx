@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
-import { AppText, IconButton } from '../common';
 import { TEXT_STYLES } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { formatTimeOfDay } from '../../utils/dates';
 import { formatQuantity } from '../../utils/text';
+import { AppText, IconButton } from '../common';
 
 interface CapacityRowProps {
   startHour: number;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { AppText, OptionTile, Section } from '../common';
 import { getToday } from '../../services/serverClock';
 import type { SlotDay } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatQuantity } from '../../utils/text';
+import { AppText, OptionTile, Section } from '../common';
 
 interface DayPickerProps {
   days: SlotDay[];

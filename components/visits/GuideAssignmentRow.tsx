@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, ListRow, Notice, Sheet } from '../common';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
 import { formatTime } from '../../utils/dates';
 import { formatVisitStart } from '../../utils/visits';
+import { Button, ListRow, Notice, Sheet } from '../common';
 import { GuideCandidateList } from './GuideCandidateList';
 
 interface GuideAssignmentRowProps {

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar, Button, ListRow, ListSkeleton, Notice, QueryView, StatusBadge } from '../common';
 import { useAssignGuide, useGuideCandidates } from '../../hooks/useVisitAdmin';
 import type { GuideCandidate, Visit } from '../../types/api';
 import { formatQuantity } from '../../utils/text';
 import { showToast } from '../../utils/toast';
+import { Avatar, Button, ListRow, ListSkeleton, Notice, QueryView, StatusBadge } from '../common';
 
 interface GuideCandidateListProps {
   visit: Visit;

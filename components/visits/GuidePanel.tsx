@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Avatar, Icon, IconButton, ListRow } from '../common';
 import type { Visit } from '../../types/api';
 import { openDialer } from '../../utils/links';
+import { AppText, Avatar, Icon, IconButton, ListRow } from '../common';
 
 interface GuidePanelProps {
   visit: Visit;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
 import { formatTime, toBusinessDate } from '../../utils/dates';
-import { VisitCard } from './VisitCard';
 import { OutcomeButtons } from './OutcomeButtons';
 import { StaffVisitLinks } from './StaffVisitLinks';
+import { VisitCard } from './VisitCard';
 
 interface GuideTaskCardProps {
   visit: Visit;

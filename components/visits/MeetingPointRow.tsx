@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { Button, FormTextField, MenuRow, Notice, Sheet } from '../common';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useSetMeetingPoint } from '../../hooks/useVisits';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Visit } from '../../types/api';
+import { Button, FormTextField, MenuRow, Notice, Sheet } from '../common';
 
 interface MeetingPointRowProps {
   visit: Visit;

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Button, ConfirmDialog, Notice } from '../common';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useMarkVisitOutcome } from '../../hooks/useVisits';
 import type { Visit, VisitOutcome } from '../../types/api';
 import { formatTime } from '../../utils/dates';
 import { showToast } from '../../utils/toast';
+import { AppText, Button, ConfirmDialog, Notice } from '../common';
 
 const OUTCOME_LABELS: Record<VisitOutcome, string> = { completed: 'completed', no_show: 'no-show' };
 

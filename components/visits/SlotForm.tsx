@@ -1,15 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  Card,
-  ListRow,
-  Notice,
-  RemoteImage,
-  ScrollContent,
-} from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePushPermissionRequests } from '../../hooks/usePushPermission';
 import { useReserveSlot } from '../../hooks/useVisits';
@@ -20,6 +10,16 @@ import { playSuccessHaptic } from '../../utils/haptics';
 import { formatRupees } from '../../utils/money';
 import { showToast } from '../../utils/toast';
 import { formatVisitStart } from '../../utils/visits';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  RemoteImage,
+  ScrollContent,
+} from '../common';
 import { DayPicker } from './DayPicker';
 import { TimePicker } from './TimePicker';
 

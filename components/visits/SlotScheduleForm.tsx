@@ -1,5 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSaveSlotSchedule } from '../../hooks/useVisitAdmin';
+import type { SlotSchedule, SlotTemplate } from '../../types/api';
+import { copyToAllWeekdays, getCapacity, setCapacity, WEEKDAYS } from '../../utils/slotTemplates';
+import { showToast } from '../../utils/toast';
 import {
   ActionBar,
   AppText,
@@ -12,11 +16,6 @@ import {
   TextLink,
   UnsavedInputGuard,
 } from '../common';
-import { useSaveSlotSchedule } from '../../hooks/useVisitAdmin';
-import type { SlotTemplate } from '../../services/visits';
-import type { SlotSchedule } from '../../types/api';
-import { copyToAllWeekdays, getCapacity, setCapacity, WEEKDAYS } from '../../utils/slotTemplates';
-import { showToast } from '../../utils/toast';
 import { CapacityRow } from './CapacityRow';
 
 interface SlotScheduleFormProps {

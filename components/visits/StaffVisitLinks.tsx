@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Divider, MenuRow } from '../common';
 import type { Visit } from '../../types/api';
 import { openDirections } from '../../utils/links';
+import { Divider, MenuRow } from '../common';
 import { MeetingPointRow } from './MeetingPointRow';
 
 interface StaffVisitLinksProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, Notice } from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import type { Visit } from '../../types/api';
+import { Button, Notice } from '../common';
 import { CancelVisitButton } from './CancelVisitButton';
 import { GuidePanel } from './GuidePanel';
 

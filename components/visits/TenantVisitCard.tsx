@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Notice } from '../common';
 import type { Visit } from '../../types/api';
-import { VisitCard } from './VisitCard';
+import { Notice } from '../common';
 import { TenantVisitActions } from './TenantVisitActions';
+import { VisitCard } from './VisitCard';
 
 interface TenantVisitCardProps {
   visit: Visit;

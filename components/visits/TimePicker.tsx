@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, Icon, OptionTile, Section } from '../common';
 import type { Slot } from '../../types/api';
 import { formatTime } from '../../utils/dates';
 import { groupSlotsByPeriod } from '../../utils/visits';
+import { AppText, Icon, OptionTile, Section } from '../common';
 
 interface TimePickerProps {
   slots: Slot[];

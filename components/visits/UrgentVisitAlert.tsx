@@ -1,10 +1,10 @@
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
-import { Button, Card, IconTile, ListRow } from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getServerTime } from '../../services/serverClock';
 import type { AdminSummary } from '../../types/api';
 import { formatTime } from '../../utils/dates';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { Button, Card, IconTile, ListRow } from '../common';
 
 interface UrgentVisitAlertProps {
   visit: NonNullable<AdminSummary['urgentVisit']>;

@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
-import { Card, Touchable } from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Visit } from '../../types/api';
-import { VisitPropertySummary } from './VisitPropertySummary';
+import { Card, Touchable } from '../common';
 import { VisitHeading } from './VisitHeading';
+import { VisitPropertySummary } from './VisitPropertySummary';
 
 interface VisitCardProps {
   visit: Visit;

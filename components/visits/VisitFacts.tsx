@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { IconTile, ListRow, RowGroup } from '../common';
 import type { Visit } from '../../types/api';
 import { formatDate, formatTime, toBusinessDate } from '../../utils/dates';
 import { openDirections } from '../../utils/links';
+import { IconTile, ListRow, RowGroup } from '../common';
 
 interface VisitFactsProps {
   visit: Visit;

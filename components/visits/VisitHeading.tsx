@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, StatusBadge } from '../common';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
 import { formatVisitStart, getVisitBadge } from '../../utils/visits';
+import { AppText, StatusBadge } from '../common';
 
 interface VisitHeadingProps {
   visit: Visit;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, RemoteImage } from '../common';
-import { LocalityLine } from '../listings/ListingCardParts';
 import type { VisitProperty } from '../../types/api';
 import { formatRupees } from '../../utils/money';
+import { AppText, RemoteImage } from '../common';
+import { LocalityLine } from '../listings/ListingCardParts';
 
 interface VisitPropertySummaryProps {
   property: VisitProperty;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, ListRow, StatusBadge } from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Visit } from '../../types/api';
 import { formatTime } from '../../utils/dates';
 import { getVisitBadge } from '../../utils/visits';
+import { AppText, ListRow, StatusBadge } from '../common';
 
 interface VisitRowProps {
   visit: Visit;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { IconTile, ListRow, ListSkeleton, QueryView, RowGroup, Section, TextLink } from '../common';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVisitList } from '../../hooks/useVisits';
+import { IconTile, ListRow, ListSkeleton, QueryView, RowGroup, Section, TextLink } from '../common';
 import { VisitRow } from './VisitRow';
 
 const MAX_ROW_COUNT = 10;

@@ -8,10 +8,10 @@ import {
   ScreenHeader,
   ScrollContent,
 } from '../../components/common';
+import { SlotScheduleForm } from '../../components/visits/SlotScheduleForm';
 import { useCities } from '../../hooks/useCities';
 import { useSlotSchedule } from '../../hooks/useVisitAdmin';
 import type { AppScreenProps } from '../../types/navigation';
-import { SlotScheduleForm } from '../../components/visits/SlotScheduleForm';
 
 interface CityScheduleProps {
   cityId: string;

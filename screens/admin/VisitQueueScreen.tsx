@@ -7,12 +7,12 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../components/common';
+import { GuideAssignmentRow } from '../../components/visits/GuideAssignmentRow';
+import { OutcomeButtons } from '../../components/visits/OutcomeButtons';
+import { VisitCard } from '../../components/visits/VisitCard';
+import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 import { useVisitQueue } from '../../hooks/useVisitAdmin';
 import type { AppScreenProps } from '../../types/navigation';
-import { VisitCard } from '../../components/visits/VisitCard';
-import { OutcomeButtons } from '../../components/visits/OutcomeButtons';
-import { GuideAssignmentRow } from '../../components/visits/GuideAssignmentRow';
-import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 
 const EMPTY_VIEWS = {
   unassigned: {

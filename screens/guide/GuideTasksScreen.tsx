@@ -11,12 +11,12 @@ import {
   Section,
   SegmentedControl,
 } from '../../components/common';
-import { useVisitList } from '../../hooks/useVisits';
-import { getToday } from '../../services/serverClock';
-import { formatDate } from '../../utils/dates';
 import { GuideTaskCard } from '../../components/visits/GuideTaskCard';
 import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 import { VisitRow } from '../../components/visits/VisitRow';
+import { useVisitList } from '../../hooks/useVisits';
+import { getToday } from '../../services/serverClock';
+import { formatDate } from '../../utils/dates';
 
 export function GuideTasksScreen(): ReactNode {
   const [period, setPeriod] = useState<'today' | 'upcoming'>('today');

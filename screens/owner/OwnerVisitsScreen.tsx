@@ -8,11 +8,11 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../components/common';
+import { VisitRow } from '../../components/visits/VisitRow';
 import { useVisitList } from '../../hooks/useVisits';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
 import { formatVisitDay } from '../../utils/visits';
-import { VisitRow } from '../../components/visits/VisitRow';
 
 function describeVisit({ startsAt, property }: Visit): string {
   return `${formatVisitDay(startsAt, getToday())} · ${property.title}`;

@@ -7,12 +7,12 @@ import {
   ScreenHeader,
   ScrollContent,
 } from '../../components/common';
+import { SlotForm } from '../../components/visits/SlotForm';
+import { SlotFormSkeleton } from '../../components/visits/SlotFormSkeleton';
+import { TenantVisitCard } from '../../components/visits/TenantVisitCard';
 import { useVisitAvailability } from '../../hooks/useVisits';
 import type { VisitAvailability } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
-import { SlotFormSkeleton } from '../../components/visits/SlotFormSkeleton';
-import { TenantVisitCard } from '../../components/visits/TenantVisitCard';
-import { SlotForm } from '../../components/visits/SlotForm';
 
 export function VisitBookingScreen({
   navigation,

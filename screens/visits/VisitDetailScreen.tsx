@@ -8,17 +8,17 @@ import {
   ScreenHeader,
   ScrollContent,
 } from '../../components/common';
+import { GuideAssignmentRow } from '../../components/visits/GuideAssignmentRow';
+import { OutcomeButtons } from '../../components/visits/OutcomeButtons';
+import { StaffVisitLinks } from '../../components/visits/StaffVisitLinks';
+import { TenantVisitActions } from '../../components/visits/TenantVisitActions';
+import { VisitFacts } from '../../components/visits/VisitFacts';
+import { VisitHeading } from '../../components/visits/VisitHeading';
+import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
+import { VisitPropertySummary } from '../../components/visits/VisitPropertySummary';
 import { useVisit } from '../../hooks/useVisits';
 import type { Visit } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
-import { VisitFacts } from '../../components/visits/VisitFacts';
-import { OutcomeButtons } from '../../components/visits/OutcomeButtons';
-import { GuideAssignmentRow } from '../../components/visits/GuideAssignmentRow';
-import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
-import { VisitPropertySummary } from '../../components/visits/VisitPropertySummary';
-import { StaffVisitLinks } from '../../components/visits/StaffVisitLinks';
-import { TenantVisitActions } from '../../components/visits/TenantVisitActions';
-import { VisitHeading } from '../../components/visits/VisitHeading';
 
 interface VisitActionsProps {
   visit: Visit;

@@ -7,10 +7,10 @@ import {
   ScreenHeader,
   SegmentedControl,
 } from '../../components/common';
+import { TenantVisitCard } from '../../components/visits/TenantVisitCard';
+import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 import { useVisitList } from '../../hooks/useVisits';
 import type { TabScreenProps } from '../../types/navigation';
-import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
-import { TenantVisitCard } from '../../components/visits/TenantVisitCard';
 
 const EMPTY_TEXTS = {
   upcoming: {

@@ -15,8 +15,8 @@ import { cancelVisit } from '../../src/services/visits/cancellation.js';
 import { markVisitOutcome, setMeetingPoint } from '../../src/services/visits/guideTasks.js';
 import { createVisit } from '../../src/services/visits/scheduling.js';
 import { seedAccount } from './accounts.js';
-import type { Seed } from './seed.js';
 import { getContextAt, toCaller } from './bookingSteps.js';
+import type { Seed } from './seed.js';
 
 const LAKE_FLAT = 'Airy 1 BHK near the lake';
 const GARDEN_HOUSE = 'Garden house with a roof terrace';

@@ -138,11 +138,13 @@ export type GuideCandidate = z.infer<typeof guideCandidateSchema>;
 const HOUR_MESSAGE = `A slot starts from ${FIRST_START_HOUR}:00 to ${LAST_START_HOUR}:00.`;
 const CAPACITY_MESSAGE = `A slot takes from 1 to ${MAX_SLOT_CAPACITY} visits.`;
 
-const slotTemplateSchema = z.object({
-  weekday: z.int('Choose a day of the week.').min(1).max(7).describe('1 is Monday'),
-  startHour: z.int(HOUR_MESSAGE).min(FIRST_START_HOUR).max(LAST_START_HOUR),
-  capacity: z.int(CAPACITY_MESSAGE).min(1).max(MAX_SLOT_CAPACITY),
-});
+const slotTemplateSchema = z
+  .object({
+    weekday: z.int('Choose a day of the week.').min(1).max(7).describe('1 is Monday'),
+    startHour: z.int(HOUR_MESSAGE).min(FIRST_START_HOUR).max(LAST_START_HOUR),
+    capacity: z.int(CAPACITY_MESSAGE).min(1).max(MAX_SLOT_CAPACITY),
+  })
+  .meta({ id: 'SlotTemplate' });
 
 function hasDistinctTimes(templates: SlotTemplate[]): boolean {
   const times = new Set(templates.map(({ weekday, startHour }) => `${weekday}:${startHour}`));

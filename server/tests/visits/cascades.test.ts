@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { createConfirmedBooking } from '../support/factories/bookings.js';
 import { createUser } from '../support/factories/users.js';
 import {
   createRequestedVisit,
@@ -9,7 +10,6 @@ import {
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { countNotifications, getVisit, listFreeSlotIds, listVisitIds } from './queries.js';
-import { createConfirmedBooking } from '../support/factories/bookings.js';
 
 setUpTestServer();
 

@@ -1,5 +1,5 @@
-import { describe, expect, it } from 'vitest';
 import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
 import { guest } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
 import { createProperty } from '../support/factories/properties.js';

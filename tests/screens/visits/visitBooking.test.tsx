@@ -1,9 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import type { VisitAvailability } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildUser } from '../../support/records/users';
 import { buildVisit, buildVisitAvailability, buildVisitPage } from '../../support/records/visits';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
-import type { VisitAvailability } from '../../../types/api';
 
 async function openBooking(fields: Partial<VisitAvailability> = {}, query = '') {
   fakeApi.setResponse('get', '/properties/{id}/slots', buildVisitAvailability(fields));

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
+import type { Visit } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildUser } from '../../support/records/users';
 import { buildVisit, buildVisitPage } from '../../support/records/visits';
 import { fakeApi, renderApp } from '../../support/renderApp';
-import type { Visit } from '../../../types/api';
 
 async function openVisits(fields: Partial<Visit> = {}) {
   fakeApi.setResponse('get', '/visits', buildVisitPage(buildVisit(fields)));

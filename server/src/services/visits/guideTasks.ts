@@ -12,8 +12,8 @@ import {
 } from '../../domain/visits.js';
 import { updateVisit } from '../../repositories/visits.js';
 import type { Visit } from '../../schemas/visits.js';
-import type { ServiceContext } from '../context.js';
 import { recordAdminAction } from '../admin/adminActions.js';
+import type { ServiceContext } from '../context.js';
 import { createClosedVisitError, lockExistingVisit } from './visitLocks.js';
 import { notifyVisitParties } from './visitNotifications.js';
 import { getVisit } from './visitQueries.js';

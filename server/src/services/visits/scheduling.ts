@@ -5,7 +5,6 @@ import type { Caller } from '../../domain/users.js';
 import { getEarliestStart, getReminderTime, NOTICE_HOURS } from '../../domain/visits.js';
 import { findProperty, lockProperty } from '../../repositories/properties.js';
 import { lockSlots, releaseSlot, reserveSlot } from '../../repositories/slots.js';
-import { lockCaller } from '../accounts/profile.js';
 import {
   findActiveTenantVisits,
   findVisit,
@@ -14,6 +13,7 @@ import {
   updateVisit,
 } from '../../repositories/visits.js';
 import type { NewVisit, Visit } from '../../schemas/visits.js';
+import { lockCaller } from '../accounts/profile.js';
 import type { ServiceContext } from '../context.js';
 import { UNASSIGNED_FIELDS } from './assignment.js';
 import { findVisitRefusal } from './availability.js';

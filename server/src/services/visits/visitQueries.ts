@@ -1,6 +1,8 @@
+import type { Queryable } from '../../db/client.js';
 import { ForbiddenError, NotFoundError } from '../../domain/errors.js';
 import { mapPage, type PageRequest } from '../../domain/paging.js';
 import { hasRole, type Caller } from '../../domain/users.js';
+import { isGuideOverdue } from '../../domain/visits.js';
 import {
   countVisits,
   findVisitPage,
@@ -17,8 +19,6 @@ import type {
 } from '../../schemas/visits.js';
 import type { ServiceContext } from '../context.js';
 import { toVisit } from './visitResponse.js';
-import { isGuideOverdue } from '../../domain/visits.js';
-import type { Queryable } from '../../db/client.js';
 
 const PARTY_COLUMNS = { tenant: 'tenantId', owner: 'ownerId', guide: 'guideId' } satisfies Record<
   VisitListQuery['role'],
