@@ -45,6 +45,8 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   await fakeApi.close();
+  // Delivers the query cache's last notifications, whose `act` would overlap the next test's.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 });
 
 interface RenderOptions {
