@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { REFUND_STATUS_APPEARANCES } from '../../constants/payments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getToday } from '../../services/serverClock';
 import type { Payment } from '../../types/api';
@@ -17,6 +18,9 @@ interface HistoryRowProps {
 function describePayment(payment: Payment, today: string): string {
   if (payment.voidedAt !== null || payment.paidAt === null)
     return getPaymentAppearance(payment).label;
+  const [refund] = payment.refunds;
+  if (refund)
+    return `Paid · Extra payment: ${REFUND_STATUS_APPEARANCES[refund.status].label.toLowerCase()}`;
   if (payment.amountPaise === 0) return 'Covered by your token';
   return `Paid on ${formatPaymentDate(toBusinessDate(payment.paidAt), today)}`;
 }

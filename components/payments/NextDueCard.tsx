@@ -13,6 +13,8 @@ const BUTTON_CLASS_NAME = 'mt-3 min-w-[120px] self-start';
 interface NextDueCardProps {
   /** Null when nothing is due. */
   payment: Payment | null;
+  /** For a tenant with dues on several bookings. */
+  showsHome: boolean;
 }
 
 function BrandCard({ children }: PropsWithChildren): ReactNode {
@@ -25,7 +27,7 @@ function BrandCard({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-export function NextDueCard({ payment }: NextDueCardProps): ReactNode {
+export function NextDueCard({ payment, showsHome }: NextDueCardProps): ReactNode {
   const navigation = useAppNavigation();
   const today = getToday();
 
@@ -56,6 +58,11 @@ export function NextDueCard({ payment }: NextDueCardProps): ReactNode {
       <AppText variant="label" color="onBrand">
         {payment.label} · {formatPaymentDate(payment.dueDate, today, 'EEE, d MMM')}
       </AppText>
+      {showsHome && (
+        <AppText variant="caption" color="onBrand" numberOfLines={1} className="max-w-[75%]">
+          {payment.homeTitle}
+        </AppText>
+      )}
       {payment.canPay ? (
         <PayDueButton
           paymentId={payment.id}

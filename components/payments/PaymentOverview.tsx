@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { PAYMENT_TYPE_OPTIONS } from '../../constants/payments';
 import { usePaymentSummary } from '../../hooks/usePayments';
 import type { PaymentSummary, PaymentType } from '../../types/api';
+import { hasSeveralBookings } from '../../utils/payments';
 import { ChipTabs, ListSkeleton, QueryView } from '../common';
 import { NextDueCard } from './NextDueCard';
 import { OfflinePaymentNotice } from './OfflinePaymentNotice';
@@ -62,7 +63,7 @@ export function PaymentOverview({ summary }: PaymentOverviewProps): ReactNode {
   return (
     <>
       <View className="-mb-1 gap-3">
-        <NextDueCard payment={summary.nextDue} />
+        <NextDueCard payment={summary.nextDue} showsHome={hasSeveralBookings(summary.upcoming)} />
         <OfflinePaymentNotice payments={summary.upcoming} />
         <ChipTabs options={PAYMENT_TYPE_OPTIONS} value={type} onChange={setType} />
       </View>

@@ -44,11 +44,13 @@ export function PaymentSection({
     <Section
       title={title}
       trailing={
-        <TextLink
-          label={`See all ${totalCount}`}
-          accessibilityLabel={`See all ${totalCount} in ${title}`}
-          onPress={() => navigation.navigate('PaymentList', { view, type })}
-        />
+        totalCount > payments.length && (
+          <TextLink
+            label={`See all ${totalCount}`}
+            accessibilityLabel={`See all ${totalCount} in ${title}`}
+            onPress={() => navigation.navigate('PaymentList', { view, type })}
+          />
+        )
       }>
       <RowGroup>
         {payments.map((payment) => (

@@ -10,9 +10,7 @@ interface PaymentStateNoticeProps {
 function getStateMessage(payment: PaymentDetail): string | null {
   const { status, isPayer, failureReason } = payment;
   if (payment.voidedAt !== null) {
-    return payment.refunds.length === 0
-      ? 'This no longer applies, so there is nothing to pay.'
-      : null;
+    return payment.refunds.length === 0 ? 'There is nothing to pay on this any more.' : null;
   }
   if (status === 'processing') {
     return isPayer
