@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { isAccessLost } from '../../services/errors';
 import { ErrorView } from './ErrorView';
 import { ListSkeleton } from './ListSkeleton';
@@ -22,7 +22,11 @@ export function QueryView<Data>({
   if (query.data !== undefined && !isAccessLost(query.error)) return children(query.data);
 
   if (query.isPaused || (query.error && !query.isFetching)) {
-    return <ErrorView error={query.error} onRetry={query.refetch} />;
+    return (
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
+        <ErrorView error={query.error} onRetry={query.refetch} />
+      </ScrollView>
+    );
   }
 
   return (
