@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type Control, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 import { hasErrorCode } from '../../../services/errors';
 import { showFieldErrors } from '../../../services/formErrors';
