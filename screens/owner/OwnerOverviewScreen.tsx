@@ -9,10 +9,10 @@ import {
 } from '../../components/owner/OverviewSections';
 import { OwnerHero } from '../../components/owner/OwnerHero';
 import { RentChartCard } from '../../components/owner/RentChartCard';
+import { VisitsTodaySection } from '../../components/visits/VisitsTodaySection';
 import { useOwnerOverview } from '../../hooks/useOwner';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
 import type { OwnerOverview } from '../../types/api';
-import { VisitsTodaySection } from '../../components/visits/VisitsTodaySection';
 
 function OverviewSkeleton(): ReactNode {
   return (

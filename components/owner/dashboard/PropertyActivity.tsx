@@ -1,15 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useBookingList } from '../../../hooks/useBookings';
 import { useIncomingPayments } from '../../../hooks/useOwner';
+import { useVisitList } from '../../../hooks/useVisits';
+import { getToday } from '../../../services/serverClock';
 import type { Option } from '../../../types/display';
+import { formatVisitDay } from '../../../utils/visits';
 import { SegmentedControl } from '../../common';
+import { VisitRow } from '../../visits/VisitRow';
 import { IncomingPaymentRow } from '../IncomingPaymentRow';
 import { PagedRowGroup } from './PagedRowGroup';
 import { PropertyBookingRow } from './PropertyBookingRow';
-import { useVisitList } from '../../../hooks/useVisits';
-import { getToday } from '../../../services/serverClock';
-import { formatVisitDay } from '../../../utils/visits';
-import { VisitRow } from '../../visits/VisitRow';
 
 type ActivityTab = 'visits' | 'bookings' | 'rent';
 

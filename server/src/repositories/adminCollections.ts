@@ -1,4 +1,4 @@
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { collections, type CollectionRow } from '../db/tables/collections.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';

@@ -1,4 +1,4 @@
-import { and, arrayContains, count, eq, ilike, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, ilike, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/client.js';
 import { users, type UserRow } from '../db/tables/users.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';

@@ -1,4 +1,4 @@
-import { and, count, eq, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { listingApprovals, type ListingApprovalRow } from '../db/tables/listingApprovals.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';

@@ -10,12 +10,12 @@ import {
   type AgreementToSignRow,
 } from '../../repositories/owners.js';
 import { findProperty } from '../../repositories/properties.js';
+import { countVisits } from '../../repositories/visitRecords.js';
 import type { AgreementToSign, OwnerOverview, PropertyDashboard } from '../../schemas/owners.js';
 import type { ServiceContext } from '../context.js';
 import { toCover } from '../listings/listingSummary.js';
 import { toOwnedListing } from './ownedListings.js';
 import { listOverdueIncome, listRecentIncome } from './ownerIncome.js';
-import { countVisits } from '../../repositories/visitRecords.js';
 
 const CHART_MONTH_COUNT = 6;
 const OVERDUE_PREVIEW_COUNT = 3;

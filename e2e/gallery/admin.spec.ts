@@ -1,0 +1,101 @@
+import { ACCOUNTS } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { failRequests, stallRequests } from '../support/network';
+import { captureScreen } from '../support/screenshots';
+
+test.beforeEach(async ({ signInAs }) => {
+  await signInAs(ACCOUNTS.admin);
+});
+
+test('verification', async ({ page }) => {
+  await page.goto('/admin');
+  await expect(page.getByText('Next to verify')).toBeVisible();
+  await captureScreen(page, 'admin/console');
+
+  await page.getByRole('button', { name: /^See all/ }).click();
+  await captureScreen(page, 'admin/queue');
+
+  await page.getByRole('button', { name: 'Bright 2 BHK near ITPL' }).click();
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await captureScreen(page, 'admin/review');
+
+  await page.getByRole('button', { name: 'check the map pin' }).click();
+  await captureScreen(page, 'admin/review-pin');
+
+  await page.getByRole('button', { name: 'Close', exact: true }).click();
+  await page.getByRole('button', { name: 'all other details' }).click();
+  await captureScreen(page, 'admin/review-details');
+});
+
+test('resubmission', async ({ page }) => {
+  await page.goto('/admin/verification');
+  await page.getByRole('button', { name: 'Corner 2 BHK by the lake' }).click();
+  await expect(page.getByText('2 changes since approval')).toBeVisible();
+  await captureScreen(page, 'admin/review-changes');
+
+  await page.getByRole('button', { name: 'Reject' }).click();
+  await expect(page.getByText('Tell the owner what to fix.')).toBeVisible();
+  await captureScreen(page, 'admin/review-reason-error');
+});
+
+test('live listings', async ({ page }) => {
+  await page.goto('/admin/listings');
+  const firstListing = page.getByRole('button', { name: '/month' }).first();
+  await expect(firstListing).toBeVisible();
+  await captureScreen(page, 'admin/live-listings');
+
+  await firstListing.click();
+  await page.getByRole('radio', { name: 'Wrong pin' }).click();
+  await captureScreen(page, 'admin/unpublish');
+});
+
+test('collections editor', async ({ page }) => {
+  await page.goto('/admin/collections');
+  const firstCollection = page.getByRole('button', { name: /\d+ homes/ }).first();
+  await expect(firstCollection).toBeVisible();
+  await captureScreen(page, 'admin/collections');
+
+  await firstCollection.click();
+  await captureScreen(page, 'admin/collection-editor');
+
+  await page.getByRole('button', { name: 'Choose homes' }).click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'admin/collection-picker');
+});
+
+test('cities, roles and the action log', async ({ page }) => {
+  await page.goto('/admin');
+  await page.getByRole('button', { name: /^Cities/ }).click();
+  await captureScreen(page, 'admin/cities');
+
+  await page.getByRole('button', { name: 'Bengaluru' }).click();
+  await captureScreen(page, 'admin/city-editor');
+
+  await page.goto('/admin/actions');
+  await expect(page.getByText('Approved a listing')).toBeVisible();
+  await captureScreen(page, 'admin/action-log');
+
+  await page.goto('/admin/users');
+  await page.getByRole('tab', { name: 'Guides' }).click();
+  await captureScreen(page, 'admin/users');
+
+  await page.getByRole('button', { name: 'Suresh Gowda' }).click();
+  await captureScreen(page, 'admin/user-roles');
+});
+
+test('admin loading, empty and error states', async ({ page, api }) => {
+  await page.goto('/admin/verification');
+  await page.getByRole('radio', { name: 'Chennai' }).click();
+  await expect(page.getByText('Nothing to verify')).toBeVisible();
+  await captureScreen(page, 'admin/queue-empty');
+
+  await stallRequests(page, api, '/admin/properties');
+  await page.getByRole('radio', { name: 'All cities' }).click();
+  await page.getByRole('button', { name: 'Bright 2 BHK near ITPL' }).click();
+  await captureScreen(page, 'admin/review-loading');
+
+  await failRequests(page, api, '/admin/summary');
+  await page.goto('/admin');
+  await expect(page.getByRole('heading', { name: 'That did not load' })).toBeVisible();
+  await captureScreen(page, 'admin/console-error');
+});

@@ -1,0 +1,84 @@
+import { ACCOUNTS } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { failRequests, goOffline, stallRequests } from '../support/network';
+import { captureScreen } from '../support/screenshots';
+
+test('owner tabs', async ({ page, signInAs }) => {
+  await signInAs(ACCOUNTS.owner);
+  await page.goto('/owner');
+  await expect(page.getByRole('heading', { name: 'Namaste, Meera' })).toBeVisible();
+  await captureScreen(page, 'owner/overview');
+
+  await page.getByRole('tab', { name: 'Listings' }).click();
+  await expect(page.getByText('Bright 2 BHK near ITPL')).toBeVisible();
+  await captureScreen(page, 'owner/listings');
+
+  await page.getByRole('tab', { name: 'Leases' }).click();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'owner/leases');
+
+  await page.getByRole('tab', { name: 'Rent', exact: true }).click();
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await captureScreen(page, 'owner/rent');
+
+  await page.getByRole('tab', { name: 'Overdue' }).click();
+  await captureScreen(page, 'owner/rent-overdue');
+});
+
+test('property dashboard', async ({ page, signInAs }) => {
+  const owner = await signInAs(ACCOUNTS.owner);
+  const { agreementsToSign } = await owner.get('/owner/overview');
+  const titlesByStatus = {
+    rented: agreementsToSign[0].homeTitle,
+    pending: 'Bright 2 BHK near ITPL',
+    rejected: 'Studio off CMH Road',
+    draft: '2 BHK in JP Nagar',
+    archived: 'Terrace flat near the market',
+  };
+  await page.goto('/owner/listings');
+
+  for (const [status, title] of Object.entries(titlesByStatus)) {
+    await page.getByRole('radio', { name: status }).click();
+    await page.getByRole('button', { name: title }).click();
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await captureScreen(page, `owner/dashboard-${status}`);
+    await page.getByRole('button', { name: 'Go back' }).click();
+  }
+});
+
+test('first-time owner', async ({ page, signInAs }) => {
+  await signInAs(ACCOUNTS.newTenant);
+  await page.goto('/owner');
+  await expect(page.getByText('Rent out your home')).toBeVisible();
+  await captureScreen(page, 'owner/overview-empty');
+
+  await page.getByRole('tab', { name: 'Listings' }).click();
+  await expect(page.getByText('No listings yet')).toBeVisible();
+  await captureScreen(page, 'owner/listings-empty');
+
+  await page.getByRole('tab', { name: 'Leases' }).click();
+  await expect(page.getByText('No leases yet')).toBeVisible();
+  await captureScreen(page, 'owner/leases-empty');
+
+  await page.getByRole('tab', { name: 'Rent', exact: true }).click();
+  await expect(page.getByText('Nothing received')).toBeVisible();
+  await captureScreen(page, 'owner/rent-empty');
+});
+
+test('owner loading, error and offline states', async ({ page, api, signInAs }) => {
+  await signInAs(ACCOUNTS.owner);
+  await stallRequests(page, api, '/owner/overview');
+  await failRequests(page, api, '/owner/properties');
+  await page.goto('/owner');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(page, 'owner/overview-loading');
+
+  await page.getByRole('tab', { name: 'Listings' }).click();
+  await expect(page.getByText('That did not load')).toBeVisible();
+  await captureScreen(page, 'owner/listings-error');
+
+  await goOffline(page, api);
+  await page.getByRole('tab', { name: 'Rent', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await captureScreen(page, 'owner/rent-offline');
+});
