@@ -1,7 +1,7 @@
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getNextReconciliationTime, getUnpaidStatus } from '../../domain/payments.js';
-import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
 import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
+import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
 import { settleAttempt } from './settlement.js';

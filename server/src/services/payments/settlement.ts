@@ -12,8 +12,8 @@ import {
   recordAttempt,
   updatePayment,
 } from '../../repositories/payments.js';
-import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import { advanceBookingAfterPayment } from '../bookings/advanceBooking.js';
+import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { buildFailedNotification, buildPaidNotifications } from './paymentNotifications.js';
