@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { PROPERTY_STATUSES } from '../../constants/listings';
 import type { ListingSummary } from '../../types/api';
 import type { StatusAppearance } from '../../types/display';
-import { PROPERTY_STATUSES } from '../../constants/listings';
 import { formatRupees } from '../../utils/money';
 import { AppText, Icon } from '../common';
 

@@ -2,9 +2,9 @@ import { Image, type ImageSource } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Icon } from '../common';
-import type { GalleryPhoto } from './galleryPhoto';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
+import type { GalleryPhoto } from './galleryPhoto';
 
 const COUNTER_MARGIN = 14;
 

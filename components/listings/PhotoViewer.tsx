@@ -6,9 +6,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { AppText, IconButton, Touchable } from '../common';
-import type { GalleryPhoto } from './galleryPhoto';
 import { PhotoPager } from './PhotoPager';
 import { ZoomablePhoto } from './ZoomablePhoto';
+import type { GalleryPhoto } from './galleryPhoto';
 
 interface PhotoViewerProps {
   photos: GalleryPhoto[];

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { EmptyView, QueryView, Screen, ScreenHeader, Skeleton } from '../../components/common';
-import { toGalleryPhoto } from '../../components/listings/galleryPhoto';
 import { ListingActions } from '../../components/listings/ListingActions';
 import { ListingOverview } from '../../components/listings/ListingOverview';
 import { ListingSections } from '../../components/listings/ListingSections';
 import { ListingToolbar } from '../../components/listings/ListingToolbar';
 import { PhotoGallery } from '../../components/listings/PhotoGallery';
+import { toGalleryPhoto } from '../../components/listings/galleryPhoto';
 import { RADII } from '../../constants/theme';
 import { useCachedListingSummary, useListing } from '../../hooks/useListing';
 import { useOpenResults } from '../../hooks/useOpenResults';
