@@ -12,6 +12,7 @@ import { signAgreement } from '../../src/services/agreements/signAgreement.js';
 import { getBookingDetail } from '../../src/services/bookings/bookingDetail.js';
 import { createBooking } from '../../src/services/bookings/createBooking.js';
 import type { ServiceContext } from '../../src/services/context.js';
+import { toCaller } from './accounts.js';
 import { payDueInSeed } from './payments.js';
 import type { Seed } from './seed.js';
 
@@ -34,10 +35,6 @@ export interface BookingPlan {
 /** Returns a context whose clock stands at `instant`, for running a real service in the past. */
 export function getContextAt({ context }: Seed, instant: Date): ServiceContext {
   return { ...context, clock: { now: () => instant } };
-}
-
-export function toCaller(user: UserRow): Caller {
-  return { ...user, sessionId: 'seed' };
 }
 
 export function readSeededBooking(seed: Seed, { id, tenant }: SeededBooking): Promise<Booking> {

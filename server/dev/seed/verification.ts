@@ -4,8 +4,7 @@ import { addDaysToDate, toBusinessDate } from '../../src/domain/dates.js';
 import { DEFAULT_ROLES } from '../../src/domain/users.js';
 import { updateProperty } from '../../src/repositories/properties.js';
 import { approveListing, rejectListing } from '../../src/services/admin/listingDecisions.js';
-import { seedAccount } from './accounts.js';
-import { toCaller } from './bookingSteps.js';
+import { seedAccount, toCaller } from './accounts.js';
 import { seedListing, type ListingValues } from './listings.js';
 import type { Seed } from './seed.js';
 

@@ -14,8 +14,8 @@ import { assignGuide } from '../../src/services/visits/assignment.js';
 import { cancelVisit } from '../../src/services/visits/cancellation.js';
 import { markVisitOutcome, setMeetingPoint } from '../../src/services/visits/guideTasks.js';
 import { createVisit } from '../../src/services/visits/scheduling.js';
-import { seedAccount } from './accounts.js';
-import { getContextAt, toCaller } from './bookingSteps.js';
+import { seedAccount, toCaller } from './accounts.js';
+import { getContextAt } from './bookingSteps.js';
 import type { Seed } from './seed.js';
 
 const LAKE_FLAT = 'Airy 1 BHK near the lake';
