@@ -6,7 +6,7 @@ import type { MapSurfaceProps } from '../../types/map';
 import { MapPlaceholder } from './MapPlaceholder';
 
 /** Google Maps has no event for failed tiles, so a map that is not drawn by then counts as failed. */
-export const MAP_LOAD_TIMEOUT_MS = 10_000;
+const MAP_LOAD_TIMEOUT_MS = 10_000;
 
 interface AppMapProps extends Omit<MapSurfaceProps, 'onLoad'> {
   /** Shown in place of a map that has no key or no tiles. */

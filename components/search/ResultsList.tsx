@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCity } from '../../contexts/CityContext';
 import type { ListingResults } from '../../hooks/useListingResults';
+import { useLocateDevice } from '../../hooks/useLocateDevice';
 import type { ListingQuery } from '../../services/search';
 import type { GeoPoint, SearchSort } from '../../types/api';
 import { getDistanceKm } from '../../utils/geo';
@@ -9,7 +10,6 @@ import { listFilterChips } from '../../utils/searchFilters';
 import { EmptyView, ErrorView, Notice, PagedList } from '../common';
 import { ListingCard, ListingCardSkeleton } from '../listings/ListingCard';
 import { SaveButton } from '../saved/SaveButton';
-import { useLocateDevice } from '../../hooks/useLocateDevice';
 import { ResultsSummaryRow } from './ResultsSummaryRow';
 import { ViewToggle } from './ViewToggle';
 

@@ -3,6 +3,8 @@ CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agr
 CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('credit', 'payout', 'reversal');--> statement-breakpoint
+CREATE TYPE "public"."payout_status" AS ENUM('started', 'paid', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."furnishing" AS ENUM('unfurnished', 'semi', 'full');--> statement-breakpoint
 CREATE TYPE "public"."paying_guest_occupants" AS ENUM('women', 'men', 'anyone');--> statement-breakpoint
 CREATE TYPE "public"."property_status" AS ENUM('draft', 'pending', 'verified', 'rejected', 'rented', 'archived');--> statement-breakpoint
@@ -140,6 +142,7 @@ CREATE TABLE "payments" (
 	"receipt_number" bigint,
 	"paid_at" timestamp (3) with time zone,
 	"voided_at" timestamp (3) with time zone,
+	"released_at" timestamp (3) with time zone,
 	"uncredited_capture_at" timestamp (3) with time zone,
 	"received_at" timestamp (3) with time zone GENERATED ALWAYS AS (coalesce(paid_at, uncredited_capture_at)) STORED,
 	"checkout_at" timestamp (3) with time zone,
@@ -151,7 +154,55 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_gateway_payment_id_key" UNIQUE("gateway_payment_id"),
 	CONSTRAINT "payments_amount_check" CHECK (amount_paise >= 0 AND credit_paise >= 0),
 	CONSTRAINT "payments_period_check" CHECK ((type = 'rent') = (period_month IS NOT NULL)),
+	CONSTRAINT "payments_release_check" CHECK (released_at IS NULL OR (status = 'paid' AND voided_at IS NULL)),
 	CONSTRAINT "payments_paid_check" CHECK ((status = 'paid') = (paid_at IS NOT NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "ledger_entries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"owner_id" uuid NOT NULL,
+	"kind" "ledger_entry_kind" NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"payment_id" uuid,
+	"payout_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_payment_key" UNIQUE("payment_id"),
+	CONSTRAINT "ledger_entries_amount_check" CHECK (amount_paise <> 0 AND (kind = 'payout') = (amount_paise < 0)),
+	CONSTRAINT "ledger_entries_source_check" CHECK (num_nonnulls(payment_id, payout_id) = 1 AND (kind = 'credit') = (payment_id IS NOT NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "owner_balances" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"payable_paise" bigint DEFAULT 0 NOT NULL,
+	"payable_since" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "owner_balances_payable_check" CHECK (payable_paise >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "payout_accounts" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"encrypted_bank_account" text NOT NULL,
+	"encrypted_pan" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"owner_deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "payouts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"admin_id" uuid NOT NULL,
+	"amount_paise" bigint NOT NULL,
+	"status" "payout_status" DEFAULT 'started' NOT NULL,
+	"encrypted_bank_account" text,
+	"masked_account_number" text,
+	"utr" text,
+	"reversal_reason" text,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"paid_at" timestamp (3) with time zone,
+	"reversed_at" timestamp (3) with time zone,
+	CONSTRAINT "payouts_amount_check" CHECK (amount_paise > 0),
+	CONSTRAINT "payouts_parties_check" CHECK (admin_id <> owner_id),
+	CONSTRAINT "payouts_utr_check" CHECK (status <> 'paid' OR utr IS NOT NULL),
+	CONSTRAINT "payouts_account_check" CHECK ((status = 'started') = (encrypted_bank_account IS NOT NULL))
 );
 --> statement-breakpoint
 CREATE TABLE "photos" (
@@ -351,6 +402,13 @@ ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_payment_id_payme
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payer_id_users_id_fk" FOREIGN KEY ("payer_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_payee_id_users_id_fk" FOREIGN KEY ("payee_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "owner_balances" ADD CONSTRAINT "owner_balances_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payouts" ADD CONSTRAINT "payouts_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -377,6 +435,7 @@ CREATE UNIQUE INDEX "bookings_pending_tenant_key" ON "bookings" USING btree ("te
 CREATE INDEX "bookings_tenant_idx" ON "bookings" USING btree ("tenant_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_owner_idx" ON "bookings" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_property_idx" ON "bookings" USING btree ("property_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_time_idx" ON "bookings" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "bookings_expiry_idx" ON "bookings" USING btree ("expires_at") WHERE expires_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "bookings_lease_end_idx" ON "bookings" USING btree ("end_date") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "collections_city_idx" ON "collections" USING btree ("city_id","position","id");--> statement-breakpoint
@@ -391,10 +450,19 @@ CREATE INDEX "payments_payer_history_idx" ON "payments" USING btree ("payer_id",
 CREATE INDEX "payments_payee_paid_idx" ON "payments" USING btree ("payee_id","paid_at","id") WHERE status = 'paid';--> statement-breakpoint
 CREATE INDEX "payments_payee_open_idx" ON "payments" USING btree ("payee_id","due_date","id") WHERE status <> 'paid' AND voided_at IS NULL;--> statement-breakpoint
 CREATE INDEX "payments_overdue_sweep_idx" ON "payments" USING btree ("due_date") WHERE status IN ('due', 'failed') AND voided_at IS NULL;--> statement-breakpoint
+CREATE INDEX "payments_held_idx" ON "payments" USING btree ("payee_id") WHERE status = 'paid' AND amount_paise > 0 AND voided_at IS NULL AND released_at IS NULL;--> statement-breakpoint
 CREATE INDEX "payments_reconcile_idx" ON "payments" USING btree ("reconcile_at") WHERE reconcile_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "payments_remind_idx" ON "payments" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month");--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
+CREATE INDEX "ledger_entries_owner_idx" ON "ledger_entries" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_payout_key" ON "ledger_entries" USING btree ("payout_id","kind");--> statement-breakpoint
+CREATE INDEX "owner_balances_queue_idx" ON "owner_balances" USING btree ("payable_since","owner_id") WHERE payable_paise > 0;--> statement-breakpoint
+CREATE INDEX "payout_accounts_retained_idx" ON "payout_accounts" USING btree ("owner_id") WHERE owner_deleted_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX "payouts_owner_idx" ON "payouts" USING btree ("owner_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_time_idx" ON "payouts" USING btree ("started_at","id");--> statement-breakpoint
+CREATE INDEX "payouts_started_idx" ON "payouts" USING btree ("started_at","id") WHERE status = 'started';--> statement-breakpoint
+CREATE UNIQUE INDEX "payouts_utr_key" ON "payouts" USING btree ("utr") WHERE status = 'paid';--> statement-breakpoint
 CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> statement-breakpoint
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "properties_queue_idx" ON "properties" USING btree (coalesce(submitted_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LISTING_LIMITS } from '../domain/listingLimits.js';
 import { MAX_BHK } from '../domain/listings.js';
 import type { Bounds } from '../domain/search/clusters.js';
 import {
@@ -24,8 +25,6 @@ import {
 import { createQueryListSchema, createQueryNumberSchema } from './query.js';
 import { createLineSchema } from './text.js';
 
-const MAX_BEDS_PER_ROOM = 20;
-
 const searchSortSchema = z.enum(SEARCH_SORTS).meta({ id: 'SearchSort' });
 const searchTextSchema = createLineSchema(MAX_SEARCH_TEXT_LENGTH);
 const rentSchema = createQueryNumberSchema(paiseSchema);
@@ -50,7 +49,7 @@ const filterQuerySchema = z.object({
   availableFrom: businessDateSchema.optional(),
   pgOccupants: createQueryListSchema(pgOccupantsSchema).optional(),
   pgBedsPerRoom: createQueryListSchema(
-    createQueryNumberSchema(z.int().min(1).max(MAX_BEDS_PER_ROOM))
+    createQueryNumberSchema(z.int().min(1).max(LISTING_LIMITS.maxPgBedsPerRoom))
   ).optional(),
   localities: createQueryListSchema(searchTextSchema)
     .refine(

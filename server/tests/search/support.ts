@@ -1,5 +1,5 @@
-import type { ListingSummary } from '../../src/schemas/listings.js';
 import { properties, type CompletePropertyRow } from '../../src/db/tables/properties.js';
+import type { ListingSummary } from '../../src/schemas/listings.js';
 import { guest } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
 import { createProperty } from '../support/factories/properties.js';

@@ -105,6 +105,7 @@ describe('list', () => {
 
   it('ignores an unknown type in a link', async () => {
     await renderApp({ path: 'search?type=castle' });
+    await screen.findByText('Sunlit flat');
 
     expect(await screen.findByRole('button', { name: 'Filters, 0 applied' })).toBeOnTheScreen();
   });
