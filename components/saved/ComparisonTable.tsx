@@ -24,9 +24,9 @@ export function ComparisonTable({ title, homes, rows }: ComparisonTableProps): R
           <View className="flex-row gap-2">
             {cells.map(({ text, isBest }, index) => (
               <View
-                key={homes[index].id}
+                key={index}
                 accessible
-                aria-label={`${homes[index].title}, ${label}: ${text}${isBest ? ', best' : ''}`}
+                aria-label={`${homes[index]?.title}, ${label}: ${text}${isBest ? ', best' : ''}`}
                 className={`min-h-9 flex-1 justify-center rounded-input px-1 py-1.5 ${isBest ? 'bg-success-container' : 'bg-surface'}`}>
                 <AppText
                   variant="label"
