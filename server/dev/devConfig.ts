@@ -19,6 +19,7 @@ const DEVELOPMENT_VARIABLES: Environment = {
   RAZORPAY_KEY_ID: 'rzp_test_development',
   RAZORPAY_KEY_SECRET: 'development-key-secret',
   RAZORPAY_WEBHOOK_SECRET: 'development-webhook-secret',
+  PAYOUT_ENCRYPTION_KEY: 'de'.repeat(32),
 };
 
 /** Each development database has its own directory of stored files. */

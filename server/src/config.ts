@@ -1,3 +1,4 @@
+import { createSecretKey, type KeyObject } from 'node:crypto';
 import { z } from 'zod';
 import type { StorageConfig } from './integrations/fileStorage.js';
 import type { PushGatewayConfig } from './integrations/pushGateway.js';
@@ -15,6 +16,8 @@ export interface Config {
   databasePoolSize: number;
   googleClientId: string;
   razorpay: RazorpayConfig;
+  /** Encrypts owners' bank accounts and PANs. */
+  payoutEncryptionKey: KeyObject;
   storage: StorageConfig;
   /** Without a gateway, notifications appear only in the app's list. */
   pushGateway?: PushGatewayConfig;
@@ -55,6 +58,7 @@ const environmentSchema = databaseSchema
     RAZORPAY_WEBHOOK_SECRET: z.string(),
     // Three attempts fit within the app's request timeout of 15 seconds.
     RAZORPAY_TIMEOUT_MS: countSchema.default(4000),
+    PAYOUT_ENCRYPTION_KEY: z.string().regex(/^[\da-f]{64}$/i, 'expected 64 hexadecimal digits'),
     PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
     PUSH_GATEWAY_TOKEN: z.string().optional(),
     PUSH_APNS_SANDBOX: z.stringbool().default(false),
@@ -125,6 +129,7 @@ export function readConfig(environment: Environment): Config {
       webhookSecret: variables.RAZORPAY_WEBHOOK_SECRET,
       timeoutMs: variables.RAZORPAY_TIMEOUT_MS,
     },
+    payoutEncryptionKey: createSecretKey(variables.PAYOUT_ENCRYPTION_KEY, 'hex'),
     storage: toStorageConfig(variables),
     pushGateway: toPushGatewayConfig(variables),
     rateLimits: {

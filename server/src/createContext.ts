@@ -1,4 +1,5 @@
 import type { Config } from './config.js';
+import { createFieldCipher } from './integrations/fieldCipher.js';
 import { createFileStorage } from './integrations/fileStorage.js';
 import { createIdTokenVerifier } from './integrations/googleIdentity.js';
 import { createPushGateway } from './integrations/pushGateway.js';
@@ -18,6 +19,7 @@ export async function createContext(
 ): Promise<ServiceContext> {
   return {
     ...resources,
+    fieldCipher: createFieldCipher(config.payoutEncryptionKey),
     fileStorage: await createFileStorage(config.storage),
     idTokenVerifier: createIdTokenVerifier(endpoints.googleJwksUrl, config.googleClientId),
     paymentGateway: createRazorpayClient(endpoints.razorpayUrl, config.razorpay, resources.logger),

@@ -12,6 +12,7 @@ const CONSTRAINT_CONFLICTS: Record<string, { code: string; message: string }> = 
     code: 'push_device_in_use',
     message: 'Another account has just turned on notifications on this phone.',
   },
+  payouts_utr_key: { code: 'utr_in_use', message: 'Another payout already has this UTR.' },
   cities_name_key: { code: 'city_exists', message: 'This city has already been added.' },
   visits_tenant_start_key: {
     code: 'tenant_busy',

@@ -16,6 +16,11 @@ export const ADMIN_ACTION_TITLES = {
   visit_marked: 'Marked a visit',
   slot_templates_saved: 'Edited slot templates',
   refund_retried: 'Retried a refund',
+  booking_cancelled: 'Cancelled a booking',
+  payout_started: 'Started a payout',
+  payout_paid: 'Recorded a payout',
+  payout_failed: 'Marked a payout as failed',
+  payout_cancelled: 'Cancelled a payout',
   ticket_answered: 'Replied to a ticket',
   ticket_closed: 'Closed a ticket',
 } as const;

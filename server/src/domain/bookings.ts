@@ -21,7 +21,7 @@ export const BOOKING_TRANSITIONS: TransitionTable<BookingStatus> = {
   pending_token: ['confirmed', 'cancelled'],
   confirmed: ['agreement_signed', 'cancelled'],
   agreement_signed: ['active', 'cancelled'],
-  active: ['ended'],
+  active: ['ended', 'cancelled'],
   cancelled: [],
   ended: [],
 };
@@ -46,6 +46,7 @@ export type BookingRole = (typeof BOOKING_ROLES)[number];
 export const CANCEL_CAUSE_MESSAGES = {
   tenant_request: 'The tenant cancelled the booking.',
   owner_request: 'The owner cancelled the booking.',
+  admin_request: 'Chaabi support cancelled the booking.',
   token_timeout: `The token was not paid within ${TOKEN_WINDOW_MINUTES} minutes.`,
   signing_timeout: `The agreement was not signed within ${SIGNING_WINDOW_HOURS} hours.`,
   activation_timeout: `The deposit and first rent were not paid within ${ACTIVATION_WINDOW_DAYS} days of their due date.`,
@@ -67,6 +68,16 @@ export function findBookingRole(
 /** True while a party can still cancel, and a deadline applies. */
 export function isBeforeActivation(status: BookingStatus): boolean {
   return status === 'pending_token' || status === 'confirmed' || status === 'agreement_signed';
+}
+
+/** A party can cancel until activation, and an admin until money has been credited to the owner. */
+export function canCancelBooking(
+  role: BookingRole,
+  status: BookingStatus,
+  dues: { releasedAt: Date | null }[]
+): boolean {
+  if (isBeforeActivation(status)) return true;
+  return role === 'admin' && status === 'active' && dues.every((due) => due.releasedAt === null);
 }
 
 /** True while the parties see each other's phone number, and the tenant sees the exact address. */

@@ -16,6 +16,8 @@ export const NOTIFICATION_TARGET_TYPES = [
   'payment',
   'property',
   'ticket',
+  'payout',
+  'payout_account',
 ] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
@@ -52,6 +54,12 @@ export const NOTIFICATION_DEFINITIONS = {
   payment_upcoming: { category: 'reminders', targetType: 'payment' },
   payment_due_today: { category: 'reminders', targetType: 'payment' },
   payment_overdue: { category: 'reminders', targetType: 'payment' },
+  payout_account_missing: { category: 'payments', targetType: 'payout_account' },
+  payout_account_saved: { category: 'payments', targetType: 'payout_account' },
+  payout_started: { category: 'payments', targetType: 'payout' },
+  payout_paid: { category: 'payments', targetType: 'payout' },
+  payout_failed: { category: 'payments', targetType: 'payout' },
+  payout_cancelled: { category: 'payments', targetType: 'payout' },
   ticket_received: { category: 'support', targetType: 'ticket' },
   ticket_reopened: { category: 'support', targetType: 'ticket' },
   ticket_opened: { category: 'support', targetType: 'ticket' },

@@ -8,6 +8,8 @@ import { markOverdueDues } from '../services/payments/overdue.js';
 import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
 import { syncPendingRefunds, syncRefund } from '../services/payments/refundSync.js';
 import { sendPaymentReminders } from '../services/payments/reminders.js';
+import { purgeRetainedPayoutAccounts } from '../services/payouts/accountRetention.js';
+import { releaseHeldPayments } from '../services/payouts/credits.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
 import { generateSlots } from '../services/visits/slotSchedule.js';
 import {
@@ -45,6 +47,8 @@ export const periodicTasks: PeriodicTask[] = [
   { name: 'sendPaymentReminders', schedule: '* * * * *', run: sendPaymentReminders },
   { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
+  { name: 'releaseHeldPayments', schedule: '*/15 * * * *', run: releaseHeldPayments },
+  { name: 'purgeRetainedPayoutAccounts', schedule: '0 21 * * *', run: purgeRetainedPayoutAccounts },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },
   // Minute 30 in UTC is the full hour in India, so a new day's slots appear at midnight.
   { name: 'generateSlots', schedule: '30 * * * *', run: generateSlots },

@@ -10,6 +10,7 @@ import type { BookingParty, BookingStatus } from '../domain/bookings.js';
 import type { BusinessDate } from '../domain/dates.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset } from './keyset.js';
+import { matchUserSearch, type UserSearch } from './userRoles.js';
 
 type PartyRecord = Pick<UserRow, 'name' | 'phone'>;
 
@@ -69,20 +70,40 @@ export async function findBookingRecord(
   return record;
 }
 
-export async function findBookingRecordPage(
+async function selectBookingRecordPage(
   db: Queryable,
-  userId: string,
-  { role, propertyId, status, limit, cursor }: BookingFilter & PageRequest
+  filter: SQL | undefined,
+  { limit, cursor }: PageRequest
 ): Promise<Page<BookingRecord>> {
   const keyset = buildKeyset([bookings.createdAt, bookings.id], 'desc', cursor);
-  const condition = and(
-    eq(PARTY_COLUMNS[role], userId),
-    propertyId === undefined ? undefined : eq(bookings.propertyId, propertyId),
-    status && inArray(bookings.status, status),
-    keyset.condition
-  );
+  const condition = and(filter, keyset.condition);
   const records = await selectBookingRecords(db, condition, keyset.order, limit + 1);
   return toPage(records, limit, ({ booking }) => [booking.createdAt, booking.id]);
+}
+
+/** Returns the bookings whose tenant or owner matches `search`, or all of them without one. */
+export function searchBookingRecords(
+  db: Queryable,
+  search: UserSearch | undefined,
+  pageRequest: PageRequest
+): Promise<Page<BookingRecord>> {
+  const userIds = search && db.select({ id: users.id }).from(users).where(matchUserSearch(search));
+  const filter =
+    userIds && or(inArray(bookings.tenantId, userIds), inArray(bookings.ownerId, userIds));
+  return selectBookingRecordPage(db, filter, pageRequest);
+}
+
+export function findBookingRecordPage(
+  db: Queryable,
+  userId: string,
+  { role, propertyId, status, ...pageRequest }: BookingFilter & PageRequest
+): Promise<Page<BookingRecord>> {
+  const filter = and(
+    eq(PARTY_COLUMNS[role], userId),
+    propertyId === undefined ? undefined : eq(bookings.propertyId, propertyId),
+    status && inArray(bookings.status, status)
+  );
+  return selectBookingRecordPage(db, filter, pageRequest);
 }
 
 /** In payment order: token, deposit, then rent by period. */

@@ -23,27 +23,28 @@ function matchText(text: string): SQL | undefined {
   return or(ilike(users.name, pattern), ilike(users.email, pattern));
 }
 
+export function matchUserSearch({ role, text, phoneDigits }: UserSearch): SQL | undefined {
+  return and(
+    role ? matchRole(role) : isNull(users.deletedAt),
+    text ? matchText(text) : undefined,
+    phoneDigits ? ilike(users.phone, toContainsPattern(phoneDigits)) : undefined
+  );
+}
+
 export async function countUsersWithRole(db: Queryable, role: Role): Promise<number> {
   return db.$count(users, matchRole(role));
 }
 
 export async function findUserPage(
   db: Queryable,
-  { role, text, phoneDigits }: UserSearch,
+  search: UserSearch,
   { limit, cursor }: PageRequest
 ): Promise<Page<UserRow>> {
   const keyset = buildKeyset([users.name, users.id], 'asc', cursor);
   const rows = await db
     .select()
     .from(users)
-    .where(
-      and(
-        role ? matchRole(role) : isNull(users.deletedAt),
-        text ? matchText(text) : undefined,
-        phoneDigits ? ilike(users.phone, toContainsPattern(phoneDigits)) : undefined,
-        keyset.condition
-      )
-    )
+    .where(and(matchUserSearch(search), keyset.condition))
     .orderBy(...keyset.order)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.name, row.id]);

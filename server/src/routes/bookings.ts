@@ -4,6 +4,7 @@ import {
   bookingPreviewQuerySchema,
   bookingPreviewSchema,
   bookingSchema,
+  bookingSearchQuerySchema,
   bookingSummarySchema,
   newBookingSchema,
 } from '../schemas/bookings.js';
@@ -12,7 +13,7 @@ import { nextStepQuerySchema, nextStepSchema } from '../schemas/nextSteps.js';
 import { createPageSchema } from '../schemas/paging.js';
 import { getBookingDetail } from '../services/bookings/bookingDetail.js';
 import { previewBooking } from '../services/bookings/bookingPreview.js';
-import { listBookings } from '../services/bookings/bookingSummary.js';
+import { listBookings, searchBookings } from '../services/bookings/bookingSummary.js';
 import { cancelBooking } from '../services/bookings/cancelBooking.js';
 import { createBooking } from '../services/bookings/createBooking.js';
 import { listNextSteps } from '../services/nextSteps/nextSteps.js';
@@ -66,13 +67,23 @@ export const bookingRoutes = [
     method: 'post',
     path: '/bookings/:id/cancel',
     operationId: 'cancelBooking',
-    summary: 'Cancel a booking before activation, with a full refund',
+    summary: 'Cancel and refund: a party before activation, an admin while the money is held',
     access: 'user',
     params: idParamsSchema,
     body: bookingCancellationSchema,
     response: bookingSchema,
     handle: ({ context, caller, params, body }) =>
       cancelBooking(context, caller, params.id, body.reason),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/admin/bookings',
+    operationId: 'searchBookings',
+    summary: "List every user's bookings, or search them by tenant or owner, newest first",
+    access: 'admin',
+    query: bookingSearchQuerySchema,
+    response: createPageSchema(bookingSummarySchema),
+    handle: ({ context, query }) => searchBookings(context, query),
   }),
   defineRoute({
     method: 'get',

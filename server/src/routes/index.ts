@@ -14,6 +14,7 @@ import { listingRoutes } from './listings.js';
 import { notificationRoutes } from './notifications.js';
 import { ownerRoutes } from './owners.js';
 import { paymentRoutes } from './payments.js';
+import { payoutRoutes } from './payouts.js';
 import { photoRoutes } from './photos.js';
 import { savedHomeRoutes } from './savedHomes.js';
 import { searchRoutes } from './search.js';
@@ -42,6 +43,7 @@ export const routes: Route[] = [
   ...listingEditRoutes,
   ...photoRoutes,
   ...paymentRoutes,
+  ...payoutRoutes,
   ...bookingRoutes,
   ...agreementRoutes,
   ...visitRoutes,

@@ -6,6 +6,8 @@ export const deletionPreviewSchema = z
     bookingCount: z.int().describe('The bookings that deletion cancels'),
     visitCount: z.int().describe('The visits that deletion cancels'),
     listingCount: z.int().describe('The listings that deletion archives'),
+    payoutDuePaise: z.int().describe('Captured money that has not reached the user as an owner'),
+    hasPayoutAccount: z.boolean(),
   })
   .meta({ id: 'DeletionPreview' });
 export type DeletionPreview = z.infer<typeof deletionPreviewSchema>;

@@ -9,8 +9,12 @@ const MAX_SEARCH_LENGTH = 100;
 
 const grantableRoleSchema = z.enum(GRANTABLE_ROLES);
 
+export const userSearchTextSchema = createLineSchema(MAX_SEARCH_LENGTH)
+  .optional()
+  .describe('Part of a name, email or phone');
+
 export const userSearchQuerySchema = z.object({
-  q: createLineSchema(MAX_SEARCH_LENGTH).optional().describe('Part of a name, email or phone'),
+  q: userSearchTextSchema,
   role: grantableRoleSchema.optional(),
   limit: limitSchema,
   cursor: createCursorSchema(createLineSchema(MAX_NAME_LENGTH)).optional(),

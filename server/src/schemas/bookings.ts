@@ -11,6 +11,7 @@ import {
   LEASE_MONTHS,
   MAX_CANCEL_REASON_LENGTH,
 } from '../domain/bookings.js';
+import { userSearchTextSchema } from './adminUsers.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { instantPageQuerySchema } from './paging.js';
 import { paymentSchema, refundSchema } from './payments.js';
@@ -97,6 +98,9 @@ export const bookingListQuerySchema = instantPageQuerySchema.extend({
   status: createQueryListSchema(bookingStatusSchema).optional(),
 });
 export type BookingListQuery = z.infer<typeof bookingListQuerySchema>;
+
+export const bookingSearchQuerySchema = instantPageQuerySchema.extend({ q: userSearchTextSchema });
+export type BookingSearchQuery = z.infer<typeof bookingSearchQuerySchema>;
 
 export const bookingSummarySchema = z
   .object({

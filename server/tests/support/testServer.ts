@@ -30,7 +30,13 @@ async function deleteAllRows() {
     WHERE schemaname IN ('public', 'dev') OR tablename = '_private_jobs'
   `);
   const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
-  await db.execute(sql.raw(`WITH ${deletions.join(', ')} SELECT`));
+  await db.execute(
+    sql.raw(`
+      ALTER TABLE ledger_entries DISABLE TRIGGER ledger_entries_append_only;
+      WITH ${deletions.join(', ')} SELECT;
+      ALTER TABLE ledger_entries ENABLE TRIGGER ledger_entries_append_only
+    `)
+  );
 }
 
 /** Gives the test file its own server and database. Each test starts with no rows, at `START_TIME`. */

@@ -75,6 +75,7 @@ export const bookings = pgTable(
     index('bookings_tenant_idx').on(table.tenantId, table.createdAt, table.id),
     index('bookings_owner_idx').on(table.ownerId, table.createdAt, table.id),
     index('bookings_property_idx').on(table.propertyId, table.createdAt, table.id),
+    index('bookings_time_idx').on(table.createdAt, table.id),
     index('bookings_expiry_idx')
       .on(table.expiresAt)
       .where(sql`expires_at IS NOT NULL`),

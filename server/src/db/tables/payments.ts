@@ -55,6 +55,8 @@ export const payments = pgTable(
     paidAt: defineInstant(),
     /** Set when the due no longer applies. A paid due that is voided has been refunded. */
     voidedAt: defineInstant(),
+    /** When the hold ended and the amount was credited in the owner's ledger. */
+    releasedAt: defineInstant(),
     /** When money that could not be credited first arrived. */
     uncreditedCaptureAt: defineInstant(),
     /** Orders the payment history. Null until money arrives. */
@@ -81,6 +83,11 @@ export const payments = pgTable(
     index('payments_overdue_sweep_idx')
       .on(table.dueDate)
       .where(sql`status IN ('due', 'failed') AND voided_at IS NULL`),
+    index('payments_held_idx')
+      .on(table.payeeId)
+      .where(
+        sql`status = 'paid' AND amount_paise > 0 AND voided_at IS NULL AND released_at IS NULL`
+      ),
     index('payments_reconcile_idx')
       .on(table.reconcileAt)
       .where(sql`reconcile_at IS NOT NULL`),
@@ -93,6 +100,10 @@ export const payments = pgTable(
       .where(sql`type = 'token'`),
     check('payments_amount_check', sql`amount_paise >= 0 AND credit_paise >= 0`),
     check('payments_period_check', sql`(type = 'rent') = (period_month IS NOT NULL)`),
+    check(
+      'payments_release_check',
+      sql`released_at IS NULL OR (status = 'paid' AND voided_at IS NULL)`
+    ),
     check('payments_paid_check', sql`(status = 'paid') = (paid_at IS NOT NULL)`),
   ]
 );

@@ -2,6 +2,7 @@ import type { Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { ConflictError } from '../../domain/errors.js';
+import { sumOwedToOwner } from '../../domain/payouts.js';
 import { LAST_ADMIN_MESSAGE, requireAnotherAdmin } from '../../domain/roles.js';
 import { DELETED_USER_NAME, hasRole, type Caller } from '../../domain/users.js';
 import {
@@ -15,6 +16,8 @@ import {
 } from '../../repositories/accountErasure.js';
 import { countUnarchivedListings, lockUserProperties } from '../../repositories/accountRecords.js';
 import { findNonTerminalBookingsOfUser } from '../../repositories/bookings.js';
+import { getOwnerBalances } from '../../repositories/ownerBalances.js';
+import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
 import { NO_PUSH_DEVICE } from '../../repositories/push.js';
 import { deleteSavedHomesOfUser } from '../../repositories/savedHomes.js';
 import { deleteUserSessions } from '../../repositories/sessions.js';
@@ -26,6 +29,7 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import { cancelLockedBooking } from '../bookings/cancellation.js';
 import type { ServiceContext } from '../context.js';
 import { archiveOwnerListings } from '../listings/archiveListing.js';
+import { closePayoutAccount } from '../payouts/accountRetention.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { cancelUserVisits } from '../visits/cancellation.js';
 import { lockCaller } from './profile.js';
@@ -66,6 +70,8 @@ export async function previewAccountDeletion(
     bookingCount: bookings.length,
     visitCount: (await findActiveUserVisits(db, caller.id, clock.now())).length,
     listingCount: await countUnarchivedListings(db, caller.id),
+    payoutDuePaise: sumOwedToOwner(await getOwnerBalances(db, caller.id)),
+    hasPayoutAccount: (await findPayoutAccount(db, caller.id)) !== undefined,
   };
 }
 
@@ -104,6 +110,7 @@ export async function deleteAccount({ db, clock }: ServiceContext, caller: Calle
     await redactNotificationsNamingUser(tx, user);
     await cancelOpenRecords(tx, user.id, now);
     await erasePersonalData(tx, user.id);
+    await closePayoutAccount(tx, user.id, now);
     await deleteUserSessions(tx, user.id);
     await updateUser(tx, user.id, { ...DELETED_USER_FIELDS, deletedAt: now });
   });

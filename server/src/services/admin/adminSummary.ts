@@ -1,5 +1,7 @@
 import { countActiveCities } from '../../repositories/adminCities.js';
 import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countPayableOwners } from '../../repositories/ownerBalances.js';
+import { countStartedPayouts } from '../../repositories/payouts.js';
 import { countFailedRefunds } from '../../repositories/refunds.js';
 import { countOpenTickets } from '../../repositories/tickets.js';
 import { countUsersWithRole } from '../../repositories/userRoles.js';
@@ -18,6 +20,7 @@ export async function getAdminSummary(
     activeCollectionCount: await countActiveCollections(db, cityId),
     openTicketCount: await countOpenTickets(db),
     failedRefundCount: await countFailedRefunds(db),
+    pendingPayoutCount: (await countPayableOwners(db)) + (await countStartedPayouts(db)),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),
   };

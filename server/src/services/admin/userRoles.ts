@@ -24,7 +24,7 @@ interface RoleChange {
   role: GrantableRole;
 }
 
-function parseSearchText(text = ''): UserSearch {
+export function parseUserSearch(text = ''): UserSearch {
   if (!PHONE_SEARCH_PATTERN.test(text)) return { text };
   return { phoneDigits: phoneSchema.safeParse(text).data ?? text.replace(/\D/g, '') };
 }
@@ -51,7 +51,7 @@ export async function searchUsers(
   { db }: ServiceContext,
   { q, role, ...pageRequest }: UserSearchQuery
 ): Promise<Page<User>> {
-  return mapPage(await findUserPage(db, { role, ...parseSearchText(q) }, pageRequest), toUser);
+  return mapPage(await findUserPage(db, { role, ...parseUserSearch(q) }, pageRequest), toUser);
 }
 
 export async function grantRole(

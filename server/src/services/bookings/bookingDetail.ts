@@ -1,11 +1,7 @@
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { formatFullAddress } from '../../domain/agreementTerms.js';
 import { buildTimeline } from '../../domain/bookingTimeline.js';
-import {
-  CANCEL_CAUSE_MESSAGES,
-  isBeforeActivation,
-  isContactShared,
-} from '../../domain/bookings.js';
+import { canCancelBooking, CANCEL_CAUSE_MESSAGES, isContactShared } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { NotFoundError } from '../../domain/errors.js';
@@ -64,6 +60,6 @@ export async function getBookingDetail(
     refunds: payments.flatMap((payment) => payment.refunds),
     cancellation: toCancellation(booking),
     canPay: payments.some((payment) => payment.id === summary.nextDue?.id && payment.canPay),
-    canCancel: role !== 'admin' && isBeforeActivation(booking.status),
+    canCancel: canCancelBooking(role, booking.status, dues),
   };
 }

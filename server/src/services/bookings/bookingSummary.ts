@@ -11,9 +11,15 @@ import { getFirstName, type Caller } from '../../domain/users.js';
 import {
   findBookingRecordPage,
   findDuesOfBookings,
+  searchBookingRecords,
   type BookingRecord,
 } from '../../repositories/bookingRecords.js';
-import type { BookingListQuery, BookingSummary } from '../../schemas/bookings.js';
+import type {
+  BookingListQuery,
+  BookingSearchQuery,
+  BookingSummary,
+} from '../../schemas/bookings.js';
+import { parseUserSearch } from '../admin/userRoles.js';
 import type { ServiceContext } from '../context.js';
 import { toCover } from '../listings/listingSummary.js';
 
@@ -89,17 +95,34 @@ export function toBookingSummary(
   };
 }
 
-export async function listBookings(
+async function summarizeBookingPage(
   { db, clock }: ServiceContext,
-  caller: Caller,
-  query: BookingListQuery
+  page: Page<BookingRecord>,
+  role: BookingRole
 ): Promise<Page<BookingSummary>> {
-  const page = await findBookingRecordPage(db, caller.id, query);
   const bookingIds = page.items.map(({ booking }) => booking.id);
   const dues = await findDuesOfBookings(db, bookingIds);
 
   return mapPage(page, (record) => {
     const bookingDues = dues.filter((due) => due.bookingId === record.booking.id);
-    return toBookingSummary(record, bookingDues, query.role, clock.now());
+    return toBookingSummary(record, bookingDues, role, clock.now());
   });
+}
+
+export async function listBookings(
+  context: ServiceContext,
+  caller: Caller,
+  query: BookingListQuery
+): Promise<Page<BookingSummary>> {
+  const page = await findBookingRecordPage(context.db, caller.id, query);
+  return summarizeBookingPage(context, page, query.role);
+}
+
+export async function searchBookings(
+  context: ServiceContext,
+  { q, ...pageRequest }: BookingSearchQuery
+): Promise<Page<BookingSummary>> {
+  const search = q ? parseUserSearch(q) : undefined;
+  const page = await searchBookingRecords(context.db, search, pageRequest);
+  return summarizeBookingPage(context, page, 'admin');
 }

@@ -5,12 +5,18 @@ import type { NextStep } from '../../schemas/nextSteps.js';
 import type { ServiceContext } from '../context.js';
 import type { NextStepSource } from './nextStepSource.js';
 import { findPaymentSteps } from './paymentSteps.js';
+import { findPayoutSteps } from './payoutSteps.js';
 import { findSignatureSteps } from './signatureSteps.js';
 import { findVisitSteps } from './visitSteps.js';
 
 const MAX_NEXT_STEP_COUNT = 10;
 
-const NEXT_STEP_SOURCES: NextStepSource[] = [findPaymentSteps, findSignatureSteps, findVisitSteps];
+const NEXT_STEP_SOURCES: NextStepSource[] = [
+  findPaymentSteps,
+  findPayoutSteps,
+  findSignatureSteps,
+  findVisitSteps,
+];
 
 /** Returns the caller's most urgent steps, earliest `dueAt` first. */
 export async function listNextSteps(

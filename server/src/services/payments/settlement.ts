@@ -16,6 +16,7 @@ import { advanceBookingAfterPayment } from '../bookings/advanceBooking.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
+import { holdOrReleasePayments } from '../payouts/credits.js';
 import { buildFailedNotification, buildPaidNotifications } from './paymentNotifications.js';
 import { startRefund } from './refunds.js';
 
@@ -40,6 +41,7 @@ async function creditCapture(
     reconcileAt: getNextReconciliationTime({ ...due, status: 'paid' }, now),
   });
   await sendNotifications(tx, buildPaidNotifications({ due, booking }), now);
+  await holdOrReleasePayments(tx, booking, now);
   await advanceBookingAfterPayment(tx, booking, now);
 }
 

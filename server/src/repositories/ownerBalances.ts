@@ -1,0 +1,83 @@
+import { and, eq, getTableColumns, gt, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { getOnlyRow, type Queryable } from '../db/client.js';
+import { payments } from '../db/tables/payments.js';
+import {
+  ownerBalances,
+  payoutAccounts,
+  payouts,
+  type OwnerBalanceRow,
+} from '../db/tables/payouts.js';
+import { users } from '../db/tables/users.js';
+import { toPage, type Page, type PageRequest } from '../domain/paging.js';
+import type { OwnerBalances, PayoutStatus } from '../domain/payouts.js';
+import { matchHeldPayment } from './heldPayments.js';
+import { buildKeyset } from './keyset.js';
+
+export interface PayableOwnerRow extends OwnerBalanceRow {
+  ownerName: string;
+  /** Null if the owner has no payout account. */
+  accountUpdatedAt: Date | null;
+}
+
+function selectSum(db: Queryable, column: PgColumn, condition: SQL | undefined): SQL<number> {
+  const subquery = db
+    .select({ total: sql`coalesce(sum(${column}), 0)` })
+    .from(column.table)
+    .where(condition);
+  return sql`${subquery}`.mapWith(Number);
+}
+
+/** One statement reads one snapshot, so money that is changing state is counted exactly once. */
+export async function getOwnerBalances(db: Queryable, ownerId: string): Promise<OwnerBalances> {
+  const sumPayouts = (statuses: PayoutStatus[]): SQL<number> =>
+    selectSum(
+      db,
+      payouts.amountPaise,
+      and(eq(payouts.ownerId, ownerId), inArray(payouts.status, statuses))
+    );
+  const isHeld = and(eq(payments.payeeId, ownerId), matchHeldPayment());
+
+  return getOnlyRow(
+    await db
+      .select({
+        heldPaise: selectSum(db, payments.amountPaise, isHeld),
+        payablePaise: selectSum(db, ownerBalances.payablePaise, eq(ownerBalances.ownerId, ownerId)),
+        paidOutPaise: sumPayouts(['started', 'paid']),
+        inTransitPaise: sumPayouts(['started']),
+      })
+      .from(users)
+      .where(eq(users.id, ownerId))
+  );
+}
+
+export async function countOpenDuesToOwner(db: Queryable, ownerId: string): Promise<number> {
+  return db.$count(
+    payments,
+    and(eq(payments.payeeId, ownerId), ne(payments.status, 'paid'), isNull(payments.voidedAt))
+  );
+}
+
+export async function countPayableOwners(db: Queryable): Promise<number> {
+  return db.$count(ownerBalances, gt(ownerBalances.payablePaise, 0));
+}
+
+export async function findPayableOwnerPage(
+  db: Queryable,
+  { limit, cursor }: PageRequest
+): Promise<Page<PayableOwnerRow>> {
+  const keyset = buildKeyset([ownerBalances.payableSince, ownerBalances.ownerId], 'asc', cursor);
+  const rows = await db
+    .select({
+      ...getTableColumns(ownerBalances),
+      ownerName: users.name,
+      accountUpdatedAt: payoutAccounts.updatedAt,
+    })
+    .from(ownerBalances)
+    .innerJoin(users, eq(users.id, ownerBalances.ownerId))
+    .leftJoin(payoutAccounts, eq(payoutAccounts.ownerId, ownerBalances.ownerId))
+    .where(and(gt(ownerBalances.payablePaise, 0), keyset.condition))
+    .orderBy(...keyset.order)
+    .limit(limit + 1);
+  return toPage(rows, limit, (row) => [row.payableSince, row.ownerId]);
+}

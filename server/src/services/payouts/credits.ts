@@ -1,0 +1,56 @@
+import type { Transaction } from '../../db/client.js';
+import type { BookingRow } from '../../db/tables/bookings.js';
+import { toBusinessDate } from '../../domain/dates.js';
+import { getLatestCreditableMoveIn, isHoldOver } from '../../domain/payouts.js';
+import { findBookingsToRelease, findHeldPayments } from '../../repositories/heldPayments.js';
+import { appendLedgerEntry } from '../../repositories/ledger.js';
+import { updatePayment } from '../../repositories/payments.js';
+import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
+import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
+import type { ServiceContext } from '../context.js';
+import { sendNotifications } from '../notifications/sendNotifications.js';
+import { sweepRows } from '../sweep.js';
+import { buildMissingAccountNotification } from './payoutNotifications.js';
+
+async function creditHeldPayments(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
+  for (const { id, amountPaise } of await findHeldPayments(tx, booking.id)) {
+    await updatePayment(tx, id, { releasedAt: now });
+    await appendLedgerEntry(tx, {
+      ownerId: booking.ownerId,
+      kind: 'credit',
+      amountPaise,
+      paymentId: id,
+      createdAt: now,
+    });
+  }
+}
+
+/**
+ * Credits the booking's captured money to its owner if the hold is over, and asks an owner who has
+ * no payout account for one.
+ * @param booking The result of `lockBookingAndProperty`.
+ */
+export async function holdOrReleasePayments(
+  tx: Transaction,
+  booking: BookingRow,
+  now: Date
+): Promise<void> {
+  const balance = isHoldOver(booking, toBusinessDate(now)) ? 'payable' : 'held';
+  if (balance === 'payable') await creditHeldPayments(tx, booking, now);
+  if (await findPayoutAccount(tx, booking.ownerId)) return;
+  await sendNotifications(tx, [buildMissingAccountNotification(booking, balance)], now);
+}
+
+export function releaseHeldPayments(context: ServiceContext): Promise<void> {
+  const { db, clock } = context;
+  const latestMoveIn = getLatestCreditableMoveIn(toBusinessDate(clock.now()));
+  return sweepRows(context, {
+    name: 'releaseHeldPayments',
+    findBatch: (batch) => findBookingsToRelease(db, latestMoveIn, batch),
+    processRow: ({ id }) =>
+      db.transaction(async (tx) => {
+        const booking = await lockBookingAndProperty(tx, id);
+        await holdOrReleasePayments(tx, booking, clock.now());
+      }),
+  });
+}

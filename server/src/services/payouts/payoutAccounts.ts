@@ -1,0 +1,83 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { PayoutAccountRow } from '../../db/tables/payouts.js';
+import { maskBankCode, type BankAccount } from '../../domain/bankDetails.js';
+import type { Caller } from '../../domain/users.js';
+import type { FieldCipher } from '../../integrations/fieldCipher.js';
+import { findPayoutAccount, upsertPayoutAccount } from '../../repositories/payoutAccounts.js';
+import type { MaskedPayoutAccount, PayoutAccountInput } from '../../schemas/payoutAccounts.js';
+import { lockCaller } from '../accounts/profile.js';
+import type { ServiceContext } from '../context.js';
+import { sendNotifications } from '../notifications/sendNotifications.js';
+import { buildAccountSavedNotification } from './payoutNotifications.js';
+
+type PayoutDetails = BankAccount & { pan: string };
+
+export function decryptBankAccount(
+  fieldCipher: FieldCipher,
+  encryptedBankAccount: string,
+  ownerId: string
+): BankAccount {
+  return JSON.parse(fieldCipher.decryptField(encryptedBankAccount, ownerId)) as BankAccount;
+}
+
+function decryptDetails(fieldCipher: FieldCipher, account: PayoutAccountRow): PayoutDetails {
+  return {
+    ...decryptBankAccount(fieldCipher, account.encryptedBankAccount, account.ownerId),
+    pan: fieldCipher.decryptField(account.encryptedPan, account.ownerId),
+  };
+}
+
+function maskDetails(details: PayoutDetails, updatedAt: Date): MaskedPayoutAccount {
+  return {
+    holderName: details.holderName,
+    maskedAccountNumber: maskBankCode(details.accountNumber),
+    ifsc: details.ifsc,
+    maskedPan: maskBankCode(details.pan),
+    updatedAt,
+  };
+}
+
+export async function findOwnerPan(
+  { db, fieldCipher }: ServiceContext,
+  ownerId: string
+): Promise<string | null> {
+  const account = await findPayoutAccount(db, ownerId);
+  return account ? fieldCipher.decryptField(account.encryptedPan, ownerId) : null;
+}
+
+export async function findMaskedPayoutAccount(
+  { db, fieldCipher }: ServiceContext,
+  ownerId: string
+): Promise<MaskedPayoutAccount | null> {
+  const account = await findPayoutAccount(db, ownerId);
+  return account ? maskDetails(decryptDetails(fieldCipher, account), account.updatedAt) : null;
+}
+
+/** Saving the stored details again has no effect. */
+export function savePayoutAccount(
+  { db, clock, fieldCipher }: ServiceContext,
+  caller: Caller,
+  { holderName, accountNumber, ifsc, pan }: PayoutAccountInput
+): Promise<MaskedPayoutAccount> {
+  const bankAccount: BankAccount = { holderName, accountNumber, ifsc };
+  const details = { ...bankAccount, pan };
+
+  return db.transaction(async (tx) => {
+    await lockCaller(tx, caller);
+    const storedAccount = await findPayoutAccount(tx, caller.id);
+    if (storedAccount && isDeepStrictEqual(decryptDetails(fieldCipher, storedAccount), details)) {
+      return maskDetails(details, storedAccount.updatedAt);
+    }
+
+    const now = clock.now();
+    await upsertPayoutAccount(tx, {
+      ownerId: caller.id,
+      encryptedBankAccount: fieldCipher.encryptField(JSON.stringify(bankAccount), caller.id),
+      encryptedPan: fieldCipher.encryptField(pan, caller.id),
+      updatedAt: now,
+    });
+    const change = storedAccount ? 'changed' : 'added';
+    await sendNotifications(tx, [buildAccountSavedNotification(caller.id, change)], now);
+    return maskDetails(details, now);
+  });
+}
