@@ -66,3 +66,20 @@ test('a guide sets a meeting point and completes a visit, and the tenant goes on
   await visitCard.getByRole('button', { name: 'Book now' }).click();
   await expect(page.getByRole('radio', { name: /11 months/ })).toBeVisible();
 });
+
+test('a rescheduled visit has its new time and waits for a guide again', async ({
+  page,
+  api,
+  signInAs,
+}) => {
+  await scheduleVisit(api, GUIDE_EMAIL);
+  await signInAs(ACCOUNTS.newTenant);
+  await page.goto('/visits');
+
+  await page.getByRole('button', { name: 'Reschedule' }).click();
+  await page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last().click();
+  await page.getByRole('radio', { name: '5:00 PM' }).click();
+  await page.getByRole('button', { name: 'Confirm new time' }).click();
+
+  await expect(page.getByRole('button', { name: '5:00 PM Requested' })).toBeVisible();
+});
