@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { LAST_STEP } from '../../constants/listingWizard';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import type { WizardFlow } from '../../hooks/useWizardFlow';
@@ -6,6 +7,9 @@ import { hasUnsyncedInput, isSubmitted } from '../../services/drafts/draftState'
 import { planSyncOperation } from '../../services/drafts/syncPlan';
 import type { ListingDraft } from '../../types/listingDrafts';
 import { Button, StatusBadge } from '../common';
+
+/** Below this width the full label would truncate the step's name beside it. */
+const FULL_LABEL_MIN_WIDTH = 390;
 
 interface SaveStatusProps {
   draft: ListingDraft;
@@ -15,6 +19,7 @@ interface SaveStatusProps {
 /** A badge for a draft, which saves itself, or the Save button of a submitted listing. */
 export function SaveStatus({ draft, flow }: SaveStatusProps): ReactNode {
   const { isOffline } = useConnectivity();
+  const { width, fontScale } = useWindowDimensions();
 
   if (isSubmitted(draft)) {
     if (!hasUnsyncedInput(draft) || flow.step === LAST_STEP) return null;
@@ -37,7 +42,7 @@ export function SaveStatus({ draft, flow }: SaveStatusProps): ReactNode {
       variant="surface"
       tone="success"
       icon={isOnServer && !isOffline ? 'cloud-done' : 'phone-portrait'}
-      label="Draft saved"
+      label={width / fontScale < FULL_LABEL_MIN_WIDTH ? 'Saved' : 'Draft saved'}
     />
   );
 }

@@ -32,7 +32,7 @@ export function AddPhotosButton({ isBusy, onPress }: AddPhotosButtonProps): Reac
         color="textSecondary"
         numberOfLines={2}
         className="text-center">
-        From your library or camera
+        Library or camera
       </AppText>
     </Touchable>
   );
