@@ -8,6 +8,8 @@ interface FilterGroupProps<Value> {
   options: Option<Value>[];
   selectedValues: Value[] | undefined;
   onToggle: (value: Value) => void;
+  /** Spreads the chips at their own widths, so that many short ones fit one line of a small phone. */
+  isDense?: boolean;
   /** At the end of the title's line. */
   trailing?: ReactNode;
 }
@@ -17,6 +19,7 @@ export function FilterGroup<Value>({
   options,
   selectedValues = [],
   onToggle,
+  isDense = false,
   trailing,
 }: FilterGroupProps<Value>): ReactNode {
   return (
@@ -27,14 +30,15 @@ export function FilterGroup<Value>({
         </AppText>
         {trailing}
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View
+        className={`flex-row flex-wrap gap-y-2 ${isDense ? 'justify-between gap-x-0.5' : 'gap-x-2'}`}>
         {options.map(({ value, ...option }) => (
           <Chip
             key={String(value)}
             {...option}
             isSelected={selectedValues.includes(value)}
             onPress={() => onToggle(value)}
-            className="grow"
+            className={isDense ? '' : 'grow'}
           />
         ))}
       </View>

@@ -64,6 +64,7 @@ function RoomFilters({ filters, onChange }: FilterFieldsProps): ReactNode {
   if (!isPgSearch(filters)) {
     return (
       <FilterGroup
+        isDense
         title="BHK"
         options={BHK_OPTIONS}
         selectedValues={bhk}
