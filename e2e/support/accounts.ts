@@ -8,6 +8,7 @@ export const ACCOUNTS = {
   overdueTenant: 'varun@example.com',
   formerTenant: 'karthik@example.com',
   owner: 'meera@example.com',
+  newOwner: 'farah@example.com',
   guide: 'suresh@example.com',
   admin: 'priya@example.com',
 };

@@ -1,5 +1,6 @@
 CREATE TYPE "public"."agreement_status" AS ENUM('draft', 'tenant_signed', 'fully_signed');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agreement_signed', 'active', 'cancelled', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."settlement_status" AS ENUM('awaiting_proposal', 'proposed', 'disputed', 'accepted', 'returned', 'settled', 'closed');--> statement-breakpoint
 CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
@@ -61,6 +62,9 @@ CREATE TABLE "bookings" (
 	"cancelled_at" timestamp (3) with time zone,
 	"cancel_cause" text,
 	"cancel_reason" text,
+	"notice_given_at" timestamp (3) with time zone,
+	"notice_given_by" text,
+	"end_reminded_at" timestamp (3) with time zone,
 	"city_id" uuid NOT NULL,
 	"title" text NOT NULL,
 	"address" text NOT NULL,
@@ -71,6 +75,7 @@ CREATE TABLE "bookings" (
 	"token_paise" bigint NOT NULL,
 	"maintenance_paise" bigint NOT NULL,
 	CONSTRAINT "bookings_lease_months_check" CHECK (lease_months IN (6, 11, 23)),
+	CONSTRAINT "bookings_notice_check" CHECK ((notice_given_at IS NULL) = (notice_given_by IS NULL)),
 	CONSTRAINT "bookings_parties_check" CHECK (tenant_id <> owner_id)
 );
 --> statement-breakpoint
@@ -94,6 +99,29 @@ CREATE TABLE "collections" (
 	"position" integer NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	CONSTRAINT "collections_size_check" CHECK (cardinality(property_ids) <= 100)
+);
+--> statement-breakpoint
+CREATE TABLE "deposit_settlements" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"status" "settlement_status" DEFAULT 'awaiting_proposal' NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"deposit_paise" bigint NOT NULL,
+	"prepaid_rent_paise" bigint NOT NULL,
+	"arrears_paise" bigint,
+	"deductions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"dispute_reason" text,
+	"upi_id" text,
+	"utr" text,
+	"closing_note" text,
+	"due_date" date NOT NULL,
+	"proposed_at" timestamp (3) with time zone,
+	"accepted_at" timestamp (3) with time zone,
+	"returned_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"escalated_at" timestamp (3) with time zone,
+	CONSTRAINT "deposit_settlements_finished_check" CHECK ((status IN ('settled', 'closed')) = (finished_at IS NOT NULL)),
+	CONSTRAINT "deposit_settlements_arrears_check" CHECK ((status IN ('awaiting_proposal', 'proposed', 'disputed')) = (arrears_paise IS NULL)),
+	CONSTRAINT "deposit_settlements_utr_check" CHECK (status <> 'returned' OR utr IS NOT NULL)
 );
 --> statement-breakpoint
 CREATE TABLE "listing_approvals" (
@@ -396,6 +424,7 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_tenant_id_users_id_fk" FOREIGN K
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collections" ADD CONSTRAINT "collections_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deposit_settlements" ADD CONSTRAINT "deposit_settlements_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_approvals" ADD CONSTRAINT "listing_approvals_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -439,6 +468,8 @@ CREATE INDEX "bookings_time_idx" ON "bookings" USING btree ("created_at","id");-
 CREATE INDEX "bookings_expiry_idx" ON "bookings" USING btree ("expires_at") WHERE expires_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "bookings_lease_end_idx" ON "bookings" USING btree ("end_date") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "collections_city_idx" ON "collections" USING btree ("city_id","position","id");--> statement-breakpoint
+CREATE INDEX "deposit_settlements_open_idx" ON "deposit_settlements" USING btree ("due_date","booking_id") WHERE finished_at IS NULL;--> statement-breakpoint
+CREATE INDEX "deposit_settlements_escalation_idx" ON "deposit_settlements" USING btree ("due_date") WHERE finished_at IS NULL AND escalated_at IS NULL;--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE NOT read;--> statement-breakpoint
 CREATE INDEX "notifications_target_idx" ON "notifications" USING btree ("target_id");--> statement-breakpoint
@@ -453,7 +484,7 @@ CREATE INDEX "payments_overdue_sweep_idx" ON "payments" USING btree ("due_date")
 CREATE INDEX "payments_held_idx" ON "payments" USING btree ("payee_id") WHERE status = 'paid' AND amount_paise > 0 AND voided_at IS NULL AND released_at IS NULL;--> statement-breakpoint
 CREATE INDEX "payments_reconcile_idx" ON "payments" USING btree ("reconcile_at") WHERE reconcile_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "payments_remind_idx" ON "payments" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
-CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month") WHERE voided_at IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_idx" ON "ledger_entries" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_payout_key" ON "ledger_entries" USING btree ("payout_id","kind");--> statement-breakpoint

@@ -85,6 +85,13 @@ export const TEST_ACCOUNTS = {
     roles: DEFAULT_ROLES,
     description: 'Tenant with an ended lease and a refund',
   },
+  newOwner: {
+    email: 'farah@example.com',
+    name: 'Farah Siddiqui',
+    phone: '+919123456760',
+    roles: DEFAULT_ROLES,
+    description: 'Owner who has yet to add a bank account',
+  },
 } satisfies Record<string, TestAccount>;
 
 /** Creates the account's user if it is missing, and returns it. */

@@ -4,6 +4,7 @@ import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
 import { markOldNotificationsRead } from './notifications.js';
 import { seedOwnerIncome } from './ownerIncome.js';
+import { seedPayoutAccount, seedPayouts } from './payouts.js';
 import { seedFailedRefund } from './refunds.js';
 import { seedSavedHomes } from './savedHomes.js';
 import { createSeed } from './seed.js';
@@ -19,12 +20,14 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedCollections(seed);
   await seedSlots(seed);
   await seedVisits(seed);
+  await seedPayoutAccount(seed);
   await seedOwnerIncome(seed);
   await seedBookings(seed);
   await seedSavedHomes(seed);
   await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
+  await seedPayouts(seed);
   await markOldNotificationsRead(seed);
 }
 

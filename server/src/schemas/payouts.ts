@@ -67,7 +67,7 @@ export type PayoutListQuery = z.infer<typeof payoutListQuerySchema>;
 
 export const payableOwnerSchema = z
   .object({
-    ownerId: idSchema,
+    id: idSchema.describe("The owner's id"),
     ownerName: z.string(),
     payablePaise: paiseSchema,
     payableSince: instantSchema,

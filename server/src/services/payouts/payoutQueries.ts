@@ -91,5 +91,9 @@ export async function listPayableOwners(
   pageRequest: PageRequest
 ): Promise<Page<PayableOwner>> {
   const page = await findPayableOwnerPage(db, pageRequest);
-  return mapPage(page, (owner) => ({ ...owner, blockedReason: getBlockedReason(owner, admin) }));
+  return mapPage(page, (owner) => ({
+    ...owner,
+    id: owner.ownerId,
+    blockedReason: getBlockedReason(owner, admin),
+  }));
 }
