@@ -19,8 +19,7 @@ function describePayment(payment: Payment, today: string): string {
   if (payment.voidedAt !== null || payment.paidAt === null)
     return getPaymentAppearance(payment).label;
   const [refund] = payment.refunds;
-  if (refund)
-    return `Paid · Extra payment: ${REFUND_STATUS_APPEARANCES[refund.status].label.toLowerCase()}`;
+  if (refund) return `Paid · ${REFUND_STATUS_APPEARANCES[refund.status].label}`;
   if (payment.amountPaise === 0) return 'Covered by your token';
   return `Paid on ${formatPaymentDate(toBusinessDate(payment.paidAt), today)}`;
 }

@@ -8,8 +8,6 @@ import { formatPaymentDate, getDueAppearance } from '../../utils/payments';
 import { AppText, Button, GradientFill, HeroSkyline, StatusBadge } from '../common';
 import { PayDueButton } from './PayDueButton';
 
-const BUTTON_CLASS_NAME = 'mt-3 min-w-[120px] self-start';
-
 interface NextDueCardProps {
   /** Null when nothing is due. */
   payment: Payment | null;
@@ -63,22 +61,19 @@ export function NextDueCard({ payment, showsHome }: NextDueCardProps): ReactNode
           {payment.homeTitle}
         </AppText>
       )}
-      {payment.canPay ? (
-        <PayDueButton
-          paymentId={payment.id}
-          variant="surface"
-          label="Pay now"
-          className={BUTTON_CLASS_NAME}
-        />
-      ) : (
-        <Button
-          variant="surface"
-          size="small"
-          label="View status"
-          className={BUTTON_CLASS_NAME}
-          onPress={() => navigation.navigate('PaymentReceipt', { paymentId: payment.id })}
-        />
-      )}
+      <View className="mt-3 min-w-[120px] self-start">
+        {payment.canPay ? (
+          <PayDueButton paymentId={payment.id} variant="surface" label="Pay now" />
+        ) : (
+          <Button
+            variant="surface"
+            size="small"
+            label="View status"
+
+            onPress={() => navigation.navigate('PaymentReceipt', { paymentId: payment.id })}
+          />
+        )}
+      </View>
     </BrandCard>
   );
 }
