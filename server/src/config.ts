@@ -8,6 +8,8 @@ import type { RateLimitConfig } from './middleware/rateLimits.js';
 export type Environment = Record<string, string | undefined>;
 
 export interface Config {
+  /** The address to listen on. Without it, the server listens on every interface. */
+  host?: string;
   port: number;
   logLevel: string;
   /** The number of reverse proxies in front of the server, which decides the client address. */
@@ -48,6 +50,7 @@ const storageSchema = z.discriminatedUnion(
 
 const environmentSchema = databaseSchema
   .extend({
+    LISTEN_HOST: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
     TRUSTED_PROXY_COUNT: z.string().regex(/^\d$/, 'expected 0 to 9').transform(Number),
@@ -117,6 +120,7 @@ export function readDatabaseUrl(environment: Environment): string {
 export function readConfig(environment: Environment): Config {
   const variables = parseEnvironment(environmentSchema, environment);
   return {
+    host: variables.LISTEN_HOST,
     port: variables.PORT,
     logLevel: variables.LOG_LEVEL,
     trustedProxyCount: variables.TRUSTED_PROXY_COUNT,

@@ -19,7 +19,7 @@ await runEntryPoint(async () => {
   const context = await createContext(config, ENDPOINTS, { db, logger, clock: systemClock });
 
   const worker = await startWorker(context);
-  const server = await startHttpServer(createApp(context, config), config.port);
+  const server = await startHttpServer(createApp(context, config), config.port, config.host);
   logger.info({ port: server.port }, 'Server listening');
 
   await waitForShutdownSignal();
