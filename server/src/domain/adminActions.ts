@@ -21,6 +21,7 @@ export const ADMIN_ACTION_TITLES = {
   payout_paid: 'Recorded a payout',
   payout_failed: 'Marked a payout as failed',
   payout_cancelled: 'Cancelled a payout',
+  settlement_closed: 'Closed a deposit settlement',
   ticket_answered: 'Replied to a ticket',
   ticket_closed: 'Closed a ticket',
 } as const;

@@ -55,6 +55,13 @@ export const CANCEL_CAUSE_MESSAGES = {
 } as const;
 export type CancelCause = keyof typeof CANCEL_CAUSE_MESSAGES;
 
+export function getPartyId(
+  booking: { tenantId: string; ownerId: string },
+  party: BookingParty
+): string {
+  return party === 'tenant' ? booking.tenantId : booking.ownerId;
+}
+
 /** Returns undefined if `user` may not see the booking. */
 export function findBookingRole(
   booking: { tenantId: string; ownerId: string },

@@ -10,6 +10,10 @@ export function toPaise(wholeRupees: number): number {
   return wholeRupees * PAISE_PER_RUPEE;
 }
 
+export function sumAmounts(items: { amountPaise: number }[]): number {
+  return items.reduce((totalPaise, item) => totalPaise + item.amountPaise, 0);
+}
+
 /** Formats with Indian digit grouping: 11400000 becomes `₹1,14,000`. */
 export function formatRupees(amountPaise: number): string {
   return rupeeFormat.format(amountPaise / PAISE_PER_RUPEE);

@@ -3,6 +3,8 @@ import { purgeExpiredSessions } from '../services/accounts/sessions.js';
 import { storeAgreementPdf } from '../services/agreements/agreementPdf.js';
 import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
+import { sendLeaseEndReminders } from '../services/moveOut/leaseEndReminders.js';
+import { escalateLateSettlements } from '../services/moveOut/settlementLifecycle.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { markOverdueDues } from '../services/payments/overdue.js';
 import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
@@ -47,6 +49,8 @@ export const periodicTasks: PeriodicTask[] = [
   { name: 'sendPaymentReminders', schedule: '* * * * *', run: sendPaymentReminders },
   { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
+  { name: 'sendLeaseEndReminders', schedule: '*/15 * * * *', run: sendLeaseEndReminders },
+  { name: 'escalateLateSettlements', schedule: '*/15 * * * *', run: escalateLateSettlements },
   { name: 'releaseHeldPayments', schedule: '*/15 * * * *', run: releaseHeldPayments },
   { name: 'purgeRetainedPayoutAccounts', schedule: '0 21 * * *', run: purgeRetainedPayoutAccounts },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },

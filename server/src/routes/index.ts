@@ -11,6 +11,7 @@ import type { Route } from './framework/defineRoute.js';
 import { healthRoutes } from './health.js';
 import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
+import { moveOutRoutes } from './moveOut.js';
 import { notificationRoutes } from './notifications.js';
 import { ownerRoutes } from './owners.js';
 import { paymentRoutes } from './payments.js';
@@ -46,6 +47,7 @@ export const routes: Route[] = [
   ...payoutRoutes,
   ...bookingRoutes,
   ...agreementRoutes,
+  ...moveOutRoutes,
   ...visitRoutes,
   ...visitAdminRoutes,
 ];

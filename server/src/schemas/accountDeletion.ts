@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { paiseSchema } from './common.js';
 
 export const deletionPreviewSchema = z
   .object({
@@ -6,6 +7,8 @@ export const deletionPreviewSchema = z
     bookingCount: z.int().describe('The bookings that deletion cancels'),
     visitCount: z.int().describe('The visits that deletion cancels'),
     listingCount: z.int().describe('The listings that deletion archives'),
+    unsettledDepositPaise: paiseSchema.describe('In open settlements, as tenant or as owner'),
+    unpaidRentPaise: paiseSchema.describe('The arrears of ended leases, as tenant or as owner'),
     payoutDuePaise: z.int().describe('Captured money that has not reached the user as an owner'),
     hasPayoutAccount: z.boolean(),
   })

@@ -14,6 +14,7 @@ export const adminSummarySchema = z
     openTicketCount: z.int().describe('In every city'),
     activeCollectionCount: z.int(),
     failedRefundCount: z.int(),
+    openSettlementCount: z.int(),
     pendingPayoutCount: z.int().describe('Owners to pay, plus payouts that have no UTR yet'),
     guideCount: z.int(),
     activeCityCount: z.int(),

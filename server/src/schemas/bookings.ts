@@ -11,6 +11,7 @@ import {
   LEASE_MONTHS,
   MAX_CANCEL_REASON_LENGTH,
 } from '../domain/bookings.js';
+import { SETTLEMENT_STATUSES } from '../domain/depositSettlements.js';
 import { userSearchTextSchema } from './adminUsers.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { instantPageQuerySchema } from './paging.js';
@@ -149,6 +150,15 @@ const timelineStepSchema = z
   })
   .meta({ id: 'TimelineStep' });
 
+export const settlementProgressSchema = z
+  .object({
+    status: z.enum(SETTLEMENT_STATUSES).meta({ id: 'SettlementStatus' }),
+    turn: bookingPartySchema.nullable().describe('Whose step is pending. Null once finished'),
+    dueDate: businessDateSchema,
+    isOverdue: z.boolean(),
+  })
+  .meta({ id: 'SettlementProgress' });
+
 export const bookingSchema = z
   .object({
     ...bookingSummarySchema.shape,
@@ -170,6 +180,9 @@ export const bookingSchema = z
       .nullable(),
     canPay: z.boolean().describe('True if the caller can pay nextDue now'),
     canCancel: z.boolean(),
+    notice: z.object({ givenBy: bookingPartySchema, givenAt: instantSchema }).nullable(),
+    canGiveNotice: z.boolean(),
+    settlement: settlementProgressSchema.nullable(),
   })
   .meta({ id: 'Booking' });
 export type Booking = z.infer<typeof bookingSchema>;

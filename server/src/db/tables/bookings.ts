@@ -14,6 +14,7 @@ import {
   BOOKING_STATUSES,
   LEASE_MONTHS,
   NON_TERMINAL_BOOKING_STATUSES,
+  type BookingParty,
   type CancelCause,
   type LeaseMonths,
 } from '../../domain/bookings.js';
@@ -39,7 +40,7 @@ export const bookings = pgTable(
       .references(() => users.id),
     leaseMonths: smallint().$type<LeaseMonths>().notNull(),
     moveIn: date().notNull(),
-    /** The last day of the lease. */
+    /** The last day of the lease. A notice brings it forward. */
     endDate: date().notNull(),
     status: bookingStatusEnum().notNull(),
     /** When the booking is cancelled unless its current step is done. Null once active or terminal. */
@@ -51,6 +52,9 @@ export const bookings = pgTable(
     cancelCause: text().$type<CancelCause>(),
     /** What the cancelling party wrote for the other party. */
     cancelReason: text(),
+    noticeGivenAt: defineInstant(),
+    noticeGivenBy: text().$type<BookingParty>(),
+    endRemindedAt: defineInstant(),
 
     // The listing's terms at the time of booking. Later edits of the listing do not change them.
     cityId: uuid()
@@ -83,6 +87,7 @@ export const bookings = pgTable(
       .on(table.endDate)
       .where(sql`status = 'active'`),
     check('bookings_lease_months_check', sql`lease_months IN ${toSqlList(LEASE_MONTHS)}`),
+    check('bookings_notice_check', sql`(notice_given_at IS NULL) = (notice_given_by IS NULL)`),
     check('bookings_parties_check', sql`tenant_id <> owner_id`),
   ]
 );

@@ -94,7 +94,9 @@ export const payments = pgTable(
     index('payments_remind_idx')
       .on(table.remindAt)
       .where(sql`remind_at IS NOT NULL`),
-    uniqueIndex('payments_rent_period_key').on(table.bookingId, table.periodMonth),
+    uniqueIndex('payments_rent_period_key')
+      .on(table.bookingId, table.periodMonth)
+      .where(sql`voided_at IS NULL`),
     uniqueIndex('payments_token_key')
       .on(table.bookingId)
       .where(sql`type = 'token'`),

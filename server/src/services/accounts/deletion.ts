@@ -29,6 +29,11 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import { cancelLockedBooking } from '../bookings/cancellation.js';
 import type { ServiceContext } from '../context.js';
 import { archiveOwnerListings } from '../listings/archiveListing.js';
+import {
+  eraseSettlementDetails,
+  openOutstandingMoneyTickets,
+  sumOutstandingMoney,
+} from '../moveOut/endedLeaseDeletion.js';
 import { closePayoutAccount } from '../payouts/accountRetention.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { cancelUserVisits } from '../visits/cancellation.js';
@@ -70,6 +75,7 @@ export async function previewAccountDeletion(
     bookingCount: bookings.length,
     visitCount: (await findActiveUserVisits(db, caller.id, clock.now())).length,
     listingCount: await countUnarchivedListings(db, caller.id),
+    ...(await sumOutstandingMoney(db, caller.id)),
     payoutDuePaise: sumOwedToOwner(await getOwnerBalances(db, caller.id)),
     hasPayoutAccount: (await findPayoutAccount(db, caller.id)) !== undefined,
   };
@@ -89,6 +95,7 @@ async function cancelOpenRecords(tx: Transaction, userId: string, now: Date): Pr
 
 async function erasePersonalData(tx: Transaction, userId: string): Promise<void> {
   await eraseBookingDetails(tx, userId);
+  await eraseSettlementDetails(tx, userId);
   await eraseMeetingPoints(tx, userId);
   await eraseAdminActionDetails(tx, userId);
   for (const fileKey of await eraseListingDetails(tx, userId)) {
@@ -109,6 +116,7 @@ export async function deleteAccount({ db, clock }: ServiceContext, caller: Calle
     // Before the cancellations, whose notifications name nobody and must stay readable.
     await redactNotificationsNamingUser(tx, user);
     await cancelOpenRecords(tx, user.id, now);
+    await openOutstandingMoneyTickets(tx, user.id, now);
     await erasePersonalData(tx, user.id);
     await closePayoutAccount(tx, user.id, now);
     await deleteUserSessions(tx, user.id);

@@ -1,5 +1,6 @@
 import { countActiveCities } from '../../repositories/adminCities.js';
 import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countOpenSettlements } from '../../repositories/depositSettlements.js';
 import { countPayableOwners } from '../../repositories/ownerBalances.js';
 import { countStartedPayouts } from '../../repositories/payouts.js';
 import { countFailedRefunds } from '../../repositories/refunds.js';
@@ -21,6 +22,7 @@ export async function getAdminSummary(
     openTicketCount: await countOpenTickets(db),
     failedRefundCount: await countFailedRefunds(db),
     pendingPayoutCount: (await countPayableOwners(db)) + (await countStartedPayouts(db)),
+    openSettlementCount: await countOpenSettlements(db),
     guideCount: await countUsersWithRole(db, 'guide'),
     activeCityCount: await countActiveCities(db),
   };

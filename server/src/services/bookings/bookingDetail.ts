@@ -10,6 +10,7 @@ import { findBookingRecord, findDuesOfBookings } from '../../repositories/bookin
 import { getCity } from '../../repositories/cities.js';
 import type { Booking } from '../../schemas/bookings.js';
 import type { ServiceContext } from '../context.js';
+import { getMoveOutState } from '../moveOut/moveOutState.js';
 import { listBookingPayments } from '../payments/paymentViews.js';
 import { requireBookingRole } from './bookingAccess.js';
 import { toBookingSummary } from './bookingSummary.js';
@@ -59,6 +60,7 @@ export async function getBookingDetail(
     payments,
     refunds: payments.flatMap((payment) => payment.refunds),
     cancellation: toCancellation(booking),
+    ...(await getMoveOutState(db, booking, role, now)),
     canPay: payments.some((payment) => payment.id === summary.nextDue?.id && payment.canPay),
     canCancel: canCancelBooking(role, booking.status, dues),
   };

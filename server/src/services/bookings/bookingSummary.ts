@@ -5,6 +5,7 @@ import { getBookingStage, isMoveInDue } from '../../domain/bookingTimeline.js';
 import { isBeforeActivation, type BookingRole } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
+import { sumAmounts } from '../../domain/money.js';
 import { mapPage, type Page } from '../../domain/paging.js';
 import { getPaymentLabel } from '../../domain/payments.js';
 import { getFirstName, type Caller } from '../../domain/users.js';
@@ -27,10 +28,6 @@ type BookingBalance = Pick<
   BookingSummary,
   'paidPaise' | 'outstandingPaise' | 'overduePaise' | 'paidRentCount' | 'nextDue'
 >;
-
-function sumAmounts(dues: PaymentRow[]): number {
-  return dues.reduce((total, due) => total + due.amountPaise, 0);
-}
 
 function computeBalance(
   booking: BookingRow,

@@ -2,6 +2,7 @@ import type { BookingStatus, CancelCause } from '../../domain/bookings.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { findExpiredBookings, findLeasesPastEndDate } from '../../repositories/bookings.js';
 import type { ServiceContext } from '../context.js';
+import { openSettlement } from '../moveOut/settlementLifecycle.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { reconcileBooking } from '../payments/reconciliation.js';
 import { sweepRows } from '../sweep.js';
@@ -47,6 +48,7 @@ async function endLease({ db, clock }: ServiceContext, bookingId: string): Promi
     await changeBookingStatus(tx, booking, { status: 'ended', expiresAt: null });
     await releaseRentedProperty(tx, booking.propertyId, 'draft');
     await sendNotifications(tx, describeLeaseEnd(booking), now);
+    await openSettlement(tx, booking, now);
   });
 }
 

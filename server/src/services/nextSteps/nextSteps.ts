@@ -6,6 +6,7 @@ import type { ServiceContext } from '../context.js';
 import type { NextStepSource } from './nextStepSource.js';
 import { findPaymentSteps } from './paymentSteps.js';
 import { findPayoutSteps } from './payoutSteps.js';
+import { findSettlementSteps } from './settlementSteps.js';
 import { findSignatureSteps } from './signatureSteps.js';
 import { findVisitSteps } from './visitSteps.js';
 
@@ -15,6 +16,7 @@ const NEXT_STEP_SOURCES: NextStepSource[] = [
   findPaymentSteps,
   findPayoutSteps,
   findSignatureSteps,
+  findSettlementSteps,
   findVisitSteps,
 ];
 

@@ -1,0 +1,122 @@
+import { and, desc, eq, gt, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
+import { bookings, type BookingRow } from '../db/tables/bookings.js';
+import { depositSettlements, type SettlementRow } from '../db/tables/depositSettlements.js';
+import { tickets } from '../db/tables/tickets.js';
+import type { BusinessDate } from '../domain/dates.js';
+import { MOVE_OUT_CAUSE_PREFIX } from '../domain/depositSettlements.js';
+import { toPage, type Page, type PageRequest } from '../domain/paging.js';
+import type { SweepBatch } from '../domain/sweep.js';
+import { buildKeyset } from './keyset.js';
+
+export interface SettlementWithBooking {
+  settlement: SettlementRow;
+  booking: BookingRow;
+}
+
+const IS_OPEN: SQL = isNull(depositSettlements.finishedAt);
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- a Drizzle builder
+function selectSettlements(db: Queryable) {
+  return db
+    .select({ settlement: depositSettlements, booking: bookings })
+    .from(depositSettlements)
+    .innerJoin(bookings, eq(bookings.id, depositSettlements.bookingId));
+}
+
+export async function findSettlement(
+  db: Queryable,
+  bookingId: string
+): Promise<SettlementRow | undefined> {
+  const [settlement] = await db
+    .select()
+    .from(depositSettlements)
+    .where(eq(depositSettlements.bookingId, bookingId));
+  return settlement;
+}
+
+export async function insertSettlement(
+  tx: Transaction,
+  values: typeof depositSettlements.$inferInsert
+): Promise<SettlementRow> {
+  return getOnlyRow(await tx.insert(depositSettlements).values(values).returning());
+}
+
+export async function updateSettlement(
+  tx: Transaction,
+  bookingId: string,
+  changes: Partial<SettlementRow>
+): Promise<SettlementRow> {
+  return getOnlyRow(
+    await tx
+      .update(depositSettlements)
+      .set(changes)
+      .where(eq(depositSettlements.bookingId, bookingId))
+      .returning()
+  );
+}
+
+export function findUserSettlements(
+  db: Queryable,
+  userId: string,
+  scope: 'open' | 'all'
+): Promise<SettlementWithBooking[]> {
+  const isParty = or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId));
+  return selectSettlements(db).where(and(isParty, scope === 'open' ? IS_OPEN : undefined));
+}
+
+export async function findOpenSettlementPage(
+  db: Queryable,
+  { limit, cursor }: PageRequest
+): Promise<Page<SettlementWithBooking>> {
+  const keyset = buildKeyset(
+    [depositSettlements.dueDate, depositSettlements.bookingId],
+    'asc',
+    cursor
+  );
+  const rows = await selectSettlements(db)
+    .where(and(IS_OPEN, keyset.condition))
+    .orderBy(...keyset.order)
+    .limit(limit + 1);
+  return toPage(rows, limit, ({ settlement }) => [settlement.dueDate, settlement.bookingId]);
+}
+
+export async function countOpenSettlements(db: Queryable): Promise<number> {
+  return db.$count(depositSettlements, IS_OPEN);
+}
+
+export function findSettlementsToEscalate(
+  db: Queryable,
+  today: BusinessDate,
+  { afterId, limit }: SweepBatch
+): Promise<{ id: string }[]> {
+  const { bookingId, dueDate, escalatedAt } = depositSettlements;
+  return db
+    .select({ id: bookingId })
+    .from(depositSettlements)
+    .where(and(IS_OPEN, isNull(escalatedAt), lt(dueDate, today), gt(bookingId, afterId)))
+    .orderBy(bookingId)
+    .limit(limit);
+}
+
+/** Returns the latest unclosed ticket that the booking's move-out opened for one of `userIds`. */
+export async function findMoveOutTicketId(
+  db: Queryable,
+  bookingId: string,
+  userIds: string[]
+): Promise<string | undefined> {
+  const [ticket] = await db
+    .select({ id: tickets.id })
+    .from(tickets)
+    .where(
+      and(
+        inArray(tickets.userId, userIds),
+        eq(tickets.bookingId, bookingId),
+        ne(tickets.status, 'closed'),
+        sql`starts_with(${tickets.causeKey}, ${MOVE_OUT_CAUSE_PREFIX})`
+      )
+    )
+    .orderBy(desc(tickets.createdAt))
+    .limit(1);
+  return ticket?.id;
+}

@@ -1,0 +1,31 @@
+import { toBusinessDate } from '../../domain/dates.js';
+import { isWithinReminderHours } from '../../domain/paymentReminders.js';
+import { updateBooking } from '../../repositories/bookings.js';
+import { findLeasesToRemind } from '../../repositories/leaseEnds.js';
+import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
+import type { ServiceContext } from '../context.js';
+import { sendNotifications } from '../notifications/sendNotifications.js';
+import { sweepRows } from '../sweep.js';
+import { describeUpcomingEnd } from './moveOutNotifications.js';
+
+function remindOfLeaseEnd({ db, clock }: ServiceContext, bookingId: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const booking = await lockBookingAndProperty(tx, bookingId);
+    if (booking.status !== 'active' || booking.endRemindedAt !== null) return;
+
+    const now = clock.now();
+    await updateBooking(tx, bookingId, { endRemindedAt: now });
+    await sendNotifications(tx, describeUpcomingEnd(booking), now);
+  });
+}
+
+export async function sendLeaseEndReminders(context: ServiceContext): Promise<void> {
+  const now = context.clock.now();
+  if (!isWithinReminderHours(now)) return;
+
+  await sweepRows(context, {
+    name: 'sendLeaseEndReminders',
+    findBatch: (batch) => findLeasesToRemind(context.db, toBusinessDate(now), batch),
+    processRow: ({ id }) => remindOfLeaseEnd(context, id),
+  });
+}
