@@ -1,6 +1,8 @@
 CREATE TYPE "public"."agreement_status" AS ENUM('draft', 'tenant_signed', 'fully_signed');--> statement-breakpoint
 CREATE TYPE "public"."booking_status" AS ENUM('pending_token', 'confirmed', 'agreement_signed', 'active', 'cancelled', 'ended');--> statement-breakpoint
 CREATE TYPE "public"."settlement_status" AS ENUM('awaiting_proposal', 'proposed', 'disputed', 'accepted', 'returned', 'settled', 'closed');--> statement-breakpoint
+CREATE TYPE "public"."move_in_status" AS ENUM('draft', 'submitted', 'accepted', 'commented', 'missed');--> statement-breakpoint
+CREATE TYPE "public"."room_condition" AS ENUM('good', 'worn', 'damaged');--> statement-breakpoint
 CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
@@ -130,6 +132,39 @@ CREATE TABLE "listing_approvals" (
 	"approved_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "move_in_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"file_key" text NOT NULL,
+	"blurhash" text NOT NULL,
+	"position" integer NOT NULL,
+	CONSTRAINT "move_in_photos_file_key" UNIQUE("file_key")
+);
+--> statement-breakpoint
+CREATE TABLE "move_in_records" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"status" "move_in_status" DEFAULT 'draft' NOT NULL,
+	"start_date" date NOT NULL,
+	"electricity_reading" text DEFAULT '' NOT NULL,
+	"water_reading" text DEFAULT '' NOT NULL,
+	"gas_reading" text DEFAULT '' NOT NULL,
+	"owner_comment" text DEFAULT '' NOT NULL,
+	"remind_at" timestamp (3) with time zone,
+	"submitted_at" timestamp (3) with time zone,
+	"reviewed_at" timestamp (3) with time zone,
+	CONSTRAINT "move_in_records_submitted_check" CHECK ((status IN ('submitted', 'accepted', 'commented')) = (submitted_at IS NOT NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "move_in_rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"position" integer NOT NULL,
+	"condition" "room_condition",
+	"notes" text DEFAULT '' NOT NULL,
+	"owner_comment" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -161,6 +196,9 @@ CREATE TABLE "payments" (
 	"period_month" date,
 	"amount_paise" bigint NOT NULL,
 	"credit_paise" bigint DEFAULT 0 NOT NULL,
+	"installment_number" smallint,
+	"installment_count" smallint,
+	"is_split" boolean DEFAULT false NOT NULL,
 	"due_date" date NOT NULL,
 	"status" "payment_status" DEFAULT 'due' NOT NULL,
 	"gateway_order_id" text,
@@ -183,6 +221,7 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_amount_check" CHECK (amount_paise >= 0 AND credit_paise >= 0),
 	CONSTRAINT "payments_period_check" CHECK ((type = 'rent') = (period_month IS NOT NULL)),
 	CONSTRAINT "payments_release_check" CHECK (released_at IS NULL OR (status = 'paid' AND voided_at IS NULL)),
+	CONSTRAINT "payments_split_check" CHECK (NOT is_split OR (voided_at IS NOT NULL AND paid_at IS NULL)),
 	CONSTRAINT "payments_paid_check" CHECK ((status = 'paid') = (paid_at IS NOT NULL))
 );
 --> statement-breakpoint
@@ -426,6 +465,9 @@ ALTER TABLE "bookings" ADD CONSTRAINT "bookings_city_id_cities_id_fk" FOREIGN KE
 ALTER TABLE "collections" ADD CONSTRAINT "collections_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deposit_settlements" ADD CONSTRAINT "deposit_settlements_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listing_approvals" ADD CONSTRAINT "listing_approvals_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "move_in_photos" ADD CONSTRAINT "move_in_photos_room_id_move_in_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."move_in_rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "move_in_records" ADD CONSTRAINT "move_in_records_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "move_in_rooms" ADD CONSTRAINT "move_in_rooms_booking_id_move_in_records_booking_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."move_in_records"("booking_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payment_attempts" ADD CONSTRAINT "payment_attempts_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -470,6 +512,10 @@ CREATE INDEX "bookings_lease_end_idx" ON "bookings" USING btree ("end_date") WHE
 CREATE INDEX "collections_city_idx" ON "collections" USING btree ("city_id","position","id");--> statement-breakpoint
 CREATE INDEX "deposit_settlements_open_idx" ON "deposit_settlements" USING btree ("due_date","booking_id") WHERE finished_at IS NULL;--> statement-breakpoint
 CREATE INDEX "deposit_settlements_escalation_idx" ON "deposit_settlements" USING btree ("due_date") WHERE finished_at IS NULL AND escalated_at IS NULL;--> statement-breakpoint
+CREATE INDEX "move_in_photos_room_idx" ON "move_in_photos" USING btree ("room_id","position");--> statement-breakpoint
+CREATE INDEX "move_in_records_draft_idx" ON "move_in_records" USING btree ("start_date") WHERE status = 'draft';--> statement-breakpoint
+CREATE INDEX "move_in_records_remind_idx" ON "move_in_records" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
+CREATE UNIQUE INDEX "move_in_rooms_name_key" ON "move_in_rooms" USING btree ("booking_id","name");--> statement-breakpoint
 CREATE INDEX "notifications_user_idx" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_unread_idx" ON "notifications" USING btree ("user_id") WHERE NOT read;--> statement-breakpoint
 CREATE INDEX "notifications_target_idx" ON "notifications" USING btree ("target_id");--> statement-breakpoint
@@ -486,6 +532,7 @@ CREATE INDEX "payments_reconcile_idx" ON "payments" USING btree ("reconcile_at")
 CREATE INDEX "payments_remind_idx" ON "payments" USING btree ("remind_at") WHERE remind_at IS NOT NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booking_id","period_month") WHERE voided_at IS NULL;--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_installment_key" ON "payments" USING btree ("booking_id","installment_number") WHERE installment_number IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_idx" ON "ledger_entries" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_payout_key" ON "ledger_entries" USING btree ("payout_id","kind");--> statement-breakpoint
 CREATE INDEX "owner_balances_queue_idx" ON "owner_balances" USING btree ("payable_since","owner_id") WHERE payable_paise > 0;--> statement-breakpoint

@@ -1,10 +1,11 @@
 import { sql } from 'drizzle-orm';
+import type { PhotoRoot } from '../domain/photos.js';
 import type { Queryable } from './client.js';
 
 /** The payload of each queued job, by job name. Payloads hold ids only, never personal data. */
 export interface JobPayloads {
   storeAgreementPdf: { agreementId: string };
-  deleteUnreferencedImage: { fileKey: string };
+  deleteUnreferencedImage: { fileKey: string; root?: PhotoRoot };
   pushNotifications: { notificationIds: string[] };
   syncRefund: { refundId: string };
 }

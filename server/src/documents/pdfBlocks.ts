@@ -2,6 +2,7 @@ import { drawLines, getLinesHeight, wrapText, type Pdf, type TextLine } from './
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES, type TextStyle } from './pdfTheme.js';
 
 const BLOCK_GAP = 9;
+const TABLE_GAP = 18;
 const PANEL_PADDING = 12;
 const PANEL_RADIUS = 8;
 const ROW_PADDING = 6;
@@ -20,6 +21,7 @@ export interface PdfFigure extends PdfRow {
 export type PdfBlock =
   | { type: 'heading' | 'paragraph' | 'note'; text: string }
   | { type: 'rows'; rows: PdfRow[] }
+  | { type: 'table'; title: string; rows: PdfRow[] }
   | { type: 'figures'; figures: PdfFigure[] };
 
 /** Starts a new page unless `height` fits on the current one. */
@@ -44,10 +46,20 @@ export function drawRule(pdf: Pdf, y: number): void {
     .stroke(COLORS.border);
 }
 
-function drawRow(pdf: Pdf, { label, value }: PdfRow): void {
+interface RowLayout {
+  labelLines: TextLine[];
+  valueLines: TextLine[];
+  height: number;
+}
+
+function layOutRow(pdf: Pdf, { label, value }: PdfRow): RowLayout {
   const labelLines = wrapText(pdf, label, TEXT_STYLES.label, ROW_LABEL_WIDTH - ROW_PADDING);
   const valueLines = wrapText(pdf, value, TEXT_STYLES.value, CONTENT_WIDTH - ROW_LABEL_WIDTH);
   const height = Math.max(getLinesHeight(labelLines), getLinesHeight(valueLines)) + 2 * ROW_PADDING;
+  return { labelLines, valueLines, height };
+}
+
+function drawRow(pdf: Pdf, { labelLines, valueLines, height }: RowLayout): void {
   reserveHeight(pdf, height);
 
   const top = pdf.y;
@@ -55,6 +67,17 @@ function drawRow(pdf: Pdf, { label, value }: PdfRow): void {
   drawLines(pdf, valueLines, PAGE.margin + ROW_LABEL_WIDTH, top + ROW_PADDING);
   drawRule(pdf, top + height);
   pdf.y = top + height;
+}
+
+/** Keeps the title and all rows on one page. */
+function drawTable(pdf: Pdf, title: string, rows: PdfRow[]): void {
+  const layouts = rows.map((row) => layOutRow(pdf, row));
+  const rowsHeight = layouts.reduce((total, { height }) => total + height, 0);
+  pdf.y += TABLE_GAP;
+  reserveHeight(pdf, TEXT_STYLES.figure.lineHeight + rowsHeight);
+
+  drawFlowingText(pdf, title, TEXT_STYLES.figure);
+  for (const layout of layouts) drawRow(pdf, layout);
 }
 
 function wrapFigure(pdf: Pdf, { label, value, caption }: PdfFigure, maxWidth: number): TextLine[] {
@@ -94,7 +117,10 @@ export function drawBlock(pdf: Pdf, block: PdfBlock): void {
       drawFlowingText(pdf, block.text, TEXT_STYLES.note);
       break;
     case 'rows':
-      for (const row of block.rows) drawRow(pdf, row);
+      for (const row of block.rows) drawRow(pdf, layOutRow(pdf, row));
+      break;
+    case 'table':
+      drawTable(pdf, block.title, block.rows);
       break;
     case 'figures':
       drawFigures(pdf, block.figures);

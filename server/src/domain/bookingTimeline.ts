@@ -41,7 +41,7 @@ interface Signatures {
   ownerSignedAt: Date | null;
 }
 
-type Due = ScheduledDue & { paidAt: Date | null };
+type Due = ScheduledDue & { paidAt: Date | null; isSplit: boolean };
 
 export function getBookingStage(
   status: BookingStatus,
@@ -77,7 +77,8 @@ function buildPaymentStep(kind: TimelineStepKind, amountPaise: number, dues: Due
   const paidTimes = dues.flatMap((due) => due.paidAt?.getTime() ?? []);
   const isPaid = dues.length > 0 && paidTimes.length === dues.length;
   const completedAt = isPaid ? new Date(Math.max(...paidTimes)) : null;
-  return { ...buildStep(kind, completedAt), amountPaise, dueDate: dues[0]?.dueDate ?? null };
+  const nextDue = dues.find((due) => due.paidAt === null) ?? dues[0];
+  return { ...buildStep(kind, completedAt), amountPaise, dueDate: nextDue?.dueDate ?? null };
 }
 
 export function buildTimeline(
@@ -90,7 +91,7 @@ export function buildTimeline(
   const { tokenPaise, depositDuePaise, firstRentDuePaise } = computeBreakdown(booking);
   const hasMovedIn = (status === 'active' || status === 'ended') && moveIn <= today;
   const tokenDues = dues.filter((due) => due.type === 'token');
-  const depositDues = dues.filter((due) => due.type === 'deposit');
+  const depositDues = dues.filter((due) => due.type === 'deposit' && !due.isSplit);
   const firstRentDues = dues.filter((due) => isFirstRent(due, moveIn));
 
   const steps: TimelineStep[] = [

@@ -19,6 +19,7 @@ export const NOTIFICATION_TARGET_TYPES = [
   'settlement',
   'payout',
   'payout_account',
+  'move_in_record',
 ] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
 
@@ -70,6 +71,11 @@ export const NOTIFICATION_DEFINITIONS = {
   payout_paid: { category: 'payments', targetType: 'payout' },
   payout_failed: { category: 'payments', targetType: 'payout' },
   payout_cancelled: { category: 'payments', targetType: 'payout' },
+  pan_requested: { category: 'payments', targetType: 'payout_account' },
+  deposit_split: { category: 'payments', targetType: 'booking' },
+  move_in_record_due: { category: 'bookings', targetType: 'move_in_record' },
+  move_in_record_submitted: { category: 'bookings', targetType: 'move_in_record' },
+  move_in_record_reviewed: { category: 'bookings', targetType: 'move_in_record' },
   ticket_received: { category: 'support', targetType: 'ticket' },
   ticket_reopened: { category: 'support', targetType: 'ticket' },
   ticket_opened: { category: 'support', targetType: 'ticket' },

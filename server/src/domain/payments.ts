@@ -32,9 +32,13 @@ const RECONCILIATION_WINDOW_HOURS = 73;
 interface LabelledDue {
   type: PaymentType;
   periodMonth: BusinessDate | null;
+  installmentNumber: number | null;
+  installmentCount: number | null;
 }
 
-export function getPaymentLabel({ type, periodMonth }: LabelledDue): string {
+export function getPaymentLabel(due: LabelledDue): string {
+  const { type, periodMonth, installmentNumber, installmentCount } = due;
+  if (installmentNumber) return `Deposit installment ${installmentNumber} of ${installmentCount}`;
   if (periodMonth !== null) return `${formatDate(periodMonth, 'MMMM')} rent`;
   return type === 'token' ? 'Booking token' : 'Security deposit';
 }

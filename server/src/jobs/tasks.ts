@@ -5,6 +5,7 @@ import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
 import { sendLeaseEndReminders } from '../services/moveOut/leaseEndReminders.js';
 import { escalateLateSettlements } from '../services/moveOut/settlementLifecycle.js';
+import { closeMoveInDrafts, sendMoveInReminders } from '../services/moveIn/recordSweeps.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { markOverdueDues } from '../services/payments/overdue.js';
 import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
@@ -36,7 +37,8 @@ export const queuedTasks: QueuedTasks = {
   storeAgreementPdf: async (context, { agreementId }) => {
     await storeAgreementPdf(context, agreementId);
   },
-  deleteUnreferencedImage: (context, { fileKey }) => deleteUnreferencedImage(context, fileKey),
+  deleteUnreferencedImage: (context, { fileKey, root }) =>
+    deleteUnreferencedImage(context, fileKey, root),
   pushNotifications: (context, { notificationIds }) => pushNotifications(context, notificationIds),
   syncRefund: (context, { refundId }) => syncRefund(context, refundId),
 };
@@ -48,6 +50,8 @@ export const periodicTasks: PeriodicTask[] = [
   { name: 'markOverdueDues', schedule: '* * * * *', run: markOverdueDues },
   { name: 'sendPaymentReminders', schedule: '* * * * *', run: sendPaymentReminders },
   { name: 'expireBookings', schedule: '* * * * *', run: expireBookings },
+  { name: 'sendMoveInReminders', schedule: '*/5 * * * *', run: sendMoveInReminders },
+  { name: 'closeMoveInDrafts', schedule: '*/15 * * * *', run: closeMoveInDrafts },
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
   { name: 'sendLeaseEndReminders', schedule: '*/15 * * * *', run: sendLeaseEndReminders },
   { name: 'escalateLateSettlements', schedule: '*/15 * * * *', run: escalateLateSettlements },

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
+import { moveInPhotos } from '../db/tables/moveIn.js';
 import { photos, type PhotoRow } from '../db/tables/photos.js';
 
 export async function findPhotos(db: Queryable, propertyId: string): Promise<PhotoRow[]> {
@@ -7,5 +8,8 @@ export async function findPhotos(db: Queryable, propertyId: string): Promise<Pho
 }
 
 export async function isImageReferenced(db: Queryable, fileKey: string): Promise<boolean> {
-  return (await db.$count(photos, eq(photos.fileKey, fileKey))) > 0;
+  for (const table of [photos, moveInPhotos]) {
+    if ((await db.$count(table, eq(table.fileKey, fileKey))) > 0) return true;
+  }
+  return false;
 }

@@ -12,6 +12,7 @@ import { healthRoutes } from './health.js';
 import { listingEditRoutes } from './listingEdits.js';
 import { listingRoutes } from './listings.js';
 import { moveOutRoutes } from './moveOut.js';
+import { moveInRoutes } from './moveIn.js';
 import { notificationRoutes } from './notifications.js';
 import { ownerRoutes } from './owners.js';
 import { paymentRoutes } from './payments.js';
@@ -47,6 +48,7 @@ export const routes: Route[] = [
   ...payoutRoutes,
   ...bookingRoutes,
   ...agreementRoutes,
+  ...moveInRoutes,
   ...moveOutRoutes,
   ...visitRoutes,
   ...visitAdminRoutes,

@@ -14,15 +14,18 @@ import {
   paymentSummarySchema,
   refundSchema,
 } from '../schemas/payments.js';
+import { rentReceiptParamsSchema } from '../schemas/rentReceipts.js';
 import {
   confirmPayment,
   createPaymentOrder,
   reconcilePayment,
 } from '../services/payments/checkout.js';
 import { listFailedRefunds, retryRefund } from '../services/payments/failedRefunds.js';
+import { splitDeposit } from '../services/payments/installments.js';
 import { getPayment } from '../services/payments/paymentDetail.js';
 import { getPaymentSummary, listPayments } from '../services/payments/paymentLists.js';
 import { getReceiptPdf } from '../services/payments/receipts.js';
+import { getRentReceiptsPdf } from '../services/payments/rentReceipts.js';
 import { handleWebhook } from '../services/payments/webhook.js';
 import { defineRoute } from './framework/defineRoute.js';
 
@@ -68,6 +71,26 @@ export const paymentRoutes = [
     params: idParamsSchema,
     response: { contentType: 'application/pdf' },
     handle: ({ context, caller, params }) => getReceiptPdf(context, caller, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/rent-receipts/:year',
+    operationId: 'getRentReceiptsPdf',
+    summary: "Download the caller's rent receipts of a financial year",
+    access: 'user',
+    params: rentReceiptParamsSchema,
+    response: { contentType: 'application/pdf' },
+    handle: ({ context, caller, params }) => getRentReceiptsPdf(context, caller, params.year),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/payments/:id/split',
+    operationId: 'splitDeposit',
+    summary: 'Replace a deposit above the UPI limit with installments',
+    access: 'user',
+    params: idParamsSchema,
+    response: paymentDetailSchema,
+    handle: ({ context, caller, params }) => splitDeposit(context, caller, params.id),
   }),
   defineRoute({
     method: 'post',

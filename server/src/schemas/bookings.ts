@@ -71,6 +71,7 @@ export const bookingPreviewSchema = z
     refundPolicy: z.array(z.string()),
     legalNotice: z.string(),
     isRegistrationCompulsory: z.boolean(),
+    tdsNotice: z.string().nullable().describe('Set if the rent gives the tenant TDS duties'),
     pendingBookingId: idSchema
       .nullable()
       .describe("The caller's pending_token booking, of any home"),

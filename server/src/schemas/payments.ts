@@ -3,6 +3,7 @@ import { PAYMENT_STATUSES, PAYMENT_TYPES } from '../domain/payments.js';
 import { REFUND_REASONS, REFUND_STATUSES } from '../domain/refunds.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { createCursorSchema, cursorInstantSchema, limitSchema } from './paging.js';
+import { rentReceiptYearSchema } from './rentReceipts.js';
 
 export const paymentTypeSchema = z.enum(PAYMENT_TYPES).meta({ id: 'PaymentType' });
 export const paymentStatusSchema = z.enum(PAYMENT_STATUSES).meta({ id: 'PaymentStatus' });
@@ -51,6 +52,11 @@ export const paymentSchema = z
     paidAt: instantSchema.nullable(),
     voidedAt: instantSchema.nullable(),
     refunds: z.array(refundSchema),
+    installmentNumber: z.int().nullable().describe('Set for an installment of a deposit'),
+    installmentOffer: z
+      .array(z.object({ amountPaise: paiseSchema, dueDate: businessDateSchema }))
+      .describe('The dues that a split would create. Empty unless the caller can split this due'),
+    isSplit: z.boolean().describe('True for a deposit that installments have replaced'),
     canPay: z.boolean(),
     hasReceipt: z.boolean(),
   })
@@ -100,6 +106,7 @@ export const paymentSummarySchema = z
     history: z.array(paymentSchema),
     historyCount: z.int(),
     leases: z.array(rentProgressSchema),
+    receiptYears: z.array(rentReceiptYearSchema).describe('The latest first'),
   })
   .meta({ id: 'PaymentSummary' });
 export type PaymentSummary = z.infer<typeof paymentSummarySchema>;

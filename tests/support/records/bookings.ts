@@ -34,6 +34,7 @@ export function buildBookingPreview(fields: Partial<BookingPreview> = {}): Booki
     refundPolicy: ['Everything you paid is refunded in full.'],
     legalNotice: 'Stamp duty is paid to the state separately.',
     isRegistrationCompulsory: false,
+    tdsNotice: null,
     pendingBookingId: null,
     ...fields,
   };

@@ -48,6 +48,9 @@ export function buildPayment(fields: Partial<PaymentDetail> = {}): PaymentDetail
     voidedAt: null,
     refunds: [],
     isPayer: true,
+    installmentNumber: null,
+    installmentOffer: [],
+    isSplit: false,
     canPay: true,
     hasReceipt: false,
     ...fields,
@@ -91,6 +94,7 @@ export function buildPaymentSummary(fields: Partial<PaymentSummary> = {}): Payme
     history,
     historyCount: history.length,
     leases: [],
+    receiptYears: [],
     ...fields,
   };
 }

@@ -1,12 +1,14 @@
 import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   check,
   date,
   index,
   pgEnum,
   pgSequence,
   pgTable,
+  smallint,
   text,
   uniqueIndex,
   uuid,
@@ -42,6 +44,11 @@ export const payments = pgTable(
     amountPaise: definePaise().notNull(),
     /** The part of the token that has already been subtracted from `amountPaise`. */
     creditPaise: definePaise().notNull().default(0),
+    /** Counts from 1. Null unless the due is an installment of a deposit. */
+    installmentNumber: smallint(),
+    installmentCount: smallint(),
+    /** True for a deposit that installments have replaced. */
+    isSplit: boolean().notNull().default(false),
     dueDate: date().notNull(),
     status: paymentStatusEnum().notNull().default('due'),
     gatewayOrderId: text().unique('payments_gateway_order_id_key'),
@@ -106,6 +113,10 @@ export const payments = pgTable(
       'payments_release_check',
       sql`released_at IS NULL OR (status = 'paid' AND voided_at IS NULL)`
     ),
+    uniqueIndex('payments_installment_key')
+      .on(table.bookingId, table.installmentNumber)
+      .where(sql`installment_number IS NOT NULL`),
+    check('payments_split_check', sql`NOT is_split OR (voided_at IS NOT NULL AND paid_at IS NULL)`),
     check('payments_paid_check', sql`(status = 'paid') = (paid_at IS NOT NULL)`),
   ]
 );

@@ -34,6 +34,7 @@ import {
   openOutstandingMoneyTickets,
   sumOutstandingMoney,
 } from '../moveOut/endedLeaseDeletion.js';
+import { eraseMoveInContent } from '../moveIn/recordErasure.js';
 import { closePayoutAccount } from '../payouts/accountRetention.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { cancelUserVisits } from '../visits/cancellation.js';
@@ -97,6 +98,7 @@ async function erasePersonalData(tx: Transaction, userId: string): Promise<void>
   await eraseBookingDetails(tx, userId);
   await eraseSettlementDetails(tx, userId);
   await eraseMeetingPoints(tx, userId);
+  await eraseMoveInContent(tx, userId);
   await eraseAdminActionDetails(tx, userId);
   for (const fileKey of await eraseListingDetails(tx, userId)) {
     await enqueueJob(tx, 'deleteUnreferencedImage', { fileKey });

@@ -6,6 +6,7 @@ import { getSigningDeadline } from '../../domain/bookings.js';
 import { findBookingPayments } from '../../repositories/payments.js';
 import { updateProperty } from '../../repositories/properties.js';
 import { draftAgreement } from '../agreements/draftAgreement.js';
+import { openMoveInRecord } from '../moveIn/openRecord.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { cancelOtherTenantVisits } from '../visits/cancellation.js';
 import { describeActivation, describeConfirmation } from './bookingNotifications.js';
@@ -25,6 +26,7 @@ async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): 
 
 async function activateBooking(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
   await changeBookingStatus(tx, booking, { status: 'active', activatedAt: now, expiresAt: null });
+  await openMoveInRecord(tx, booking, now);
   await sendNotifications(tx, describeActivation(booking), now);
 }
 

@@ -3,7 +3,7 @@ import { findBookingRole, type BookingParty, type BookingRole } from '../../doma
 import { ForbiddenError, NotFoundError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
 
-type RecordName = 'booking' | 'agreement' | 'settlement';
+type RecordName = 'booking' | 'agreement' | 'move-in record' | 'settlement';
 
 /** Throws unless the caller is a party or an admin. */
 export function requireBookingRole(

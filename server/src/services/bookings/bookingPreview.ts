@@ -8,6 +8,7 @@ import { LEASE_MONTHS, TOKEN_WINDOW_MINUTES } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { getLeaseEndDate, getMoveInRange, isInMoveInRange } from '../../domain/rentSchedule.js';
+import { findTdsNotice } from '../../domain/rentTax.js';
 import { getFirstName, type Caller } from '../../domain/users.js';
 import { findPendingBooking } from '../../repositories/bookings.js';
 import { getCity } from '../../repositories/cities.js';
@@ -65,6 +66,7 @@ export async function previewBooking(
     refundPolicy: REFUND_POLICY,
     legalNotice: buildLegalNotice(leaseMonths, city.state),
     isRegistrationCompulsory: isRegistrationCompulsory(leaseMonths, city.state),
+    tdsNotice: findTdsNotice(property.rentPaise),
     pendingBookingId: pendingBooking?.id ?? null,
   };
 }

@@ -3,7 +3,9 @@ import type { Page } from '../../domain/paging.js';
 import type { Caller } from '../../domain/users.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
 import type { ServiceContext } from '../context.js';
+import { findMoveInSteps } from './moveInSteps.js';
 import type { NextStepSource } from './nextStepSource.js';
+import { findPanSteps } from './panSteps.js';
 import { findPaymentSteps } from './paymentSteps.js';
 import { findPayoutSteps } from './payoutSteps.js';
 import { findSettlementSteps } from './settlementSteps.js';
@@ -13,6 +15,8 @@ import { findVisitSteps } from './visitSteps.js';
 const MAX_NEXT_STEP_COUNT = 10;
 
 const NEXT_STEP_SOURCES: NextStepSource[] = [
+  findMoveInSteps,
+  findPanSteps,
   findPaymentSteps,
   findPayoutSteps,
   findSignatureSteps,

@@ -25,6 +25,11 @@ function describeDaysLeft(dayCount: number): string {
   return dayCount === 1 ? 'due tomorrow' : `due in ${dayCount} days`;
 }
 
+function getDueName({ type, installmentNumber, installmentCount }: PaymentRow): string {
+  if (installmentNumber) return `Installment ${installmentNumber} of ${installmentCount}`;
+  return type === 'deposit' ? 'Deposit' : 'Rent';
+}
+
 function describeDue(
   { expiresAt }: BookingRow,
   due: PaymentRow,
@@ -37,7 +42,7 @@ function describeDue(
   }
   const daysLeft = countDaysBetween(today, due.dueDate);
   return {
-    title: `${due.type === 'deposit' ? 'Deposit' : 'Rent'} ${describeDaysLeft(daysLeft)}`,
+    title: `${getDueName(due)} ${describeDaysLeft(daysLeft)}`,
     subtitle: `${amount} · ${formatDate(due.dueDate, 'EEE, d MMM')}`,
     dueAt: toInstant(due.dueDate, '23:59:59'),
     isOverdue: daysLeft < 0,

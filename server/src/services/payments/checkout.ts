@@ -31,7 +31,7 @@ const UNPAYABLE_MESSAGES: Record<UnpayableReason, string> = {
   expired: 'The time to pay for this booking has run out.',
 };
 
-async function getOwnDue(
+export async function getOwnDue(
   db: Queryable,
   payer: PaymentViewer,
   paymentId: string
@@ -41,7 +41,7 @@ async function getOwnDue(
   return row;
 }
 
-function assertPayable(due: PaymentRow, booking: BookingRow, now: Date): void {
+export function assertPayable(due: PaymentRow, booking: BookingRow, now: Date): void {
   const reason = getUnpayableReason(due, booking, now);
   if (reason !== null) throw new ConflictError(`payment_${reason}`, UNPAYABLE_MESSAGES[reason]);
 }

@@ -11,7 +11,9 @@ import {
 import { startRefund } from './refunds.js';
 
 export type NewDue = Pick<PaymentRow, 'type' | 'amountPaise' | 'dueDate'> &
-  Partial<Pick<PaymentRow, 'periodMonth' | 'creditPaise'>>;
+  Partial<
+    Pick<PaymentRow, 'periodMonth' | 'creditPaise' | 'installmentNumber' | 'installmentCount'>
+  >;
 
 /** A due of ₹0 is settled at once by its credit. The caller then advances the booking. */
 export async function createDues(

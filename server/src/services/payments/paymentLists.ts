@@ -10,6 +10,7 @@ import {
 import type { Payment, PaymentListQuery, PaymentSummary } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
 import { loadPayments } from './paymentViews.js';
+import { listRentReceiptYears } from './rentReceipts.js';
 
 const SUMMARY_PAYMENT_COUNT = 5;
 const SUMMARY_LEASE_COUNT = 10;
@@ -52,5 +53,6 @@ export async function getPaymentSummary(
     history: history.items,
     historyCount,
     leases,
+    receiptYears: await listRentReceiptYears(db, caller.id),
   };
 }

@@ -1,5 +1,7 @@
 import type { Queryable } from '../../db/client.js';
 import type { RefundRow } from '../../db/tables/refunds.js';
+import { toBusinessDate } from '../../domain/dates.js';
+import { isSplittable, planInstallments } from '../../domain/installments.js';
 import { getPaymentLabel, getUnpayableReason } from '../../domain/payments.js';
 import { findDuesWithBooking, type DueWithBooking } from '../../repositories/paymentLists.js';
 import { findPaymentRefunds } from '../../repositories/refunds.js';
@@ -25,6 +27,7 @@ export function toPayment(
   viewerId: string,
   now: Date
 ): Payment {
+  const canPay = due.payerId === viewerId && getUnpayableReason(due, booking, now) === null;
   return {
     id: due.id,
     bookingId: due.bookingId,
@@ -42,7 +45,10 @@ export function toPayment(
     paidAt: due.paidAt,
     voidedAt: due.voidedAt,
     refunds: refunds.filter((refund) => refund.paymentId === due.id).map(toRefund),
-    canPay: due.payerId === viewerId && getUnpayableReason(due, booking, now) === null,
+    installmentNumber: due.installmentNumber,
+    installmentOffer: canPay && isSplittable(due) ? planInstallments(due, toBusinessDate(now)) : [],
+    isSplit: due.isSplit,
+    canPay,
     hasReceipt: due.receiptNumber !== null,
   };
 }

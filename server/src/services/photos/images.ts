@@ -7,6 +7,7 @@ import {
   getPhotoDirectory,
   getPhotoPath,
   PHOTO_VARIANTS,
+  type PhotoRoot,
   type PhotoVariant,
   type StoredImage,
 } from '../../domain/photos.js';
@@ -29,16 +30,17 @@ export function toPhoto(photo: PhotoRow): Photo {
 
 export async function storeImage(
   { fileStorage }: ServiceContext,
-  content: Buffer
+  content: Buffer,
+  root?: PhotoRoot
 ): Promise<StoredImage> {
   const { variants, blurhash } = await encodeImage(content);
   const fileKey = randomUUID();
   try {
     for (const variant of PHOTO_VARIANTS) {
-      await fileStorage.writeFile(getPhotoPath(fileKey, variant), variants[variant]);
+      await fileStorage.writeFile(getPhotoPath(fileKey, variant, root), variants[variant]);
     }
   } catch (error) {
-    await fileStorage.deleteDirectory(getPhotoDirectory(fileKey));
+    await fileStorage.deleteDirectory(getPhotoDirectory(fileKey, root));
     throw error;
   }
   return { fileKey, blurhash };
@@ -51,30 +53,33 @@ export async function storeImage(
 export async function storeAndAttachImage<Result>(
   context: ServiceContext,
   content: Buffer,
-  attachImage: (tx: Transaction, image: StoredImage) => Promise<Result>
+  attachImage: (tx: Transaction, image: StoredImage) => Promise<Result>,
+  root?: PhotoRoot
 ): Promise<Result> {
-  const image = await storeImage(context, content);
+  const image = await storeImage(context, content, root);
   try {
     return await context.db.transaction((tx) => attachImage(tx, image));
   } finally {
-    await deleteUnreferencedImage(context, image.fileKey);
+    await deleteUnreferencedImage(context, image.fileKey, root);
   }
 }
 
 export async function readImage(
   { fileStorage }: ServiceContext,
   fileKey: string,
-  variant: PhotoVariant
+  variant: PhotoVariant,
+  root?: PhotoRoot
 ): Promise<FileContent> {
-  const content = await fileStorage.readFile(getPhotoPath(fileKey, variant));
+  const content = await fileStorage.readFile(getPhotoPath(fileKey, variant, root));
   if (!content) throw new NotFoundError('photo');
   return { content };
 }
 
 export async function deleteUnreferencedImage(
   { db, fileStorage }: ServiceContext,
-  fileKey: string
+  fileKey: string,
+  root?: PhotoRoot
 ): Promise<void> {
   if (await isImageReferenced(db, fileKey)) return;
-  await fileStorage.deleteDirectory(getPhotoDirectory(fileKey));
+  await fileStorage.deleteDirectory(getPhotoDirectory(fileKey, root));
 }
