@@ -8,8 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify/flash-list',
   'nativewind',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {
@@ -17,7 +15,10 @@ module.exports = {
   roots: ['<rootDir>/tests'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/nativeMocks.ts'],
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/nativeMocks.ts',
+    '<rootDir>/tests/support/failOnConsole.ts',
+  ],
   moduleNameMapper: {
     // The Node build of axios makes real requests to dev/api.fake.ts.
     '^axios$': require.resolve('axios'),

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
@@ -15,8 +15,10 @@ import { createTestAdapters } from './testAdapters';
 /** The API of the running test. Set its responses before `renderApp`. */
 export let fakeApi: FakeApi;
 
-// Responses arrive between a test's steps, and React expects every update to be inside `act`.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// Timers and responses run only while a test awaits `findBy`, `waitFor`, `userEvent` or `act`, and
+// each of those accepts updates. Do not call `act` from a timer or a listener: it closes the queue of
+// an `act` that the test is awaiting, and React then warns about the next update.
+
 // The query cache's garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
@@ -45,8 +47,6 @@ beforeEach(async () => {
 afterEach(async () => {
   cleanup();
   await fakeApi.close();
-  // Delivers the query cache's last notifications, whose `act` would overlap the next test's.
-  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 });
 
 interface RenderOptions {
