@@ -12,6 +12,10 @@ export function getBuildSetting(name: BuildSettingName): string {
   return value;
 }
 
+export function getAppVersion(): string {
+  return Constants.expoConfig?.version ?? '';
+}
+
 /** Google Maps crashes on Android when it mounts without a key. */
 export function hasMapsKey(): boolean {
   return Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS] === true;

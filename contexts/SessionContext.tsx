@@ -28,6 +28,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   useEffect(() => {
     void store.restoreSession();
+    return store.startPersisting();
   }, [store]);
 
   // Picks up changes made elsewhere, such as a role that an admin has granted.

@@ -1,11 +1,12 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { getAdminSummary, listAdminActions } from '../services/admin';
 import type { AdminAction, AdminSummary } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { VISIT_POLL_INTERVAL_MS } from './useVisits';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useAdminSummary(cityId: string | undefined): UseQueryResult<AdminSummary> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'summary', cityId],
     queryFn: () => getAdminSummary(cityId),
     refetchInterval: VISIT_POLL_INTERVAL_MS,

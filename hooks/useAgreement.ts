@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -11,12 +10,13 @@ import { FORM_MUTATION_META } from '../services/formErrors';
 import type { Agreement, Clause, Signature } from '../types/api';
 import { playSuccessHaptic } from '../utils/haptics';
 import { buildTermsHtml } from '../utils/termsHtml';
+import { useScreenQuery } from './useScreenQuery';
 
 const AGREEMENT_POLL_INTERVAL_MS = 15_000;
 
 /** Polls until both parties have signed. */
 export function useAgreement(agreementId: string): UseQueryResult<Agreement> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['agreements', agreementId],
     queryFn: () => getAgreement(agreementId),
     refetchInterval: ({ state }) => (state.data?.signBy ? AGREEMENT_POLL_INTERVAL_MS : false),

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -16,6 +15,7 @@ import {
 import { FORM_MUTATION_META } from '../services/formErrors';
 import type { Booking, BookingParty, BookingSummary, NextStep } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const BOOKING_POLL_INTERVAL_MS = 10_000;
 const NEXT_STEPS_POLL_INTERVAL_MS = 60_000;
@@ -31,7 +31,7 @@ export function useBookingList(
 
 /** Polls while a deadline runs, because the other party, a webhook or the deadline can change the booking. */
 export function useBooking(bookingId: string): UseQueryResult<Booking> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['bookings', bookingId],
     queryFn: () => getBooking(bookingId),
     refetchInterval: ({ state }) => (state.data?.expiresAt ? BOOKING_POLL_INTERVAL_MS : false),
@@ -50,7 +50,7 @@ export function useCancelBooking(bookingId: string): UseMutationResult<Booking, 
 /** Empty for a guest, and until the steps have loaded. */
 export function useNextSteps(party?: BookingParty): NextStep[] {
   const { user } = useSession();
-  const { data = [] } = useQuery({
+  const { data = [] } = useScreenQuery({
     queryKey: ['nextSteps', user?.id, party],
     queryFn: () => listNextSteps(party),
     enabled: user !== null,

@@ -1,13 +1,9 @@
-import {
-  useQuery,
-  useQueryClient,
-  type QueryKey,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getListing } from '../services/listings';
 import { PUBLIC_SCOPE } from '../services/queryClient';
 import type { Listing, ListingSummary } from '../types/api';
+import { useScreenQuery } from './useScreenQuery';
 
 /** The key of the `ListingSummary` of the card that opened a home. */
 export function getListingSummaryKey(propertyId: string): QueryKey {
@@ -15,7 +11,10 @@ export function getListingSummaryKey(propertyId: string): QueryKey {
 }
 
 export function useListing(propertyId: string): UseQueryResult<Listing> {
-  return useQuery({ queryKey: ['listing', propertyId], queryFn: () => getListing(propertyId) });
+  return useScreenQuery({
+    queryKey: ['listing', propertyId],
+    queryFn: () => getListing(propertyId),
+  });
 }
 
 export function useCachedListingSummary(propertyId: string): ListingSummary | undefined {

@@ -1,17 +1,13 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { FORM_MUTATION_META } from '../services/formErrors';
 import { createCity, editCity, listManagedCities, type CitySave } from '../services/managedCities';
 import type { City, ManagedCities } from '../types/api';
 import type { Option } from '../types/display';
 import { useCities } from './useCities';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useManagedCities(): UseQueryResult<ManagedCities> {
-  return useQuery({ queryKey: ['admin', 'cities'], queryFn: listManagedCities });
+  return useScreenQuery({ queryKey: ['admin', 'cities'], queryFn: listManagedCities });
 }
 
 export function useSaveCity(isNew: boolean): UseMutationResult<City, Error, CitySave> {

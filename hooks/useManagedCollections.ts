@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -15,13 +14,14 @@ import {
   type CollectionSave,
 } from '../services/managedCollections';
 import type { ManagedCollection } from '../types/api';
+import { useScreenQuery } from './useScreenQuery';
 
 function getCollectionsKey(cityId: string): string[] {
   return ['admin', 'collections', cityId];
 }
 
 export function useManagedCollections(cityId: string): UseQueryResult<ManagedCollection[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: getCollectionsKey(cityId),
     queryFn: () => listManagedCollections(cityId),
   });

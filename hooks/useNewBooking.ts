@@ -1,15 +1,11 @@
-import {
-  keepPreviousData,
-  useMutation,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { keepPreviousData, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { createBooking, previewBooking, type LeaseChoice } from '../services/bookings';
 import type { BookingPreview } from '../types/api';
 import { useAppNavigation } from './useAppNavigation';
 import { usePayDue } from './usePayDue';
+import { useScreenQuery } from './useScreenQuery';
 
 export interface NewBookingFlow {
   previewQuery: UseQueryResult<BookingPreview>;
@@ -26,7 +22,7 @@ export function useNewBooking(propertyId: string): NewBookingFlow {
   const [choice, setChoice] = useState<LeaseChoice>({});
   const [bookingId, setBookingId] = useState(() => randomUUID());
 
-  const previewQuery = useQuery({
+  const previewQuery = useScreenQuery({
     queryKey: ['bookingPreview', propertyId, choice],
     queryFn: () => previewBooking(propertyId, choice),
     placeholderData: keepPreviousData,

@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  useQueryClient,
-  type UseMutationResult,
-} from '@tanstack/react-query';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useSession } from '../contexts/SessionContext';
 import {
   getUnreadNotificationCount,
@@ -13,6 +8,7 @@ import {
 } from '../services/notifications';
 import type { UserNotification } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 /** Keeps the badge current on a phone that receives no push messages. */
 const UNREAD_POLL_INTERVAL_MS = 60_000;
@@ -24,7 +20,7 @@ export function useNotificationList(): PagedQuery<UserNotification> {
 /** 0 for a guest, and until the count has loaded. */
 export function useUnreadNotificationCount(): number {
   const { user } = useSession();
-  const { data } = useQuery({
+  const { data } = useScreenQuery({
     queryKey: ['notifications', 'unreadCount'],
     queryFn: getUnreadNotificationCount,
     enabled: user !== null,

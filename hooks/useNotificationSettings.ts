@@ -1,17 +1,17 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { getNotificationSettings, updateNotificationSettings } from '../services/notifications';
 import type { NotificationSettings } from '../types/api';
+import { useScreenQuery } from './useScreenQuery';
 
 const QUERY_KEY = ['notificationSettings'];
 
 export function useNotificationSettings(): UseQueryResult<NotificationSettings> {
-  return useQuery({ queryKey: QUERY_KEY, queryFn: getNotificationSettings });
+  return useScreenQuery({ queryKey: QUERY_KEY, queryFn: getNotificationSettings });
 }
 
 export function useUpdateNotificationSettings(): UseMutationResult<

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import {
   getMonthlyIncome,
   getOwnerOverview,
@@ -17,9 +17,10 @@ import type {
   PropertyStatus,
 } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useOwnerOverview(): UseQueryResult<OwnerOverview> {
-  return useQuery({ queryKey: ['owner', 'overview'], queryFn: getOwnerOverview });
+  return useScreenQuery({ queryKey: ['owner', 'overview'], queryFn: getOwnerOverview });
 }
 
 export function useOwnedListings(
@@ -32,14 +33,17 @@ export function useOwnedListings(
 }
 
 export function usePropertyDashboard(propertyId: string): UseQueryResult<PropertyDashboard> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['owner', 'dashboard', propertyId],
     queryFn: () => getPropertyDashboard(propertyId),
   });
 }
 
 export function useMonthlyIncome(month: string): UseQueryResult<MonthlyIncome> {
-  return useQuery({ queryKey: ['owner', 'income', month], queryFn: () => getMonthlyIncome(month) });
+  return useScreenQuery({
+    queryKey: ['owner', 'income', month],
+    queryFn: () => getMonthlyIncome(month),
+  });
 }
 
 export function useIncomingPayments(filter: IncomeFilter): PagedQuery<IncomingPayment> {

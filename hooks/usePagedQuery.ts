@@ -6,6 +6,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '../types/api';
+import { useScreenQueryOptions } from './useScreenQuery';
 
 export interface PagedData<ResultPage extends Page<unknown>> {
   /** The items of all loaded pages. */
@@ -33,7 +34,7 @@ function flattenPages<ResultPage extends Page<unknown>>({
   return { items: pages.flatMap((page) => page.items), firstPage: pages[0] };
 }
 
-/** Loads an `{ items, nextCursor }` list page by page. */
+/** Loads an `{ items, nextCursor }` list page by page, while its screen is visible. */
 export function usePagedQuery<ResultPage extends Page<unknown>>({
   queryKey,
   fetchPage,
@@ -42,8 +43,8 @@ export function usePagedQuery<ResultPage extends Page<unknown>>({
   keepsPreviousItems,
 }: PagedQueryOptions<ResultPage>): UseInfiniteQueryResult<PagedData<ResultPage>> {
   return useInfiniteQuery({
+    ...useScreenQueryOptions(enabled),
     queryKey,
-    enabled,
     refetchInterval,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam ?? undefined, signal),
     initialPageParam: null as string | null,

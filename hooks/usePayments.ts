@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { getPayment, getPaymentSummary, listPayments } from '../services/payments';
 import type {
   Payment,
@@ -8,6 +8,7 @@ import type {
   PaymentView,
 } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const PROCESSING_POLL_INTERVAL_MS = 5000;
 
@@ -21,7 +22,7 @@ function getPollInterval(payments: (Payment | undefined)[] = []): number | false
 }
 
 export function usePaymentSummary(type?: PaymentType): UseQueryResult<PaymentSummary> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['payments', 'summary', type],
     queryFn: () => getPaymentSummary(type),
     refetchInterval: ({ state }) => getPollInterval(state.data?.upcoming),
@@ -29,7 +30,7 @@ export function usePaymentSummary(type?: PaymentType): UseQueryResult<PaymentSum
 }
 
 export function usePayment(paymentId: string): UseQueryResult<PaymentDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['payments', 'detail', paymentId],
     queryFn: () => getPayment(paymentId),
     refetchInterval: ({ state }) => getPollInterval([state.data]),
@@ -47,7 +48,7 @@ export function usePaymentList(
 }
 
 export function useRentSchedule(bookingId: string): UseQueryResult<Payment[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['payments', 'schedule', bookingId],
     queryFn: async () =>
       (await listPayments({ bookingId, type: 'rent', limit: RENT_SCHEDULE_LIMIT })).items,

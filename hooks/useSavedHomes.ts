@@ -10,6 +10,7 @@ import {
 } from '../services/savedHomes';
 import type { ComparedHome, SavedHome } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const SAVED_HOMES_KEY = ['savedHomes'];
 const SAVED_IDS_KEY = [...SAVED_HOMES_KEY, 'ids'];
@@ -72,7 +73,7 @@ export function useSetHomeSaved(): (state: SavedState) => void {
 }
 
 export function useComparison(propertyIds: string[]): UseQueryResult<ComparedHome[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: [PUBLIC_SCOPE, 'comparison', propertyIds],
     queryFn: () => compareHomes(propertyIds),
   });

@@ -1,7 +1,8 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { findLatestQuery, PUBLIC_SCOPE } from '../services/queryClient';
 import { searchListings } from '../services/search';
 import type { GeoPoint, ListingSummary } from '../types/api';
+import { useScreenQuery } from './useScreenQuery';
 
 const SUGGESTION_COUNT = 8;
 
@@ -10,14 +11,18 @@ export function useSuggestedHomes(
   cityId: string,
   origin: GeoPoint | null
 ): UseQueryResult<ListingSummary[]> {
-  return useQuery({
-    queryKey: [PUBLIC_SCOPE, 'suggestedHomes', cityId, origin],
+  const queryClient = useQueryClient();
+  const cityKey = [PUBLIC_SCOPE, 'suggestedHomes', cityId];
+
+  return useScreenQuery<ListingSummary[]>({
+    queryKey: [...cityKey, origin],
     async queryFn({ signal }) {
       const sort = origin ? 'distance' : 'newest';
       return (await searchListings({ cityId, sort, ...origin, limit: SUGGESTION_COUNT }, signal))
         .items;
     },
-    // The list stays visible when the phone moves, but not when the city changes.
-    placeholderData: (homes) => (homes?.[0]?.cityId === cityId ? homes : undefined),
+    // The city's last list stays visible when the phone has moved, also after a restart.
+    placeholderData: () =>
+      findLatestQuery(queryClient, cityKey)?.state.data as ListingSummary[] | undefined,
   });
 }

@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -19,6 +18,7 @@ import {
 } from '../services/tickets';
 import type { NewTicket, NewTicketReply, Ticket, TicketStatus, TicketSummary } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 /** Shows the other side's reply in an open thread on a phone that receives no push messages. */
 const THREAD_POLL_INTERVAL_MS = 15_000;
@@ -44,11 +44,13 @@ export function useTicketQueue(status: TicketStatus): PagedQuery<TicketSummary> 
 }
 
 export function useUnreadReplyCount(): number {
-  return useQuery({ queryKey: ['tickets', 'unreadCount'], queryFn: getUnreadReplyCount }).data ?? 0;
+  return (
+    useScreenQuery({ queryKey: ['tickets', 'unreadCount'], queryFn: getUnreadReplyCount }).data ?? 0
+  );
 }
 
 export function useTicket(ticketId: string): UseQueryResult<Ticket> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: getTicketKey(ticketId),
     queryFn: () => getTicket(ticketId),
     refetchInterval: THREAD_POLL_INTERVAL_MS,

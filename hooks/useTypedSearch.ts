@@ -1,7 +1,6 @@
 import {
   keepPreviousData,
   useMutation,
-  useQuery,
   useQueryClient,
   type FetchQueryOptions,
   type UseMutationResult,
@@ -11,6 +10,7 @@ import { PUBLIC_SCOPE } from '../services/queryClient';
 import { getSearchSuggestions } from '../services/search';
 import type { SearchSuggestions } from '../types/api';
 import { useDebouncedValue } from './useDebouncedValue';
+import { useScreenQuery } from './useScreenQuery';
 
 const TYPING_DELAY_MS = 200;
 
@@ -26,7 +26,7 @@ export function useSearchSuggestions(
   text: string
 ): UseQueryResult<SearchSuggestions> {
   const debouncedText = useDebouncedValue(text, TYPING_DELAY_MS);
-  return useQuery({
+  return useScreenQuery({
     ...createSuggestionQuery(cityId, debouncedText),
     placeholderData: keepPreviousData,
   });

@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { FORM_MUTATION_META } from '../services/formErrors';
 import { searchListings } from '../services/search';
 import {
@@ -24,6 +19,7 @@ import type {
 } from '../types/api';
 import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useVerificationQueue(
   cityId: string | undefined
@@ -47,7 +43,7 @@ export function usePublishedListings(
 }
 
 export function useListingReview(target: ReviewTarget): UseQueryResult<ListingReview> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['admin', 'review', target],
     queryFn: () => getListingReview(target),
   });

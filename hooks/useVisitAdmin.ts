@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -16,6 +15,7 @@ import {
 import type { GuideCandidate, SlotSchedule, SlotTemplate, Visit, VisitPage } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { VISIT_POLL_INTERVAL_MS } from './useVisits';
+import { useScreenQuery } from './useScreenQuery';
 
 export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPage> {
   return usePagedQuery({
@@ -26,7 +26,7 @@ export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPa
 }
 
 export function useGuideCandidates(visitId: string): UseQueryResult<GuideCandidate[]> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['guideCandidates', visitId],
     queryFn: () => listGuideCandidates(visitId),
   });
@@ -38,7 +38,10 @@ export function useAssignGuide(visitId: string): UseMutationResult<Visit, Error,
 }
 
 export function useSlotSchedule(cityId: string): UseQueryResult<SlotSchedule> {
-  return useQuery({ queryKey: ['slotSchedule', cityId], queryFn: () => getSlotSchedule(cityId) });
+  return useScreenQuery({
+    queryKey: ['slotSchedule', cityId],
+    queryFn: () => getSlotSchedule(cityId),
+  });
 }
 
 export function useSaveSlotSchedule(

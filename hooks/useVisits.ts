@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { FORM_MUTATION_META } from '../services/formErrors';
@@ -21,6 +16,7 @@ import {
 import type { Visit, VisitAvailability, VisitOutcome, VisitPage } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { usePushPermissionRequests } from './usePushPermission';
+import { useScreenQuery } from './useScreenQuery';
 
 /** A visit's allowed actions change with time, so screens that stay open for work poll. */
 export const VISIT_POLL_INTERVAL_MS = 30_000;
@@ -34,7 +30,7 @@ export function useVisitList(query: VisitListQuery): PagedQuery<Visit, VisitPage
 }
 
 export function useVisit(visitId: string): UseQueryResult<Visit> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['visit', visitId],
     queryFn: () => getVisit(visitId),
     refetchInterval: ({ state }) => (state.data?.isActive ? VISIT_POLL_INTERVAL_MS : false),
@@ -42,7 +38,7 @@ export function useVisit(visitId: string): UseQueryResult<Visit> {
 }
 
 export function useVisitAvailability(propertyId: string): UseQueryResult<VisitAvailability> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['visitAvailability', propertyId],
     queryFn: () => getVisitAvailability(propertyId),
     // Cached slots would preselect a time that can be gone.

@@ -12,7 +12,7 @@ import { OwnerRentScreen } from '../screens/owner/OwnerRentScreen';
 import { PaymentsScreen } from '../screens/payments/PaymentsScreen';
 import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
-import { isPrivateQuery } from '../services/queryClient';
+import { isPrivateQuery, isScreenQuery } from '../services/queryClient';
 import type { TabParamList } from '../types/navigation';
 import { FIRST_TABS, getTabMode } from '../utils/tabs';
 import { HomeStackNavigator } from './HomeStackNavigator';
@@ -34,9 +34,12 @@ export function TabNavigator(): ReactNode {
   const queryClient = useQueryClient();
   const { mode, setMode } = useAppMode();
 
-  // A tab stays mounted, so opening it again would not otherwise show other people's changes.
-  function refreshPrivateQueries(): void {
-    void queryClient.invalidateQueries({ predicate: isPrivateQuery }, { cancelRefetch: false });
+  // A screen refreshes its own queries on focus. This covers those of no screen, such as the profile.
+  function refreshSharedQueries(): void {
+    void queryClient.invalidateQueries(
+      { predicate: (query) => isPrivateQuery(query) && !isScreenQuery(query) },
+      { cancelRefetch: false }
+    );
   }
 
   function switchToModeOfTab(tabName: string): void {
@@ -52,7 +55,7 @@ export function TabNavigator(): ReactNode {
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({
-        tabPress: refreshPrivateQueries,
+        tabPress: refreshSharedQueries,
         focus: () => switchToModeOfTab(route.name),
       })}>
       <Tab.Screen name="HomeTab" component={HomeStackNavigator} />

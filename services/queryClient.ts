@@ -1,14 +1,22 @@
-import { MutationCache, QueryCache, QueryClient, type Query } from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  partialMatchKey,
+  type Query,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { showToast } from '../utils/toast';
 import { recheckConnectivity } from './connectivity';
 import { ApiError, getErrorMessage, hasErrorCode } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: { isScreenQuery?: true };
     mutationMeta: {
       /** Error codes that the screen displays itself, so they get no toast. */
       handledErrorCodes?: string[];
-      /** For a mutation that updates the cache itself. Any other one refreshes every query. */
+      /** For a mutation that updates the cache itself. Any other one invalidates every query. */
       skipsRefresh?: true;
     };
   }
@@ -16,11 +24,36 @@ declare module '@tanstack/react-query' {
 
 const STALE_TIME_MS = 30_000;
 
+/** A refetch reloads every loaded page, which must not follow each return from a home's page. */
+const SEARCH_STALE_TIME_MS = 5 * 60_000;
+
 /** Starts the key of a query whose data is the same for every viewer. Any other query is private. */
 export const PUBLIC_SCOPE = 'public';
 
 export function isPrivateQuery(query: Pick<Query, 'queryKey'>): boolean {
   return query.queryKey[0] !== PUBLIC_SCOPE;
+}
+
+/** The query runs only while its screen is visible. See `useScreenQuery`. */
+export function isScreenQuery(query: Pick<Query, 'meta'>): boolean {
+  return query.meta?.isScreenQuery === true;
+}
+
+/** The queries whose key starts with `keyPrefix`, most recently fetched first. */
+export function listGroupQueries<Item extends Pick<Query, 'queryKey' | 'state'>>(
+  queries: Item[],
+  keyPrefix: QueryKey
+): Item[] {
+  return queries
+    .filter((query) => partialMatchKey(query.queryKey, keyPrefix))
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+}
+
+/** The most recently fetched query whose key starts with `keyPrefix`. */
+export function findLatestQuery(queryClient: QueryClient, keyPrefix: QueryKey): Query | undefined {
+  return listGroupQueries(queryClient.getQueryCache().getAll(), keyPrefix).find(
+    (query) => query.state.data !== undefined
+  );
 }
 
 function isServerFailure(error: Error): boolean {
@@ -36,7 +69,10 @@ function showRetryToast(error: Error, retry: () => Promise<unknown>): void {
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
-      queries: { retry: (failureCount, error) => failureCount < 1 && isServerFailure(error) },
+      queries: {
+        retry: (failureCount, error) => failureCount < 1 && isServerFailure(error),
+        refetchOnReconnect: 'always',
+      },
       // An offline write fails at once. It is never queued to run later without the user.
       mutations: { networkMode: 'always' },
     },
@@ -64,5 +100,6 @@ export function createQueryClient(): QueryClient {
 
   // Private data changes through other people's actions, so it is refetched whenever a screen opens.
   queryClient.setQueryDefaults([PUBLIC_SCOPE], { staleTime: STALE_TIME_MS });
+  queryClient.setQueryDefaults([PUBLIC_SCOPE, 'search'], { staleTime: SEARCH_STALE_TIME_MS });
   return queryClient;
 }

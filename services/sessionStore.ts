@@ -1,10 +1,13 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { getAppVersion } from '../config/buildSettings';
 import type { SecureStorage } from '../types/adapters';
 import type { Session, User } from '../types/api';
 import { showToast } from '../utils/toast';
 import { getProfile } from './account';
 import { setSessionHandlers } from './httpClient';
+import { createOfflineCache } from './offlineCache/offlineCache';
 import { isPrivateQuery } from './queryClient';
+import { restoreServerClock } from './serverClock';
 
 export const SESSION_STORAGE_KEY = 'chaabi.session';
 
@@ -12,7 +15,10 @@ export interface SessionStore {
   subscribe: (listener: () => void) => () => void;
   /** Undefined until `restoreSession` has finished, and null for a guest. */
   getUser: () => User | null | undefined;
+  /** Also restores the cached queries and the clock, so that the first screen opens with them. */
   restoreSession: () => Promise<void>;
+  /** Stores the cached queries as they change, until the returned function is called. */
+  startPersisting: () => () => void;
   startSession: (session: Session) => Promise<void>;
   /** Removes the session and its cached data from the phone. It does not call the server. */
   endSession: () => Promise<void>;
@@ -23,7 +29,10 @@ export interface SessionStore {
 /** Holds the session outside React, so that the HTTP client always reads the current token. */
 export function createSessionStore(storage: SecureStorage, queryClient: QueryClient): SessionStore {
   const listeners = new Set<() => void>();
-  let session: Session | null | undefined;
+  let session: Session | null = null;
+  let isRestored = false;
+  const getSessionUser = (): User | null => session?.user ?? null;
+  const offlineCache = createOfflineCache(queryClient, getAppVersion(), getSessionUser);
 
   function publishSession(newSession: Session | null): void {
     session = newSession;
@@ -35,15 +44,17 @@ export function createSessionStore(storage: SecureStorage, queryClient: QueryCli
     await storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(newSession));
   }
 
-  function clearPrivateQueries(): void {
+  /** Memory is cleared before this returns, and storage before its promise resolves. */
+  function clearPrivateQueries(): Promise<void> {
     const queries = queryClient.getQueryCache().findAll({ predicate: isPrivateQuery });
     queries.forEach((query) => query.reset());
+    return offlineCache.removePrivateEntry();
   }
 
   async function endSession(): Promise<void> {
-    clearPrivateQueries();
+    const cacheRemoval = clearPrivateQueries();
     publishSession(null);
-    await storage.removeItem(SESSION_STORAGE_KEY);
+    await Promise.all([cacheRemoval, storage.removeItem(SESSION_STORAGE_KEY)]);
   }
 
   async function setUser(user: User): Promise<void> {
@@ -55,7 +66,8 @@ export function createSessionStore(storage: SecureStorage, queryClient: QueryCli
   return {
     endSession,
     setUser,
-    getUser: () => session && session.user,
+    startPersisting: offlineCache.startPersisting,
+    getUser: () => (isRestored ? getSessionUser() : undefined),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
@@ -70,11 +82,13 @@ export function createSessionStore(storage: SecureStorage, queryClient: QueryCli
       });
       // Android's keystore can lose its key. The user then signs in again.
       const storedSession = await storage.getItem(SESSION_STORAGE_KEY).catch(() => null);
-      publishSession(storedSession ? JSON.parse(storedSession) : null);
+      session = storedSession ? JSON.parse(storedSession) : null;
+      await Promise.all([offlineCache.restoreQueries(), restoreServerClock()]);
+      isRestored = true;
+      publishSession(session);
     },
     async startSession(newSession) {
-      clearPrivateQueries();
-      await saveSession(newSession);
+      await Promise.all([clearPrivateQueries(), saveSession(newSession)]);
     },
     async refreshUser() {
       const user = await getProfile();

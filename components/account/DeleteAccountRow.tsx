@@ -3,17 +3,27 @@ import { ActivityIndicator } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useAccountDeletion';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { showToast } from '../../utils/toast';
 import { ConfirmDialog, MenuRow } from '../common';
 import { DeletionEffects } from './DeletionEffects';
+
+const OFFLINE_MESSAGE = 'Reconnect to delete your account.';
 
 /** Asks the server what deletion would do, then confirms it or says why it is blocked. */
 export function DeleteAccountRow(): ReactNode {
   const navigation = useAppNavigation();
   const { colors } = useAppearance();
+  const { isOffline } = useConnectivity();
   const { data: preview, isPending, mutate: loadPreview } = useDeletionPreview();
   const deletion = useDeleteAccount();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const dialogProps = { isOpen: isDialogOpen, onCancel: () => setIsDialogOpen(false) };
+
+  function openDialog(): void {
+    if (isOffline) showToast('error', OFFLINE_MESSAGE);
+    else loadPreview(undefined, { onSuccess: () => setIsDialogOpen(true) });
+  }
 
   function contactSupport(): void {
     setIsDialogOpen(false);
@@ -27,7 +37,7 @@ export function DeleteAccountRow(): ReactNode {
         icon="trash-outline"
         label="Delete my account"
         badge={isPending && <ActivityIndicator aria-hidden color={colors.danger} />}
-        onPress={() => loadPreview(undefined, { onSuccess: () => setIsDialogOpen(true) })}
+        onPress={openDialog}
       />
       {typeof preview?.blockedReason === 'string' && (
         <ConfirmDialog
@@ -50,6 +60,7 @@ export function DeleteAccountRow(): ReactNode {
             isLoading: deletion.isPending,
             onPress: deletion.mutate,
           }}
+          offlineMessage={OFFLINE_MESSAGE}
           cancelLabel="Keep my account">
           <DeletionEffects preview={preview} />
         </ConfirmDialog>

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import type { DeletionPreview } from '../../types/api';
 import { formatQuantity } from '../../utils/text';
 import { Notice } from '../common';
@@ -10,7 +9,6 @@ interface DeletionEffectsProps {
 }
 
 export function DeletionEffects({ preview }: DeletionEffectsProps): ReactNode {
-  const { isOffline } = useConnectivity();
   const { bookingCount, visitCount, listingCount } = preview;
 
   return (
@@ -42,7 +40,6 @@ export function DeletionEffects({ preview }: DeletionEffectsProps): ReactNode {
         icon="document-text-outline"
         message="Signed agreements and payment records stay for the other party."
       />
-      {isOffline && <Notice tone="warning" message="Reconnect to delete your account." />}
     </View>
   );
 }

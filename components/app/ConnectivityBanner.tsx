@@ -1,15 +1,52 @@
-import { useQueryClient } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { useCacheTime } from '../../hooks/useCacheTime';
 import { recheckConnectivity } from '../../services/connectivity';
-import { formatTime } from '../../utils/dates';
+import { getToday } from '../../services/serverClock';
+import { formatDateTime, formatTime, toBusinessDate } from '../../utils/dates';
 import { AppText, Icon, TextLink } from '../common';
+
+/** In flight mode the check fails at once, and Retry would seem to do nothing. */
+const RETRY_FEEDBACK_MS = 1500;
+
+function describeCacheTime(cacheTime: Date | null): string {
+  if (!cacheTime) return 'Check your connection';
+  return toBusinessDate(cacheTime) === getToday()
+    ? `Showing details saved at ${formatTime(cacheTime)}`
+    : `Showing details saved ${formatDateTime(cacheTime)}`;
+}
+
+function RetryLink(): ReactNode {
+  const { colors } = useAppearance();
+  const [isChecking, setIsChecking] = useState(false);
+
+  useEffect(() => {
+    if (!isChecking) return undefined;
+    const timer = setTimeout(() => setIsChecking(false), RETRY_FEEDBACK_MS);
+    return () => clearTimeout(timer);
+  }, [isChecking]);
+
+  function startCheck(): void {
+    setIsChecking(true);
+    recheckConnectivity();
+  }
+
+  return (
+    <View className="min-w-9 items-center">
+      {isChecking ? (
+        <ActivityIndicator aria-label="Checking your connection" color={colors.inversePrimary} />
+      ) : (
+        <TextLink label="Retry" color="inversePrimary" onPress={startCheck} />
+      )}
+    </View>
+  );
+}
 
 export function ConnectivityBanner(): ReactNode {
   const insets = useSafeAreaInsets();
-  const queries = useQueryClient().getQueryCache().getAll();
-  const savedAt = Math.max(0, ...queries.map((query) => query.state.dataUpdatedAt));
+  const cacheTime = useCacheTime();
 
   return (
     <View role="alert" style={{ paddingTop: insets.top }} className="bg-inverse">
@@ -20,12 +57,10 @@ export function ConnectivityBanner(): ReactNode {
             You’re offline
           </AppText>
           <AppText variant="caption" color="onInverse">
-            {savedAt > 0
-              ? `Showing details saved at ${formatTime(new Date(savedAt))}`
-              : 'Check your connection'}
+            {describeCacheTime(cacheTime)}
           </AppText>
         </View>
-        <TextLink label="Retry" color="inversePrimary" onPress={recheckConnectivity} />
+        <RetryLink />
       </View>
     </View>
   );

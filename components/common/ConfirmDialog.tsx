@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { GUTTER, RADII } from '../../constants/theme';
+import { useConnectivity } from '../../hooks/useConnectivity';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
+import { Notice } from './Notice';
 
 const CONTAINER_STYLE = { margin: GUTTER, borderRadius: RADII.sheet, maxHeight: '90%' } as const;
 
@@ -12,6 +14,8 @@ interface ConfirmDialogProps {
   title: string;
   message?: string;
   confirmButton: ButtonProps;
+  /** Says why a `confirmButton` that requires a connection is disabled. */
+  offlineMessage?: string;
   cancelLabel?: string;
   /** Also called for the backdrop and Android's back button. */
   onCancel: () => void;
@@ -23,10 +27,13 @@ export function ConfirmDialog({
   title,
   message,
   confirmButton,
+  offlineMessage = 'Reconnect to do this.',
   cancelLabel = 'Not now',
   onCancel,
   children,
 }: ConfirmDialogProps): ReactNode {
+  const { isOffline } = useConnectivity();
+
   return (
     <Portal>
       <Modal visible={isOpen} onDismiss={onCancel} contentContainerStyle={CONTAINER_STYLE}>
@@ -42,6 +49,9 @@ export function ConfirmDialog({
             {children}
           </ScrollView>
           <View className="gap-2.5">
+            {isOffline && confirmButton.requiresConnection && (
+              <Notice tone="warning" message={offlineMessage} />
+            )}
             <Button {...confirmButton} />
             <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
           </View>

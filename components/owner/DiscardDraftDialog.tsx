@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useListingDrafts } from '../../contexts/ListingDraftsContext';
 import { useDiscardDraft } from '../../hooks/useListingActions';
 import { ConfirmDialog } from '../common';
 
@@ -9,13 +10,15 @@ interface DiscardDraftDialogProps {
   onDiscarded?: () => void;
 }
 
-/** It stays enabled offline, because a draft that only the phone has needs no connection. */
+/** A draft that only the phone has can be deleted offline. */
 export function DiscardDraftDialog({
   propertyId,
   onClose,
   onDiscarded,
 }: DiscardDraftDialogProps): ReactNode {
   const discarding = useDiscardDraft();
+  const { store } = useListingDrafts();
+  const isOnServer = propertyId !== null && store.findDraft(propertyId)?.serverListing !== null;
 
   function confirmDiscarding(): void {
     if (propertyId) discarding.mutate(propertyId, { onSuccess: onDiscarded, onSettled: onClose });
@@ -29,6 +32,7 @@ export function DiscardDraftDialog({
       confirmButton={{
         label: 'Delete',
         variant: 'destructive',
+        requiresConnection: isOnServer && !discarding.isPending,
         isLoading: discarding.isPending,
         onPress: confirmDiscarding,
       }}

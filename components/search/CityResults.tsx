@@ -5,10 +5,11 @@ import { DEFAULT_SORT } from '../../constants/search';
 import { useCity } from '../../contexts/CityContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useConnectivity } from '../../hooks/useConnectivity';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useListingResults } from '../../hooks/useListingResults';
 import type { ListingQuery } from '../../services/search';
-import type { City, SearchFilters } from '../../types/api';
+import type { City, GeoPoint, SearchFilters } from '../../types/api';
 import type { ResultsParams } from '../../types/navigation';
 import { isWithinCity } from '../../utils/cities';
 import { ListingFilterSheet } from './ListingFilterSheet';
@@ -28,6 +29,8 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
   const navigation = useAppNavigation();
   const isFocused = useIsFocused();
   const { position: devicePosition } = useCity();
+  const { isOffline } = useConnectivity();
+  const [restoredOrigin, setRestoredOrigin] = useState<Partial<GeoPoint>>();
   const [filters, setFilters] = useState<SearchFilters>({ type: type && [type], sort });
   const [overlay, setOverlay] = useState(open);
   const [hasShownResults, setHasShownResults] = useState(open !== 'search');
@@ -36,10 +39,12 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
 
   const position =
     devicePosition && isWithinCity(devicePosition, city) ? devicePosition : undefined;
+  // A search by distance is cached under the position that the phone had then.
+  const origin = isOffline && restoredOrigin ? restoredOrigin : position;
   const debouncedFilters = useDebouncedValue(filters, REQUERY_DELAY_MS);
   const query: ListingQuery = {
     ...debouncedFilters,
-    ...(debouncedFilters.sort === 'distance' && position),
+    ...(debouncedFilters.sort === 'distance' && origin),
     cityId: city.id,
   };
   const results = useListingResults(query);
@@ -54,6 +59,11 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
     setFilters(newFilters);
     setHasShownResults(true);
     closeOverlay();
+  }
+
+  function restoreSearch({ cityId: _cityId, lat, lng, ...cachedFilters }: ListingQuery): void {
+    setFilters(cachedFilters);
+    setRestoredOrigin({ lat, lng });
   }
 
   useBackButton(isFocused && isMapShown && !overlay, () => setIsMapShown(false));
@@ -90,6 +100,7 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
             sort={filters.sort ?? DEFAULT_SORT}
             onSortChange={(newSort) => changeFilters({ sort: newSort })}
             onReset={resetFilters}
+            onRestoreSearch={restoreSearch}
             onShowMap={() => setIsMapShown(true)}
           />
         )}

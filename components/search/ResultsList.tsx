@@ -7,10 +7,11 @@ import type { ListingQuery } from '../../services/search';
 import type { GeoPoint, SearchSort } from '../../types/api';
 import { getDistanceKm } from '../../utils/geo';
 import { listFilterChips } from '../../utils/searchFilters';
-import { EmptyView, ErrorView, Notice, PagedList } from '../common';
+import { EmptyView, Notice, PagedList } from '../common';
 import { ListingCard, ListingCardSkeleton } from '../listings/ListingCard';
 import { SaveButton } from '../saved/SaveButton';
 import { ResultsSummaryRow } from './ResultsSummaryRow';
+import { UncachedResultsView } from './UncachedResultsView';
 import { ViewToggle } from './ViewToggle';
 
 /** Lets the last card scroll clear of the Map button. */
@@ -25,6 +26,7 @@ interface ResultsListProps {
   sort: SearchSort;
   onSortChange: (sort: SearchSort) => void;
   onReset: () => void;
+  onRestoreSearch: (query: ListingQuery) => void;
   onShowMap: () => void;
 }
 
@@ -88,6 +90,7 @@ export function ResultsList({
   sort,
   onSortChange,
   onReset,
+  onRestoreSearch,
   onShowMap,
 }: ResultsListProps): ReactNode {
   // The list remounts, and so returns to the top, when the results of a new query arrive.
@@ -96,8 +99,8 @@ export function ResultsList({
   if (!results.isPlaceholderData && listKey !== queryKey) setListKey(queryKey);
 
   // Offline, the previous results would stay under chips that they do not match.
-  if (results.isPlaceholderData && results.isPaused) {
-    return <ErrorView error={null} onRetry={results.refetch} />;
+  if (results.isPaused && (results.isPlaceholderData || !results.data)) {
+    return <UncachedResultsView cityId={query.cityId} onRestoreSearch={onRestoreSearch} />;
   }
 
   const hasHomes = Boolean(results.data?.items.length);

@@ -5,13 +5,31 @@ function matchApiPath(api: TestApi, pathPrefix: string) {
   return (url: URL) => url.origin === api.url && url.pathname.startsWith(pathPrefix);
 }
 
+/** Later page loads start without stored queries, which would replace a loading or error state. */
+async function discardOfflineCache(page: Page) {
+  await page.addInitScript(() => {
+    localStorage.removeItem('chaabi.cache.public');
+    localStorage.removeItem('chaabi.cache.private');
+  });
+}
+
+/** Waits until the app has stored a query that contains `text`, so that a restart can restore it. */
+export async function waitUntilCached(page: Page, scope: 'public' | 'private', text: string) {
+  await page.waitForFunction(
+    ([key, expectedText]) => localStorage.getItem(key)?.includes(expectedText),
+    [`chaabi.cache.${scope}`, text] as const
+  );
+}
+
 /** Leaves matching API requests unanswered, which shows a screen's loading state. */
 export async function stallRequests(page: Page, api: TestApi, pathPrefix: string) {
+  await discardOfflineCache(page);
   await page.route(matchApiPath(api, pathPrefix), () => undefined);
 }
 
 /** Answers matching API requests with 500, which shows a screen's error state. */
 export async function failRequests(page: Page, api: TestApi, pathPrefix: string) {
+  await discardOfflineCache(page);
   await page.route(matchApiPath(api, pathPrefix), (route) =>
     route.fulfill({
       status: 500,
@@ -34,4 +52,11 @@ export async function goOffline(page: Page, api: TestApi) {
 export async function goOnline(page: Page, api: TestApi) {
   await page.unroute(`${api.url}/**`);
   await announceConnectionChange(page);
+}
+
+/** Starts the app again at `path` while the API is unreachable, and waits for the banner. */
+export async function restartOffline(page: Page, api: TestApi, path = '/') {
+  await goOffline(page, api);
+  await page.goto(path);
+  await page.getByText('You’re offline').waitFor();
 }

@@ -4,3 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 export async function pressButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name }));
 }
+
+export async function pressTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useConnectivity } from '../../../hooks/useConnectivity';
 import { useArchiveListing, useDuplicateListing } from '../../../hooks/useListingActions';
 import type { OwnedListing } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
@@ -15,7 +14,6 @@ interface ListingMenuProps {
 
 export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isOffline } = useConnectivity();
   const duplication = useDuplicateListing();
   const archiving = useArchiveListing();
   const [actionToConfirm, setActionToConfirm] = useState<ListingAction | null>(null);
@@ -38,11 +36,6 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
       onSettled: closeDialog,
     });
   }
-
-  const dialogProps = {
-    onCancel: closeDialog,
-    children: isOffline && <Notice tone="warning" message="Reconnect to do this." />,
-  };
 
   return (
     <Section title="Manage">
@@ -81,7 +74,7 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
         <Notice icon="lock-closed-outline" message="A booked home cannot be edited or archived." />
       )}
       <ConfirmDialog
-        {...dialogProps}
+        onCancel={closeDialog}
         isOpen={actionToConfirm === 'duplicate'}
         title="Duplicate this listing?"
         message="You get a draft with the same details and photos, for another flat, room or bed."
@@ -93,7 +86,7 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
         }}
       />
       <ConfirmDialog
-        {...dialogProps}
+        onCancel={closeDialog}
         isOpen={actionToConfirm === 'archive'}
         title="Archive this listing?"
         message="It leaves search and its upcoming visits are cancelled. If you relist it, we verify it again."

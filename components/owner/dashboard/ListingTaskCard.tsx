@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LAST_STEP } from '../../../constants/listingWizard';
 import type { Tone } from '../../../constants/theme';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useConnectivity } from '../../../hooks/useConnectivity';
 import { useRelistListing } from '../../../hooks/useListingActions';
 import type { AgreementToSign, PropertyDashboard } from '../../../types/api';
 import type { IconName } from '../../../types/display';
@@ -59,6 +60,7 @@ export function ListingTaskCard({
   dashboard: { listing, agreementToSign },
 }: ListingTaskCardProps): ReactNode {
   const navigation = useAppNavigation();
+  const { isOffline } = useConnectivity();
   const relisting = useRelistListing();
 
   function openWizard(): void {
@@ -101,7 +103,7 @@ export function ListingTaskCard({
           icon="archive-outline"
           tone="muted"
           title="Hidden from tenants"
-          message="Relist it when it is free again."
+          message={isOffline ? 'Reconnect to relist it.' : 'Relist it when it is free again.'}
           action={
             <Button
               requiresConnection

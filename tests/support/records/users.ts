@@ -1,4 +1,4 @@
-import type { User } from '../../../types/api';
+import type { DeletionPreview, User } from '../../../types/api';
 
 export function buildUser(fields: Partial<User> = {}): User {
   return {
@@ -10,6 +10,17 @@ export function buildUser(fields: Partial<User> = {}): User {
     cityId: null,
     isProfileComplete: true,
     createdAt: '2027-01-01T00:00:00.000Z',
+    ...fields,
+  };
+}
+
+export function buildDeletionPreview(fields: Partial<DeletionPreview> = {}): DeletionPreview {
+  return {
+    blockedReason: null,
+    bookingCount: 0,
+    visitCount: 0,
+    listingCount: 0,
+    hasPayoutAccount: false,
     ...fields,
   };
 }
