@@ -62,6 +62,7 @@ export const TERMS_OF_USE: LegalDocument = {
       heading: 'Payments',
       paragraphs: [
         'The token, deposit and rent are paid through Razorpay, and count as paid once Razorpay confirms them. Maintenance is paid directly to the owner or society. Unpaid rent is still owed after a lease ends.',
+        'Chaabi holds the tenant’s money until the lease is active and move-in is 2 days past, and until then can cancel the booking and refund it. After that we send it in full to the owner’s bank account.',
       ],
     },
     {
@@ -83,6 +84,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'What we keep',
       paragraphs: [
         'From Google, your name, email address and account identifier. From you, your mobile number, city, saved homes, listings, visits, bookings, agreements, payments and support tickets.',
+        'An owner’s bank account and PAN are stored encrypted. The account number is shown only to the team member who makes a transfer, and the PAN is printed on a tenant’s HRA receipts when the law asks for it. If you delete your account, we keep them until your last payout.',
         'If you allow notifications, we also keep a token that lets us reach your phone.',
       ],
     },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DeletionPreview } from '../../types/api';
+import { formatRupees } from '../../utils/money';
 import { formatQuantity } from '../../utils/text';
 import { Notice } from '../common';
 
@@ -8,11 +9,25 @@ interface DeletionEffectsProps {
   preview: DeletionPreview;
 }
 
+function describePayoutDue({ payoutDuePaise, hasPayoutAccount }: DeletionPreview): string {
+  const amount = formatRupees(payoutDuePaise);
+  return hasPayoutAccount
+    ? `We still owe you ${amount}. We keep your payout details until it is paid, then erase them.`
+    : `We still owe you ${amount}. Add a bank account in Payouts first, or we cannot send it.`;
+}
+
 export function DeletionEffects({ preview }: DeletionEffectsProps): ReactNode {
   const { bookingCount, visitCount, listingCount } = preview;
 
   return (
     <View className="gap-3 pt-2">
+      {preview.payoutDuePaise > 0 && (
+        <Notice
+          tone={preview.hasPayoutAccount ? 'warning' : 'danger'}
+          icon="card-outline"
+          message={describePayoutDue(preview)}
+        />
+      )}
       {bookingCount > 0 && (
         <Notice
           icon="wallet-outline"

@@ -16,6 +16,12 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
     <Section title="Manage">
       <RowGroup>
         <MenuRow
+          icon="wallet-outline"
+          label="Owner payouts"
+          value={summary.pendingPayoutCount > 0 ? `${summary.pendingPayoutCount} pending` : 'None'}
+          onPress={() => navigation.navigate('PayoutQueue')}
+        />
+        <MenuRow
           icon="albums-outline"
           label="Collections"
           value={`${summary.activeCollectionCount} active`}
@@ -36,6 +42,11 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
           icon="home-outline"
           label="Live listings"
           onPress={() => navigation.navigate('PublishedListings', { cityId })}
+        />
+        <MenuRow
+          icon="document-text-outline"
+          label="All bookings"
+          onPress={() => navigation.navigate('BookingSearch')}
         />
         <MenuRow
           icon="map-outline"

@@ -51,7 +51,7 @@ export function BookingMenu({ booking }: BookingMenuProps): ReactNode {
           <MenuRow
             variant="destructive"
             icon="close-circle-outline"
-            label="Cancel booking"
+            label={booking.role === 'admin' ? 'Cancel and refund' : 'Cancel booking'}
             onPress={() => setIsCancelling(true)}
           />
         )}

@@ -34,6 +34,12 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
           <AppText variant="caption" color="textSecondary" numberOfLines={2}>
             {`${otherPartyName} · ${formatRupees(booking.rentPaise)} /month`}
           </AppText>
+          {booking.role === 'admin' && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}>{`Owner: ${booking.ownerName}`}</AppText>
+          )}
           <AppText variant="caption" color="textSecondary">
             {formatLeaseTerm(booking)}
           </AppText>

@@ -3,9 +3,15 @@ import { useForm } from 'react-hook-form';
 import { useCancelBooking } from '../../hooks/useBookings';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { showFieldErrors } from '../../services/formErrors';
-import type { Booking } from '../../types/api';
+import type { Booking, BookingRole } from '../../types/api';
 import { formatRupees } from '../../utils/money';
 import { AppText, Button, FormTextField, Notice, Sheet } from '../common';
+
+const REASON_HINTS: Record<BookingRole, string> = {
+  tenant: 'The owner will see this.',
+  owner: 'The tenant will see this.',
+  admin: 'The tenant and the owner will see this.',
+};
 
 interface CancelBookingSheetProps {
   booking: Booking;
@@ -62,8 +68,8 @@ export function CancelBookingSheet({
       <FormTextField
         control={form.control}
         name="reason"
-        label="Reason (optional)"
-        hint={`The ${booking.role === 'tenant' ? 'owner' : 'tenant'} will see this.`}
+        label={booking.role === 'admin' ? 'Reason' : 'Reason (optional)'}
+        hint={REASON_HINTS[booking.role]}
         enterKeyHint="done"
       />
       {isOffline && <Notice tone="warning" message="Reconnect to cancel." />}

@@ -10,13 +10,14 @@ interface CancellationCardProps {
 
 export function CancellationCard({ cancellation, viewerRole }: CancellationCardProps): ReactNode {
   const { cause, message, reason, cancelledAt } = cancellation;
+  const isOwnRequest = viewerRole !== 'admin' && cause === `${viewerRole}_request`;
 
   return (
     <Card className="px-3">
       <ListRow
         leading={<IconTile icon="close-circle-outline" tone="muted" />}
         title={`Cancelled ${formatDateTime(cancelledAt)}`}
-        subtitle={cause === `${viewerRole}_request` ? 'You cancelled the booking.' : message}
+        subtitle={isOwnRequest ? 'You cancelled the booking.' : message}
       />
       {reason !== null && <AppText color="textSecondary" className="pb-3">{`“${reason}”`}</AppText>}
     </Card>

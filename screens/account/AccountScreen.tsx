@@ -9,6 +9,7 @@ import { NotificationSettingsRow } from '../../components/account/NotificationSe
 import { SignOutRow } from '../../components/account/SignOutRow';
 import { HeroHeader, MenuRow, RowGroup, Screen, ScrollContent } from '../../components/common';
 import { UnreadRepliesBadge } from '../../components/support/UnreadRepliesBadge';
+import { useAppMode } from '../../contexts/AppModeContext';
 import { useCurrentUser } from '../../contexts/SessionContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useUnreadReplyCount } from '../../hooks/useTickets';
@@ -16,6 +17,7 @@ import { useUnreadReplyCount } from '../../hooks/useTickets';
 export function AccountScreen(): ReactNode {
   const navigation = useAppNavigation();
   const user = useCurrentUser();
+  const { mode } = useAppMode();
   const unreadReplyCount = useUnreadReplyCount();
 
   return (
@@ -58,6 +60,13 @@ export function AccountScreen(): ReactNode {
               label="Bookings and agreements"
               onPress={() => navigation.navigate('Bookings')}
             />
+            {mode === 'owner' && (
+              <MenuRow
+                icon="card-outline"
+                label="Payout details"
+                onPress={() => navigation.navigate('PayoutDetails')}
+              />
+            )}
             <NotificationSettingsRow />
             <AppearanceRow />
             <MenuRow

@@ -83,6 +83,8 @@ it('says why the account cannot be deleted', async () => {
     bookingCount: 1,
     visitCount: 0,
     listingCount: 0,
+    payoutDuePaise: 0,
+    hasPayoutAccount: false,
   });
   await renderApp({ path: 'profile', user: buildUser() });
 

@@ -1,0 +1,124 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSavePayoutAccount } from '../../hooks/usePayouts';
+import { showFieldErrors } from '../../services/formErrors';
+import type { PayoutAccountInput } from '../../types/api';
+import {
+  ActionBar,
+  Button,
+  FormTextField,
+  Notice,
+  ScrollContent,
+  UnsavedInputGuard,
+} from '../common';
+import type { TextFieldProps } from '../common/TextField';
+
+/** Keeps the keyboard from correcting, suggesting or learning a code. */
+const CODE_INPUT_PROPS = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+
+interface PayoutAccountFormProps {
+  initialHolderName: string;
+  onSaved: () => void;
+}
+
+/** The server validates and normalizes every field, so their rules are written once. */
+export function PayoutAccountForm({
+  initialHolderName,
+  onSaved,
+}: PayoutAccountFormProps): ReactNode {
+  const accountUpdate = useSavePayoutAccount();
+  const form = useForm<PayoutAccountInput>({
+    defaultValues: {
+      holderName: initialHolderName,
+      accountNumber: '',
+      accountNumberConfirmation: '',
+      ifsc: '',
+      pan: '',
+    },
+  });
+
+  const submitForm = form.handleSubmit((values) =>
+    accountUpdate.mutate(values, {
+      onSuccess: onSaved,
+      onError: (error) => showFieldErrors(form, error),
+    })
+  );
+
+  function buildNextKeyProps(
+    nextField: keyof PayoutAccountInput
+  ): Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+    return {
+      enterKeyHint: 'next',
+      submitBehavior: 'submit',
+      onSubmitEditing: () => form.setFocus(nextField),
+    };
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <Notice
+          tone="info"
+          icon="lock-closed-outline"
+          message="We send your rent and deposits to this account. The details are stored encrypted."
+        />
+        <FormTextField
+          control={form.control}
+          name="holderName"
+          label="Account holder"
+          hint="As in your passbook or on a cheque."
+          autoCapitalize="words"
+          autoComplete="name"
+          {...buildNextKeyProps('accountNumber')}
+        />
+        <FormTextField
+          control={form.control}
+          name="accountNumber"
+          label="Account number"
+          inputMode="numeric"
+          {...CODE_INPUT_PROPS}
+          {...buildNextKeyProps('accountNumberConfirmation')}
+        />
+        <FormTextField
+          control={form.control}
+          name="accountNumberConfirmation"
+          label="Confirm account number"
+          inputMode="numeric"
+          {...CODE_INPUT_PROPS}
+          {...buildNextKeyProps('ifsc')}
+        />
+        <FormTextField
+          control={form.control}
+          name="ifsc"
+          label="IFSC"
+          placeholder="HDFC0001234"
+          {...CODE_INPUT_PROPS}
+          {...buildNextKeyProps('pan')}
+        />
+        <FormTextField
+          control={form.control}
+          name="pan"
+          label="PAN"
+          placeholder="ABCPE1234F"
+          hint="Printed on a tenant’s HRA receipts when the year’s rent is above ₹1,00,000."
+          enterKeyHint="done"
+          {...CODE_INPUT_PROPS}
+        />
+      </ScrollContent>
+      <ActionBar offlineMessage="Reconnect to save your details.">
+        <Button
+          requiresConnection
+          label="Save details"
+          isLoading={accountUpdate.isPending}
+          onPress={submitForm}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { PAYOUT_STATUSES } from '../../constants/payouts';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { Payout, PayoutDetail } from '../../types/api';
+import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatRupees } from '../../utils/money';
+import { AppText, ListRow, StatusBadge } from '../common';
+
+interface PayoutRowProps {
+  payout: Payout;
+  viewerRole: PayoutDetail['role'];
+}
+
+export function PayoutRow({ payout, viewerRole }: PayoutRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const date = formatDate(toBusinessDate(payout.startedAt));
+  const texts =
+    viewerRole === 'admin'
+      ? { title: payout.ownerName, subtitle: date }
+      : { title: date, subtitle: `To ${payout.maskedAccountNumber ?? 'your bank'}` };
+
+  return (
+    <ListRow
+      {...texts}
+      trailing={
+        <View className="items-end gap-1">
+          <AppText variant="subheading">{formatRupees(payout.amountPaise)}</AppText>
+          <StatusBadge {...PAYOUT_STATUSES[payout.status]} />
+        </View>
+      }
+      onPress={() => navigation.navigate('Payout', { payoutId: payout.id })}
+    />
+  );
+}

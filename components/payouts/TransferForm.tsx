@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { useCompletePayout } from '../../hooks/usePayouts';
+import { showFieldErrors } from '../../services/formErrors';
+import type { PayoutDetail } from '../../types/api';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  Card,
+  Notice,
+  ScrollContent,
+  Section,
+  UnsavedInputGuard,
+} from '../common';
+import { PayoutCard } from './PayoutCard';
+import { ReversalMenu } from './ReversalMenu';
+import { UtrField } from './UtrField';
+
+interface SelectableValueProps {
+  label: string;
+  value: string;
+}
+
+function SelectableValue({ label, value }: SelectableValueProps): ReactNode {
+  return (
+    <View>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      <AppText selectable variant="subheading">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface TransferFormProps {
+  payout: PayoutDetail;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** An admin's view of a started payout: where to send it, and the UTR of that transfer. */
+export function TransferForm({ payout, onRefresh }: TransferFormProps): ReactNode {
+  const completion = useCompletePayout(payout.id);
+  const form = useForm({ defaultValues: { utr: '' } });
+  const { bankAccount } = payout;
+
+  const submitForm = form.handleSubmit(({ utr }) =>
+    completion.mutate(utr, { onError: (error) => showFieldErrors(form, error) })
+  );
+
+  return (
+    <>
+      <ScrollContent onRefresh={onRefresh}>
+        <PayoutCard payout={payout} />
+        {bankAccount ? (
+          <Section title="Transfer to">
+            <Card className="gap-2.5 p-4">
+              <SelectableValue label="Account holder" value={bankAccount.holderName} />
+              <View className="flex-row flex-wrap justify-between gap-2.5">
+                <SelectableValue label="Account number" value={bankAccount.accountNumber} />
+                <SelectableValue label="IFSC" value={bankAccount.ifsc} />
+              </View>
+            </Card>
+          </Section>
+        ) : (
+          <Notice
+            tone="warning"
+            message={`${payout.adminName} is making this transfer. Check the bank statement before you change it.`}
+          />
+        )}
+        <UtrField control={form.control} name="utr" />
+        <ReversalMenu payout={payout} />
+      </ScrollContent>
+      <ActionBar offlineMessage="Reconnect to record the UTR.">
+        <Button
+          requiresConnection
+          icon="checkmark"
+          label="Mark as paid"
+          isLoading={completion.isPending}
+          onPress={submitForm}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+    </>
+  );
+}

@@ -1,0 +1,9 @@
+import type { PayoutStatus } from '../types/api';
+import type { StatusAppearance } from '../types/display';
+
+export const PAYOUT_STATUSES: Record<PayoutStatus, StatusAppearance> = {
+  started: { label: 'On its way', tone: 'info', icon: 'time' },
+  paid: { label: 'Paid', tone: 'success', icon: 'checkmark-circle' },
+  failed: { label: 'Failed', tone: 'danger', icon: 'close-circle' },
+  cancelled: { label: 'Cancelled', tone: 'muted', icon: 'close-circle' },
+};

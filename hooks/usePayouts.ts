@@ -1,0 +1,101 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { FORM_MUTATION_META } from '../services/formErrors';
+import {
+  completePayout,
+  getPayout,
+  getPayoutSummary,
+  listAllPayouts,
+  listOwnPayouts,
+  listPayableOwners,
+  reversePayout,
+  savePayoutAccount,
+  startPayout,
+} from '../services/payouts';
+import type {
+  MaskedPayoutAccount,
+  NewPayout,
+  PayableOwner,
+  Payout,
+  PayoutAccountInput,
+  PayoutDetail,
+  PayoutReversal,
+  PayoutStatus,
+  PayoutSummary,
+} from '../types/api';
+import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+
+const SUMMARY_QUERY_KEY = ['payouts', 'summary'];
+
+type PayoutMutation<Input> = UseMutationResult<PayoutDetail, Error, Input>;
+
+export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
+  return useQuery({ queryKey: SUMMARY_QUERY_KEY, queryFn: getPayoutSummary });
+}
+
+export function useSavePayoutAccount(): UseMutationResult<
+  MaskedPayoutAccount,
+  Error,
+  PayoutAccountInput
+> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: FORM_MUTATION_META,
+    mutationFn: savePayoutAccount,
+    onSuccess: (account) =>
+      queryClient.setQueryData<PayoutSummary>(
+        SUMMARY_QUERY_KEY,
+        (summary) => summary && { ...summary, account }
+      ),
+  });
+}
+
+export function useOwnPayouts(): PagedQuery<Payout> {
+  return usePagedQuery({ queryKey: ['payouts', 'list'], fetchPage: listOwnPayouts });
+}
+
+export function usePayout(payoutId: string): UseQueryResult<PayoutDetail> {
+  return useQuery({
+    queryKey: ['payouts', 'detail', payoutId],
+    queryFn: () => getPayout(payoutId),
+  });
+}
+
+export function usePayableOwners(): PagedQuery<PayableOwner> {
+  return usePagedQuery({ queryKey: ['admin', 'payableOwners'], fetchPage: listPayableOwners });
+}
+
+export function useAllPayouts(status: PayoutStatus[]): PagedQuery<Payout> {
+  return usePagedQuery({
+    queryKey: ['admin', 'payouts', status],
+    fetchPage: (cursor, signal) => listAllPayouts({ status, cursor }, signal),
+  });
+}
+
+function usePayoutMutation<Input>(
+  mutationFn: (input: Input) => Promise<PayoutDetail>
+): PayoutMutation<Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    meta: FORM_MUTATION_META,
+    mutationFn,
+    onSuccess: (payout) => queryClient.setQueryData(['payouts', 'detail', payout.id], payout),
+  });
+}
+
+export function useStartPayout(): PayoutMutation<NewPayout> {
+  return usePayoutMutation(startPayout);
+}
+
+export function useCompletePayout(payoutId: string): PayoutMutation<string> {
+  return usePayoutMutation((utr) => completePayout(payoutId, utr));
+}
+
+export function useReversePayout(payoutId: string): PayoutMutation<PayoutReversal> {
+  return usePayoutMutation((reversal) => reversePayout(payoutId, reversal));
+}

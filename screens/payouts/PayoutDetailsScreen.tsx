@@ -1,0 +1,31 @@
+import { useState, type ReactNode } from 'react';
+import { QueryView, Screen, ScreenHeader } from '../../components/common';
+import { PayoutAccountForm } from '../../components/payouts/PayoutAccountForm';
+import { SavedPayoutAccount } from '../../components/payouts/SavedPayoutAccount';
+import { useCurrentUser } from '../../contexts/SessionContext';
+import { usePayoutSummary } from '../../hooks/usePayouts';
+
+/** The owner's bank account and PAN. */
+export function PayoutDetailsScreen(): ReactNode {
+  const user = useCurrentUser();
+  const summaryQuery = usePayoutSummary();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Screen>
+      <ScreenHeader title="Payout details" />
+      <QueryView query={summaryQuery}>
+        {({ account }) =>
+          account && !isEditing ? (
+            <SavedPayoutAccount account={account} onEdit={() => setIsEditing(true)} />
+          ) : (
+            <PayoutAccountForm
+              initialHolderName={account?.holderName ?? user.name}
+              onSaved={() => setIsEditing(false)}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
