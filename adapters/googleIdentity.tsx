@@ -5,23 +5,19 @@ import {
   statusCodes,
 } from '@react-native-google-signin/google-signin';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { getBuildSetting } from '../config/buildSettings';
-import { useAppearance } from '../contexts/AppearanceContext';
 import { DeviceError } from '../services/errors';
-import type { GoogleIdentity, SignInButtonProps } from '../types/adapters';
+import type { GoogleIdentity } from '../types/adapters';
 
-function SignInButton({ disabled, onPress }: SignInButtonProps): ReactNode {
-  const { isDark } = useAppearance();
-
+/** The library has Google's logo only inside its native button, so a circle crops that button. */
+function Logo(): ReactNode {
   return (
-    <GoogleSigninButton
-      size={GoogleSigninButton.Size.Wide}
-      color={isDark ? 'dark' : 'light'}
-      disabled={disabled}
-      onPress={onPress}
-      style={{ alignSelf: 'center' }}
-    />
+    <View
+      aria-hidden
+      className="pointer-events-none h-8 w-8 items-center justify-center overflow-hidden rounded-full">
+      <GoogleSigninButton size={GoogleSigninButton.Size.Icon} color="light" />
+    </View>
   );
 }
 
@@ -51,4 +47,4 @@ async function requestIdToken(): Promise<string | null> {
   }
 }
 
-export const googleIdentity: GoogleIdentity = { SignInButton, requestIdToken };
+export const googleIdentity: GoogleIdentity = { Logo, requestIdToken };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Button } from '../components/common';
+import { Icon } from '../components/common';
 import { httpClient } from '../services/httpClient';
-import type { GoogleIdentity, SignInButtonProps } from '../types/adapters';
+import type { GoogleIdentity } from '../types/adapters';
 import { createPrompt } from './prompt';
 
 export interface GoogleAccount {
@@ -11,12 +11,12 @@ export interface GoogleAccount {
 
 export const accountPrompt = createPrompt<void, GoogleAccount | null>();
 
-function SignInButton(props: SignInButtonProps): ReactNode {
-  return <Button {...props} variant="outline" icon="logo-google" label="Continue with Google" />;
+function Logo(): ReactNode {
+  return <Icon name="logo-google" color="primary" />;
 }
 
 export const fakeGoogleIdentity: GoogleIdentity = {
-  SignInButton,
+  Logo,
   async requestIdToken() {
     const account = await accountPrompt.requestResult();
     if (!account) return null;

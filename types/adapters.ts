@@ -9,13 +9,8 @@ export interface SecureStorage {
   removeItem(key: string): Promise<void>;
 }
 
-export interface SignInButtonProps {
-  disabled: boolean;
-  onPress: () => void;
-}
-
 export interface GoogleIdentity {
-  SignInButton: ComponentType<SignInButtonProps>;
+  Logo: ComponentType;
   /** Shows the account chooser. Resolves to null if the user cancels. */
   requestIdToken(): Promise<string | null>;
 }

@@ -16,6 +16,8 @@ const VARIANTS = {
   /** For a button on a gradient. */
   surface: { className: 'bg-surface', color: 'primary' },
   neutral: { className: 'border border-border bg-surface', color: 'textPrimary' },
+  /** For a neutral button that is the main action of its screen. */
+  neutralStrong: { className: 'border border-border-strong bg-surface', color: 'textPrimary' },
   destructive: { className: 'bg-danger-container', color: 'danger' },
   text: { className: '', color: 'primary' },
 } satisfies Record<string, { className: string; color: ColorName }>;
@@ -35,6 +37,8 @@ const SIZES = {
 export interface ButtonProps extends LabelledAction {
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
+  /** Takes the place of `icon`. */
+  leading?: ReactNode;
   disabled?: boolean;
   isLoading?: boolean;
   /** Disables the button while offline. Set it on every button that writes to the server. */
@@ -47,6 +51,7 @@ export interface ButtonProps extends LabelledAction {
 export function Button({
   label,
   icon,
+  leading,
   onPress,
   variant = 'primary',
   size = 'regular',
@@ -74,6 +79,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${sizeClassName} ${variantClassName} ${className}`}>
       {hasGradient && <GradientFill gradient="action" borderRadius={999} />}
       {isLoading && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
+      {!isLoading && leading}
       {icon && !isLoading && <Icon name={icon} size={iconSize} color={color} />}
       <AppText
         variant={textVariant}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInHero } from '../../components/auth/SignInHero';
-import { AppText, IconTile, Notice } from '../../components/common';
+import { AppText, Button, IconTile, Notice } from '../../components/common';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useSignIn } from '../../hooks/useAccount';
 import { useConnectivity } from '../../hooks/useConnectivity';
@@ -20,7 +20,7 @@ const BENEFITS: LabelledIcon[] = [
 ];
 
 export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): ReactNode {
-  const { SignInButton } = useAdapters().googleIdentity;
+  const { googleIdentity } = useAdapters();
   const { isOffline } = useConnectivity();
   const insets = useScreenInsets();
   const signIn = useSignIn();
@@ -54,8 +54,12 @@ export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): R
           ))}
         </View>
         {isOffline && <Notice tone="warning" message="Reconnect to sign in." />}
-        <SignInButton
-          disabled={signIn.isPending || isOffline}
+        <Button
+          requiresConnection
+          variant="neutralStrong"
+          leading={<googleIdentity.Logo />}
+          label="Continue with Google"
+          isLoading={signIn.isPending}
           onPress={() => signIn.mutate(undefined, { onSuccess: continueAfterSignIn })}
         />
         <View>
