@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 import type { LabelledAction } from '../types/display';
 
@@ -9,6 +10,7 @@ export function showToast(
   message: string,
   action?: LabelledAction
 ): void {
+  AccessibilityInfo.announceForAccessibility(message);
   Toast.show({
     type,
     text1: message,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useSignAgreement } from '../../hooks/useAgreement';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Agreement } from '../../types/api';
@@ -25,8 +26,13 @@ interface SigningFormProps {
 export function SigningForm({ agreement }: SigningFormProps): ReactNode {
   const signing = useSignAgreement(agreement.id);
   const form = useForm({ defaultValues: { signName: '', consent: false } });
-  const { errors, isDirty } = form.formState;
   const isTenant = agreement.role === 'tenant';
+
+  /** The checkbox starts below the fold on a small phone, and is behind the keyboard after typing. */
+  function revealConsentError(): void {
+    if (form.getValues('signName') === '') form.setFocus('signName');
+    else Keyboard.dismiss();
+  }
 
   const submitForm = form.handleSubmit(
     ({ signName }) =>
@@ -34,8 +40,7 @@ export function SigningForm({ agreement }: SigningFormProps): ReactNode {
         { signName, consent: true },
         { onError: (error) => showFieldErrors(form, error) }
       ),
-    // On a small phone the fields start below the fold. Focus scrolls them and their error into view.
-    () => form.setFocus('signName')
+    revealConsentError
   );
 
   return (
@@ -63,19 +68,15 @@ export function SigningForm({ agreement }: SigningFormProps): ReactNode {
             control={form.control}
             name="consent"
             rules={{ required: 'Tick the box to agree to the terms.' }}
-            render={({ field }) => (
+            render={({ field, fieldState }) => (
               <Checkbox
                 label="I have read the terms and agree that my typed name is my signature."
                 isChecked={field.value}
                 onChange={field.onChange}
+                error={fieldState.error?.message}
               />
             )}
           />
-          {errors.consent && (
-            <AppText role="alert" variant="caption" color="danger">
-              {errors.consent.message}
-            </AppText>
-          )}
           <Notice
             message={`You can download the PDF after ${isTenant ? 'the owner signs' : 'you sign'}.`}
           />
@@ -92,7 +93,7 @@ export function SigningForm({ agreement }: SigningFormProps): ReactNode {
           className="flex-1"
         />
       </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={isDirty} />
+      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import type { LabelledAction } from '../../types/display';
 import { AppText, Icon, TextLink } from '../common';
 
@@ -17,13 +18,13 @@ function ToastCard({
   props: { action },
 }: ToastConfigParams<{ action?: LabelledAction }>): ReactNode {
   const { shadows } = useAppearance();
+  const keyboardHeight = useKeyboardHeight();
   if (!isVisible) return null;
 
   return (
     <View
       role="alert"
-      aria-live="polite"
-      style={{ boxShadow: shadows.overlay }}
+      style={{ boxShadow: shadows.overlay, marginBottom: keyboardHeight }}
       className="mx-4 min-h-[52px] flex-row items-center gap-3 self-stretch rounded-card border border-border-strong bg-inverse px-4 py-3">
       <Icon name={type === 'error' ? 'alert-circle' : 'checkmark-circle'} color="onInverse" />
       <AppText variant="label" color="onInverse" className="flex-1">
@@ -54,6 +55,8 @@ export function ToastHost(): ReactNode {
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
+      // The library avoids the keyboard on iOS only. `ToastCard` does it on both platforms.
+      avoidKeyboard={false}
       bottomOffset={insets.bottom + BOTTOM_CLEARANCE}
     />
   );

@@ -8,23 +8,32 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  error?: string;
 }
 
-export function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactNode {
-  const boxClassName = isChecked ? 'bg-primary' : 'border-[1.5px] border-border-strong bg-surface';
+export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps): ReactNode {
+  const borderClassName = error ? 'border-danger' : 'border-border-strong';
+  const boxClassName = isChecked ? 'bg-primary' : `border-[1.5px] bg-surface ${borderClassName}`;
 
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      onPress={() => onChange(!isChecked)}
-      className="min-h-11 flex-row items-center gap-3">
-      <View className={`h-6 w-6 items-center justify-center rounded-tag ${boxClassName}`}>
-        {isChecked && <Icon name="checkmark" size={18} color="onAction" />}
-      </View>
-      <AppText variant="label" weight="semibold" className="flex-1">
-        {label}
-      </AppText>
-    </Touchable>
+    <View>
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        onPress={() => onChange(!isChecked)}
+        className="min-h-11 flex-row items-center gap-3">
+        <View className={`h-6 w-6 items-center justify-center rounded-tag ${boxClassName}`}>
+          {isChecked && <Icon name="checkmark" size={18} color="onAction" />}
+        </View>
+        <AppText variant="label" weight="semibold" className="flex-1">
+          {label}
+        </AppText>
+      </Touchable>
+      {error !== undefined && (
+        <AppText role="alert" variant="caption" color="danger" className="pl-9">
+          {error}
+        </AppText>
+      )}
+    </View>
   );
 }

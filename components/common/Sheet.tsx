@@ -7,11 +7,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHEET_DURATION_MS } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -36,7 +36,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 function SheetBody({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
 
   return (
     <View

@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import type { Agreement } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildAgreement } from '../../support/records/bookings';
@@ -20,6 +21,16 @@ it('sends no signature without consent', async () => {
 
   expect(await screen.findByText('Tick the box to agree to the terms.')).toBeOnTheScreen();
   expect(fakeApi.getRequests('post', '/agreements/agreement-1/sign')).toEqual([]);
+});
+
+it('closes the keyboard that covers the missing consent', async () => {
+  await openAgreement();
+  fireEvent.changeText(screen.getByLabelText('Type your full name'), 'Ananya Rao');
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await pressButton('Sign');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
 
 it("shows the server's message below the name", async () => {
