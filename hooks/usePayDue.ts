@@ -29,7 +29,7 @@ async function getPaymentOutcome(
   const payment = await request.catch(() => undefined);
 
   if (payment?.voidedAt && (isSuccess || payment.refunds.length > 0)) return 'refunding';
-  if (payment?.status === 'paid') return 'paid';
+  if (payment?.status === 'paid' || payment?.status === 'processing') return payment.status;
   return isSuccess ? 'processing' : checkout.type;
 }
 

@@ -49,6 +49,15 @@ it('leaves a due payable when the checkout was closed without an attempt', async
   expect(response.body).toMatchObject({ status: 'due', canPay: true });
 });
 
+it('marks a due processing when the bank has authorized a rejected checkout', async () => {
+  const { tenant, dueId, orderId } = await createTokenOrder();
+  await attemptPayment(orderId, 'authorized');
+
+  const response = await tenant.api.post(`/payments/${dueId}/reconcile`);
+
+  expect(response.body).toMatchObject({ status: 'processing', canPay: false });
+});
+
 it('does not report a failure that a later attempt has replaced', async () => {
   const { tenant, dueId, orderId } = await createTokenOrder();
   await attemptPayment(orderId, 'failed');

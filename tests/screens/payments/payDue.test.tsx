@@ -63,6 +63,15 @@ it.each(['cancelled', 'failed'] as const)(
   }
 );
 
+it('tells the tenant not to pay again when the bank has authorized a failed checkout', async () => {
+  await renderDue({ type: 'failed' });
+  fakeApi.setResponse('post', '/payments/{id}/reconcile', buildPayment({ status: 'processing' }));
+
+  await pressButton('Pay ₹20,000');
+
+  expect(await screen.findByText(/Please do not pay again/)).toBeOnTheScreen();
+});
+
 it('lets the tenant try again after a failed checkout', async () => {
   await renderDue({ type: 'failed' });
 

@@ -142,6 +142,8 @@ export async function reconcilePayment(
   paymentId: string
 ): Promise<PaymentDetail> {
   const { due } = await getOwnDue(context.db, payer, paymentId);
-  await reconcileDue(context, due);
+  const attempts = await reconcileDue(context, due);
+  // The money of an authorized attempt has left the account, and Razorpay accepts no other attempt.
+  if (attempts.some(({ status }) => status === 'authorized')) await markProcessing(context, due.id);
   return getPayment(context, payer, due.id);
 }

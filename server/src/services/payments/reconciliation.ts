@@ -1,5 +1,6 @@
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getNextReconciliationTime, getUnpaidStatus } from '../../domain/payments.js';
+import type { GatewayPayment } from '../../integrations/razorpay/entities.js';
 import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
 import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { ServiceContext } from '../context.js';
@@ -19,9 +20,12 @@ function finishReconciliation({ db, clock }: ServiceContext, paymentId: string):
   });
 }
 
-/** Settles every attempt that the gateway has for the order of `due`. */
-export async function reconcileDue(context: ServiceContext, due: PaymentRow): Promise<void> {
-  if (due.gatewayOrderId === null) return;
+/** Settles and returns every attempt that the gateway has for the order of `due`. */
+export async function reconcileDue(
+  context: ServiceContext,
+  due: PaymentRow
+): Promise<GatewayPayment[]> {
+  if (due.gatewayOrderId === null) return [];
 
   const attempts = await context.paymentGateway.fetchOrderPayments(due.gatewayOrderId);
   // Captures go first, so that the tenant is not told of a failure that a retry has made good.
@@ -30,6 +34,7 @@ export async function reconcileDue(context: ServiceContext, due: PaymentRow): Pr
   for (const attempt of [...captures, ...failures]) await settleAttempt(context, attempt);
 
   await finishReconciliation(context, due.id);
+  return attempts;
 }
 
 /** Rejects with a GatewayError if the gateway cannot say whether an open due was paid. */
