@@ -37,7 +37,7 @@ export async function startDevRuntime(
     standIns,
     async close() {
       await standIns.close();
-      await db.$client.end();
+      await db.close();
     },
   };
 }

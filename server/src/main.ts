@@ -22,8 +22,9 @@ await runEntryPoint(async () => {
   const server = await startHttpServer(createApp(context, config), config.port, config.host);
   logger.info({ port: server.port }, 'Server listening');
 
-  await waitForShutdownSignal();
+  // A worker that fails ends the process. Otherwise no booking would expire and no refund be sent.
+  await Promise.race([waitForShutdownSignal(), worker.promise]);
   logger.info('Server shutting down');
   await Promise.all([server.close(), worker.stop()]);
-  await db.$client.end();
+  await db.close();
 });

@@ -22,6 +22,6 @@ await runEntryPoint(async () => {
   }
 
   await grantRole({ db, clock: systemClock }, { adminId: null, userId: user.id, role: 'admin' });
-  await db.$client.end();
+  await db.close();
   console.log(`${user.email} is an admin.`);
 });

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
@@ -8,9 +9,14 @@ export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
 /** The first parameter of a query function that works inside and outside a transaction. */
 export type Queryable = Database | Transaction;
 
+type ClosableDatabase = Database & {
+  /** Resolves when every connection has closed. */
+  close(): Promise<void>;
+};
+
 const CONNECTION_TIMEOUT_MS = 15_000;
 
-export function openDatabase(url: string, poolSize: number, logger: Logger): Database {
+export function openDatabase(url: string, poolSize: number, logger: Logger): ClosableDatabase {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -24,7 +30,17 @@ export function openDatabase(url: string, poolSize: number, logger: Logger): Dat
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
 
-  return drizzle({ client: pool, casing: 'snake_case' });
+  let connectionCount = 0;
+  pool.on('connect', () => (connectionCount += 1));
+  pool.on('remove', () => (connectionCount -= 1));
+
+  async function close(): Promise<void> {
+    // `pool.end` resolves once it has asked each client to disconnect. `remove` follows the disconnect.
+    await pool.end();
+    while (connectionCount > 0) await once(pool, 'remove');
+  }
+
+  return Object.assign(drizzle({ client: pool, casing: 'snake_case' }), { close });
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */
