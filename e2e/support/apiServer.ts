@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -7,49 +7,51 @@ export const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 const LISTENING_PATTERN = /^Chaabi API listening on (\S+)$/;
 
-function getCommandOptions() {
-  return {
+export interface ServerProcess {
+  /** Replaces the running server with one on a new clone of the template, and returns its address. */
+  serveClone(): Promise<string>;
+  stop(): Promise<void>;
+}
+
+/** Starts a command of server/dev/commands. `exit` rejects unless the command succeeds. */
+function spawnCommand(commandName: string) {
+  const child = spawn(process.execPath, ['--import', 'tsx', `dev/commands/${commandName}.ts`], {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, DATABASE_URL: process.env.E2E_TEMPLATE_DATABASE_URL },
-  };
+    stdio: ['pipe', 'pipe', 'inherit'],
+  });
+  const exit = once(child, 'exit').then(([exitCode]) => {
+    if (exitCode !== 0) throw new Error(`${commandName} exited with code ${exitCode}`);
+  });
+  return { input: child.stdin, output: createInterface(child.stdout), exit };
 }
 
-function getCommandArguments(commandName: string) {
-  return ['--import', 'tsx', `dev/commands/${commandName}.ts`];
-}
-
-/** Runs a command of server/dev/commands on the seeded template database. */
+/** Runs a command on the seeded template database. */
 export function runTemplateCommand(commandName: 'prepareDatabase' | 'dropDatabase') {
-  execFileSync(process.execPath, getCommandArguments(commandName), {
-    ...getCommandOptions(),
-    stdio: 'inherit',
-  });
+  const { output, exit } = spawnCommand(commandName);
+  output.on('line', console.log);
+  return exit;
 }
 
-/** Starts the real server on its own clone of the template database. */
-export async function startApiServer() {
-  const child = spawn(process.execPath, getCommandArguments('serveDatabaseClone'), {
-    ...getCommandOptions(),
-    stdio: ['ignore', 'pipe', 'inherit'],
-  });
-  const exit = once(child, 'exit');
-
-  const url = await new Promise<string>((resolve, reject) => {
-    void exit.then(([exitCode]) =>
-      reject(new Error(`The API server exited with code ${exitCode}`))
-    );
-    createInterface(child.stdout).on('line', (line) => {
-      const match = LISTENING_PATTERN.exec(line);
-      if (match) resolve(match[1]);
-      else console.log(line);
-    });
+export function startServerProcess(): ServerProcess {
+  const { input, output, exit } = spawnCommand('serveDatabaseClones');
+  let onListening: ((url: string) => void) | undefined;
+  output.on('line', (line) => {
+    const match = LISTENING_PATTERN.exec(line);
+    if (match) onListening?.(match[1]);
+    else console.log(line);
   });
 
   return {
-    url,
-    async stop() {
-      child.kill();
-      await exit;
+    serveClone: () =>
+      new Promise((resolve, reject) => {
+        onListening = resolve;
+        exit.catch(reject);
+        input.write(`${process.env.E2E_TEMPLATE_DATABASE_URL}\n`);
+      }),
+    stop() {
+      input.end();
+      return exit;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { createTestApi, type SignedInApiClient, type TestApi } from './apiClient';
-import { startApiServer } from './apiServer';
+import { startServerProcess, type ServerProcess } from './apiServer';
 
 export const HSR_LAYOUT_POSITION = { latitude: 12.9116, longitude: 77.6389 };
 
@@ -14,17 +14,27 @@ interface Fixtures {
   signInAs: (email: string) => Promise<SignedInApiClient>;
 }
 
+interface WorkerFixtures {
+  serverProcess: ServerProcess;
+}
+
 /** By default the app is a fresh install in Bengaluru with location granted. */
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
   baseURL: async ({}, provide) => provide(process.env.E2E_APP_URL),
   geolocation: HSR_LAYOUT_POSITION,
   permissions: ['geolocation'],
 
-  api: async ({}, provide) => {
-    const server = await startApiServer();
-    await provide(createTestApi(server.url));
-    await server.stop();
-  },
+  serverProcess: [
+    async ({}, provide) => {
+      const serverProcess = startServerProcess();
+      await provide(serverProcess);
+      await serverProcess.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  api: async ({ serverProcess }, provide) =>
+    provide(createTestApi(await serverProcess.serveClone())),
 
   page: async ({ api, page }, provide) => {
     const uncaughtErrors: Error[] = [];

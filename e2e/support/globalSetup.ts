@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { promisify } from 'node:util';
 import express from 'express';
 import { runTemplateCommand, SERVER_DIRECTORY } from './apiServer';
 
@@ -11,7 +12,7 @@ const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 
 /** Exports the browser preview, serves it until the process exits, and returns its address. */
 async function serveBrowserPreview() {
-  execFileSync(
+  await promisify(execFile)(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', 'dev'],
     {
@@ -31,13 +32,16 @@ async function serveBrowserPreview() {
 
 /** Set E2E_APP_URL to the address of a running browser preview to skip the export. */
 export default async function prepareTestRun() {
-  process.env.E2E_APP_URL ??= await serveBrowserPreview();
-
   process.loadEnvFile(path.join(SERVER_DIRECTORY, '.env.development'));
   const templateUrl = new URL(String(process.env.DATABASE_URL));
   templateUrl.pathname = `/chaabi_e2e_${randomBytes(4).toString('hex')}`;
   process.env.E2E_TEMPLATE_DATABASE_URL = templateUrl.href;
-  runTemplateCommand('prepareDatabase');
+
+  const [appUrl] = await Promise.all([
+    process.env.E2E_APP_URL ?? serveBrowserPreview(),
+    runTemplateCommand('prepareDatabase'),
+  ]);
+  process.env.E2E_APP_URL = appUrl;
 
   return () => runTemplateCommand('dropDatabase');
 }

@@ -1,5 +1,9 @@
-import { runEntryPoint } from '../src/process.js';
+import { runEntryPoint, waitForShutdownSignal } from '../src/process.js';
 import { readDevConfig } from './devConfig.js';
-import { runDevServer } from './devServer.js';
+import { startDevServer } from './devServer.js';
 
-await runEntryPoint(() => runDevServer(readDevConfig(process.env)));
+await runEntryPoint(async () => {
+  const server = await startDevServer(readDevConfig(process.env));
+  await waitForShutdownSignal();
+  await server.close();
+});

@@ -1,5 +1,5 @@
 import { runEntryPoint } from '../../src/process.js';
 import { readDevConfig } from '../devConfig.js';
-import { deleteDevData } from '../devServer.js';
+import { deleteDevData } from '../devData.js';
 
 await runEntryPoint(() => deleteDevData(readDevConfig(process.env).databaseUrl));
