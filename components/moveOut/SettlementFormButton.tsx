@@ -1,0 +1,73 @@
+import { useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useSettlementWrite } from '../../hooks/useMoveOut';
+import { showFieldErrors } from '../../services/formErrors';
+import type { Settlement } from '../../types/api';
+import { AppText, Button, Notice, Sheet, type ButtonProps } from '../common';
+
+interface SettlementFormButtonProps<Values extends FieldValues> extends Pick<
+  ButtonProps,
+  'label' | 'variant'
+> {
+  bookingId: string;
+  title: string;
+  message: string;
+  submitLabel: string;
+  form: UseFormReturn<Values>;
+  sendValues: (values: Values) => Promise<Settlement>;
+  /** The fields of `form`. */
+  children: ReactNode;
+}
+
+/** A button that opens a sheet with the form for one step of a settlement. */
+export function SettlementFormButton<Values extends FieldValues>({
+  bookingId,
+  title,
+  message,
+  submitLabel,
+  form,
+  sendValues,
+  children,
+  ...buttonProps
+}: SettlementFormButtonProps<Values>): ReactNode {
+  const { isOffline } = useConnectivity();
+  const [isOpen, setIsOpen] = useState(false);
+  const write = useSettlementWrite(bookingId, (_bookingId, values: Values) => sendValues(values));
+  const closeSheet = (): void => setIsOpen(false);
+
+  const submitForm = form.handleSubmit((values) =>
+    write.mutate(values, {
+      onSuccess: closeSheet,
+      onError: (error) => showFieldErrors(form, error),
+    })
+  );
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        requiresConnection
+        onPress={() => setIsOpen(true)}
+        className="flex-1"
+      />
+      <Sheet
+        isOpen={isOpen}
+        title={title}
+        onClose={closeSheet}
+        footer={
+          <Button
+            requiresConnection
+            label={submitLabel}
+            isLoading={write.isPending}
+            onPress={submitForm}
+            className="flex-1"
+          />
+        }>
+        <AppText color="textSecondary">{message}</AppText>
+        {children}
+        {isOffline && <Notice tone="warning" message="Reconnect to continue." />}
+      </Sheet>
+    </>
+  );
+}
