@@ -59,6 +59,11 @@ export function buildLegalNotice(leaseMonths: number, state: string): string {
     : `${rule}.`;
 }
 
+/** Delhi is both a city and a state. */
+function describePremises({ premises, state }: LeaseTerms): string {
+  return premises.endsWith(state) ? `${premises}.` : `${premises}, ${state}.`;
+}
+
 function describeTerm({ moveIn, leaseMonths }: Lease): string {
   const endDate = getLeaseEndDate(moveIn, leaseMonths);
   return `${leaseMonths} months, from ${formatDate(moveIn, LONG_DATE_PATTERN)} to ${formatDate(endDate, LONG_DATE_PATTERN)}.`;
@@ -94,7 +99,7 @@ export const KEY_CLAUSE_TITLES = ['Premises', 'Term', 'Rent', 'Deposit'];
 export function buildClauses(terms: LeaseTerms): Clause[] {
   const textsByTitle = {
     Parties: `This rental agreement is between ${terms.ownerName} (the Owner) and ${terms.tenantName} (the Tenant). Chaabi is not a party to it and charges no brokerage.`,
-    Premises: `${terms.premises}, ${terms.state}.`,
+    Premises: describePremises(terms),
     Term: describeTerm(terms),
     Rent: describeRent(terms),
     Deposit: describeDeposit(terms),

@@ -85,3 +85,9 @@ it('appends no locality to an address that already reaches the city', () => {
     formatFullAddress('302, HSR Layout, Bengaluru 560102', 'HSR Layout, Sector 2', 'Bengaluru')
   ).toBe('302, HSR Layout, Bengaluru 560102');
 });
+
+it('names Delhi once in the premises', () => {
+  const text = buildTermsText({ premises: '12, Saket, Delhi', state: 'Delhi' });
+
+  expect(text).toContain('12, Saket, Delhi.');
+});
