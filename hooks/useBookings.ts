@@ -10,10 +10,12 @@ import {
   getBooking,
   listBookings,
   listNextSteps,
+  searchBookings,
   type BookingListQuery,
 } from '../services/bookings';
 import { FORM_MUTATION_META } from '../services/formErrors';
 import type { Booking, BookingParty, BookingSummary, NextStep } from '../types/api';
+import { useDebouncedValue } from './useDebouncedValue';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -26,6 +28,15 @@ export function useBookingList(
   return usePagedQuery({
     queryKey: ['bookings', 'list', filter],
     fetchPage: (cursor, signal) => listBookings({ ...filter, cursor }, signal),
+  });
+}
+
+export function useBookingSearch(searchText: string): PagedQuery<BookingSummary> {
+  const q = useDebouncedValue(searchText.trim());
+  return usePagedQuery({
+    queryKey: ['admin', 'bookings', q],
+    fetchPage: (cursor, signal) => searchBookings({ q, cursor }, signal),
+    keepsPreviousItems: true,
   });
 }
 

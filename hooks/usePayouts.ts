@@ -1,6 +1,5 @@
 import {
   useMutation,
-  useQuery,
   useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
@@ -29,13 +28,14 @@ import type {
   PayoutSummary,
 } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
+import { useScreenQuery } from './useScreenQuery';
 
 const SUMMARY_QUERY_KEY = ['payouts', 'summary'];
 
 type PayoutMutation<Input> = UseMutationResult<PayoutDetail, Error, Input>;
 
 export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
-  return useQuery({ queryKey: SUMMARY_QUERY_KEY, queryFn: getPayoutSummary });
+  return useScreenQuery({ queryKey: SUMMARY_QUERY_KEY, queryFn: getPayoutSummary });
 }
 
 export function useSavePayoutAccount(): UseMutationResult<
@@ -60,7 +60,7 @@ export function useOwnPayouts(): PagedQuery<Payout> {
 }
 
 export function usePayout(payoutId: string): UseQueryResult<PayoutDetail> {
-  return useQuery({
+  return useScreenQuery({
     queryKey: ['payouts', 'detail', payoutId],
     queryFn: () => getPayout(payoutId),
   });

@@ -31,6 +31,13 @@ export function listBookings(
   return callApi('get', '/bookings', { query, signal });
 }
 
+export function searchBookings(
+  query: ApiQuery<'get', '/admin/bookings'>,
+  signal: AbortSignal
+): Promise<Page<BookingSummary>> {
+  return callApi('get', '/admin/bookings', { query, signal });
+}
+
 export function getBooking(bookingId: string): Promise<Booking> {
   return callApi('get', '/bookings/{id}', { params: { id: bookingId } });
 }

@@ -36,7 +36,7 @@ function StartPayoutDialog({ payoutId, owner, onClose }: StartPayoutDialogProps)
       title={`Pay ${formatRupees(owner.payablePaise)} to ${owner.ownerName}?`}
       message="This fixes the amount and the account. You then make the bank transfer and record its UTR."
       confirmButton={{
-        label: 'Start payout',
+        label: 'Yes, start',
         requiresConnection: true,
         isLoading: payoutStart.isPending,
         onPress: startPayout,
