@@ -19,7 +19,10 @@ interface CancelBookingSheetProps {
   onClose: () => void;
 }
 
-function describeRefund({ paidPaise, role }: Booking): string {
+function describeRefund({ paidPaise, payments, role }: Booking): string {
+  if (payments.some(({ status }) => status === 'processing')) {
+    return 'Everything paid is refunded in full, including the payment that we are still confirming.';
+  }
   if (paidPaise === 0) return 'Nothing has been paid yet, and cancelling is free.';
   const amount = formatRupees(paidPaise);
   return role === 'tenant'

@@ -58,3 +58,11 @@ it("opens the agreement from Home's next step", async () => {
 
   expect(await screen.findByLabelText('Type your full name')).toBeOnTheScreen();
 });
+
+it('promises the refund of a processing payment before a cancellation', async () => {
+  await openBooking({ payments: [buildPayment({ status: 'processing' })] });
+
+  await pressButton('Cancel booking');
+
+  expect(await screen.findByText(/including the payment that we are still/)).toBeOnTheScreen();
+});
