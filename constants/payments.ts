@@ -16,6 +16,12 @@ export const PAYMENT_STATUS_APPEARANCES: Record<PaymentStatus, Required<StatusAp
   overdue: { label: 'Overdue', tone: 'danger', icon: 'alert-circle' },
 };
 
+export const SPLIT_DEPOSIT_APPEARANCE: Required<StatusAppearance> = {
+  label: 'Split into installments',
+  tone: 'muted',
+  icon: 'layers',
+};
+
 export const VOIDED_PAYMENT_APPEARANCE: Required<StatusAppearance> = {
   label: 'No longer due',
   tone: 'muted',

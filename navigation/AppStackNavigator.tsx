@@ -27,6 +27,10 @@ import { BookingProgressScreen } from '../screens/booking/BookingProgressScreen'
 import { BookingsScreen } from '../screens/booking/BookingsScreen';
 import { NewBookingScreen } from '../screens/booking/NewBookingScreen';
 import { GuideTasksScreen } from '../screens/guide/GuideTasksScreen';
+import { MeterReadingsScreen } from '../screens/moveIn/MeterReadingsScreen';
+import { MoveInCommentsScreen } from '../screens/moveIn/MoveInCommentsScreen';
+import { MoveInRecordScreen } from '../screens/moveIn/MoveInRecordScreen';
+import { MoveInRoomScreen } from '../screens/moveIn/MoveInRoomScreen';
 import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
 import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
@@ -68,6 +72,10 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="PaymentList" component={PaymentListScreen} />
         <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
         <Stack.Screen name="RentSchedule" component={RentScheduleScreen} />
+        <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
+        <Stack.Screen name="MoveInComments" component={MoveInCommentsScreen} />
+        <Stack.Screen name="MoveInRecord" component={MoveInRecordScreen} />
+        <Stack.Screen name="MoveInRoom" component={MoveInRoomScreen} />
         <Stack.Screen name="ListingWizard" component={ListingWizardScreen} />
         <Stack.Screen name="PropertyDashboard" component={PropertyDashboardScreen} />
         <Stack.Screen name="VisitBooking" component={VisitBookingScreen} />

@@ -36,7 +36,7 @@ function serializeQuery(query: Record<string, unknown>): string {
     .join('&');
 }
 
-function getAuthorizationHeader(): string | undefined {
+export function getAuthorizationHeader(): string | undefined {
   const token = sessionHandlers?.getToken();
   return token ? `Bearer ${token}` : undefined;
 }

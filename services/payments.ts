@@ -7,6 +7,7 @@ import type {
   PaymentOrder,
   PaymentSummary,
   PaymentType,
+  RentReceiptYear,
 } from '../types/api';
 import type { DownloadRequest } from './downloads';
 import { callApi } from './httpClient';
@@ -36,6 +37,18 @@ export function confirmPayment(id: string, result: CheckoutResult): Promise<Paym
 
 export function reconcilePayment(id: string): Promise<PaymentDetail> {
   return callApi('post', '/payments/{id}/reconcile', { params: { id } });
+}
+
+export function splitDeposit(id: string): Promise<PaymentDetail> {
+  return callApi('post', '/payments/{id}/split', { params: { id } });
+}
+
+export function getRentReceiptsDownload({ year, label }: RentReceiptYear): DownloadRequest {
+  return {
+    path: `/rent-receipts/${year}`,
+    fileName: `chaabi-rent-receipts-${label}.pdf`,
+    mimeType: 'application/pdf',
+  };
 }
 
 export function getReceiptDownload({ id, receiptNumber }: PaymentDetail): DownloadRequest {

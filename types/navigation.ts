@@ -75,6 +75,10 @@ export type PrivateParamList = AdminParamList & {
   PaymentList: { view: PaymentView; type?: PaymentType };
   PaymentReceipt: { paymentId: string };
   RentSchedule: { bookingId: string };
+  MoveInRecord: { bookingId: string };
+  MoveInRoom: { bookingId: string; roomId: string };
+  MeterReadings: { bookingId: string };
+  MoveInComments: { bookingId: string };
   Notifications: undefined;
   NotificationSettings: undefined;
   Support: undefined;

@@ -40,6 +40,12 @@ function describeDue(
 
 function describeDeposit(step: TimelineStep, booking: Booking): string {
   if (booking.depositPaise === 0) return 'This home has no deposit';
+  const installments = booking.payments.filter((due) => due.installmentNumber !== null);
+  if (installments.length > 0 && step.completedAt === null) {
+    const paidCount = installments.filter((due) => due.status === 'paid').length;
+    const nextDate = formatDate(step.dueDate ?? booking.moveIn, 'd MMM');
+    return `${paidCount} of ${installments.length} installments paid\nNext due by ${nextDate}`;
+  }
   if (step.dueDate !== null || step.amountPaise === 0) return describeDue(step, booking);
   return `${formatRupees(booking.depositPaise)} less the token`;
 }

@@ -8,6 +8,7 @@ const ROUTES_BY_TARGET_TYPE: Record<NotificationTargetType, (targetId: string) =
   agreement: (agreementId) => ({ name: 'Agreement', params: { agreementId } }),
   payment: (paymentId) => ({ name: 'PaymentReceipt', params: { paymentId } }),
   property: (propertyId) => ({ name: 'PropertyDashboard', params: { propertyId } }),
+  move_in_record: (bookingId) => ({ name: 'MoveInRecord', params: { bookingId } }),
   ticket: (ticketId) => ({ name: 'TicketThread', params: { ticketId } }),
 };
 

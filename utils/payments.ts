@@ -1,6 +1,7 @@
 import {
   PAYMENT_STATUS_APPEARANCES,
   REFUND_STATUS_APPEARANCES,
+  SPLIT_DEPOSIT_APPEARANCE,
   VOIDED_PAYMENT_APPEARANCE,
 } from '../constants/payments';
 import type { Payment } from '../types/api';
@@ -41,10 +42,12 @@ export function getPaymentAppearance({
   status,
   voidedAt,
   refunds,
+  isSplit,
 }: Payment): Required<StatusAppearance> {
   if (voidedAt === null) return PAYMENT_STATUS_APPEARANCES[status];
   const refund = refunds.find(({ processedAt }) => processedAt === null) ?? refunds[0];
-  return refund ? REFUND_STATUS_APPEARANCES[refund.status] : VOIDED_PAYMENT_APPEARANCE;
+  if (refund) return REFUND_STATUS_APPEARANCES[refund.status];
+  return isSplit ? SPLIT_DEPOSIT_APPEARANCE : VOIDED_PAYMENT_APPEARANCE;
 }
 
 /** Says how soon an open due is, or how late. */

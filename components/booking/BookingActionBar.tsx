@@ -10,6 +10,11 @@ interface BookingActionBarProps {
   booking: Booking;
 }
 
+function getDueName({ type, label, installmentNumber }: NonNullable<Booking['nextDue']>): string {
+  if (installmentNumber !== null) return 'installment';
+  return type === 'rent' ? label : type;
+}
+
 /** Renders nothing while the next step is not the viewer's. */
 export function BookingActionBar({ booking }: BookingActionBarProps): ReactNode {
   const navigation = useAppNavigation();
@@ -49,7 +54,7 @@ export function BookingActionBar({ booking }: BookingActionBarProps): ReactNode 
     <ActionBar offlineMessage="Reconnect to pay.">
       <Button
         requiresConnection
-        label={`Pay ${nextDue.type === 'rent' ? nextDue.label : nextDue.type} ${formatRupees(nextDue.amountPaise)}`}
+        label={`Pay ${getDueName(nextDue)} ${formatRupees(nextDue.amountPaise)}`}
         isLoading={payingId !== null}
         onPress={() => void payDue(nextDue.id)}
         className="flex-1"

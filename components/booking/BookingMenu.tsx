@@ -32,6 +32,13 @@ export function BookingMenu({ booking }: BookingMenuProps): ReactNode {
             onPress={() => navigation.navigate('RentSchedule', { bookingId })}
           />
         )}
+        {(status === 'active' || status === 'ended') && (
+          <MenuRow
+            icon="clipboard-outline"
+            label="Move-in record"
+            onPress={() => navigation.navigate('MoveInRecord', { bookingId })}
+          />
+        )}
         {moveInReceipts.map(({ id: paymentId, label }) => (
           <MenuRow
             key={paymentId}

@@ -29,6 +29,7 @@ export function BookingTerms({ preview }: BookingTermsProps): ReactNode {
         tone={preview.isRegistrationCompulsory ? 'warning' : undefined}
         message={preview.legalNotice}
       />
+      {preview.tdsNotice !== null && <Notice tone="warning" message={preview.tdsNotice} />}
       <TermsSheet
         isOpen={openSheet === 'terms'}
         homeTitle={preview.title}

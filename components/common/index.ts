@@ -3,6 +3,7 @@ export { AmountField } from './AmountField';
 export { AppText } from './AppText';
 export { Avatar } from './Avatar';
 export { BackButton } from './BackButton';
+export { BrandCard } from './BrandCard';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Checkbox } from './Checkbox';

@@ -8,7 +8,7 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import { AppText, IconButton, Touchable } from '../common';
 import { PhotoPager } from './PhotoPager';
 import { ZoomablePhoto } from './ZoomablePhoto';
-import type { GalleryPhoto } from './galleryPhoto';
+import { getImageProps, type GalleryPhoto } from './galleryPhoto';
 
 interface PhotoViewerProps {
   photos: GalleryPhoto[];
@@ -83,7 +83,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
                   borderColor: photoIndex === index ? colors.inversePrimary : colors.inverse,
                 }}
                 className={`h-12 w-12 overflow-hidden rounded-input border-2 ${photoIndex === index ? '' : 'opacity-60'}`}>
-                <Image source={photo.thumbnailUri ?? photo.uri} style={StyleSheet.absoluteFill} />
+                <Image {...getImageProps(photo, 'thumbnail')} style={StyleSheet.absoluteFill} />
               </Touchable>
             ))}
           </View>

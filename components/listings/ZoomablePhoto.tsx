@@ -9,7 +9,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { GalleryPhoto } from './galleryPhoto';
+import { getImageProps, type GalleryPhoto } from './galleryPhoto';
 
 const MAX_SCALE = 4;
 const DOUBLE_TAP_SCALE = 2.5;
@@ -71,8 +71,8 @@ export function ZoomablePhoto({
       <View collapsable={false} className="flex-1">
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           <Image
-            source={photo.uri}
-            placeholder={photo.thumbnailUri}
+            {...getImageProps(photo, 'full')}
+            placeholder={photo.headers ? { blurhash: photo.blurhash } : photo.thumbnailUri}
             placeholderContentFit="contain"
             contentFit="contain"
             allowDownscaling={false}

@@ -1,11 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getToday } from '../../services/serverClock';
 import type { Payment } from '../../types/api';
 import { formatRupees } from '../../utils/money';
 import { formatPaymentDate, getDueAppearance } from '../../utils/payments';
-import { AppText, Button, GradientFill, HeroSkyline, StatusBadge } from '../common';
+import { AppText, BrandCard, Button, StatusBadge } from '../common';
 import { PayDueButton } from './PayDueButton';
 
 interface NextDueCardProps {
@@ -13,16 +13,6 @@ interface NextDueCardProps {
   payment: Payment | null;
   /** For a tenant with dues on several bookings. */
   showsHome: boolean;
-}
-
-function BrandCard({ children }: PropsWithChildren): ReactNode {
-  return (
-    <View className="min-h-[112px] justify-center overflow-hidden rounded-sheet px-5 py-4">
-      <GradientFill gradient="brand" />
-      <HeroSkyline />
-      {children}
-    </View>
-  );
 }
 
 export function NextDueCard({ payment, showsHome }: NextDueCardProps): ReactNode {

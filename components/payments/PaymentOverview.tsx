@@ -5,9 +5,11 @@ import { usePaymentSummary } from '../../hooks/usePayments';
 import type { PaymentSummary, PaymentType } from '../../types/api';
 import { hasSeveralBookings } from '../../utils/payments';
 import { ChipTabs, ListSkeleton, QueryView } from '../common';
+import { InstallmentOffer } from './InstallmentOffer';
 import { NextDueCard } from './NextDueCard';
 import { OfflinePaymentNotice } from './OfflinePaymentNotice';
 import { PaymentSection } from './PaymentSection';
+import { RentReceiptsSection } from './RentReceiptsSection';
 import { RentScheduleLinks } from './RentScheduleLinks';
 
 interface PaymentSectionsProps {
@@ -18,6 +20,7 @@ interface PaymentSectionsProps {
 function PaymentSections({ summary, type }: PaymentSectionsProps): ReactNode {
   // Without a filter, the first upcoming due is already on the card above.
   const upcoming = type ? summary.upcoming : summary.upcoming.slice(1);
+  const includesRent = type === undefined || type === 'rent';
 
   return (
     <>
@@ -30,6 +33,7 @@ function PaymentSections({ summary, type }: PaymentSectionsProps): ReactNode {
           emptyMessage={`No ${type} is due.`}
         />
       )}
+      {includesRent && <RentReceiptsSection receiptYears={summary.receiptYears} />}
       <PaymentSection
         view="history"
         type={type}
@@ -37,7 +41,7 @@ function PaymentSections({ summary, type }: PaymentSectionsProps): ReactNode {
         totalCount={summary.historyCount}
         emptyMessage="A receipt appears here after each payment."
       />
-      {(type === undefined || type === 'rent') && <RentScheduleLinks leases={summary.leases} />}
+      {includesRent && <RentScheduleLinks leases={summary.leases} />}
     </>
   );
 }
@@ -65,6 +69,7 @@ export function PaymentOverview({ summary }: PaymentOverviewProps): ReactNode {
       <View className="-mb-1 gap-3">
         <NextDueCard payment={summary.nextDue} showsHome={hasSeveralBookings(summary.upcoming)} />
         <OfflinePaymentNotice payments={summary.upcoming} />
+        <InstallmentOffer payments={summary.upcoming} />
         <ChipTabs options={PAYMENT_TYPE_OPTIONS} value={type} onChange={setType} />
       </View>
       {type ? <FilteredSections type={type} /> : <PaymentSections summary={summary} />}

@@ -9,6 +9,7 @@ interface PaymentStateNoticeProps {
 
 function getStateMessage(payment: PaymentDetail): string | null {
   const { status, isPayer, failureReason } = payment;
+  if (payment.isSplit) return 'This deposit was split. Its installments are on the booking.';
   if (payment.voidedAt !== null) {
     return payment.refunds.length === 0 ? 'There is nothing to pay on this any more.' : null;
   }

@@ -9,6 +9,10 @@ export const ACCOUNTS = {
   formerTenant: 'karthik@example.com',
   owner: 'meera@example.com',
   newOwner: 'farah@example.com',
+  installmentTenant: 'ishita@example.com',
+  moveInTenant: 'yash@example.com',
+  hraTenant: 'ritika@example.com',
+  reviewingOwner: 'harish@example.com',
   guide: 'suresh@example.com',
   admin: 'priya@example.com',
 };

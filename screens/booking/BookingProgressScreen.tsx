@@ -9,6 +9,7 @@ import { CancellationCard } from '../../components/booking/CancellationCard';
 import { RentProgressSection } from '../../components/booking/RentProgressSection';
 import { TokenCountdown } from '../../components/booking/TokenCountdown';
 import { QueryView, Screen, ScreenHeader, ScrollContent, Section } from '../../components/common';
+import { InstallmentOffer } from '../../components/payments/InstallmentOffer';
 import { RefundStatusCard } from '../../components/payments/RefundStatusCard';
 import { useBooking } from '../../hooks/useBookings';
 import { isAccessLost } from '../../services/errors';
@@ -29,6 +30,7 @@ function BookingSections({ booking }: BookingSectionsProps): ReactNode {
       <BookedHomeCard booking={booking} />
       {status === 'pending_token' && expiresAt !== null && <TokenCountdown expiresAt={expiresAt} />}
       {cancellation && <CancellationCard cancellation={cancellation} viewerRole={booking.role} />}
+      <InstallmentOffer payments={booking.payments} />
       {refunds.length > 0 && (
         <Section title={refunds.length === 1 ? 'Refund' : 'Refunds'}>
           {refunds.map((refund) => (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { QueryView, Screen, ScreenHeader, ScrollContent } from '../../components/common';
+import { InstallmentOffer } from '../../components/payments/InstallmentOffer';
 import { PaymentActionBar } from '../../components/payments/PaymentActionBar';
 import { PaymentLinks } from '../../components/payments/PaymentLinks';
 import { PaymentStateNotice } from '../../components/payments/PaymentStateNotice';
@@ -24,6 +25,7 @@ export function PaymentReceiptScreen({ route }: AppScreenProps<'PaymentReceipt'>
               {payment.refunds.map((refund) => (
                 <RefundStatusCard key={refund.id} refund={refund} />
               ))}
+              <InstallmentOffer payments={[payment]} />
               <ReceiptCard payment={payment} />
               <PaymentLinks payment={payment} />
             </ScrollContent>

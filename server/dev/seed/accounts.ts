@@ -92,6 +92,34 @@ export const TEST_ACCOUNTS = {
     roles: DEFAULT_ROLES,
     description: 'Owner who has yet to add a bank account',
   },
+  installmentTenant: {
+    email: 'ishita@example.com',
+    name: 'Ishita Ghosh',
+    phone: '+919123456741',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with a large deposit to split',
+  },
+  moveInTenant: {
+    email: 'yash@example.com',
+    name: 'Yash Kamath',
+    phone: '+919123456742',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with a move-in record to finish',
+  },
+  hraTenant: {
+    email: 'ritika@example.com',
+    name: 'Ritika Sen',
+    phone: '+919123456743',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant whose HRA receipts lack the owner’s PAN',
+  },
+  reviewingOwner: {
+    email: 'harish@example.com',
+    name: 'Harish Shetty',
+    phone: '+919123456744',
+    roles: DEFAULT_ROLES,
+    description: 'Owner with a move-in record to review',
+  },
 } satisfies Record<string, TestAccount>;
 
 /** Creates the account's user if it is missing, and returns it. */

@@ -2,6 +2,7 @@ import type { DevRuntime } from '../devRuntime.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
+import { seedNewTenancies } from './newTenancies.js';
 import { markOldNotificationsRead } from './notifications.js';
 import { seedOwnerIncome } from './ownerIncome.js';
 import { seedPayoutAccount, seedPayouts } from './payouts.js';
@@ -27,6 +28,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
+  await seedNewTenancies(seed);
   await seedPayouts(seed);
   await markOldNotificationsRead(seed);
 }

@@ -130,7 +130,15 @@ export const bookingSummarySchema = z
     overduePaise: paiseSchema,
     paidRentCount: z.int(),
     nextDue: paymentSchema
-      .pick({ id: true, type: true, label: true, amountPaise: true, dueDate: true, status: true })
+      .pick({
+        id: true,
+        type: true,
+        label: true,
+        installmentNumber: true,
+        amountPaise: true,
+        dueDate: true,
+        status: true,
+      })
       .nullable(),
     expiresAt: instantSchema.nullable().describe('The deadline of the current step'),
     createdAt: instantSchema,

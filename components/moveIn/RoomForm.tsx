@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { ROOM_CONDITIONS } from '../../constants/moveIn';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useRoomFindings } from '../../hooks/useRoomFindings';
+import { useRoomUploads } from '../../hooks/useRoomUploads';
+import type { MoveInRecord, MoveInRoom } from '../../types/api';
+import { getKeys } from '../../utils/arrays';
+import { ActionBar, AppText, Button, ScrollContent, TextField, UnsavedInputGuard } from '../common';
+import { ChoiceField } from '../wizard/ChoiceField';
+import { RoomPhotoEditor } from './RoomPhotoEditor';
+
+const CONDITION_OPTIONS = getKeys(ROOM_CONDITIONS).map((value) => ({
+  value,
+  label: ROOM_CONDITIONS[value].label,
+}));
+
+const SAVE_STATE_HINTS = {
+  saved: 'Saved as you type.',
+  saving: 'Saving…',
+  unsaved: 'Not saved yet.',
+};
+
+interface RoomFormProps {
+  record: MoveInRecord;
+  room: MoveInRoom;
+}
+
+export function RoomForm({ record, room }: RoomFormProps): ReactNode {
+  const { bookingId } = record;
+  const navigation = useAppNavigation();
+  const { findings, changeFindings, saveFindings, saveState } = useRoomFindings(bookingId, room);
+  const uploads = useRoomUploads(bookingId, room);
+  const [isFinishing, setIsFinishing] = useState(false);
+  const hasPendingPhotos = uploads.pendingPhotos.length > 0;
+  const hasFailedPhotos = uploads.pendingPhotos.some(({ hasFailed }) => hasFailed);
+
+  async function finishRoom(): Promise<void> {
+    setIsFinishing(true);
+    const isSaved = await saveFindings();
+    setIsFinishing(false);
+    if (isSaved) navigation.popTo('MoveInRecord', { bookingId });
+  }
+
+  return (
+    <>
+      <ScrollContent>
+        <ChoiceField
+          label="Condition"
+          options={CONDITION_OPTIONS}
+          value={findings.condition}
+          onChange={(condition) => changeFindings({ condition })}
+        />
+        <TextField
+          multiline
+          label="Notes"
+          placeholder="Marks, cracks, leaks, and anything that does not work"
+          hint={SAVE_STATE_HINTS[saveState]}
+          maxLength={record.maxTextLength}
+          value={findings.notes}
+          onChangeText={(notes) => changeFindings({ notes })}
+        />
+        <RoomPhotoEditor record={record} room={room} uploads={uploads} />
+      </ScrollContent>
+      <ActionBar
+        offlineMessage="Reconnect to save this room."
+        footnote={
+          hasPendingPhotos && (
+            <AppText variant="caption" color="textSecondary" className="text-center">
+              {hasFailedPhotos ? 'Retry or discard the photos that failed.' : 'Uploading photos…'}
+            </AppText>
+          )
+        }>
+        <Button
+          requiresConnection
+          label="Done"
+          disabled={hasPendingPhotos}
+          isLoading={isFinishing}
+          onPress={finishRoom}
+          className="flex-1"
+        />
+      </ActionBar>
+      <UnsavedInputGuard hasUnsavedInput={saveState !== 'saved' || hasPendingPhotos} />
+    </>
+  );
+}
