@@ -47,13 +47,17 @@ export async function createDatabase(databaseUrl: string, templateUrl?: string):
   );
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+export async function hasDatabase(databaseUrl: string): Promise<boolean> {
   const { rowCount } = await runMaintenanceQuery(
     databaseUrl,
     'SELECT FROM pg_database WHERE datname = $1',
     [getDatabaseName(databaseUrl)]
   );
-  if (rowCount === 0) await createDatabase(databaseUrl);
+  return rowCount === 1;
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (!(await hasDatabase(databaseUrl))) await createDatabase(databaseUrl);
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {

@@ -46,7 +46,10 @@ const CITIES = {
 export type CityName = keyof typeof CITIES;
 export const CITY_NAMES = Object.keys(CITIES) as CityName[];
 
-export async function seedCity({ db }: ServiceContext, name: CityName): Promise<CityRow> {
+export async function seedCity(
+  { db }: Pick<ServiceContext, 'db'>,
+  name: CityName
+): Promise<CityRow> {
   return getOnlyRow(
     await db
       .insert(cities)

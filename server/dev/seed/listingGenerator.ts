@@ -12,7 +12,7 @@ import { createRandom, createStableId, getCyclicItem, type Random } from './rand
 import type { Seed } from './seed.js';
 
 /** The length shares no factor with a city's locality count, so each locality gets a mix. */
-const LAYOUTS: (HomeLayout & { pgOccupants?: PgOccupants })[] = [
+export const LAYOUTS: (HomeLayout & { pgOccupants?: PgOccupants })[] = [
   { type: 'flat', bhk: 2, furnishing: 'semi' },
   { type: 'flat', bhk: 1, furnishing: 'full' },
   { type: 'house', bhk: 3, furnishing: 'semi' },
@@ -58,7 +58,7 @@ function roundToPaise(rupees: number, stepRupees: number): number {
   return toPaise(Math.round(rupees / stepRupees) * stepRupees);
 }
 
-function generateAmounts(
+export function generateAmounts(
   random: Random,
   { type, bhk, furnishing }: HomeLayout,
   typicalRent: number
