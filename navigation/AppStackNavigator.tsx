@@ -8,11 +8,13 @@ import { NotificationSettingsScreen } from '../screens/account/NotificationSetti
 import { PersonalDetailsScreen } from '../screens/account/PersonalDetailsScreen';
 import { AdminActionLogScreen } from '../screens/admin/AdminActionLogScreen';
 import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
+import { BookingSearchScreen } from '../screens/admin/BookingSearchScreen';
 import { CityEditorScreen } from '../screens/admin/CityEditorScreen';
 import { CollectionEditorScreen } from '../screens/admin/CollectionEditorScreen';
 import { ListingReviewScreen } from '../screens/admin/ListingReviewScreen';
 import { ManagedCitiesScreen } from '../screens/admin/ManagedCitiesScreen';
 import { ManagedCollectionsScreen } from '../screens/admin/ManagedCollectionsScreen';
+import { PayoutQueueScreen } from '../screens/admin/PayoutQueueScreen';
 import { PublishedListingsScreen } from '../screens/admin/PublishedListingsScreen';
 import { SlotTemplatesScreen } from '../screens/admin/SlotTemplatesScreen';
 import { TicketQueueScreen } from '../screens/admin/TicketQueueScreen';
@@ -37,6 +39,9 @@ import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScree
 import { PaymentListScreen } from '../screens/payments/PaymentListScreen';
 import { PaymentReceiptScreen } from '../screens/payments/PaymentReceiptScreen';
 import { RentScheduleScreen } from '../screens/payments/RentScheduleScreen';
+import { PayoutDetailsScreen } from '../screens/payouts/PayoutDetailsScreen';
+import { PayoutScreen } from '../screens/payouts/PayoutScreen';
+import { PayoutsScreen } from '../screens/payouts/PayoutsScreen';
 import { ComparisonScreen } from '../screens/saved/ComparisonScreen';
 import { CityPickerScreen } from '../screens/search/CityPickerScreen';
 import { ListingDetailScreen } from '../screens/search/ListingDetailScreen';
@@ -72,6 +77,9 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="PaymentList" component={PaymentListScreen} />
         <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
         <Stack.Screen name="RentSchedule" component={RentScheduleScreen} />
+        <Stack.Screen name="Payouts" component={PayoutsScreen} />
+        <Stack.Screen name="Payout" component={PayoutScreen} />
+        <Stack.Screen name="PayoutDetails" component={PayoutDetailsScreen} />
         <Stack.Screen name="MeterReadings" component={MeterReadingsScreen} />
         <Stack.Screen name="MoveInComments" component={MoveInCommentsScreen} />
         <Stack.Screen name="MoveInRecord" component={MoveInRecordScreen} />
@@ -93,6 +101,8 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
         <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
         <Stack.Screen name="FailedRefunds" component={FailedRefundsScreen} />
+        <Stack.Screen name="PayoutQueue" component={PayoutQueueScreen} />
+        <Stack.Screen name="BookingSearch" component={BookingSearchScreen} />
         <Stack.Screen name="VerificationQueue" component={VerificationQueueScreen} />
         <Stack.Screen name="ListingReview" component={ListingReviewScreen} />
         <Stack.Screen name="PublishedListings" component={PublishedListingsScreen} />

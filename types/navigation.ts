@@ -54,6 +54,8 @@ export type AdminParamList = {
   VisitQueue: { cityId?: string } | undefined;
   SlotTemplates: { cityId?: string } | undefined;
   FailedRefunds: undefined;
+  PayoutQueue: undefined;
+  BookingSearch: undefined;
   VerificationQueue: { cityId?: string } | undefined;
 };
 
@@ -79,6 +81,9 @@ export type PrivateParamList = AdminParamList & {
   MoveInRoom: { bookingId: string; roomId: string };
   MeterReadings: { bookingId: string };
   MoveInComments: { bookingId: string };
+  Payouts: undefined;
+  Payout: { payoutId: string };
+  PayoutDetails: undefined;
   Notifications: undefined;
   NotificationSettings: undefined;
   Support: undefined;
