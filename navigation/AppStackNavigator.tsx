@@ -16,6 +16,7 @@ import { ManagedCitiesScreen } from '../screens/admin/ManagedCitiesScreen';
 import { ManagedCollectionsScreen } from '../screens/admin/ManagedCollectionsScreen';
 import { PayoutQueueScreen } from '../screens/admin/PayoutQueueScreen';
 import { PublishedListingsScreen } from '../screens/admin/PublishedListingsScreen';
+import { SettlementQueueScreen } from '../screens/admin/SettlementQueueScreen';
 import { SlotTemplatesScreen } from '../screens/admin/SlotTemplatesScreen';
 import { TicketQueueScreen } from '../screens/admin/TicketQueueScreen';
 import { UserRolesScreen } from '../screens/admin/UserRolesScreen';
@@ -33,6 +34,9 @@ import { MeterReadingsScreen } from '../screens/moveIn/MeterReadingsScreen';
 import { MoveInCommentsScreen } from '../screens/moveIn/MoveInCommentsScreen';
 import { MoveInRecordScreen } from '../screens/moveIn/MoveInRecordScreen';
 import { MoveInRoomScreen } from '../screens/moveIn/MoveInRoomScreen';
+import { LeaseNoticeScreen } from '../screens/moveOut/LeaseNoticeScreen';
+import { SettlementProposalScreen } from '../screens/moveOut/SettlementProposalScreen';
+import { SettlementScreen } from '../screens/moveOut/SettlementScreen';
 import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
 import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
@@ -77,6 +81,9 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="PaymentList" component={PaymentListScreen} />
         <Stack.Screen name="PaymentReceipt" component={PaymentReceiptScreen} />
         <Stack.Screen name="RentSchedule" component={RentScheduleScreen} />
+        <Stack.Screen name="LeaseNotice" component={LeaseNoticeScreen} />
+        <Stack.Screen name="Settlement" component={SettlementScreen} />
+        <Stack.Screen name="SettlementProposal" component={SettlementProposalScreen} />
         <Stack.Screen name="Payouts" component={PayoutsScreen} />
         <Stack.Screen name="Payout" component={PayoutScreen} />
         <Stack.Screen name="PayoutDetails" component={PayoutDetailsScreen} />
@@ -101,6 +108,7 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="AdminConsole" component={AdminConsoleScreen} />
         <Stack.Screen name="AdminActionLog" component={AdminActionLogScreen} />
         <Stack.Screen name="FailedRefunds" component={FailedRefundsScreen} />
+        <Stack.Screen name="SettlementQueue" component={SettlementQueueScreen} />
         <Stack.Screen name="PayoutQueue" component={PayoutQueueScreen} />
         <Stack.Screen name="BookingSearch" component={BookingSearchScreen} />
         <Stack.Screen name="VerificationQueue" component={VerificationQueueScreen} />

@@ -54,6 +54,7 @@ export type AdminParamList = {
   VisitQueue: { cityId?: string } | undefined;
   SlotTemplates: { cityId?: string } | undefined;
   FailedRefunds: undefined;
+  SettlementQueue: undefined;
   PayoutQueue: undefined;
   BookingSearch: undefined;
   VerificationQueue: { cityId?: string } | undefined;
@@ -77,6 +78,9 @@ export type PrivateParamList = AdminParamList & {
   PaymentList: { view: PaymentView; type?: PaymentType };
   PaymentReceipt: { paymentId: string };
   RentSchedule: { bookingId: string };
+  LeaseNotice: { bookingId: string };
+  Settlement: { bookingId: string };
+  SettlementProposal: { bookingId: string };
   MoveInRecord: { bookingId: string };
   MoveInRoom: { bookingId: string; roomId: string };
   MeterReadings: { bookingId: string };

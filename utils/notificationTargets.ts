@@ -11,6 +11,7 @@ const ROUTES_BY_TARGET_TYPE: Record<NotificationTargetType, (targetId: string) =
   payout_account: () => ({ name: 'PayoutDetails', params: undefined }),
   property: (propertyId) => ({ name: 'PropertyDashboard', params: { propertyId } }),
   move_in_record: (bookingId) => ({ name: 'MoveInRecord', params: { bookingId } }),
+  settlement: (bookingId) => ({ name: 'Settlement', params: { bookingId } }),
   ticket: (ticketId) => ({ name: 'TicketThread', params: { ticketId } }),
 };
 

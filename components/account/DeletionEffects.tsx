@@ -16,11 +16,29 @@ function describePayoutDue({ payoutDuePaise, hasPayoutAccount }: DeletionPreview
     : `We still owe you ${amount}. Add a bank account in Payouts first, or we cannot send it.`;
 }
 
+function describeOutstandingMoney({
+  unsettledDepositPaise,
+  unpaidRentPaise,
+}: DeletionPreview): string {
+  const debts = [
+    unsettledDepositPaise > 0 && `${formatRupees(unsettledDepositPaise)} of deposit is not settled`,
+    unpaidRentPaise > 0 && `${formatRupees(unpaidRentPaise)} of rent is unpaid`,
+  ];
+  return `${debts.filter(Boolean).join(', and ')}. It stays owed, and we open a support ticket for the other party.`;
+}
+
 export function DeletionEffects({ preview }: DeletionEffectsProps): ReactNode {
   const { bookingCount, visitCount, listingCount } = preview;
 
   return (
     <View className="gap-3 pt-2">
+      {preview.unsettledDepositPaise + preview.unpaidRentPaise > 0 && (
+        <Notice
+          tone="danger"
+          icon="alert-circle-outline"
+          message={describeOutstandingMoney(preview)}
+        />
+      )}
       {preview.payoutDuePaise > 0 && (
         <Notice
           tone={preview.hasPayoutAccount ? 'warning' : 'danger'}

@@ -55,6 +55,12 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
           onPress={() => navigation.navigate('ManagedCities')}
         />
         <MenuRow
+          icon="wallet-outline"
+          label="Settlements"
+          value={`${summary.openSettlementCount} open`}
+          onPress={() => navigation.navigate('SettlementQueue')}
+        />
+        <MenuRow
           icon="arrow-undo-outline"
           label="Failed refunds"
           value={summary.failedRefundCount > 0 ? `${summary.failedRefundCount} to retry` : 'None'}

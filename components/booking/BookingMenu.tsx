@@ -54,6 +54,13 @@ export function BookingMenu({ booking }: BookingMenuProps): ReactNode {
             onPress={() => navigation.navigate('ListingDetail', { propertyId })}
           />
         )}
+        {booking.canGiveNotice && (
+          <MenuRow
+            icon="exit-outline"
+            label="Give notice"
+            onPress={() => navigation.navigate('LeaseNotice', { bookingId })}
+          />
+        )}
         {booking.canCancel && (
           <MenuRow
             variant="destructive"

@@ -3,7 +3,7 @@ import { useNextSteps } from '../../hooks/useBookings';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useOpenPrivateRoute } from '../../hooks/useOpenPrivateRoute';
 import { usePayDue } from '../../hooks/usePayDue';
-import type { BookingParty, NextStep } from '../../types/api';
+import type { NextStep } from '../../types/api';
 import type { IconName } from '../../types/display';
 import { getTargetRoute } from '../../utils/notificationTargets';
 import { Button, IconTile, ListRow, RowGroup } from '../common';
@@ -52,16 +52,11 @@ function NextStepRow({ step }: NextStepRowProps): ReactNode {
   );
 }
 
-interface NextStepCardProps {
-  /** Without it, the card has the user's steps both as tenant and as owner. */
-  party?: BookingParty;
+interface NextStepListProps {
+  steps: NextStep[];
 }
 
-/** Renders nothing for a guest, or for a user with no pending step. */
-export function NextStepCard({ party }: NextStepCardProps): ReactNode {
-  const steps = useNextSteps(party).slice(0, VISIBLE_STEP_COUNT);
-  if (steps.length === 0) return null;
-
+export function NextStepList({ steps }: NextStepListProps): ReactNode {
   return (
     <RowGroup>
       {steps.map((step) => (
@@ -69,4 +64,10 @@ export function NextStepCard({ party }: NextStepCardProps): ReactNode {
       ))}
     </RowGroup>
   );
+}
+
+/** The user's most urgent steps, as tenant and as owner. Renders nothing if there are none. */
+export function NextStepCard(): ReactNode {
+  const steps = useNextSteps().slice(0, VISIBLE_STEP_COUNT);
+  return steps.length > 0 && <NextStepList steps={steps} />;
 }

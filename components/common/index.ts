@@ -49,5 +49,6 @@ export { StatusBadge } from './StatusBadge';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
 export { TextLink } from './TextLink';
+export { TimelineRow, type TimelineState } from './TimelineRow';
 export { Touchable } from './Touchable';
 export { UnsavedInputGuard } from './UnsavedInputGuard';

@@ -4,7 +4,8 @@ import { useConnectivity } from '../../hooks/useConnectivity';
 import { useSettlementWrite } from '../../hooks/useMoveOut';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Settlement } from '../../types/api';
-import { AppText, Button, Notice, Sheet, type ButtonProps } from '../common';
+import { AppText, Button, Notice, Sheet } from '../common';
+import type { ButtonProps } from '../common/Button';
 
 interface SettlementFormButtonProps<Values extends FieldValues> extends Pick<
   ButtonProps,

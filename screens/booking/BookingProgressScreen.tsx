@@ -9,6 +9,7 @@ import { CancellationCard } from '../../components/booking/CancellationCard';
 import { RentProgressSection } from '../../components/booking/RentProgressSection';
 import { TokenCountdown } from '../../components/booking/TokenCountdown';
 import { QueryView, Screen, ScreenHeader, ScrollContent, Section } from '../../components/common';
+import { MoveOutCard } from '../../components/moveOut/MoveOutCard';
 import { InstallmentOffer } from '../../components/payments/InstallmentOffer';
 import { RefundStatusCard } from '../../components/payments/RefundStatusCard';
 import { useBooking } from '../../hooks/useBookings';
@@ -28,6 +29,7 @@ function BookingSections({ booking }: BookingSectionsProps): ReactNode {
   return (
     <>
       <BookedHomeCard booking={booking} />
+      <MoveOutCard booking={booking} />
       {status === 'pending_token' && expiresAt !== null && <TokenCountdown expiresAt={expiresAt} />}
       {cancellation && <CancellationCard cancellation={cancellation} viewerRole={booking.role} />}
       <InstallmentOffer payments={booking.payments} />

@@ -8,6 +8,7 @@ import {
   ToSignSection,
 } from '../../components/owner/OverviewSections';
 import { OwnerHero } from '../../components/owner/OwnerHero';
+import { OwnerStepsSection } from '../../components/owner/OwnerStepsSection';
 import { RentChartCard } from '../../components/owner/RentChartCard';
 import { VisitsTodaySection } from '../../components/visits/VisitsTodaySection';
 import { useOwnerOverview } from '../../hooks/useOwner';
@@ -34,6 +35,7 @@ function renderOverview(overview: OwnerOverview): ReactNode {
     <>
       <RentChartCard months={overview.months} />
       <ToSignSection overview={overview} />
+      <OwnerStepsSection />
       <VisitsTodaySection />
       <OverdueSection overview={overview} />
       <ListingCountsSection overview={overview} />

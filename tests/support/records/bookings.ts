@@ -82,6 +82,9 @@ export function buildBooking(fields: Partial<Booking> = {}): Booking {
     canPay: true,
     canSign: false,
     canCancel: true,
+    notice: null,
+    canGiveNotice: false,
+    settlement: null,
     ...fields,
   };
 }

@@ -20,6 +20,8 @@ export function buildDeletionPreview(fields: Partial<DeletionPreview> = {}): Del
     bookingCount: 0,
     visitCount: 0,
     listingCount: 0,
+    unsettledDepositPaise: 0,
+    unpaidRentPaise: 0,
     hasPayoutAccount: false,
     ...fields,
   };
