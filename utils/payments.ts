@@ -60,6 +60,8 @@ export function getDueAppearance(payment: Payment, today: string): Required<Stat
     return { ...appearance, label: `${formatQuantity(-dayCount, 'day')} overdue` };
   }
   if (payment.status !== 'due') return appearance;
+  // A token has minutes left, not the rest of the day.
+  if (payment.type === 'token') return { ...appearance, label: 'Due now' };
   if (dayCount <= 0) return { ...appearance, label: 'Due today' };
   if (dayCount === 1) return { ...appearance, label: 'Due tomorrow' };
   const tone = dayCount <= DUE_SOON_DAY_COUNT ? 'warning' : 'info';

@@ -9,6 +9,7 @@ it.each<[string, Partial<PaymentDetail>]>([
   ['In 3 days', { dueDate: '2027-01-11' }],
   ['Due tomorrow', { dueDate: '2027-01-09' }],
   ['Due today', { dueDate: TODAY }],
+  ['Due now', { dueDate: TODAY, type: 'token' }],
   ['1 day overdue', { dueDate: '2027-01-07', status: 'overdue' }],
   ['Processing', { status: 'processing' }],
   ['No longer due', { status: 'overdue', voidedAt: VOIDED_AT }],
