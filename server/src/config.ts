@@ -59,6 +59,7 @@ const environmentSchema = databaseSchema
     RAZORPAY_KEY_ID: z.string(),
     RAZORPAY_KEY_SECRET: z.string(),
     RAZORPAY_WEBHOOK_SECRET: z.string(),
+    RAZORPAY_PREVIOUS_WEBHOOK_SECRET: z.string().optional(),
     // Three attempts fit within the app's request timeout of 15 seconds.
     RAZORPAY_TIMEOUT_MS: countSchema.default(4000),
     PAYOUT_ENCRYPTION_KEY: z.string().regex(/^[\da-f]{64}$/i, 'expected 64 hexadecimal digits'),
@@ -131,6 +132,7 @@ export function readConfig(environment: Environment): Config {
       keyId: variables.RAZORPAY_KEY_ID,
       keySecret: variables.RAZORPAY_KEY_SECRET,
       webhookSecret: variables.RAZORPAY_WEBHOOK_SECRET,
+      previousWebhookSecret: variables.RAZORPAY_PREVIOUS_WEBHOOK_SECRET,
       timeoutMs: variables.RAZORPAY_TIMEOUT_MS,
     },
     payoutEncryptionKey: createSecretKey(variables.PAYOUT_ENCRYPTION_KEY, 'hex'),

@@ -39,6 +39,14 @@ describe('signatures', () => {
     expect(client.verifyWebhookSignature(Buffer.from(body), signature)).toBe(expected);
   });
 
+  it('accepts a webhook that is signed with the previous secret', () => {
+    const client = createClient({ webhookSecret: 'rotated', previousWebhookSecret: '123456' });
+    const body = Buffer.from('{"a":1,"b":2,"c":{"d":3}}');
+    const signature = '2fe04e22977002e6c7cb553adab8b460cb9e2a4970d5953cb27a8472752e3bbc';
+
+    expect(client.verifyWebhookSignature(body, signature)).toBe(true);
+  });
+
   it('rejects an empty secret', () => {
     expect(() => verifySignature('message', 'signature', '')).toThrow('secret must not be empty');
   });

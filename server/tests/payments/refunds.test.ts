@@ -1,5 +1,6 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
+import { GatewayError } from '../../src/integrations/razorpay/transport.js';
 import { syncPendingRefunds } from '../../src/services/payments/refundSync.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import {
@@ -37,6 +38,16 @@ async function failSubmissions(submissionCount: number) {
     await syncPendingRefunds(testServer.context);
     await deliverWebhook(await finishGatewayRefund('failed'));
     advanceClock({ hours: 6 });
+  }
+}
+
+async function syncDuringOutage(syncCount: number) {
+  const outage = new GatewayError(503, 'Service unavailable');
+  vi.spyOn(testServer.context.paymentGateway, 'createRefund').mockRejectedValue(outage);
+  vi.spyOn(testServer.context.paymentGateway, 'fetchRefund').mockRejectedValue(outage);
+  for (let index = 0; index < syncCount; index += 1) {
+    advanceClock({ hours: 6 });
+    await syncPendingRefunds(testServer.context);
   }
 }
 
@@ -100,6 +111,23 @@ describe('a refund', () => {
     expect(await listGatewayRefunds()).toHaveLength(1);
   });
 
+  it('stays pending after submission, however often its polling fails', async () => {
+    const { getRefund } = await createRefund();
+    await runQueuedJobs();
+
+    await syncDuringOutage(5);
+
+    expect((await getRefund()).status).toBe('pending');
+  });
+
+  it('fails when five submissions get no answer', async () => {
+    const { getRefund } = await createRefund();
+
+    await syncDuringOutage(5);
+
+    expect((await getRefund()).status).toBe('failed');
+  });
+
   it('ignores a repeated failure event of an earlier submission', async () => {
     const { getRefund } = await createRefund();
     await runQueuedJobs();
@@ -117,11 +145,27 @@ describe('a refund', () => {
   it('is processed when the gateway has already refunded the capture', async () => {
     const { capture, getRefund } = await createRefund();
     await testServer.standIns.razorpay.refundFromDashboard(capture.id);
+    await finishGatewayRefund('processed');
 
     await runQueuedJobs();
 
     expect((await getRefund()).status).toBe('processed');
     expect(await listGatewayRefunds()).toHaveLength(1);
+  });
+
+  it('is submitted after a dashboard refund of the capture fails', async () => {
+    const { capture, getRefund } = await createRefund();
+    await testServer.standIns.razorpay.refundFromDashboard(capture.id);
+    await runQueuedJobs();
+    await finishGatewayRefund('failed');
+
+    advanceClock({ hours: 6 });
+    await runJobs();
+
+    expect(await getRefund()).toMatchObject({
+      status: 'pending',
+      gatewayRefundId: expect.stringMatching(/^rfnd_/),
+    });
   });
 });
 

@@ -83,6 +83,13 @@ export function createApiRouter(config: RazorpayConfig, db: Database, clock: Clo
 
   const getPayment = createHandler(({ params }) => getEntity(db, 'payment', params.id));
 
+  const getPaymentRefunds = createHandler(async ({ params }) => {
+    const payment = await getEntity(db, 'payment', params.id);
+    const refunds = await findEntities(db, 'refund');
+    const items = refunds.filter((refund) => refund.payment_id === payment.id);
+    return { entity: 'collection', count: items.length, items };
+  });
+
   const postRefund = createHandler((request) => {
     const { amount } = parseRequest(refundRequestSchema, request.body);
     const idempotencyKey = parseRequest(idempotencyKeySchema, request.get('X-Refund-Idempotency'));
@@ -102,5 +109,6 @@ export function createApiRouter(config: RazorpayConfig, db: Database, clock: Clo
     .get('/v1/orders/:id/payments', getOrderPayments)
     .get('/v1/payments/:id', getPayment)
     .post('/v1/payments/:id/refund', postRefund)
+    .get('/v1/payments/:id/refunds', getPaymentRefunds)
     .get('/v1/refunds/:id', getRefund);
 }

@@ -5,6 +5,7 @@ import {
   gatewayOrderSchema,
   gatewayPaymentListSchema,
   gatewayPaymentSchema,
+  gatewayRefundListSchema,
   gatewayRefundSchema,
   type GatewayPayment,
   type GatewayRefund,
@@ -34,6 +35,7 @@ export interface PaymentGateway {
   fetchOrderPayments(orderId: string): Promise<GatewayPayment[]>;
   createRefund(request: RefundRequest): Promise<GatewayRefund>;
   fetchRefund(gatewayRefundId: string): Promise<GatewayRefund>;
+  fetchPaymentRefunds(gatewayPaymentId: string): Promise<GatewayRefund[]>;
   verifyCheckoutSignature(orderId: string, gatewayPaymentId: string, signature: string): boolean;
   verifyWebhookSignature(rawBody: Buffer, signature: string): boolean;
 }
@@ -81,10 +83,17 @@ export function createRazorpayClient(
     fetchRefund: (gatewayRefundId) =>
       sendRequest(gatewayRefundSchema, { path: `/v1/refunds/${gatewayRefundId}` }),
 
+    async fetchPaymentRefunds(gatewayPaymentId) {
+      const path = `/v1/payments/${gatewayPaymentId}/refunds`;
+      return (await sendRequest(gatewayRefundListSchema, { path })).items;
+    },
+
     verifyCheckoutSignature: (orderId, gatewayPaymentId, signature) =>
       verifySignature(`${orderId}|${gatewayPaymentId}`, signature, config.keySecret),
 
     verifyWebhookSignature: (rawBody, signature) =>
-      verifySignature(rawBody, signature, config.webhookSecret),
+      [config.webhookSecret, config.previousWebhookSecret].some(
+        (secret) => secret !== undefined && verifySignature(rawBody, signature, secret)
+      ),
   };
 }

@@ -23,6 +23,8 @@ export const gatewayRefundSchema = z.object({
 });
 export type GatewayRefund = z.infer<typeof gatewayRefundSchema>;
 
+export const gatewayRefundListSchema = z.object({ items: z.array(gatewayRefundSchema) });
+
 export const gatewayErrorSchema = z.object({ error: z.object({ description: z.string() }) });
 
 export const webhookEventSchema = z.object({

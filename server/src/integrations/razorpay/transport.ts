@@ -10,6 +10,8 @@ export interface RazorpayConfig {
   keyId: string;
   keySecret: string;
   webhookSecret: string;
+  /** For 24 hours after a rotation, Razorpay retries earlier events with the secret they had. */
+  previousWebhookSecret?: string;
   /** The timeout of one HTTP attempt. */
   timeoutMs: number;
 }
@@ -33,7 +35,7 @@ export class GatewayError extends UnavailableError {
 }
 
 /** 409 means that a refund with the same idempotency key is still being processed. */
-function isRetryable(error: unknown): boolean {
+export function isRetryable(error: unknown): boolean {
   if (!(error instanceof GatewayError)) return false;
   const status = error.gatewayStatus;
   return status === null || status === 409 || status === 429 || status >= 500;

@@ -3,7 +3,7 @@ import type { RefundRow } from '../../db/tables/refunds.js';
 import { REFUND_POLL_INTERVAL_HOURS } from '../../domain/refunds.js';
 import type { PaymentGateway } from '../../integrations/razorpay/client.js';
 import type { GatewayRefund } from '../../integrations/razorpay/entities.js';
-import { GatewayError } from '../../integrations/razorpay/transport.js';
+import { GatewayError, isRetryable } from '../../integrations/razorpay/transport.js';
 import {
   findRefund,
   findRefundsToSync,
@@ -17,31 +17,47 @@ import { applyGatewayRefund, completeRefund, recordRefundFailure } from './refun
 type SyncResult =
   | { outcome: 'reported'; gatewayRefund: GatewayRefund }
   | { outcome: 'already_refunded' }
+  | { outcome: 'undecided' }
   | { outcome: 'error'; reason: string };
 
-/** Razorpay refunds some late captures itself, and an operator can refund from its dashboard. */
-function isRefundedAtGateway(gateway: PaymentGateway, refund: RefundRow): Promise<boolean> {
-  return gateway.fetchPayment(refund.gatewayPaymentId).then(
-    ({ status }) => status === 'refunded',
-    () => false
-  );
-}
-
-async function submitOrFetchRefund(
+/**
+ * Razorpay refunds some late captures itself, and an operator can refund from its dashboard. Returns
+ * undefined unless such refunds cover the whole capture.
+ */
+async function checkExternalRefunds(
   gateway: PaymentGateway,
   refund: RefundRow
-): Promise<SyncResult> {
+): Promise<SyncResult | undefined> {
+  const gatewayRefunds = await gateway.fetchPaymentRefunds(refund.gatewayPaymentId).catch(() => []);
+  const acceptedRefunds = gatewayRefunds.filter(({ status }) => status !== 'failed');
+  const refundedPaise = acceptedRefunds.reduce((total, { amount }) => total + amount, 0);
+  if (refundedPaise < refund.amountPaise) return undefined;
+
+  // A pending refund can still fail, and the capture is then refunded by the next submission.
+  const isProcessed = acceptedRefunds.every(({ status }) => status === 'processed');
+  return isProcessed ? { outcome: 'already_refunded' } : { outcome: 'undecided' };
+}
+
+async function submitRefund(gateway: PaymentGateway, refund: RefundRow): Promise<SyncResult> {
   try {
-    const gatewayRefund = refund.gatewayRefundId
-      ? await gateway.fetchRefund(refund.gatewayRefundId)
-      : await gateway.createRefund(refund);
-    return { outcome: 'reported', gatewayRefund };
+    return { outcome: 'reported', gatewayRefund: await gateway.createRefund(refund) };
   } catch (error) {
     if (!(error instanceof GatewayError)) throw error;
-    if (error.gatewayStatus === 400 && (await isRefundedAtGateway(gateway, refund))) {
-      return { outcome: 'already_refunded' };
-    }
-    return { outcome: 'error', reason: error.reason };
+    const failure: SyncResult = { outcome: 'error', reason: error.reason };
+    if (error.gatewayStatus !== 400) return failure;
+    return (await checkExternalRefunds(gateway, refund)) ?? failure;
+  }
+}
+
+async function pollRefund(gateway: PaymentGateway, gatewayRefundId: string): Promise<SyncResult> {
+  try {
+    return { outcome: 'reported', gatewayRefund: await gateway.fetchRefund(gatewayRefundId) };
+  } catch (error) {
+    if (!(error instanceof GatewayError)) throw error;
+    // An outage says nothing about a refund that the gateway has already accepted.
+    return isRetryable(error)
+      ? { outcome: 'undecided' }
+      : { outcome: 'error', reason: error.reason };
   }
 }
 
@@ -53,7 +69,9 @@ export async function syncRefund(
   const snapshot = await findRefund(db, refundId);
   if (!snapshot?.syncAt || snapshot.syncAt > clock.now()) return;
 
-  const result = await submitOrFetchRefund(paymentGateway, snapshot);
+  const result = snapshot.gatewayRefundId
+    ? await pollRefund(paymentGateway, snapshot.gatewayRefundId)
+    : await submitRefund(paymentGateway, snapshot);
 
   await db.transaction(async (tx) => {
     const now = clock.now();
@@ -64,11 +82,14 @@ export async function syncRefund(
     if (result.outcome === 'error') return recordRefundFailure(tx, refund, result.reason, now);
     if (result.outcome === 'already_refunded') return completeRefund(tx, refund, now);
 
+    await updateRefund(tx, refund.id, { syncAt: addHours(now, REFUND_POLL_INTERVAL_HOURS) });
+    if (result.outcome === 'undecided') return;
+
+    const { gatewayRefund } = result;
     const submittedRefund = await updateRefund(tx, refund.id, {
-      gatewayRefundId: result.gatewayRefund.id,
-      syncAt: addHours(now, REFUND_POLL_INTERVAL_HOURS),
+      gatewayRefundId: gatewayRefund.id,
     });
-    await applyGatewayRefund(tx, submittedRefund, result.gatewayRefund, now);
+    await applyGatewayRefund(tx, submittedRefund, gatewayRefund, now);
   });
 }
 
