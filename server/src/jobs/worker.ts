@@ -19,6 +19,16 @@ function throwWithoutParameters(error: Error): never {
   throw removeQueryParameters(error);
 }
 
+/** Without this, the runs of a sweep that a gateway outage has slowed would occupy every worker. */
+function skipOverlappingRuns(runTask: () => Promise<void>): () => Promise<void> {
+  let isRunning = false;
+  return async () => {
+    if (isRunning) return;
+    isRunning = true;
+    await runTask().finally(() => (isRunning = false));
+  };
+}
+
 function createTaskList(context: ServiceContext): TaskList {
   const taskList: TaskList = {};
   for (const [name, runTask] of Object.entries(queuedTasks)) {
@@ -26,7 +36,9 @@ function createTaskList(context: ServiceContext): TaskList {
     taskList[name] = (payload) => runTask(context, payload as never).catch(throwWithoutParameters);
   }
   for (const task of periodicTasks) {
-    taskList[task.name] = () => task.run(context).catch(throwWithoutParameters);
+    taskList[task.name] = skipOverlappingRuns(() =>
+      task.run(context).catch(throwWithoutParameters)
+    );
   }
   return taskList;
 }
