@@ -48,6 +48,7 @@ interface AgreementRecordProps {
 export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps): ReactNode {
   const navigation = useAppNavigation();
   const { bookingId, bookingStatus, status, signBy } = agreement;
+  const openBooking = (): void => navigation.popTo('BookingProgress', { bookingId });
 
   return (
     <>
@@ -56,6 +57,14 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
           <Notice
             tone="warning"
             message="The booking was cancelled. This agreement is kept for your records."
+          />
+        )}
+        {bookingStatus === 'agreement_signed' && agreement.role === 'tenant' && (
+          <Notice
+            tone="info"
+            icon="wallet-outline"
+            message="Next, pay what is due before move-in."
+            action={{ label: 'See dues', onPress: openBooking }}
           />
         )}
         <Section title="Signatures">
@@ -73,11 +82,7 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
           <AgreementSummaryCard agreement={agreement} />
         </Section>
         <RowGroup>
-          <MenuRow
-            icon="key-outline"
-            label="View booking"
-            onPress={() => navigation.popTo('BookingProgress', { bookingId })}
-          />
+          <MenuRow icon="key-outline" label="View booking" onPress={openBooking} />
         </RowGroup>
       </ScrollContent>
       <ActionBar offlineMessage="Reconnect to download the PDF.">

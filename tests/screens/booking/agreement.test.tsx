@@ -70,6 +70,23 @@ it("shows the server's message and saves nothing when the download is refused", 
   expect(files.saveFile).not.toHaveBeenCalled();
 });
 
+it.each([
+  ['tenant', 1],
+  ['owner', 0],
+] as const)(
+  'gives the %s of a fully signed agreement %i link to the dues',
+  async (role, linkCount) => {
+    await openAgreement({
+      role,
+      status: 'fully_signed',
+      bookingStatus: 'agreement_signed',
+      canSign: false,
+    });
+
+    expect(screen.queryAllByText('See dues')).toHaveLength(linkCount);
+  }
+);
+
 it('explains that a cancelled booking has no agreement', async () => {
   fakeApi.setError('get', '/agreements/{id}', 409, {
     code: 'booking_cancelled',
