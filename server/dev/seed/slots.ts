@@ -37,7 +37,7 @@ async function seedCitySchedule({ context, cities }: Seed, cityName: CityName): 
       phone: `+91${9_123_457_000 + CITY_NAMES.indexOf(cityName) * 10 + index}`,
       roles: [...DEFAULT_ROLES, 'guide'],
     });
-    await updateUser(context.db, guide.id, { cityId });
+    await updateUser(context.db, guide.id, { guideCityId: cityId });
   }
   await context.db.transaction((tx) =>
     replaceSlotTemplates(tx, cityId, buildTemplates(guideNames.length))
@@ -47,7 +47,7 @@ async function seedCitySchedule({ context, cities }: Seed, cityName: CityName): 
 /** Guides, weekly templates and 14 days of slots for every city. */
 export async function seedSlots(seed: Seed): Promise<void> {
   const { context, accounts, cities } = seed;
-  await updateUser(context.db, accounts.guide.id, { cityId: cities.Bengaluru.id });
+  await updateUser(context.db, accounts.guide.id, { guideCityId: cities.Bengaluru.id });
   await Promise.all(CITY_NAMES.map((cityName) => seedCitySchedule(seed, cityName)));
   await generateSlots(context);
 }

@@ -11,6 +11,7 @@ export const ADMIN_ACTION_TITLES = {
   city_updated: 'Edited a city',
   role_granted: 'Granted a role',
   role_revoked: 'Revoked a role',
+  guide_city_changed: 'Changed a guide’s city',
   guide_assigned: 'Assigned a guide',
   meeting_point_changed: 'Changed a meeting point',
   visit_marked: 'Marked a visit',

@@ -1,8 +1,9 @@
-import { and, arrayContains, count, desc, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, count, desc, eq, notInArray, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { cities } from '../db/tables/cities.js';
 import { users } from '../db/tables/users.js';
 import { visits, type VisitRow } from '../db/tables/visits.js';
+import { matchRole } from './userRoles.js';
 import { matchActiveVisits } from './visits.js';
 
 const MAX_CANDIDATE_COUNT = 100;
@@ -16,14 +17,28 @@ export interface GuideCandidateRow {
   upcomingVisitCount: number;
 }
 
-/** Sorts free guides first, then those who are not in another city, then by load. */
+/** A guide with no city matches every `cityId`. */
+function matchGuideCity(cityId: string | Column): SQL<boolean> {
+  return sql<boolean>`(${eq(users.guideCityId, cityId)}) IS NOT FALSE`;
+}
+
+/** Without `cityId` it matches the guides of every city. */
+export function matchGuides(cityId?: string | Column): SQL | undefined {
+  return and(matchRole('guide'), cityId ? matchGuideCity(cityId) : undefined);
+}
+
+export async function countGuides(db: Queryable, cityId: string | undefined): Promise<number> {
+  return db.$count(users, matchGuides(cityId));
+}
+
+/** Sorts free guides first, then those who work in the visit's city, then by load. */
 export async function findGuideCandidates(
   db: Queryable,
   visit: VisitRow,
   now: Date
 ): Promise<GuideCandidateRow[]> {
   const isFree = sql<boolean>`bool_or(${eq(visits.startsAt, visit.startsAt)}) IS NOT TRUE`;
-  const isLocal = sql<boolean>`(${eq(users.cityId, visit.cityId)}) IS NOT FALSE`;
+  const isLocal = matchGuideCity(visit.cityId);
   const upcomingVisitCount = count(visits.id);
 
   return db
@@ -36,15 +51,9 @@ export async function findGuideCandidates(
       upcomingVisitCount,
     })
     .from(users)
-    .leftJoin(cities, eq(cities.id, users.cityId))
+    .leftJoin(cities, eq(cities.id, users.guideCityId))
     .leftJoin(visits, and(eq(visits.guideId, users.id), matchActiveVisits(now)))
-    .where(
-      and(
-        arrayContains(users.roles, ['guide']),
-        isNull(users.deletedAt),
-        notInArray(users.id, [visit.tenantId, visit.ownerId])
-      )
-    )
+    .where(and(matchGuides(), notInArray(users.id, [visit.tenantId, visit.ownerId])))
     .groupBy(users.id, cities.name)
     .orderBy(desc(isFree), desc(isLocal), upcomingVisitCount, users.name, users.id)
     .limit(MAX_CANDIDATE_COUNT);

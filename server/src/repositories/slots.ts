@@ -1,4 +1,4 @@
-import { and, eq, gt, gte, inArray, lt, notInArray, sql } from 'drizzle-orm';
+import { and, count, eq, gt, gte, inArray, lt, notInArray, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/client.js';
 import { slots, slotTemplates, type SlotRow } from '../db/tables/visits.js';
 import type { PlannedSlot, SlotTemplate } from '../domain/slots.js';
@@ -10,6 +10,20 @@ export async function findSlotTemplates(db: Queryable, cityId: string): Promise<
     .from(slotTemplates)
     .where(eq(slotTemplates.cityId, cityId))
     .orderBy(slotTemplates.weekday, slotTemplates.startHour);
+}
+
+/** The distinct numbers of templates on a weekday that has any, in ascending order. */
+export async function findDailySlotCounts(
+  db: Queryable,
+  cityId: string | undefined
+): Promise<number[]> {
+  const rows = await db
+    .selectDistinct({ slotCount: count() })
+    .from(slotTemplates)
+    .where(cityId ? eq(slotTemplates.cityId, cityId) : undefined)
+    .groupBy(slotTemplates.cityId, slotTemplates.weekday)
+    .orderBy(count());
+  return rows.map((row) => row.slotCount);
 }
 
 export async function findCitiesWithTemplates(

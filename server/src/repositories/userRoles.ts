@@ -14,7 +14,7 @@ export interface UserSearch {
   phoneDigits?: string;
 }
 
-function matchRole(role: Role): SQL | undefined {
+export function matchRole(role: Role): SQL | undefined {
   return and(arrayContains(users.roles, [role]), isNull(users.deletedAt));
 }
 

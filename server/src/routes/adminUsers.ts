@@ -1,7 +1,12 @@
-import { userRoleParamsSchema, userSearchQuerySchema } from '../schemas/adminUsers.js';
+import {
+  guideCitySchema,
+  managedUserSchema,
+  userRoleParamsSchema,
+  userSearchQuerySchema,
+} from '../schemas/adminUsers.js';
+import { idParamsSchema } from '../schemas/common.js';
 import { createPageSchema } from '../schemas/paging.js';
-import { userSchema } from '../schemas/users.js';
-import { grantRole, revokeRole, searchUsers } from '../services/admin/userRoles.js';
+import { grantRole, revokeRole, searchUsers, setGuideCity } from '../services/admin/userRoles.js';
 import { defineRoute } from './framework/defineRoute.js';
 
 export const adminUserRoutes = [
@@ -12,7 +17,7 @@ export const adminUserRoutes = [
     summary: 'Find users, sorted by name',
     access: 'admin',
     query: userSearchQuerySchema,
-    response: createPageSchema(userSchema),
+    response: createPageSchema(managedUserSchema),
     handle: ({ context, query }) => searchUsers(context, query),
   }),
   defineRoute({
@@ -22,7 +27,7 @@ export const adminUserRoutes = [
     summary: 'Make a user a guide or an admin',
     access: 'admin',
     params: userRoleParamsSchema,
-    response: userSchema,
+    response: managedUserSchema,
     handle: ({ context, caller, params }) =>
       grantRole(context, { adminId: caller.id, userId: params.id, role: params.role }),
   }),
@@ -33,8 +38,20 @@ export const adminUserRoutes = [
     summary: "Revoke a user's guide or admin role",
     access: 'admin',
     params: userRoleParamsSchema,
-    response: userSchema,
+    response: managedUserSchema,
     handle: ({ context, caller, params }) =>
       revokeRole(context, { adminId: caller.id, userId: params.id, role: params.role }),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/admin/users/:id/guide-city',
+    operationId: 'setGuideCity',
+    summary: 'Set the city in which a guide works',
+    access: 'admin',
+    params: idParamsSchema,
+    body: guideCitySchema,
+    response: managedUserSchema,
+    handle: ({ context, caller, params, body }) =>
+      setGuideCity(context, caller, params.id, body.cityId),
   }),
 ];

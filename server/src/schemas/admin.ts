@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { citySchema } from './cities.js';
 import { idSchema, instantSchema } from './common.js';
 import { visitQueueSummarySchema } from './visits.js';
 
@@ -17,7 +18,12 @@ export const adminSummarySchema = z
     openSettlementCount: z.int(),
     pendingPayoutCount: z.int().describe('Owners to pay, plus payouts that have no UTR yet'),
     guideCount: z.int(),
+    dailySlotCounts: z
+      .array(z.int())
+      .describe('The distinct numbers of slots on a weekday that has any, in ascending order'),
     activeCityCount: z.int(),
+    cityWithoutSlots: citySchema.nullable().describe('The first active city with no slot template'),
+    cityWithoutGuides: citySchema.nullable().describe('The first active city with no guide'),
   })
   .meta({ id: 'AdminSummary' });
 export type AdminSummary = z.infer<typeof adminSummarySchema>;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { GRANTABLE_ROLES } from '../domain/roles.js';
 import { MAX_NAME_LENGTH } from '../domain/users.js';
-import { idParamsSchema } from './common.js';
+import { idParamsSchema, idSchema } from './common.js';
 import { createCursorSchema, limitSchema } from './paging.js';
 import { createLineSchema } from './text.js';
+import { userSchema } from './users.js';
 
 const MAX_SEARCH_LENGTH = 100;
 
@@ -22,3 +23,12 @@ export const userSearchQuerySchema = z.object({
 export type UserSearchQuery = z.infer<typeof userSearchQuerySchema>;
 
 export const userRoleParamsSchema = idParamsSchema.extend({ role: grantableRoleSchema });
+
+export const managedUserSchema = userSchema
+  .extend({ guideCityId: idSchema.nullable() })
+  .meta({ id: 'ManagedUser' });
+export type ManagedUser = z.infer<typeof managedUserSchema>;
+
+export const guideCitySchema = z.object({
+  cityId: idSchema.nullable().describe('Null for a guide who works in any city'),
+});

@@ -122,7 +122,7 @@ describe('guide candidates', () => {
   it('sorts by availability, then city, then load', async () => {
     const { visitId } = await createRequestedVisit();
     await createScheduledVisit({ guide: await createGuide({ name: 'Busy' }) });
-    await createGuide({ name: 'Distant', cityId: (await createCity({ name: 'Mysuru' })).id });
+    await createGuide({ name: 'Distant', guideCityId: (await createCity({ name: 'Mysuru' })).id });
     await createScheduledVisit({
       guide: await createGuide({ name: 'Loaded' }),
       startsAt: SLOT_END,

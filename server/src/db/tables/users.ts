@@ -23,6 +23,8 @@ export const users = pgTable(
     email: text().notNull(),
     roles: roleEnum().array().notNull(),
     cityId: uuid().references(() => cities.id),
+    /** Where a guide works, set by an admin. Null for a guide who works in any city. */
+    guideCityId: uuid().references(() => cities.id),
     /** The FCM or APNs token of the phone that registered last. */
     pushId: text(),
     pushPlatform: pushPlatformEnum(),

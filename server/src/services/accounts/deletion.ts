@@ -52,6 +52,7 @@ const DELETED_USER_FIELDS = {
   email: '',
   roles: [],
   cityId: null,
+  guideCityId: null,
   mutedCategories: [],
 };
 

@@ -1,11 +1,13 @@
 import { countActiveCities } from '../../repositories/adminCities.js';
 import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { findCityWithoutGuides, findCityWithoutSlots } from '../../repositories/citySetup.js';
 import { countOpenSettlements } from '../../repositories/depositSettlements.js';
+import { countGuides } from '../../repositories/guides.js';
 import { countPayableOwners } from '../../repositories/ownerBalances.js';
 import { countStartedPayouts } from '../../repositories/payouts.js';
 import { countFailedRefunds } from '../../repositories/refunds.js';
+import { findDailySlotCounts } from '../../repositories/slots.js';
 import { countOpenTickets } from '../../repositories/tickets.js';
-import { countUsersWithRole } from '../../repositories/userRoles.js';
 import { countPendingListings } from '../../repositories/verification.js';
 import type { AdminSummary, CityFilter } from '../../schemas/admin.js';
 import type { ServiceContext } from '../context.js';
@@ -23,7 +25,10 @@ export async function getAdminSummary(
     failedRefundCount: await countFailedRefunds(db),
     pendingPayoutCount: (await countPayableOwners(db)) + (await countStartedPayouts(db)),
     openSettlementCount: await countOpenSettlements(db),
-    guideCount: await countUsersWithRole(db, 'guide'),
+    guideCount: await countGuides(db, cityId),
+    dailySlotCounts: await findDailySlotCounts(db, cityId),
     activeCityCount: await countActiveCities(db),
+    cityWithoutSlots: await findCityWithoutSlots(db, cityId),
+    cityWithoutGuides: await findCityWithoutGuides(db, cityId),
   };
 }

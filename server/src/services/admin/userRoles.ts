@@ -4,11 +4,12 @@ import type { AdminActionKind } from '../../domain/adminActions.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { mapPage, type Page } from '../../domain/paging.js';
 import { requireAnotherAdmin, type GrantableRole } from '../../domain/roles.js';
-import { hasRole, isProfileComplete } from '../../domain/users.js';
+import { hasRole, isProfileComplete, type Caller } from '../../domain/users.js';
+import { findCity } from '../../repositories/cities.js';
 import { findUserPage, lockUserAndAdmins, type UserSearch } from '../../repositories/userRoles.js';
 import { lockUser, updateUser } from '../../repositories/users.js';
-import type { UserSearchQuery } from '../../schemas/adminUsers.js';
-import { phoneSchema, type User } from '../../schemas/users.js';
+import type { ManagedUser, UserSearchQuery } from '../../schemas/adminUsers.js';
+import { phoneSchema } from '../../schemas/users.js';
 import { toUser } from '../accounts/profile.js';
 import type { ServiceContext } from '../context.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
@@ -27,6 +28,10 @@ interface RoleChange {
 export function parseUserSearch(text = ''): UserSearch {
   if (!PHONE_SEARCH_PATTERN.test(text)) return { text };
   return { phoneDigits: phoneSchema.safeParse(text).data ?? text.replace(/\D/g, '') };
+}
+
+function toManagedUser(user: UserRow): ManagedUser {
+  return { ...toUser(user), guideCityId: user.guideCityId };
 }
 
 function requireExistingUser(user: UserRow | undefined): UserRow {
@@ -50,19 +55,22 @@ function recordRoleChange(
 export async function searchUsers(
   { db }: ServiceContext,
   { q, role, ...pageRequest }: UserSearchQuery
-): Promise<Page<User>> {
-  return mapPage(await findUserPage(db, { role, ...parseUserSearch(q) }, pageRequest), toUser);
+): Promise<Page<ManagedUser>> {
+  return mapPage(
+    await findUserPage(db, { role, ...parseUserSearch(q) }, pageRequest),
+    toManagedUser
+  );
 }
 
 export async function grantRole(
   { db, clock }: Pick<ServiceContext, 'db' | 'clock'>,
   change: RoleChange
-): Promise<User> {
+): Promise<ManagedUser> {
   const { userId, role } = change;
 
   return db.transaction(async (tx) => {
     const user = requireExistingUser(await lockUser(tx, userId));
-    if (hasRole(user, role)) return toUser(user);
+    if (hasRole(user, role)) return toManagedUser(user);
     if (role === 'guide' && !isProfileComplete(user)) {
       throw new ConflictError(
         'guide_profile_incomplete',
@@ -71,23 +79,57 @@ export async function grantRole(
     }
 
     await recordRoleChange(tx, 'role_granted', change, clock.now());
-    return toUser(await updateUser(tx, userId, { roles: [...user.roles, role] }));
+    return toManagedUser(await updateUser(tx, userId, { roles: [...user.roles, role] }));
   });
 }
 
-export async function revokeRole({ db, clock }: ServiceContext, change: RoleChange): Promise<User> {
+export async function revokeRole(
+  { db, clock }: ServiceContext,
+  change: RoleChange
+): Promise<ManagedUser> {
   const { userId, role } = change;
 
   return db.transaction(async (tx) => {
     const lockedUsers = await lockUserAndAdmins(tx, userId);
     const user = requireExistingUser(lockedUsers.find(({ id }) => id === userId));
-    if (!hasRole(user, role)) return toUser(user);
+    if (!hasRole(user, role)) return toManagedUser(user);
 
     if (role === 'admin') requireAnotherAdmin(lockedUsers, userId);
     if (role === 'guide') await requeueGuideVisits(tx, userId, clock.now());
 
     await recordRoleChange(tx, 'role_revoked', change, clock.now());
     const roles = user.roles.filter((heldRole) => heldRole !== role);
-    return toUser(await updateUser(tx, userId, { roles }));
+    const guideCityId = role === 'guide' ? null : user.guideCityId;
+    return toManagedUser(await updateUser(tx, userId, { roles, guideCityId }));
+  });
+}
+
+/** The guide keeps the visits that are already assigned to them. */
+export async function setGuideCity(
+  { db, clock }: ServiceContext,
+  admin: Caller,
+  guideId: string,
+  cityId: string | null
+): Promise<ManagedUser> {
+  const city = cityId === null ? null : await findCity(db, cityId);
+  if (city === undefined) throw new NotFoundError('city');
+
+  return db.transaction(async (tx) => {
+    const guide = requireExistingUser(await lockUser(tx, guideId));
+    if (!hasRole(guide, 'guide')) throw new NotFoundError('guide');
+    if (guide.guideCityId === cityId) return toManagedUser(guide);
+
+    await recordAdminAction(
+      tx,
+      {
+        adminId: admin.id,
+        kind: 'guide_city_changed',
+        targetId: guideId,
+        subjectUserId: guideId,
+        detail: city?.name ?? 'Any city',
+      },
+      clock.now()
+    );
+    return toManagedUser(await updateUser(tx, guideId, { guideCityId: cityId }));
   });
 }
