@@ -1,6 +1,5 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeMaps } from '../../../dev/maps.fake';
-import { DraftStore } from '../../../services/drafts/DraftStore';
 import type { DeviceAdapters } from '../../../types/adapters';
 import type { EditableListing } from '../../../types/api';
 import { setDevicePosition } from '../../support/deviceLocation';
@@ -9,16 +8,6 @@ import { buildEditableListing, buildVerifiedListing } from '../../support/record
 import { buildPhotos } from '../../support/records/listings';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
-
-// The sync stores responses between a test's steps, and React expects every update to be inside `act`.
-const { updateDraft } = DraftStore.prototype;
-jest.spyOn(DraftStore.prototype, 'updateDraft').mockImplementation(function (
-  this: DraftStore,
-  id,
-  update
-) {
-  act(() => updateDraft.call(this, id, update));
-});
 
 /** The fake API applies each edit to `listing`. */
 function serveListing(listing: EditableListing) {
@@ -38,11 +27,6 @@ async function openWizard(
   serveListing(listing);
   await renderApp({ path: `listings/edit/property-1?step=${step}`, user: buildUser(), adapters });
   await screen.findByRole('button', { name: /^Step/ });
-}
-
-/** Paper shows a placeholder after a timer, which must not fire during a press. */
-async function waitForPlaceholders() {
-  await screen.findAllByPlaceholderText(/\w/);
 }
 
 function enterText(label: string, text: string) {
@@ -103,7 +87,6 @@ describe('a draft', () => {
     await openWizard(buildEditableListing(), 2, {
       maps: { ...fakeMaps, isConfigured: () => false },
     });
-    await waitForPlaceholders();
     setDevicePosition({ lat: 12.93, lng: 77.62 });
 
     await pressButton('Use my location');
@@ -140,7 +123,6 @@ describe('a draft', () => {
 
   it('asks who a PG is for', async () => {
     await openWizard(buildEditableListing(), 1);
-    await waitForPlaceholders();
 
     await userEvent.press(screen.getByRole('radio', { name: 'PG' }));
     await pressButton('Next: address');
@@ -163,7 +145,6 @@ describe('a verified listing', () => {
 
   it('saves a new title with no warning', async () => {
     await openWizard(buildVerifiedListing(), 1);
-    await waitForPlaceholders();
     enterText('Title', 'Airy 2 BHK');
 
     await pressButton('Save');
