@@ -1,5 +1,6 @@
 import type { SlotTemplate } from '../types/api';
 import type { Option } from '../types/display';
+import { formatQuantity } from './text';
 
 type SlotTime = Pick<SlotTemplate, 'weekday' | 'startHour'>;
 
@@ -33,4 +34,12 @@ export function copyToAllWeekdays(templates: SlotTemplate[], weekday: number): S
   return WEEKDAYS.flatMap(({ value }) =>
     dayTemplates.map((template) => ({ ...template, weekday: value }))
   );
+}
+
+/** `9 slots a day` or `5–9 slots a day`, for distinct `slotCounts` in ascending order. */
+export function formatDailySlotCounts(slotCounts: number[]): string {
+  const maxCount = slotCounts.at(-1);
+  if (maxCount === undefined) return 'None';
+  const rangeStart = slotCounts.length > 1 ? `${slotCounts[0]}–` : '';
+  return `${rangeStart}${formatQuantity(maxCount, 'slot')} a day`;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { AdminSummary } from '../../types/api';
+import { formatDailySlotCounts } from '../../utils/slotTemplates';
 import { formatQuantity } from '../../utils/text';
 import { MenuRow, RowGroup, Section } from '../common';
 
@@ -30,6 +31,7 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
         <MenuRow
           icon="time-outline"
           label="Slot templates"
+          value={formatDailySlotCounts(summary.dailySlotCounts)}
           onPress={() => navigation.navigate('SlotTemplates', { cityId })}
         />
         <MenuRow

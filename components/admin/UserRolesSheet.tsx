@@ -3,12 +3,13 @@ import { View } from 'react-native';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useChangeRole } from '../../hooks/useUserRoles';
 import type { GrantableRole } from '../../services/userRoles';
-import type { User } from '../../types/api';
+import type { ManagedUser } from '../../types/api';
 import type { LabelledIcon } from '../../types/display';
 import { formatDate, toBusinessDate } from '../../utils/dates';
 import { formatPhone } from '../../utils/text';
 import { ConfirmDialog, DetailRow, Divider, IconTile, Notice, Sheet, SwitchRow } from '../common';
 import type { SheetProps } from '../common/Sheet';
+import { GuideCityField } from './GuideCityField';
 
 interface RoleDescription extends LabelledIcon {
   description: string;
@@ -34,9 +35,9 @@ const ROLE_DESCRIPTIONS: Record<GrantableRole, RoleDescription> = {
 };
 
 interface RoleSwitchProps {
-  user: User;
+  user: ManagedUser;
   grantableRole: GrantableRole;
-  onChanged: (user: User) => void;
+  onChanged: (user: ManagedUser) => void;
 }
 
 function RoleSwitch({ user, grantableRole: role, onChanged }: RoleSwitchProps): ReactNode {
@@ -85,8 +86,8 @@ function RoleSwitch({ user, grantableRole: role, onChanged }: RoleSwitchProps): 
 }
 
 interface UserRolesSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
-  user: User;
-  onChanged: (user: User) => void;
+  user: ManagedUser;
+  onChanged: (user: ManagedUser) => void;
 }
 
 export function UserRolesSheet({ user, onChanged, ...sheetProps }: UserRolesSheetProps): ReactNode {
@@ -101,6 +102,11 @@ export function UserRolesSheet({ user, onChanged, ...sheetProps }: UserRolesShee
       </View>
       <View>
         <RoleSwitch user={user} grantableRole="guide" onChanged={onChanged} />
+        {user.roles.includes('guide') && (
+          <View className="pb-3">
+            <GuideCityField guide={user} onChanged={onChanged} />
+          </View>
+        )}
         <Divider />
         <RoleSwitch user={user} grantableRole="admin" onChanged={onChanged} />
       </View>

@@ -3,7 +3,8 @@ import { ConsoleHero } from '../../components/admin/ConsoleHero';
 import { ConsoleMenu } from '../../components/admin/ConsoleMenu';
 import { ConsoleQueues } from '../../components/admin/ConsoleQueues';
 import { NextToVerifySection } from '../../components/admin/NextToVerifySection';
-import { ListSkeleton, Notice, QueryView, Screen, ScrollContent } from '../../components/common';
+import { SetupNotices } from '../../components/admin/SetupNotices';
+import { ListSkeleton, QueryView, Screen, ScrollContent } from '../../components/common';
 import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
 import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
@@ -23,13 +24,7 @@ export function AdminConsoleScreen({ navigation }: AppScreenProps<'AdminConsole'
           {(summary) => (
             <>
               {summary.urgentVisit && <UrgentVisitAlert visit={summary.urgentVisit} />}
-              {summary.activeCityCount === 0 && (
-                <Notice
-                  tone="warning"
-                  message="No one can list or search until a city is active."
-                  action={{ label: 'Add city', onPress: () => navigation.navigate('CityEditor') }}
-                />
-              )}
+              <SetupNotices summary={summary} />
               <ConsoleQueues cityId={cityId} summary={summary} />
               <NextToVerifySection cityId={cityId} />
               <ConsoleMenu cityId={cityId} summary={summary} />

@@ -44,7 +44,10 @@ export function ManagedCitiesScreen({ navigation }: AppScreenProps<'ManagedCitie
             />
           ))}
         </RowGroup>
-        <Notice message="A new city needs slot templates before tenants can book visits there." />
+        <Notice
+          message="A new city needs slots before tenants can book visits there."
+          action={{ label: 'Set slots', onPress: () => navigation.navigate('SlotTemplates') }}
+        />
       </ScrollContent>
     );
   }

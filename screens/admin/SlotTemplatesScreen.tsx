@@ -9,8 +9,9 @@ import {
   ScrollContent,
 } from '../../components/common';
 import { SlotScheduleForm } from '../../components/visits/SlotScheduleForm';
-import { useCities } from '../../hooks/useCities';
+import { useManagedCities } from '../../hooks/useManagedCities';
 import { useSlotSchedule } from '../../hooks/useVisitAdmin';
+import type { ManagedCities } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
 
 interface CityScheduleProps {
@@ -26,14 +27,42 @@ function CitySchedule({ cityId }: CityScheduleProps): ReactNode {
   );
 }
 
-/** Without `cityId` it lists the cities to choose from. */
+/** Without `cityId` it lists the cities, inactive ones too, so that slots can precede a launch. */
 export function SlotTemplatesScreen({
   navigation,
   route,
 }: AppScreenProps<'SlotTemplates'>): ReactNode {
   const cityId = route.params?.cityId;
-  const citiesQuery = useCities();
-  const cityName = citiesQuery.data?.find((city) => city.id === cityId)?.name;
+  const citiesQuery = useManagedCities();
+  const cityName = citiesQuery.data?.items.find((city) => city.id === cityId)?.name;
+
+  function renderCities({ items: cities }: ManagedCities): ReactNode {
+    if (cities.length === 0) {
+      return (
+        <EmptyView
+          illustration="noVisits"
+          title="No cities yet"
+          message="Each city has its own visit slots."
+          action={{ label: 'Add city', onPress: () => navigation.navigate('CityEditor') }}
+        />
+      );
+    }
+    return (
+      <ScrollContent onRefresh={citiesQuery.refetch}>
+        <RowGroup>
+          {cities.map((city) => (
+            <MenuRow
+              key={city.id}
+              icon="business-outline"
+              label={city.name}
+              value={city.active ? undefined : 'Inactive'}
+              onPress={() => navigation.push('SlotTemplates', { cityId: city.id })}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    );
+  }
 
   return (
     <Screen>
@@ -41,30 +70,7 @@ export function SlotTemplatesScreen({
       {cityId ? (
         <CitySchedule key={cityId} cityId={cityId} />
       ) : (
-        <QueryView query={citiesQuery}>
-          {(cities) =>
-            cities.length === 0 ? (
-              <EmptyView
-                illustration="noResults"
-                title="No active cities"
-                message="Add a city in the admin console, then set its slots here."
-              />
-            ) : (
-              <ScrollContent onRefresh={citiesQuery.refetch}>
-                <RowGroup>
-                  {cities.map((city) => (
-                    <MenuRow
-                      key={city.id}
-                      icon="business-outline"
-                      label={city.name}
-                      onPress={() => navigation.push('SlotTemplates', { cityId: city.id })}
-                    />
-                  ))}
-                </RowGroup>
-              </ScrollContent>
-            )
-          }
-        </QueryView>
+        <QueryView query={citiesQuery}>{renderCities}</QueryView>
       )}
     </Screen>
   );

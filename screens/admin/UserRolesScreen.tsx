@@ -13,9 +13,10 @@ import {
   SegmentedControl,
   StatusBadge,
 } from '../../components/common';
+import { useManagedCities } from '../../hooks/useManagedCities';
 import { useUserSearch } from '../../hooks/useUserRoles';
 import type { GrantableRole } from '../../services/userRoles';
-import type { User } from '../../types/api';
+import type { ManagedUser } from '../../types/api';
 import type { Option } from '../../types/display';
 import { formatPhone } from '../../utils/text';
 
@@ -25,7 +26,7 @@ const ROLE_FILTERS: Option<GrantableRole | undefined>[] = [
   { value: 'admin', label: 'Admins' },
 ];
 
-function RoleBadges({ user }: { user: User }): ReactNode {
+function RoleBadges({ user }: { user: ManagedUser }): ReactNode {
   return (
     <View className="items-end gap-1">
       {user.roles.includes('admin') && (
@@ -39,11 +40,17 @@ function RoleBadges({ user }: { user: User }): ReactNode {
 export function UserRolesScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
   const [role, setRole] = useState<GrantableRole>();
-  const [selectedUser, setSelectedUser] = useState<User>();
+  const [selectedUser, setSelectedUser] = useState<ManagedUser>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const usersQuery = useUserSearch(searchText, role);
+  const cities = useManagedCities().data?.items;
 
-  function openUser(user: User): void {
+  function describeUser({ phone, email, guideCityId }: ManagedUser): string {
+    const guideCity = cities?.find(({ id }) => id === guideCityId);
+    return [phone ? formatPhone(phone) : email, guideCity?.name].filter(Boolean).join('\n');
+  }
+
+  function openUser(user: ManagedUser): void {
     setSelectedUser(user);
     setIsSheetOpen(true);
   }
@@ -66,7 +73,7 @@ export function UserRolesScreen(): ReactNode {
             <ListRow
               leading={<Avatar name={user.name || user.email} />}
               title={user.name || 'No name yet'}
-              subtitle={user.phone ? formatPhone(user.phone) : user.email}
+              subtitle={describeUser(user)}
               trailing={<RoleBadges user={user} />}
               onPress={() => openUser(user)}
             />

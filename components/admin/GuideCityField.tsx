@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useManagedCities } from '../../hooks/useManagedCities';
+import { useSetGuideCity } from '../../hooks/useUserRoles';
+import type { ManagedUser } from '../../types/api';
+import { SelectField } from '../common';
+
+interface GuideCityFieldProps {
+  guide: ManagedUser;
+  onChanged: (guide: ManagedUser) => void;
+}
+
+/** Saves a choice at once, and returns to the stored city if the save fails. */
+export function GuideCityField({ guide, onChanged }: GuideCityFieldProps): ReactNode {
+  const cities = useManagedCities().data?.items ?? [];
+  const update = useSetGuideCity(guide.id);
+
+  return (
+    <SelectField
+      label="Shows homes in"
+      hint="They are offered first for visits in this city."
+      options={[
+        { value: null, label: 'Any city' },
+        ...cities.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      value={update.isPending ? update.variables : guide.guideCityId}
+      onChange={(cityId) => update.mutate(cityId, { onSuccess: onChanged })}
+    />
+  );
+}
