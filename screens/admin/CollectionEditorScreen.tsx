@@ -20,6 +20,8 @@ export function CollectionEditorScreen({
   const collectionsQuery = useManagedCollections(cityId);
   const deletion = useDeleteCollection();
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isPickingHomes, setIsPickingHomes] = useState(false);
+  const formTitle = collectionId ? 'Edit collection' : 'New collection';
   const collection = collectionsQuery.data?.find(({ id }) => id === collectionId);
 
   function closeEditor(message: string): void {
@@ -42,6 +44,8 @@ export function CollectionEditorScreen({
       <CollectionForm
         cityId={cityId}
         collection={collection}
+        isPickingHomes={isPickingHomes}
+        onPickingChange={setIsPickingHomes}
         onSaved={() => closeEditor('The collection is saved.')}
       />
     );
@@ -50,9 +54,10 @@ export function CollectionEditorScreen({
   return (
     <Screen>
       <ScreenHeader
-        title={collectionId ? 'Edit collection' : 'New collection'}
+        title={isPickingHomes ? 'Choose homes' : formTitle}
         trailing={
-          collection && (
+          collection &&
+          !isPickingHomes && (
             <IconButton
               icon="trash-outline"
               color="danger"

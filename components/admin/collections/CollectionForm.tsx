@@ -20,12 +20,19 @@ interface CollectionFormProps {
   cityId: string;
   /** Undefined for a new collection. */
   collection: ManagedCollection | undefined;
+  isPickingHomes: boolean;
+  onPickingChange: (isPickingHomes: boolean) => void;
   onSaved: () => void;
 }
 
-export function CollectionForm({ cityId, collection, onSaved }: CollectionFormProps): ReactNode {
+export function CollectionForm({
+  cityId,
+  collection,
+  isPickingHomes,
+  onPickingChange,
+  onSaved,
+}: CollectionFormProps): ReactNode {
   const [id] = useState(() => collection?.id ?? randomUUID());
-  const [isPickingHomes, setIsPickingHomes] = useState(false);
   const saving = useSaveCollection(collection === undefined);
   const form = useForm({
     defaultValues: {
@@ -50,7 +57,7 @@ export function CollectionForm({ cityId, collection, onSaved }: CollectionFormPr
         cityId={cityId}
         homes={homesField.value}
         onChange={homesField.onChange}
-        onDone={() => setIsPickingHomes(false)}
+        onDone={() => onPickingChange(false)}
       />
     );
   }
@@ -75,7 +82,7 @@ export function CollectionForm({ cityId, collection, onSaved }: CollectionFormPr
         <ChosenHomes
           homes={homesField.value}
           onChange={homesField.onChange}
-          onAdd={() => setIsPickingHomes(true)}
+          onAdd={() => onPickingChange(true)}
         />
       </ScrollContent>
       <ActionBar offlineMessage="Reconnect to save this collection.">
