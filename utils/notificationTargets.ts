@@ -4,12 +4,14 @@ import { getKeys } from './arrays';
 
 const ROUTES_BY_TARGET_TYPE: Record<NotificationTargetType, (targetId: string) => PrivateRoute> = {
   visit: (visitId) => ({ name: 'VisitDetail', params: { visitId } }),
+  guide_tasks: () => ({ name: 'GuideTasks', params: undefined }),
   booking: (bookingId) => ({ name: 'BookingProgress', params: { bookingId } }),
   agreement: (agreementId) => ({ name: 'Agreement', params: { agreementId } }),
   payment: (paymentId) => ({ name: 'PaymentReceipt', params: { paymentId } }),
   payout: (payoutId) => ({ name: 'Payout', params: { payoutId } }),
   payout_account: () => ({ name: 'PayoutDetails', params: undefined }),
   property: (propertyId) => ({ name: 'PropertyDashboard', params: { propertyId } }),
+  listing_review: (propertyId) => ({ name: 'ListingReview', params: { propertyId } }),
   move_in_record: (bookingId) => ({ name: 'MoveInRecord', params: { bookingId } }),
   settlement: (bookingId) => ({ name: 'Settlement', params: { bookingId } }),
   ticket: (ticketId) => ({ name: 'TicketThread', params: { ticketId } }),

@@ -11,10 +11,12 @@ export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 /** The kinds of record that a notification opens. The app maps each one to a screen. */
 export const NOTIFICATION_TARGET_TYPES = [
   'visit',
+  'guide_tasks',
   'booking',
   'agreement',
   'payment',
   'property',
+  'listing_review',
   'ticket',
   'settlement',
   'payout',
@@ -41,7 +43,8 @@ export const NOTIFICATION_DEFINITIONS = {
   visit_scheduled: { category: 'visits', targetType: 'visit' },
   visit_rescheduled: { category: 'visits', targetType: 'visit' },
   visit_requeued: { category: 'visits', targetType: 'visit' },
-  visit_unassigned: { category: 'visits', targetType: 'visit' },
+  // A replaced guide can no longer open the visit.
+  visit_unassigned: { category: 'visits', targetType: 'guide_tasks' },
   visit_meeting_point_changed: { category: 'visits', targetType: 'visit' },
   visit_reminder: { category: 'visits', targetType: 'visit' },
   visit_guide_missing: { category: 'visits', targetType: 'visit' },
@@ -81,6 +84,7 @@ export const NOTIFICATION_DEFINITIONS = {
   ticket_opened: { category: 'support', targetType: 'ticket' },
   ticket_answered: { category: 'support', targetType: 'ticket' },
   ticket_closed: { category: 'support', targetType: 'ticket' },
+  listing_submitted: { category: 'listings', targetType: 'listing_review' },
   listing_approved: { category: 'listings', targetType: 'property' },
   listing_rejected: { category: 'listings', targetType: 'property' },
   listing_unpublished: { category: 'listings', targetType: 'property' },

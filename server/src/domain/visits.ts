@@ -1,4 +1,4 @@
-import { toBusinessDate, toInstant } from './dates.js';
+import { formatInstant, toBusinessDate, toInstant } from './dates.js';
 import { getSlotEnd, HOUR_MS } from './slots.js';
 import { canTransition, type TransitionTable } from './transitions.js';
 import { hasRole, type Caller, type Role } from './users.js';
@@ -66,6 +66,11 @@ interface VisitParties {
   tenantId: string;
   ownerId: string;
   guideId: string | null;
+}
+
+/** `Sat 9 Jan at 11:00 AM`. */
+export function formatVisitStart({ startsAt }: VisitState): string {
+  return formatInstant(startsAt, "EEE d MMM 'at' h:mm a");
 }
 
 export function getEarliestStart(now: Date): Date {

@@ -42,7 +42,9 @@ describe('assigning a guide', () => {
 
     const response = await admin.api.get('/admin/actions');
 
-    expect(response.body.items).toMatchObject([{ kind: 'guide_assigned', targetId: visitId }]);
+    expect(response.body.items).toMatchObject([
+      { kind: 'guide_assigned', targetId: visitId, detail: 'Visit on Sat 9 Jan at 11:00 AM' },
+    ]);
   });
 
   it("moves the visit from the previous guide's list to the new guide's", async () => {
@@ -61,6 +63,16 @@ describe('assigning a guide', () => {
     await assignGuide(visitId, (await createGuide()).id);
 
     expect(await countNotifications([guide], 'visit_unassigned')).toEqual([1]);
+  });
+
+  it('links the previous guide to their tasks, because the visit is closed to them', async () => {
+    const { guide, visitId } = await createScheduledVisit();
+
+    await assignGuide(visitId, (await createGuide()).id);
+
+    expect((await guide.api.get('/notifications')).body.items).toContainEqual(
+      expect.objectContaining({ kind: 'visit_unassigned', targetType: 'guide_tasks' })
+    );
   });
 
   it('gives a guide one of two concurrent visits in a slot', async () => {

@@ -8,8 +8,8 @@ import { findGuideCandidates } from '../../repositories/guides.js';
 import { lockUser } from '../../repositories/users.js';
 import { findVisit, lockFutureGuideVisits, updateVisit } from '../../repositories/visits.js';
 import type { GuideCandidate, Visit } from '../../schemas/visits.js';
-import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
+import { recordVisitAction } from './visitActionLog.js';
 import { createClosedVisitError, lockExistingVisit } from './visitLocks.js';
 import { notifyVisitParties } from './visitNotifications.js';
 import { getVisit } from './visitQueries.js';
@@ -63,9 +63,10 @@ export async function assignGuide(
     await notifyVisitParties(tx, { kind: 'visit_unassigned', visitId }, now);
     await updateVisit(tx, visitId, { status: 'scheduled', guideId });
     await notifyVisitParties(tx, { kind: 'visit_scheduled', visitId }, now);
-    await recordAdminAction(
+    await recordVisitAction(
       tx,
-      { adminId: admin.id, kind: 'guide_assigned', targetId: visitId, subjectUserId: guideId },
+      visit,
+      { adminId: admin.id, kind: 'guide_assigned', subjectUserId: guideId },
       now
     );
   });

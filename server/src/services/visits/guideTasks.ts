@@ -12,8 +12,8 @@ import {
 } from '../../domain/visits.js';
 import { updateVisit } from '../../repositories/visits.js';
 import type { Visit } from '../../schemas/visits.js';
-import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
+import { recordVisitAction } from './visitActionLog.js';
 import { createClosedVisitError, lockExistingVisit } from './visitLocks.js';
 import { notifyVisitParties } from './visitNotifications.js';
 import { getVisit } from './visitQueries.js';
@@ -52,9 +52,10 @@ export async function setMeetingPoint(
       now
     );
     if (caller.id !== visit.guideId) {
-      await recordAdminAction(
+      await recordVisitAction(
         tx,
-        { adminId: caller.id, kind: 'meeting_point_changed', targetId: visitId },
+        visit,
+        { adminId: caller.id, kind: 'meeting_point_changed' },
         now
       );
     }
@@ -81,11 +82,7 @@ export async function markVisitOutcome(
     await updateVisit(tx, visitId, { status: outcome, markedAt: now });
     await notifyVisitParties(tx, { kind: `visit_${outcome}`, visitId }, now);
     if (caller.id !== visit.guideId) {
-      await recordAdminAction(
-        tx,
-        { adminId: caller.id, kind: 'visit_marked', targetId: visitId },
-        now
-      );
+      await recordVisitAction(tx, visit, { adminId: caller.id, kind: 'visit_marked' }, now);
     }
   });
   return getVisit(context, caller, visitId);

@@ -3,7 +3,7 @@ import type { VisitRow } from '../../db/tables/visits.js';
 import { formatInstant } from '../../domain/dates.js';
 import type { NotificationKind } from '../../domain/notifications.js';
 import { getFirstName, type Role } from '../../domain/users.js';
-import { VISIT_CANCEL_REASONS } from '../../domain/visits.js';
+import { formatVisitStart, VISIT_CANCEL_REASONS } from '../../domain/visits.js';
 import { findAdminIds } from '../../repositories/users.js';
 import { getVisitRecord, type VisitRecord } from '../../repositories/visitRecords.js';
 import { sendNotifications, type NewNotification } from '../notifications/sendNotifications.js';
@@ -66,7 +66,7 @@ const MESSAGES: Record<VisitNotificationKind, (fields: MessageFields) => Message
 
 function toMessageFields({ visit, property, tenantName, guide }: VisitRecord): MessageFields {
   return {
-    summary: `${property.title}, ${formatInstant(visit.startsAt, "EEE d MMM 'at' h:mm a")}`,
+    summary: `${property.title}, ${formatVisitStart(visit)}`,
     title: property.title,
     time: formatInstant(visit.startsAt, 'h:mm a'),
     tenant: getFirstName(tenantName),
