@@ -224,3 +224,12 @@ describe('free slots', () => {
     expect(response.status).toBe(404);
   });
 });
+
+it('refuses a visit in an inactive city', async () => {
+  await createCity({ active: false });
+  const { tenant, body } = await arrangeRequest();
+
+  const response = await tenant.api.post('/visits', body);
+
+  expect(response).toMatchObject({ status: 409, body: { code: 'city_inactive' } });
+});

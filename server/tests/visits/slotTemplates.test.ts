@@ -94,8 +94,9 @@ describe('saving templates', () => {
     expect(response.body.message).toBe('Two slots have the same day and time.');
   });
 
-  it('is recorded in the action log', async () => {
+  it('is logged once when it is repeated', async () => {
     const admin = await createAdmin();
+    await saveTemplates([SATURDAY_TEMPLATE]);
     await saveTemplates([SATURDAY_TEMPLATE]);
 
     const response = await admin.api.get('/admin/actions');

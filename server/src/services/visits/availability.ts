@@ -1,3 +1,4 @@
+import type { Queryable } from '../../db/client.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
 import type { VisitRow } from '../../db/tables/visits.js';
 import { toBusinessDate } from '../../domain/dates.js';
@@ -10,6 +11,7 @@ import {
 import { getBookableDates } from '../../domain/slots.js';
 import type { Caller } from '../../domain/users.js';
 import { getEarliestStart, MAX_ACTIVE_VISIT_COUNT } from '../../domain/visits.js';
+import { findCity } from '../../repositories/cities.js';
 import { findProperty } from '../../repositories/properties.js';
 import { findFreeSlots } from '../../repositories/slots.js';
 import { getVisitRecord } from '../../repositories/visitRecords.js';
@@ -20,16 +22,21 @@ import { getListingAccess } from '../listings/listingAccess.js';
 import { toVisit, toVisitProperty } from './visitResponse.js';
 
 /** Why the tenant cannot book a new visit to `property` in any slot, if they cannot. */
-export function findVisitRefusal(
+export async function findVisitRefusal(
+  db: Queryable,
   tenantId: string,
   property: PropertyRow,
   activeVisits: VisitRow[]
-): DomainError | undefined {
+): Promise<DomainError | undefined> {
   if (property.ownerId === tenantId) {
     return new ForbiddenError('You cannot book a visit to your own home.', 'own_listing');
   }
   if (property.status !== 'verified') {
     return new ConflictError('property_unavailable', 'This home is no longer available.');
+  }
+  const city = property.cityId ? await findCity(db, property.cityId) : undefined;
+  if (!city?.active) {
+    return new ConflictError('city_inactive', 'Chaabi does not offer visits in this city now.');
   }
   if (activeVisits.some((visit) => visit.propertyId === property.id)) {
     return new ConflictError('visit_exists', 'You already have a visit to this home.');
@@ -65,7 +72,7 @@ export async function getVisitAvailability(
   const offeredSlots = freeSlots
     .filter((slot) => !busyTimes.has(slot.startsAt.getTime()))
     .map((slot) => ({ ...slot, date: toBusinessDate(slot.startsAt) }));
-  const refusal = findVisitRefusal(caller.id, property, activeVisits);
+  const refusal = await findVisitRefusal(db, caller.id, property, activeVisits);
 
   return {
     property: toVisitProperty(property),

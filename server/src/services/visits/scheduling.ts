@@ -59,7 +59,7 @@ async function insertRequestedVisit(
   if (!property) throw new NotFoundError('home');
 
   const activeVisits = await findActiveTenantVisits(tx, tenantId, now);
-  const refusal = findVisitRefusal(tenantId, property, activeVisits);
+  const refusal = await findVisitRefusal(tx, tenantId, property, activeVisits);
   if (refusal) throw refusal;
 
   const slotFields = await reserveFreeSlot(tx, propertyId, slotId, now);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from '../../db/client.js';
 import { NotFoundError } from '../../domain/errors.js';
 import {
@@ -61,7 +62,10 @@ export async function saveSlotSchedule(
 
     const now = context.clock.now();
     await lockCitySchedule(tx, cityId);
+    const previousTemplates = await findSlotTemplates(tx, cityId);
     await replaceSlotTemplates(tx, cityId, templates);
+    if (isDeepStrictEqual(await findSlotTemplates(tx, cityId), previousTemplates)) return;
+
     await generateCitySlots(tx, cityId, now);
     await recordAdminAction(
       tx,
