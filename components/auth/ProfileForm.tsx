@@ -56,7 +56,7 @@ export function ProfileForm({ hero, submitLabel, onSaved }: ProfileFormProps): R
           inputMode="tel"
           autoComplete="tel"
         />
-        <Notice icon="lock-closed-outline" message="Your number is never shown on a listing." />
+        <Notice icon="lock-closed-outline" message="Your number is never shown publicly." />
       </ScrollContent>
       <ActionBar offlineMessage="Reconnect to save your details.">
         <Button

@@ -15,7 +15,7 @@ const ILLUSTRATIONS = { noListings, noPayments, noResults, noVisits, offlineErro
 const MAX_ILLUSTRATION_HEIGHT = 200;
 
 export interface EmptyViewProps {
-  illustration: keyof typeof ILLUSTRATIONS;
+  illustration?: keyof typeof ILLUSTRATIONS;
   title: string;
   /** One sentence that says what to do next. */
   message: string;
@@ -27,7 +27,9 @@ export function EmptyView({ illustration, title, message, action }: EmptyViewPro
 
   return (
     <View className="grow items-center justify-center gap-2 px-gutter py-6">
-      <Image source={ILLUSTRATIONS[illustration]} style={{ height, aspectRatio: 5 / 4 }} />
+      {illustration && (
+        <Image source={ILLUSTRATIONS[illustration]} style={{ height, aspectRatio: 5 / 4 }} />
+      )}
       <AppText role="heading" variant="title" className="text-center">
         {title}
       </AppText>

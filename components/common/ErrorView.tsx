@@ -7,10 +7,11 @@ import { EmptyView } from './EmptyView';
 interface ErrorViewProps {
   error: Error | null;
   onRetry: () => void;
+  hasIllustration?: boolean;
 }
 
 /** Shown in place of content that failed to load, or that is not cached while offline. */
-export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
+export function ErrorView({ error, onRetry, hasIllustration = true }: ErrorViewProps): ReactNode {
   const { isOffline } = useConnectivity();
 
   if (isAccessLost(error)) {
@@ -21,7 +22,7 @@ export function ErrorView({ error, onRetry }: ErrorViewProps): ReactNode {
 
   return (
     <EmptyView
-      illustration="offlineError"
+      illustration={hasIllustration ? 'offlineError' : undefined}
       title={isOffline ? 'No connection' : 'That did not load'}
       message={
         isOffline ? 'This will load as soon as you are back online.' : getErrorMessage(error)

@@ -10,6 +10,8 @@ interface QueryViewProps<Data> {
     refetch: () => unknown;
   };
   skeleton?: ReactNode;
+  /** For content low on its screen, where an illustration would push the error out of view. */
+  isSection?: boolean;
   children: (data: Data) => ReactNode;
 }
 
@@ -17,6 +19,7 @@ interface QueryViewProps<Data> {
 export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
+  isSection = false,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined && !isAccessLost(query.error)) return children(query.data);
@@ -24,7 +27,7 @@ export function QueryView<Data>({
   if (query.isPaused || (query.error && !query.isFetching)) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-        <ErrorView error={query.error} onRetry={query.refetch} />
+        <ErrorView error={query.error} onRetry={query.refetch} hasIllustration={!isSection} />
       </ScrollView>
     );
   }

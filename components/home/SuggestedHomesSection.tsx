@@ -55,7 +55,7 @@ export function SuggestedHomesSection({ city }: SuggestedHomesSectionProps): Rea
       trailing={
         <TextLink label="See all" accessibilityLabel="See all homes" onPress={openResults} />
       }>
-      <QueryView query={query} skeleton={<CardsSkeleton />}>
+      <QueryView isSection query={query} skeleton={<CardsSkeleton />}>
         {(listings) => (
           <View className="gap-3">
             {listings.map((listing) => (
