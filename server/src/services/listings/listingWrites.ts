@@ -11,6 +11,7 @@ import { getMissingFieldErrors } from '../../domain/listingSteps.js';
 import { getListingErrors } from '../../domain/listingValidation.js';
 import { findCity } from '../../repositories/cities.js';
 import { updateProperty } from '../../repositories/properties.js';
+import { notifyAdminsOfSubmission } from './submissionNotifications.js';
 
 function assertNoErrors(errors: FieldErrors): void {
   if (Object.keys(errors).length > 0) throw new ValidationError(errors);
@@ -30,12 +31,13 @@ export function assertComplete(property: PropertyRow): void {
 }
 
 /** Writes `changes` as the next version of the locked `property`. */
-export function saveNextVersion(
+export async function saveNextVersion(
   tx: Transaction,
   property: PropertyRow,
   changes: Partial<PropertyRow>,
   now: Date
 ): Promise<PropertyRow> {
+  if (changes.status === 'pending') await notifyAdminsOfSubmission(tx, property, now);
   return updateProperty(tx, property.id, {
     ...changes,
     ...(changes.status === 'pending' && { submittedAt: now }),
