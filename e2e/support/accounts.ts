@@ -13,6 +13,9 @@ export const ACCOUNTS = {
   moveInTenant: 'yash@example.com',
   hraTenant: 'ritika@example.com',
   reviewingOwner: 'harish@example.com',
+  proposalTenant: 'pooja@example.com',
+  leavingTenant: 'aditya@example.com',
+  settlingOwner: 'rajesh@example.com',
   guide: 'suresh@example.com',
   admin: 'priya@example.com',
 };

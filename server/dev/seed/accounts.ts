@@ -120,6 +120,27 @@ export const TEST_ACCOUNTS = {
     roles: DEFAULT_ROLES,
     description: 'Owner with a move-in record to review',
   },
+  proposalTenant: {
+    email: 'pooja@example.com',
+    name: 'Pooja Desai',
+    phone: '+919123456751',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant with a deposit settlement to review',
+  },
+  leavingTenant: {
+    email: 'aditya@example.com',
+    name: 'Aditya Joshi',
+    phone: '+919123456752',
+    roles: DEFAULT_ROLES,
+    description: 'Tenant who has given notice, with an earlier deposit to confirm',
+  },
+  settlingOwner: {
+    email: 'rajesh@example.com',
+    name: 'Rajesh Kamath',
+    phone: '+919123456753',
+    roles: DEFAULT_ROLES,
+    description: 'Owner with deposits to settle',
+  },
 } satisfies Record<string, TestAccount>;
 
 /** Creates the account's user if it is missing, and returns it. */

@@ -2,6 +2,7 @@ import type { DevRuntime } from '../devRuntime.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
 import { seedCollections } from './collections.js';
+import { seedMoveOuts } from './moveOuts.js';
 import { seedNewTenancies } from './newTenancies.js';
 import { markOldNotificationsRead } from './notifications.js';
 import { seedOwnerIncome } from './ownerIncome.js';
@@ -28,6 +29,7 @@ async function seedDatabase(runtime: DevRuntime): Promise<void> {
   await seedFailedRefund(seed);
   await seedVerification(seed);
   await seedTickets(seed);
+  await seedMoveOuts(seed);
   await seedNewTenancies(seed);
   await seedPayouts(seed);
   await markOldNotificationsRead(seed);

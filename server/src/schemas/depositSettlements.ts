@@ -39,6 +39,7 @@ const settlementAmountsSchema = z
 export const settlementSummarySchema = z
   .object({
     ...settlementProgressSchema.shape,
+    id: idSchema.describe('Equals bookingId, because a booking has one settlement'),
     bookingId: idSchema,
     title: z.string(),
     locality: z.string(),

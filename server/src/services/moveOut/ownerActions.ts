@@ -1,7 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from '../../db/client.js';
+import type { Deduction } from '../../domain/depositSettlements.js';
 import { ValidationError } from '../../domain/errors.js';
 import { formatRupees } from '../../domain/money.js';
 import type { Caller } from '../../domain/users.js';
+import { listSubmittedRooms } from '../../repositories/moveInRooms.js';
 import type { Settlement, SettlementProposal } from '../../schemas/depositSettlements.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
@@ -12,6 +15,17 @@ import {
   createStaleSettlementError,
   editSettlement,
 } from './settlementChanges.js';
+
+async function assertRecordedRooms(
+  tx: Transaction,
+  bookingId: string,
+  deductions: Deduction[]
+): Promise<void> {
+  const roomIds = (await listSubmittedRooms(tx, bookingId)).map(({ id }) => id);
+  if (deductions.some(({ roomId }) => roomId !== null && !roomIds.includes(roomId))) {
+    throw new ValidationError({ deductions: 'Choose a room from the move-in record.' });
+  }
+}
 
 /** Makes the first proposal, or replaces the current one. */
 export function proposeSettlement(
@@ -26,6 +40,7 @@ export function proposeSettlement(
       settlement.version === version + 1 && isDeepStrictEqual(settlement.deductions, deductions);
     if (isRepeat) return;
     if (settlement.version !== version) throw createStaleSettlementError();
+    await assertRecordedRooms(tx, bookingId, deductions);
 
     const proposal = await changeSettlementStatus(tx, settlement, {
       status: 'proposed',

@@ -51,6 +51,7 @@ function toSettlementSummary(
   const { id: bookingId, title, locality, endDate } = booking;
   return {
     ...getSettlementProgress(settlement, today),
+    id: bookingId,
     bookingId,
     title,
     locality,
