@@ -1,11 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { savedHomes } from '../../src/db/tables/savedHomes.js';
+import { updateBooking } from '../../src/repositories/bookings.js';
+import { runJobsAt } from '../payments/support.js';
 import {
   createConfirmedBooking,
   createSignedBooking,
   createTenantSignedBooking,
 } from '../support/factories/bookings.js';
+import { createSubmittedRecord, readMoveInRecord } from '../support/factories/moveIn.js';
 import { createProperty } from '../support/factories/properties.js';
 import { createTicket, postReply } from '../support/factories/tickets.js';
 import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
@@ -14,6 +17,7 @@ import {
   createRequestedVisit,
   createScheduledVisit,
 } from '../support/factories/visits.js';
+import { countStoredFiles } from '../support/images.js';
 import { runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -91,6 +95,18 @@ async function createReviewedListing(owner: TestUser) {
   return property;
 }
 
+/** The tenant's notes mention termites, and the owner's comments mention a carpenter. */
+async function createEndedLeaseWithRecord() {
+  const lease = await createSubmittedRecord({}, 'Termites in the door');
+  const comment = 'My carpenter disagrees';
+  await lease.owner.api
+    .post(`${lease.recordPath}/comments`, { comment, rooms: [{ id: lease.roomId, comment }] })
+    .expect(200);
+  await updateBooking(testServer.context.db, lease.booking.id, { endDate: '2027-02-07' });
+  await runJobsAt('2027-02-08T10:00:00+05:30');
+  return lease;
+}
+
 it("leaves a tenant's personal data only in the signed agreement", async () => {
   const tenant = await createUser(PERSON);
   await createHistory(tenant, 'tenant');
@@ -159,4 +175,30 @@ it('deletes saved homes', async () => {
   await deleteAccount(user);
 
   expect(await testServer.context.db.$count(savedHomes)).toBe(0);
+});
+
+it("erases a tenant's move-in notes and photos", async () => {
+  const { tenant } = await createEndedLeaseWithRecord();
+
+  await deleteAccount(tenant);
+
+  expect(await findTablesContaining(['termites'])).toEqual([]);
+  expect(await countStoredFiles()).toBe(0);
+});
+
+it("erases an owner's move-in comments", async () => {
+  const { owner } = await createEndedLeaseWithRecord();
+
+  await deleteAccount(owner);
+
+  expect(await findTablesContaining(['carpenter'])).toEqual([]);
+});
+
+it("keeps the tenant's move-in evidence when the owner's account is deleted", async () => {
+  const { tenant, owner, recordPath, photoUrl } = await createEndedLeaseWithRecord();
+
+  await deleteAccount(owner);
+
+  expect((await readMoveInRecord(tenant, recordPath)).rooms[0]?.notes).toBe('Termites in the door');
+  expect((await tenant.api.get(photoUrl)).status).toBe(200);
 });
