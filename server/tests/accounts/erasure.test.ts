@@ -10,6 +10,13 @@ import {
 } from '../support/factories/bookings.js';
 import { createSubmittedRecord, readMoveInRecord } from '../support/factories/moveIn.js';
 import { createProperty } from '../support/factories/properties.js';
+import {
+  acceptSettlement,
+  closeSettlement,
+  createProposedSettlement,
+  disputeSettlement,
+  PAINTING,
+} from '../support/factories/settlements.js';
 import { createTicket, postReply } from '../support/factories/tickets.js';
 import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
 import {
@@ -125,6 +132,28 @@ it("leaves an owner's personal data, address, pin and photos only in the signed 
 
   const values = [...PERSONAL_VALUES, ...HOME_VALUES, coverFileKey];
   expect(await findTablesContaining(values)).toEqual(['public.agreements']);
+});
+
+it("erases a tenant's dispute and UPI ID from a settlement", async () => {
+  const lease = await createProposedSettlement({ tenant: await createUser(PERSON) });
+  await disputeSettlement(lease, { reason: 'Call Zubin first' }).expect(200);
+  await acceptSettlement(lease, { upiId: '9988776655@upi' }).expect(200);
+
+  await deleteAccount(lease.tenant);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual(['public.agreements']);
+});
+
+it("erases an owner's deduction reasons and support's note from a settlement", async () => {
+  const lease = await createProposedSettlement({
+    owner: await createOwner(PERSON),
+    deductions: [{ ...PAINTING, reason: 'Repainted by Zubin' }],
+  });
+  await closeSettlement(await createAdmin(), lease, { note: 'Zubin paid in cash' }).expect(200);
+
+  await deleteAccount(lease.owner);
+
+  expect(await findTablesContaining(PERSONAL_VALUES)).toEqual(['public.agreements']);
 });
 
 it('deletes an agreement that only the tenant has signed', async () => {

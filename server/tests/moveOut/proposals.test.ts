@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { listNotificationBodies } from '../support/bookingEffects.js';
 import { readBooking } from '../support/factories/bookings.js';
+import { createSubmittedRecord, submitMoveInRecord } from '../support/factories/moveIn.js';
 import {
   acceptSettlement,
   createAcceptedSettlement,
@@ -14,7 +15,8 @@ import {
   readSettlement,
 } from '../support/factories/settlements.js';
 import { createUser } from '../support/factories/users.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { setClock } from '../support/testClock.js';
+import { runJobs, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -79,6 +81,26 @@ describe('a proposal', () => {
     const response = await proposeSettlement(lease, deductions);
 
     expect(Object.keys(response.body.fieldErrors)).toEqual([fieldPath]);
+  });
+
+  it('can name a room of the move-in record', async () => {
+    const lease = await createLease({ moveIn: '2027-01-08', paidRentCount: 6 });
+    const { roomId } = await submitMoveInRecord(lease);
+    setClock('2027-07-08T10:00:00+05:30');
+    await runJobs();
+
+    const response = await proposeSettlement(lease, [{ ...PAINTING, roomId }]);
+
+    expect(response.body.deductions).toMatchObject([{ roomId }]);
+  });
+
+  it("cannot name a room of another lease's record", async () => {
+    const { roomId } = await createSubmittedRecord();
+    const lease = await createEndedLease();
+
+    const response = await proposeSettlement(lease, [{ ...PAINTING, roomId }]);
+
+    expect(response.body.message).toBe('Choose a room from the move-in record.');
   });
 
   it('is refused while the lease runs', async () => {
