@@ -81,6 +81,14 @@ describe('splitting', () => {
     expect((await requestSplit(tenant, rent?.id)).body.code).toBe('payment_not_splittable');
   });
 
+  it('is reached from the next step, which opens the booking instead of the checkout', async () => {
+    const { tenant } = await createDepositDue();
+
+    const { items } = (await tenant.api.get('/me/next-steps')).body;
+
+    expect(items).toMatchObject([{ kind: 'pay_deposit', targetType: 'booking', paymentId: null }]);
+  });
+
   it('is open only to the tenant', async () => {
     const { owner, depositId } = await createDepositDue();
 

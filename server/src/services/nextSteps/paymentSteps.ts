@@ -10,6 +10,7 @@ import {
   toInstant,
   type BusinessDate,
 } from '../../domain/dates.js';
+import { isSplittable } from '../../domain/installments.js';
 import { formatRupees } from '../../domain/money.js';
 import { findFirstOpenDues } from '../../repositories/bookingRecords.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
@@ -70,6 +71,7 @@ export async function findPaymentSteps(
       actionLabel: 'Pay',
       targetType: 'booking',
       targetId: booking.id,
-      paymentId: due.id,
+      // The booking offers installments, which a direct checkout would skip.
+      paymentId: isSplittable(due) ? null : due.id,
     }));
 }
