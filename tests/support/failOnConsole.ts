@@ -6,13 +6,13 @@ const messages: string[] = [];
 for (const method of ['warn', 'error'] as const) {
   const printMessage = console[method];
   console[method] = (...values) => {
-    messages.push(`console.${method}: ${format(...values)}`);
+    messages.push(`console.${method}: ${format(...values).split('\n')[0]}`);
     printMessage(...values);
   };
 }
 
 function assertNoMessages() {
-  if (messages.length > 0) throw new Error(messages.splice(0).join('\n\n'));
+  if (messages.length > 0) throw new Error(messages.splice(0).join('\n'));
 }
 
 afterEach(assertNoMessages);

@@ -1,11 +1,13 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- A jest.mock factory cannot use imports. */
 import '@testing-library/react-native/dont-cleanup-after-each';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own cleanup first yields to timers, and a navigator's timer then updates outside `act`.
-afterEach(cleanup);
+// Unmounting is an asynchronous `act`. Unless it is awaited, it ends inside the next test and closes
+// the queue of that test's `act`.
+afterEach(cleanupAsync);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')

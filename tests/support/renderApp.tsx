@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, timeoutManager } from '@tanstack/react-query';
-import { act, cleanup, render } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App';
 import { startFakeApi, type FakeApi } from '../../dev/api.fake';
@@ -44,10 +44,7 @@ beforeEach(async () => {
   fakeApi.setResponse('get', '/properties', { ...emptyPage, totalCount: 0, isCountCapped: false });
 });
 
-afterEach(async () => {
-  cleanup();
-  await fakeApi.close();
-});
+afterEach(() => fakeApi.close());
 
 interface RenderOptions {
   /** The deep link to open, such as `profile/details`. */
