@@ -30,6 +30,7 @@ export const STORED_QUERY_GROUPS: { keyPrefix: QueryKey; maxCount: number }[] = 
   { keyPrefix: ['payments', 'summary'], maxCount: 4 },
   { keyPrefix: ['savedHomes'], maxCount: 2 },
   { keyPrefix: ['bookings'], maxCount: 12 },
+  { keyPrefix: ['editableListing'], maxCount: 10 },
   { keyPrefix: ['listing'], maxCount: 30 },
   { keyPrefix: ['visit'], maxCount: 10 },
   { keyPrefix: ['payments', 'detail'], maxCount: 10 },
