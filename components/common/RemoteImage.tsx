@@ -1,9 +1,10 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import type { ImageContentFit } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { resolveApiUrl } from '../../services/httpClient';
 import type { ImageSet } from '../../types/api';
 import { Icon } from './Icon';
+import { NetworkImage } from './NetworkImage';
 
 const FADE_DURATION_MS = 150;
 
@@ -29,7 +30,7 @@ export function RemoteImage({
       aria-hidden
       className={`items-center justify-center overflow-hidden ${backgroundClassName} ${className}`}>
       {image ? (
-        <Image
+        <NetworkImage
           source={resolveApiUrl(variant === 'full' ? image.url : image.thumbnailUrl)}
           placeholder={{ blurhash: image.blurhash }}
           placeholderContentFit={contentFit}

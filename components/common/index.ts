@@ -28,6 +28,7 @@ export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
 export { ListSkeleton } from './ListSkeleton';
 export { MenuRow } from './MenuRow';
+export { NetworkImage } from './NetworkImage';
 export { Notice } from './Notice';
 export { OptionSheet } from './OptionSheet';
 export { OptionTile } from './OptionTile';

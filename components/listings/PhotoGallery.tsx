@@ -1,7 +1,7 @@
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { AppText, Icon } from '../common';
+import { AppText, Icon, NetworkImage } from '../common';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
 import type { GalleryPhoto } from './galleryPhoto';
@@ -53,7 +53,7 @@ export function PhotoGallery({ photos, height = 260, overlap = 0 }: PhotoGallery
             aria-label={`Open photo ${photoIndex + 1} of ${photos.length}`}
             onPress={() => setIsViewerOpen(true)}
             className="flex-1 active:opacity-90">
-            <Image
+            <NetworkImage
               source={photo.uri}
               placeholder={getPlaceholder(photo, photoIndex)}
               placeholderContentFit="cover"

@@ -8,6 +8,7 @@ import { ListingToolbar } from '../../components/listings/ListingToolbar';
 import { PhotoGallery } from '../../components/listings/PhotoGallery';
 import { toGalleryPhoto } from '../../components/listings/galleryPhoto';
 import { RADII } from '../../constants/theme';
+import { useConnectivity } from '../../hooks/useConnectivity';
 import { useCachedListingSummary, useListing } from '../../hooks/useListing';
 import { useOpenResults } from '../../hooks/useOpenResults';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -15,6 +16,9 @@ import { isAccessLost } from '../../services/errors';
 import type { AppScreenProps } from '../../types/navigation';
 
 const GALLERY_HEIGHT_RATIO = 0.41;
+
+/** Keeps the amounts in view between the offline banner and the action bar's notice. */
+const OFFLINE_GALLERY_HEIGHT_RATIO = 0.32;
 
 /** The status bar, the toolbar and the body's rounded edge. */
 const MIN_VISIBLE_GALLERY_HEIGHT = 130;
@@ -57,7 +61,9 @@ export function ListingDetailScreen({ route }: AppScreenProps<'ListingDetail'>):
   const query = useListing(propertyId);
   const summary = useCachedListingSummary(propertyId);
   const refreshControl = useRefreshControl(query.refetch);
-  const galleryHeight = Math.round(useWindowDimensions().height * GALLERY_HEIGHT_RATIO);
+  const { isOffline } = useConnectivity();
+  const heightRatio = isOffline ? OFFLINE_GALLERY_HEIGHT_RATIO : GALLERY_HEIGHT_RATIO;
+  const galleryHeight = Math.round(useWindowDimensions().height * heightRatio);
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
 
   const listing = query.data ?? summary;
