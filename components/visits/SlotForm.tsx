@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { usePushPermissionRequests } from '../../hooks/usePushPermission';
 import { useReserveSlot } from '../../hooks/useVisits';
 import { getToday } from '../../services/serverClock';
 import type { SlotDay, VisitAvailability, VisitProperty } from '../../types/api';
@@ -41,7 +40,6 @@ export function SlotForm({
   onRefresh,
 }: SlotFormProps): ReactNode {
   const navigation = useAppNavigation();
-  const { requestPermissionOnce } = usePushPermissionRequests();
   const reservation = useReserveSlot(property.id, activeVisit?.id);
   const [date, setDate] = useState(earliestDay.date);
   const [slotId, setSlotId] = useState(earliestDay.slots[0]?.id);
@@ -59,7 +57,6 @@ export function SlotForm({
     playSuccessHaptic();
     showToast('success', activeVisit ? 'Visit rescheduled' : 'Visit requested');
     navigation.popTo('Tabs', { screen: 'Visits', params: { view: 'upcoming' } });
-    requestPermissionOnce();
   }
 
   function confirmSlot(): void {

@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { createFakePushService } from '../../../dev/push.fake';
 import type { VisitAvailability } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildUser } from '../../support/records/users';
@@ -26,6 +27,18 @@ it('books the earliest slot with one tap', async () => {
       { body: { propertyId: 'property-1', slotId: 'slot-1' } },
     ])
   );
+});
+
+it('asks for push permission once after a visit is booked', async () => {
+  const push = { ...createFakePushService(), register: jest.fn(async () => null) };
+  fakeApi.setResponse('get', '/properties/{id}/slots', buildVisitAvailability());
+  fakeApi.setResponse('post', '/visits', buildVisit());
+  await renderApp({ path: 'homes/property-1/visit', user: buildUser(), adapters: { push } });
+
+  await pressButton('Confirm visit');
+  await screen.findByRole('heading', { name: 'My visits' });
+
+  expect(push.register).toHaveBeenCalledTimes(1);
 });
 
 it('confirms no other time after the chosen slot is taken', async () => {
