@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -14,10 +15,13 @@ export function PushHandler(): ReactNode {
   const queryClient = useQueryClient();
   const openPrivateRoute = useOpenPrivateRoute();
   const markRead = useMarkNotificationRead();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
   usePushRegistration();
 
   const openMessage = useEffectEvent((message: PushMessage) => {
     markRead.mutate(message.notificationId);
+    // A sheet is drawn above every screen, so an open one would cover the record.
+    dismissSheets();
     openPrivateRoute(getTargetRoute(message));
   });
 

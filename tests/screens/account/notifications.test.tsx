@@ -10,10 +10,16 @@ import { fakeApi, renderApp } from '../../support/renderApp';
 /** The request with which each target's screen loads the record `record-1`. */
 const RECORD_PATHS: Record<NotificationTargetType, string> = {
   visit: '/visits/record-1',
+  guide_tasks: '/visits',
   booking: '/bookings/record-1',
   agreement: '/agreements/record-1',
   payment: '/payments/record-1',
+  payout: '/payouts/record-1',
+  payout_account: '/payouts/summary',
   property: '/owner/properties/record-1',
+  listing_review: '/admin/properties/record-1',
+  move_in_record: '/bookings/record-1/move-in-record',
+  settlement: '/bookings/record-1/settlement',
   ticket: '/tickets/record-1',
 };
 
@@ -24,7 +30,8 @@ function buildPushMessage(targetType: string) {
 async function launchFromPushMessage(targetType: string) {
   const push = createFakePushService();
   push.emitOpen(buildPushMessage(targetType));
-  await renderApp({ path: 'profile', user: buildUser(), adapters: { push } });
+  const user = buildUser({ roles: ['tenant', 'owner', 'guide', 'admin'] });
+  await renderApp({ path: 'profile', user, adapters: { push } });
 }
 
 it.each(Object.entries(RECORD_PATHS))('opens a %s from a cold start', async (targetType, path) => {
