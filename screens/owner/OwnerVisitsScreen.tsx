@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  AppText,
   EmptyView,
   PagedList,
   RowGroup,
@@ -12,15 +13,30 @@ import { VisitRow } from '../../components/visits/VisitRow';
 import { useVisitList } from '../../hooks/useVisits';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
+import { toBusinessDate } from '../../utils/dates';
 import { formatVisitDay } from '../../utils/visits';
-
-function describeVisit({ startsAt, property }: Visit): string {
-  return `${formatVisitDay(startsAt, getToday())} · ${property.title}`;
-}
 
 export function OwnerVisitsScreen(): ReactNode {
   const [view, setView] = useState<'upcoming' | 'past'>('upcoming');
   const visitsQuery = useVisitList({ role: 'owner', view });
+
+  function renderVisit(visit: Visit, index: number): ReactElement {
+    const previousVisit = visitsQuery.data?.items[index - 1];
+    const isFirstOfDay =
+      !previousVisit || toBusinessDate(previousVisit.startsAt) !== toBusinessDate(visit.startsAt);
+    return (
+      <View className="gap-2.5">
+        {isFirstOfDay && (
+          <AppText role="heading" variant="subheading" className="pt-2">
+            {formatVisitDay(visit.startsAt, getToday())}
+          </AppText>
+        )}
+        <RowGroup>
+          <VisitRow visit={visit} />
+        </RowGroup>
+      </View>
+    );
+  }
 
   return (
     <Screen>
@@ -38,11 +54,7 @@ export function OwnerVisitsScreen(): ReactNode {
       <PagedList
         key={view}
         query={visitsQuery}
-        renderItem={(visit) => (
-          <RowGroup>
-            <VisitRow visit={visit} subtitle={describeVisit(visit)} />
-          </RowGroup>
-        )}
+        renderItem={renderVisit}
         emptyView={
           <EmptyView
             illustration="noVisits"
