@@ -12,6 +12,7 @@ interface ConsoleMenuProps {
 
 export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
   const navigation = useAppNavigation();
+  const pendingPayoutCount = summary.payableOwnerCount + summary.startedPayoutCount;
 
   return (
     <Section title="Manage">
@@ -19,7 +20,7 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
         <MenuRow
           icon="wallet-outline"
           label="Owner payouts"
-          value={summary.pendingPayoutCount > 0 ? `${summary.pendingPayoutCount} pending` : 'None'}
+          value={pendingPayoutCount > 0 ? `${pendingPayoutCount} pending` : 'None'}
           onPress={() => navigation.navigate('PayoutQueue')}
         />
         <MenuRow

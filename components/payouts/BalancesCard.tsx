@@ -37,7 +37,7 @@ export function BalancesCard({ summary, action }: BalancesCardProps): ReactNode 
     <View className="gap-2 overflow-hidden rounded-sheet px-5 py-4">
       <GradientFill gradient="brand" />
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Balance variant="display" label="Payable" amountPaise={summary?.payablePaise} />
+        <Balance variant="display" label="Payable to you" amountPaise={summary?.payablePaise} />
         {action && <Button variant="surface" size="small" {...action} />}
       </View>
       <View className="flex-row flex-wrap gap-x-8 gap-y-2">

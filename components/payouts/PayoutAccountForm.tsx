@@ -95,7 +95,7 @@ export function PayoutAccountForm({
           control={form.control}
           name="ifsc"
           label="IFSC"
-          placeholder="HDFC0001234"
+          hint="The 11-character branch code on your cheque."
           {...CODE_INPUT_PROPS}
           {...buildNextKeyProps('pan')}
         />
@@ -103,7 +103,6 @@ export function PayoutAccountForm({
           control={form.control}
           name="pan"
           label="PAN"
-          placeholder="ABCPE1234F"
           hint="Printed on a tenant’s HRA receipts when the year’s rent is above ₹1,00,000."
           enterKeyHint="done"
           {...CODE_INPUT_PROPS}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PAYOUT_STATUSES } from '../../constants/payouts';
 import type { PayoutDetail } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
+import { getPayoutAppearance } from '../../utils/payouts';
 import { AppText, Card, DetailRow, Divider, StatusBadge } from '../common';
 
 const DATE_PATTERN = 'd MMM yyyy';
@@ -35,7 +35,7 @@ export function PayoutCard({ payout }: PayoutCardProps): ReactNode {
         <AppText variant="display" color={payout.reversedAt ? 'textSecondary' : 'textPrimary'}>
           {formatRupees(payout.amountPaise)}
         </AppText>
-        <StatusBadge {...PAYOUT_STATUSES[payout.status]} className="mt-1" />
+        <StatusBadge {...getPayoutAppearance(payout.status, payout.role)} className="mt-1" />
       </View>
       <Divider />
       <View className="gap-2.5">

@@ -16,7 +16,7 @@ export function PayoutGuideSheet({ holdDays, ...sheetProps }: PayoutGuideSheetPr
         <ListRow
           leading={<IconTile icon="lock-closed-outline" tone="warning" />}
           title="Held"
-          subtitle={`Until the lease is active and move-in is ${formatQuantity(holdDays, 'day')} past.`}
+          subtitle={`Kept safe until ${formatQuantity(holdDays, 'day')} after move-in, once the deposit and first rent are paid.`}
         />
         <ListRow
           leading={<IconTile icon="wallet-outline" />}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PAYOUT_STATUSES } from '../../constants/payouts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Payout, PayoutDetail } from '../../types/api';
 import { formatDate, toBusinessDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
+import { getPayoutAppearance } from '../../utils/payouts';
 import { AppText, ListRow, StatusBadge } from '../common';
 
 interface PayoutRowProps {
@@ -26,7 +26,7 @@ export function PayoutRow({ payout, viewerRole }: PayoutRowProps): ReactNode {
       trailing={
         <View className="items-end gap-1">
           <AppText variant="subheading">{formatRupees(payout.amountPaise)}</AppText>
-          <StatusBadge {...PAYOUT_STATUSES[payout.status]} />
+          <StatusBadge {...getPayoutAppearance(payout.status, viewerRole)} />
         </View>
       }
       onPress={() => navigation.navigate('Payout', { payoutId: payout.id })}

@@ -11,6 +11,7 @@ import {
 import type { EmptyViewProps } from '../../components/common/EmptyView';
 import { PayableOwnerList } from '../../components/payouts/PayableOwnerList';
 import { PayoutRow } from '../../components/payouts/PayoutRow';
+import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useAllPayouts } from '../../hooks/usePayouts';
 import type { PayoutStatus } from '../../types/api';
 
@@ -58,7 +59,7 @@ function PayoutList({ statuses, emptyView }: PayoutListProps): ReactNode {
 
 export function PayoutQueueScreen(): ReactNode {
   const [view, setView] = useState<QueueView>('payable');
-  const startedCount = useAllPayouts(PAYOUT_LISTS.started.statuses).data?.items.length;
+  const startedCount = useAdminSummary(undefined).data?.startedPayoutCount;
 
   return (
     <Screen>

@@ -60,6 +60,8 @@ async function seedNewOwnerLeases(seed: Seed): Promise<void> {
       property: await seedListing(seed, {
         ...home,
         ownerId: seed.accounts.newOwner.id,
+        rentPaise: 20_000_00,
+        depositPaise: 60_000_00,
         availableFrom: listingDate,
         createdAt: toInstant(listingDate, '11:00'),
       }),

@@ -16,7 +16,8 @@ export const adminSummarySchema = z
     activeCollectionCount: z.int(),
     failedRefundCount: z.int(),
     openSettlementCount: z.int(),
-    pendingPayoutCount: z.int().describe('Owners to pay, plus payouts that have no UTR yet'),
+    payableOwnerCount: z.int(),
+    startedPayoutCount: z.int(),
     guideCount: z.int(),
     dailySlotCounts: z
       .array(z.int())

@@ -11,8 +11,7 @@ export async function findPayoutSteps(
   { userId, role, now }: NextStepRequest
 ): Promise<NextStep[]> {
   if (role !== 'owner' || (await findPayoutAccount(db, userId))) return [];
-  const balances = await getOwnerBalances(db, userId);
-  const owedPaise = sumOwedToOwner(balances);
+  const owedPaise = sumOwedToOwner(await getOwnerBalances(db, userId));
   if (owedPaise === 0) return [];
 
   return [
@@ -23,7 +22,7 @@ export async function findPayoutSteps(
       subtitle: `To receive ${formatRupees(owedPaise)}`,
       actionLabel: 'Add',
       dueAt: now,
-      isOverdue: balances.payablePaise > 0,
+      isOverdue: false,
       targetType: 'payout_account',
       targetId: userId,
       paymentId: null,
