@@ -11,6 +11,7 @@ import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
 import { BookingSearchScreen } from '../screens/admin/BookingSearchScreen';
 import { CityEditorScreen } from '../screens/admin/CityEditorScreen';
 import { CollectionEditorScreen } from '../screens/admin/CollectionEditorScreen';
+import { FailedRefundsScreen } from '../screens/admin/FailedRefundsScreen';
 import { ListingReviewScreen } from '../screens/admin/ListingReviewScreen';
 import { ManagedCitiesScreen } from '../screens/admin/ManagedCitiesScreen';
 import { ManagedCollectionsScreen } from '../screens/admin/ManagedCollectionsScreen';
@@ -22,7 +23,6 @@ import { TicketQueueScreen } from '../screens/admin/TicketQueueScreen';
 import { UserRolesScreen } from '../screens/admin/UserRolesScreen';
 import { VerificationQueueScreen } from '../screens/admin/VerificationQueueScreen';
 import { VisitQueueScreen } from '../screens/admin/VisitQueueScreen';
-import { FailedRefundsScreen } from '../screens/admin/FailedRefundsScreen';
 import { CompleteProfileScreen } from '../screens/auth/CompleteProfileScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { AgreementScreen } from '../screens/booking/AgreementScreen';
@@ -37,8 +37,8 @@ import { MoveInRoomScreen } from '../screens/moveIn/MoveInRoomScreen';
 import { LeaseNoticeScreen } from '../screens/moveOut/LeaseNoticeScreen';
 import { SettlementProposalScreen } from '../screens/moveOut/SettlementProposalScreen';
 import { SettlementScreen } from '../screens/moveOut/SettlementScreen';
-import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { ListingWizardScreen } from '../screens/owner/ListingWizardScreen';
+import { OwnerVisitsScreen } from '../screens/owner/OwnerVisitsScreen';
 import { PropertyDashboardScreen } from '../screens/owner/PropertyDashboardScreen';
 import { PaymentListScreen } from '../screens/payments/PaymentListScreen';
 import { PaymentReceiptScreen } from '../screens/payments/PaymentReceiptScreen';
@@ -100,7 +100,12 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Support" component={TicketListScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
-        <Stack.Screen name="TicketThread" component={TicketThreadScreen} />
+        <Stack.Screen
+          name="TicketThread"
+          component={TicketThreadScreen}
+          // A push message about another ticket opens a second screen, so a typed reply stays.
+          getId={({ params }) => params.ticketId}
+        />
       </Stack.Group>
 
       <Stack.Group

@@ -10,8 +10,7 @@ export function TicketThreadScreen({ route }: AppScreenProps<'TicketThread'>): R
   const ticketQuery = useTicket(ticketId);
 
   return (
-    // A push message can change `ticketId`, and a typed reply must not move to the other ticket.
-    <Screen key={ticketId}>
+    <Screen>
       <ScreenHeader
         title="Ticket"
         trailing={ticketQuery.data?.canClose && <CloseTicketButton ticketId={ticketId} />}
