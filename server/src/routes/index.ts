@@ -27,6 +27,9 @@ import { visitRoutes } from './visits.js';
 
 /** Express matches in this order: a literal path goes before a parameter path that also matches it. */
 export const routes: Route[] = [
+  // The most frequent requests come first.
+  ...searchRoutes,
+  ...photoRoutes,
   ...healthRoutes,
   ...accountRoutes,
   ...notificationRoutes,
@@ -38,12 +41,10 @@ export const routes: Route[] = [
   ...adminUserRoutes,
   ...ownerRoutes,
   ...cityRoutes,
-  ...searchRoutes,
   ...collectionRoutes,
   ...savedHomeRoutes,
   ...listingRoutes,
   ...listingEditRoutes,
-  ...photoRoutes,
   ...paymentRoutes,
   ...payoutRoutes,
   ...bookingRoutes,
