@@ -99,6 +99,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'A listing shows the owner’s first name, the locality and an approximate pin. We remove location data from every photo.',
         'The exact address is shown to the tenant of a confirmed booking and to the guide of a scheduled visit. The owner’s number is shown to that tenant. A guide’s number is shown to the tenant while their visit is scheduled.',
+        'A move-in record and its photos are seen only by the tenant, the owner and our team. If you delete your account, your own notes, comments and photos are removed from it.',
         'The people you visit or rent with see your name. Chaabi’s operations team can see accounts and their records, to verify listings and to help you.',
       ],
     },
