@@ -83,6 +83,25 @@ test('cities, roles and the action log', async ({ page }) => {
   await captureScreen(page, 'admin/user-roles');
 });
 
+test('a new city', async ({ page, signInAs }) => {
+  const admin = await signInAs(ACCOUNTS.admin);
+  await admin.post('/admin/cities', {
+    name: 'Mysuru',
+    formerNames: [],
+    state: 'Karnataka',
+    lat: 12.2958,
+    lng: 76.6394,
+    radiusKm: 20,
+    active: true,
+  });
+  await page.goto('/admin');
+  await expect(page.getByRole('button', { name: 'Add slots' })).toBeVisible();
+  await captureScreen(page, 'admin/console-setup');
+
+  await page.getByRole('button', { name: 'Action log' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'admin/console-menu');
+});
+
 test('admin loading, empty and error states', async ({ page, api }) => {
   await page.goto('/admin/verification');
   await page.getByRole('radio', { name: 'Chennai' }).click();
