@@ -63,7 +63,7 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
           <Notice
             tone="info"
             icon="wallet-outline"
-            message="Next, pay what is due before move-in."
+            message="Next, pay what is due before you get the keys."
             action={{ label: 'See dues', onPress: openBooking }}
           />
         )}
