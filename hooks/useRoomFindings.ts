@@ -19,19 +19,20 @@ interface RoomFindingsForm {
 export function useRoomFindings(bookingId: string, room: MoveInRoom): RoomFindingsForm {
   const { isOffline } = useConnectivity();
   const [findings, setFindings] = useState({ condition: room.condition, notes: room.notes });
-  const [savedFindings, setSavedFindings] = useState(findings);
+  const [initialFindings] = useState(findings);
   const debouncedFindings = useDebouncedValue(findings, AUTOSAVE_DELAY_MS);
   const write = useRecordWrite(bookingId, (input: RoomFindings) =>
     saveRoomFindings(bookingId, room.id, input)
   );
-  const isSaved = findings === savedFindings;
+  const isSaved = write.isIdle
+    ? findings === initialFindings
+    : write.isSuccess && findings === write.variables;
   const pendingState = isOffline || write.isError ? 'unsaved' : 'saving';
 
   async function saveFindings(): Promise<boolean> {
     if (isSaved) return true;
     try {
       await write.mutateAsync(findings);
-      setSavedFindings(findings);
       return true;
     } catch {
       // The mutation cache has shown the error.

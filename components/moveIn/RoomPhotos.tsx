@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import { useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { memo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MoveInRoom } from '../../types/api';
+import type { MoveInRoom, Photo } from '../../types/api';
 import { Icon, Touchable } from '../common';
 import { PhotoViewer } from '../listings/PhotoViewer';
 import { getImageProps, toPrivateGalleryPhoto } from '../listings/galleryPhoto';
@@ -32,6 +32,24 @@ export function RemovePhotoButton({ label, onPress }: RemovePhotoButtonProps): R
   );
 }
 
+interface PrivateThumbnailProps {
+  photo: Photo;
+}
+
+/** Memoized, because expo-image can request a source with headers again when its identity changes. */
+const PrivateThumbnail = memo(function PrivateThumbnail({
+  photo,
+}: PrivateThumbnailProps): ReactNode {
+  return (
+    <Image
+      {...getImageProps(toPrivateGalleryPhoto(photo), 'thumbnail')}
+      placeholder={{ blurhash: photo.blurhash }}
+      placeholderContentFit="cover"
+      style={StyleSheet.absoluteFill}
+    />
+  );
+});
+
 interface RoomPhotosProps {
   room: MoveInRoom;
   /** Gives each photo a remove button. */
@@ -43,25 +61,16 @@ interface RoomPhotosProps {
 /** A grid of a room's private photos. Each opens full screen. */
 export function RoomPhotos({ room, onRemove, children }: RoomPhotosProps): ReactNode {
   const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const photos = useMemo(
-    () => room.photos.map((photo) => ({ id: photo.id, ...toPrivateGalleryPhoto(photo) })),
-    [room.photos]
-  );
 
   return (
     <View className="-m-1 flex-row flex-wrap">
-      {photos.map((photo, index) => (
+      {room.photos.map((photo, index) => (
         <PhotoCell key={photo.id}>
           <Touchable
             aria-label={`View ${room.name} photo ${index + 1}`}
             onPress={() => setOpenIndex(index)}
             className="flex-1">
-            <Image
-              {...getImageProps(photo, 'thumbnail')}
-              placeholder={{ blurhash: photo.blurhash }}
-              placeholderContentFit="cover"
-              style={StyleSheet.absoluteFill}
-            />
+            <PrivateThumbnail photo={photo} />
           </Touchable>
           {onRemove && (
             <RemovePhotoButton
@@ -73,7 +82,11 @@ export function RoomPhotos({ room, onRemove, children }: RoomPhotosProps): React
       ))}
       {children}
       {openIndex !== null && (
-        <PhotoViewer photos={photos} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
+        <PhotoViewer
+          photos={room.photos.map(toPrivateGalleryPhoto)}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
       )}
     </View>
   );
