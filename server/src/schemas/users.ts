@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
+import { normalizeNumericText } from '../domain/digits.js';
 import { MAX_NAME_LENGTH, ROLES } from '../domain/users.js';
 import { idSchema, instantSchema } from './common.js';
 import { createLineSchema } from './text.js';
@@ -14,7 +15,7 @@ export const personNameSchema = createLineSchema(MAX_NAME_LENGTH).refine(
 
 /** Reads an Indian mobile number as people type it, and gives E.164. */
 export const phoneSchema = createLineSchema(MAX_PHONE_INPUT_LENGTH).transform((text, context) => {
-  const phone = parsePhoneNumberFromString(text, 'IN');
+  const phone = parsePhoneNumberFromString(normalizeNumericText(text), 'IN');
   if (phone?.isValid() && phone.country === 'IN') return String(phone.number);
   context.addIssue('Enter a 10-digit Indian mobile number.');
   return z.NEVER;

@@ -21,6 +21,8 @@ describe('phone', () => {
     '+91 98765 43210',
     '(+91) 98765 43210',
     '0091 9876543210',
+    '९८७६५ ४३२१०',
+    '೯೮೭೬೫೪೩೨೧೦',
     '\u202A+91\u00A098765\u00A043210\u202C',
   ])('reads %j as +919876543210', async (phone) => {
     const response = await updateProfile({ phone });
