@@ -1,5 +1,5 @@
 import { count, desc, sql } from 'drizzle-orm';
-import type { Queryable } from '../db/client.js';
+import { getOnlyRow, type Queryable } from '../db/client.js';
 import { properties } from '../db/tables/properties.js';
 import { APPROXIMATE_GRID_DEGREES } from '../domain/geo.js';
 import type { Cluster } from '../domain/search/clusters.js';
@@ -64,16 +64,16 @@ export async function countListingsByRent(
 /** The distinct localities of a city's verified homes. It reads one index entry for each. */
 export async function findLocalityNames(db: Queryable, cityId: string): Promise<string[]> {
   const isInCity = buildSearchCondition({ cityId });
-  const { rows } = await db.execute<{ name: string }>(sql`
+  const { rows } = await db.execute<{ names: string[] }>(sql`
     WITH RECURSIVE names AS (
       SELECT min(locality) AS name FROM ${properties} WHERE ${isInCity}
       UNION ALL
       SELECT (SELECT min(locality) FROM ${properties} WHERE ${isInCity} AND locality > names.name)
       FROM names WHERE names.name IS NOT NULL
     )
-    SELECT name FROM names WHERE name IS NOT NULL
+    SELECT coalesce(json_agg(name), '[]') AS names FROM names WHERE name IS NOT NULL
   `);
-  return rows.map(({ name }) => name);
+  return getOnlyRow(rows).names;
 }
 
 export async function countListingsByLocality(

@@ -1,5 +1,4 @@
-import { and, eq, gte, inArray, like, lte, sql, type SQL } from 'drizzle-orm';
-import { buildMapPoint } from '../db/searchExpressions.js';
+import { and, between, eq, gte, inArray, like, lte, sql, type SQL } from 'drizzle-orm';
 import { properties } from '../db/tables/properties.js';
 import type { Bounds } from '../domain/search/clusters.js';
 import { toAmenityMask, type SearchFilters } from '../domain/search/filters.js';
@@ -28,14 +27,19 @@ function matchTerm(term: string): SQL {
 function matchAmenities({ amenities }: SearchCriteria): SQL | undefined {
   if (!amenities) return undefined;
   const mask = toAmenityMask(amenities);
-  return sql`${properties.amenityMask} & ${mask} = ${mask}`;
+  // `>=` is true only when `=` is, but PostgreSQL assumes that a third of the rows pass it, not 0.5%.
+  return sql`${properties.amenityMask} & ${mask} >= ${mask}`;
 }
 
 function matchViewport({ south, west, north, east }: SearchCriteria): SQL | undefined {
   if (south === undefined || west === undefined || north === undefined || east === undefined) {
     return undefined;
   }
-  return sql`${properties.mapPoint} <@ box(${buildMapPoint(south, west)}, ${buildMapPoint(north, east)})`;
+  // PostgreSQL estimates ranges from statistics, but assumes that any box holds 0.1% of the points.
+  return and(
+    between(properties.approximateLat, south, north),
+    between(properties.approximateLng, west, east)
+  );
 }
 
 /** Reads only columns that the search indexes include, so a scan of them needs no table row. */

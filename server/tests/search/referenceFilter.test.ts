@@ -178,6 +178,16 @@ it.each(SEARCH_SORTS)(
   }
 );
 
+it.each(SEARCH_SORTS)('pages through more than 1,000 matches when sorted by %s', async (sort) => {
+  const fieldSets = fc.sample(homeArbitrary, { seed: SEED, numRuns: 1250 });
+  const homes = await createProperties(fieldSets.map((home) => ({ ...home, status: 'verified' })));
+  const origin = { lat: 12.920_37, lng: 77.620_13 };
+
+  const ids = await searchAllIds({ ...origin, sort, limit: 50 });
+
+  expect(ids).toEqual(sortIds(homes, sort, origin));
+});
+
 it('counts every matching home of a viewport in one cluster', { timeout: TIMEOUT_MS }, async () => {
   const homes = await createRandomHomes();
 

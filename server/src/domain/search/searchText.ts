@@ -12,6 +12,10 @@ export const SEARCH_TEXT_REPLACEMENTS: [pattern: string, replacement: string][] 
   ['[-–—,/()|:!?&+" ]+', ' '],
 ];
 
+const COMPILED_REPLACEMENTS = SEARCH_TEXT_REPLACEMENTS.map(
+  ([pattern, replacement]) => [new RegExp(pattern, 'g'), replacement] as const
+);
+
 const SUBDIVISION = `(?:${SUBDIVISION_WORDS.join('|')})`;
 const TERM_PATTERN = new RegExp(
   String.raw`${SUBDIVISION} \d\S*|\d+ (?:${SUBDIVISION}|bhk|rk)\b|\S+`,
@@ -20,8 +24,8 @@ const TERM_PATTERN = new RegExp(
 
 /** `H.S.R. Layout, Sector-2` becomes `hsr layout sector 2`. */
 export function normalizeSearchText(text: string): string {
-  return SEARCH_TEXT_REPLACEMENTS.reduce(
-    (result, [pattern, replacement]) => result.replace(new RegExp(pattern, 'g'), replacement),
+  return COMPILED_REPLACEMENTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.toLowerCase()
   ).trim();
 }

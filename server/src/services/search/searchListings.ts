@@ -4,17 +4,8 @@ import { getCellDegrees, mergeOverlappingCells } from '../../domain/search/clust
 import { MAX_RESULT_COUNT } from '../../domain/search/filters.js';
 import { listNamesWithin, parseLocality } from '../../domain/search/localities.js';
 import { findCity } from '../../repositories/cities.js';
-import {
-  countListings,
-  findListingsByColumn,
-  findListingsByDistance,
-  type SearchRow,
-} from '../../repositories/search.js';
-import {
-  countListingsByRent,
-  findLocalityNames,
-  findMapCells,
-} from '../../repositories/searchAggregates.js';
+import { findListings, type SearchOrder } from '../../repositories/search.js';
+import { countListingsByRent, findMapCells } from '../../repositories/searchAggregates.js';
 import type { SearchCriteria } from '../../repositories/searchConditions.js';
 import type {
   ClusterQuery,
@@ -27,6 +18,7 @@ import type {
 } from '../../schemas/search.js';
 import type { ServiceContext } from '../context.js';
 import { toListingSummary } from '../listings/listingSummary.js';
+import { listCityLocalities } from './cityLocalities.js';
 
 /** The histogram shows only a shape, which this many homes give as well as all of them. */
 const HISTOGRAM_SAMPLE_SIZE = 2000;
@@ -35,42 +27,38 @@ const HISTOGRAM_SAMPLE_SIZE = 2000;
 async function resolveCriteria(db: Queryable, query: FilterQuery): Promise<SearchCriteria> {
   if (!query.localities) return query;
 
-  const cityLocalities = (await findLocalityNames(db, query.cityId)).map(parseLocality);
+  const cityLocalities = await listCityLocalities(db, query.cityId);
   const storedLocalities = query.localities.flatMap((name) =>
     listNamesWithin(parseLocality(name), cityLocalities)
   );
   return { ...query, storedLocalities };
 }
 
-async function findSortedListings(
-  db: Queryable,
-  criteria: SearchCriteria,
-  query: SearchQuery
-): Promise<SearchRow[]> {
+/** Returns undefined if the order needs the centre of a city that does not exist. */
+async function resolveOrder(db: Queryable, query: SearchQuery): Promise<SearchOrder | undefined> {
   const { sort, lat, lng } = query;
-  if (sort !== 'distance') return findListingsByColumn(db, criteria, sort, query);
-
-  const origin =
-    lat === undefined || lng === undefined ? await findCity(db, query.cityId) : { lat, lng };
-  return origin ? findListingsByDistance(db, criteria, origin, query) : [];
+  if (sort !== 'distance') return sort;
+  return lat === undefined || lng === undefined ? findCity(db, query.cityId) : { lat, lng };
 }
 
 export async function searchListings(
-  { db }: ServiceContext,
+  { db }: Pick<ServiceContext, 'db'>,
   query: SearchQuery
 ): Promise<SearchPage> {
   const criteria = await resolveCriteria(db, query);
-  const rows = await findSortedListings(db, criteria, query);
+  const order = await resolveOrder(db, query);
+  const { cards, matchCount } = order
+    ? await findListings(db, criteria, order, query)
+    : { cards: [], matchCount: 0 };
   const page = mapPage(
-    toPage(rows, query.limit, (row) => [row.sortValue, row.id]),
+    toPage(cards, query.limit, ({ sortValue, id }) => [
+      typeof sortValue === 'string' ? new Date(sortValue) : sortValue,
+      id,
+    ]),
     toListingSummary
   );
   if (query.cursor) return { ...page, totalCount: null, isCountCapped: false };
 
-  const matchCount =
-    page.nextCursor === null
-      ? rows.length
-      : await countListings(db, criteria, MAX_RESULT_COUNT + 1);
   return {
     ...page,
     totalCount: Math.min(matchCount, MAX_RESULT_COUNT),

@@ -4,20 +4,20 @@ import { NotFoundError } from '../../domain/errors.js';
 import {
   listNamesWithin,
   listSearchableLocalities,
-  parseLocality,
   selectOutermost,
   type Locality,
 } from '../../domain/search/localities.js';
 import { suggestLocalities, type LocalityMatch } from '../../domain/search/localityMatching.js';
 import { parseTypedSearch } from '../../domain/search/typedSearch.js';
 import { findCity } from '../../repositories/cities.js';
-import { countListingsByLocality, findLocalityNames } from '../../repositories/searchAggregates.js';
+import { countListingsByLocality } from '../../repositories/searchAggregates.js';
 import type {
   LocalitySuggestion,
   SearchSuggestions,
   SuggestionQuery,
 } from '../../schemas/search.js';
 import type { ServiceContext } from '../context.js';
+import { listCityLocalities } from './cityLocalities.js';
 
 const MAX_SUGGESTION_COUNT = 6;
 /** Bounds the work for a short text that matches most of a large city's localities. */
@@ -84,7 +84,7 @@ export async function getSearchSuggestions(
   const city = await findCity(db, cityId);
   if (!city) throw new NotFoundError('city');
 
-  const storedLocalities = (await findLocalityNames(db, cityId)).map(parseLocality);
+  const storedLocalities = await listCityLocalities(db, cityId);
   const candidates = listSearchableLocalities(storedLocalities);
   const { filters, freePhrases } = parseTypedSearch(text, {
     localities: candidates,
