@@ -2,7 +2,6 @@ import type { Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { ConflictError } from '../../domain/errors.js';
-import { sumOwedToOwner } from '../../domain/payouts.js';
 import { LAST_ADMIN_MESSAGE, requireAnotherAdmin } from '../../domain/roles.js';
 import { DELETED_USER_NAME, hasRole, type Caller } from '../../domain/users.js';
 import {
@@ -29,12 +28,12 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import { cancelLockedBooking } from '../bookings/cancellation.js';
 import type { ServiceContext } from '../context.js';
 import { archiveOwnerListings } from '../listings/archiveListing.js';
+import { eraseMoveInContent } from '../moveIn/recordErasure.js';
 import {
   eraseSettlementDetails,
   openOutstandingMoneyTickets,
   sumOutstandingMoney,
 } from '../moveOut/endedLeaseDeletion.js';
-import { eraseMoveInContent } from '../moveIn/recordErasure.js';
 import { closePayoutAccount } from '../payouts/accountRetention.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { cancelUserVisits } from '../visits/cancellation.js';
@@ -71,6 +70,7 @@ export async function previewAccountDeletion(
 ): Promise<DeletionPreview> {
   const bookings = await findNonTerminalBookingsOfUser(db, caller.id);
   const isLastAdmin = hasRole(caller, 'admin') && (await countUsersWithRole(db, 'admin')) === 1;
+  const { payablePaise, inTransitPaise } = await getOwnerBalances(db, caller.id);
 
   return {
     blockedReason: getBlockedReason(bookings, isLastAdmin),
@@ -78,7 +78,8 @@ export async function previewAccountDeletion(
     visitCount: (await findActiveUserVisits(db, caller.id, clock.now())).length,
     listingCount: await countUnarchivedListings(db, caller.id),
     ...(await sumOutstandingMoney(db, caller.id)),
-    payoutDuePaise: sumOwedToOwner(await getOwnerBalances(db, caller.id)),
+    // Held money is excluded, because deletion cancels its booking and refunds it.
+    payoutDuePaise: payablePaise + inTransitPaise,
     hasPayoutAccount: (await findPayoutAccount(db, caller.id)) !== undefined,
   };
 }
