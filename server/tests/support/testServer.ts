@@ -39,6 +39,13 @@ async function deleteAllRows() {
   );
 }
 
+/** Empties the database and the log, and sets the clock to `START_TIME`. */
+export async function resetTestServer() {
+  setClock(START_TIME);
+  testServer.logLines.length = 0;
+  await deleteAllRows();
+}
+
 /** Gives the test file its own server and database. Each test starts with no rows, at `START_TIME`. */
 export function setUpTestServer(environment: Environment = {}) {
   let httpServer: HttpServer;
@@ -63,9 +70,7 @@ export function setUpTestServer(environment: Environment = {}) {
   });
 
   beforeEach(async () => {
-    setClock(START_TIME);
-    testServer.logLines.length = 0;
-    await deleteAllRows();
+    await resetTestServer();
     await rm(storageDirectory, { recursive: true, force: true });
     onTestFailed(() => console.error(testServer.logLines.filter((line) => line.includes('"err"'))));
   });

@@ -10,7 +10,7 @@ import { testServer } from '../testServer.js';
 export type TestUser = UserRow & { api: ApiClient };
 
 /** A session that starts here does not expire when a test advances the clock by a whole lease. */
-const DISTANT_FUTURE = new Date('2090-01-01');
+export const DISTANT_FUTURE = new Date('2090-01-01');
 
 export async function createUser(fields: Partial<UserRow> = {}): Promise<TestUser> {
   const { db, clock } = testServer.context;
