@@ -55,6 +55,8 @@ export function parseFormValues(values: ListingFormValues): ListingFields {
   const isPg = values.type === 'pg';
   return {
     ...values,
+    // The form keeps the chosen size, for an owner who switches back from PG.
+    bhk: isPg ? 0 : values.bhk,
     pgOccupants: isPg ? values.pgOccupants : null,
     pgBedsPerRoom: isPg ? parseInteger(values.pgBedsPerRoom) : null,
     title: parseLine(values.title),

@@ -8,7 +8,12 @@ import { deleteListing, getEditableListingKey, submitListing } from '../listingE
 import { isPrivateQuery } from '../queryClient';
 import type { DraftStore } from './DraftStore';
 import { clearTemporaryUploadErrors } from './draftEdits';
-import { getReverifiedEdits, hasUnsyncedInput, isSubmitted } from './draftState';
+import {
+  createDraftFromListing,
+  getReverifiedEdits,
+  hasUnsyncedInput,
+  isSubmitted,
+} from './draftState';
 import { refreshDraft, runSyncOperation, storeServerListing } from './syncOperations';
 import { planSyncOperation } from './syncPlan';
 
@@ -70,6 +75,7 @@ export class DraftSync {
 
   /** Stores an edit at once, and sends it when the user pauses. */
   editDraft(id: string, edit: (draft: ListingDraft) => ListingDraft): void {
+    if (!this.store.findDraft(id)) this.restoreSyncedDraft(id);
     this.store.updateDraft(id, edit);
     clearTimeout(this.debounceTimer);
     this.debounceTimer = setTimeout(() => void this.syncDraft(id), EDIT_DEBOUNCE_MS);
@@ -168,10 +174,18 @@ export class DraftSync {
   private async deleteIfSynced(id: string): Promise<void> {
     const draft = this.store.findDraft(id);
     if (!this.isRunning || !draft || this.openDraftIds.has(id) || hasUnsyncedInput(draft)) return;
+    // Offline, the cached list of listings may not include this draft yet.
+    if (draft.serverListing?.status === 'draft' && !onlineManager.isOnline()) return;
     // The cached copy lets the owner reopen the listing offline.
     if (draft.serverListing)
       this.queryClient.setQueryData(getEditableListingKey(id), draft.serverListing);
     await this.store.deleteDraft(id);
+  }
+
+  /** A picked photo can finish shrinking after the wizard has closed and its draft has synced. */
+  private restoreSyncedDraft(id: string): void {
+    const listing = this.queryClient.getQueryData<EditableListing>(getEditableListingKey(id));
+    if (listing) this.store.addDraft(createDraftFromListing(listing));
   }
 
   private refreshQueries(): void {

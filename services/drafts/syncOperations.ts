@@ -108,6 +108,7 @@ export async function runSyncOperation(
   id: string,
   operation: SyncOperation
 ): Promise<void> {
+  const sentValues = store.findDraft(id)?.values;
   try {
     await sendOperation(store, id, operation);
   } catch (error) {
@@ -116,7 +117,12 @@ export async function runSyncOperation(
     }
     const serverErrors = toListingErrors(error);
     if (Object.keys(serverErrors).length === 0) throw error;
-    store.updateDraft(id, (draft) => ({ ...draft, serverErrors, unconfirmedChanges: null }));
+    store.updateDraft(id, (draft) => ({
+      ...draft,
+      // An edit during the request may have fixed the errors, so the new values are sent instead.
+      serverErrors: draft.values === sentValues ? serverErrors : {},
+      unconfirmedChanges: null,
+    }));
   }
 }
 

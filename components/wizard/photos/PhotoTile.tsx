@@ -44,6 +44,7 @@ function PositionBadge({ index }: Pick<PhotoTileProps, 'index'>): ReactNode {
 export function PhotoTile({ form, photo, index, isDragged, onPress }: PhotoTileProps): ReactNode {
   const { shadows } = useAppearance();
   const photoName = `photo ${index + 1}`;
+  const blurhash = form.draft.serverListing?.photos.find(({ id }) => id === photo.id)?.blurhash;
 
   return (
     <View
@@ -57,7 +58,12 @@ export function PhotoTile({ form, photo, index, isDragged, onPress }: PhotoTileP
         delayLongPress={LONG_PRESS_DELAY_MS}
         className={`flex-1 overflow-hidden rounded-card bg-surface-muted ${isDragged ? 'border-[3px] border-surface' : ''}`}>
         <View className="pointer-events-none flex-1">
-          <Image source={getPhotoUri(form.draft, photo)} style={StyleSheet.absoluteFill} />
+          <Image
+            source={getPhotoUri(form.draft, photo)}
+            placeholder={blurhash ? { blurhash } : null}
+            placeholderContentFit="cover"
+            style={StyleSheet.absoluteFill}
+          />
           <PositionBadge index={index} />
         </View>
       </Touchable>

@@ -25,7 +25,7 @@ function PropertyTypeField({ form }: BasicsStepProps): ReactNode {
             key={type}
             label={label}
             isSelected={isSelected}
-            onPress={() => form.setValues(type === 'pg' ? { type, bhk: 0 } : { type })}
+            onPress={() => form.setValues({ type })}
             className="flex-1 gap-1 py-3">
             <Icon name={icon} size={26} color={color} />
             <AppText variant="label" weight="extrabold" color={color}>

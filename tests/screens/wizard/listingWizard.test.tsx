@@ -121,6 +121,15 @@ describe('a draft', () => {
     expect(screen.queryByText(/Kaveri Residency/)).not.toBeOnTheScreen();
   });
 
+  it('keeps the chosen size after a switch to PG and back', async () => {
+    await openWizard(buildEditableListing({ bhk: 3 }), 1);
+
+    await userEvent.press(screen.getByRole('radio', { name: 'PG' }));
+    await userEvent.press(screen.getByRole('radio', { name: 'Flat' }));
+
+    expect(screen.getByRole('radio', { name: '3 BHK' })).toBeChecked();
+  });
+
   it('asks who a PG is for', async () => {
     await openWizard(buildEditableListing(), 1);
 

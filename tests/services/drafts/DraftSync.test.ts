@@ -142,6 +142,40 @@ describe('background sync', () => {
     });
   });
 
+  it('drops the refusal of text that was corrected while its request ran', async () => {
+    store.updateDraft(ID, (draft) => setDraftValues(draft, { description: 'Call nine eight' }));
+    api.updateListing.mockRejectedValue(TIMEOUT).mockImplementationOnce(async () => {
+      store.updateDraft(ID, (draft) => setDraftValues(draft, { description: 'Near the lake' }));
+      throw new ApiError(422, {
+        code: 'validation_failed',
+        message: 'Check your input.',
+        fieldErrors: { description: 'Remove the phone number.' },
+      });
+    });
+
+    await sync.syncDraft(ID);
+
+    expect(store.findDraft(ID)?.serverErrors).toEqual({});
+  });
+
+  it('keeps a synced draft on the phone while offline', async () => {
+    onlineManager.setOnline(false);
+
+    await sync.syncDraft(ID);
+
+    expect(await loadDraftsOf('user-1')).toMatchObject([{ id: ID }]);
+  });
+
+  it('keeps a photo that is ready only after the closed draft has synced', async () => {
+    await sync.syncDraft(ID);
+
+    sync.editDraft(ID, (draft) =>
+      addDraftPhoto(draft, createDraftPhoto('photo-3', 'file:///3.jpg'))
+    );
+
+    expect(store.findDraft(ID)?.photos).toMatchObject([{}, {}, { id: 'photo-3' }]);
+  });
+
   it('uploads nothing to a listing that was verified in the meantime', async () => {
     await addThirdPhoto();
     api.getEditableListing.mockResolvedValue(buildVerifiedListing());
