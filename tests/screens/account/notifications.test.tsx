@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createFakePushService } from '../../../dev/push.fake';
 import type { NotificationTargetType } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
@@ -67,4 +67,16 @@ it('refreshes the open screen when a message arrives', async () => {
   act(() => push.emitMessage(buildPushMessage('ticket')));
 
   expect(await screen.findByText('Support has replied')).toBeOnTheScreen();
+});
+
+it('keeps a typed reply while a push message shows another ticket', async () => {
+  const push = createFakePushService();
+  fakeApi.setResponse('get', '/tickets/{id}', buildTicket());
+  await renderApp({ path: 'tickets/ticket-1', user: buildUser(), adapters: { push } });
+  await userEvent.paste(await screen.findByLabelText('Your reply'), 'Still waiting');
+
+  await act(async () => push.emitOpen(buildPushMessage('ticket')));
+  await pressButton('Go back');
+
+  expect(await screen.findByDisplayValue('Still waiting')).toBeOnTheScreen();
 });
