@@ -11,46 +11,49 @@ import { planSyncOperation } from '../services/drafts/syncPlan';
 import type { ListingStep } from '../types/api';
 import type { ListingDraft } from '../types/listingDrafts';
 
+/**
+ * - `idle`: the server has everything, except possibly a half-filled step.
+ * - `waiting`: the server lacks the listing, a photo or a valid step.
+ * - `unpublished`: an edit of a submitted listing, which waits for the owner to save it.
+ */
+export type DraftSyncState = 'idle' | 'waiting' | 'conflict' | 'unpublished';
+
 export interface LocalDraft {
   id: string;
   title: string;
-  locality: string | null;
   coverUri: string | null;
   nextStep: ListingStep;
   isOnServer: boolean;
-  /** `unpublished` is an edit of a submitted listing, which waits for the owner to save it. */
-  syncState: 'waiting' | 'conflict' | 'unpublished';
+  isSubmitted: boolean;
+  syncState: DraftSyncState;
 }
 
-/** Null if the server has everything but a half-filled step, which needs no mention. */
-function getSyncState(draft: ListingDraft): LocalDraft['syncState'] | null {
+function getSyncState(draft: ListingDraft): DraftSyncState {
   if (draft.conflictingFields.length > 0) return 'conflict';
   if (isSubmitted(draft)) return 'unpublished';
   const hasLocalPhoto = draft.photos.some((photo) => !isPhotoUploaded(draft, photo));
-  return !draft.serverListing || hasLocalPhoto || planSyncOperation(draft) ? 'waiting' : null;
+  return !draft.serverListing || hasLocalPhoto || planSyncOperation(draft) ? 'waiting' : 'idle';
 }
 
-function toLocalDraft(draft: ListingDraft): LocalDraft | null {
-  const syncState = getSyncState(draft);
-  if (!syncState) return null;
-
+function toLocalDraft(draft: ListingDraft): LocalDraft {
   const [cover] = draft.photos;
   return {
     id: draft.id,
     title: draft.values.title.trim() || 'Untitled listing',
-    locality: draft.values.locality.trim() || null,
     coverUri: cover ? getPhotoUri(draft, cover) : null,
     nextStep: getNextStep(draft),
     isOnServer: draft.serverListing !== null,
-    syncState,
+    isSubmitted: isSubmitted(draft),
+    syncState: getSyncState(draft),
   };
 }
 
-/** The listings that have input which only this phone has. */
+function isUnfinished(draft: ListingDraft): boolean {
+  return draft.serverListing?.status === 'draft' || hasUnsyncedInput(draft);
+}
+
+/** The unfinished listings and unsaved edits that this phone stores. */
 export function useLocalDrafts(): LocalDraft[] {
   const { drafts } = useDraftStoreState();
-  return useMemo(
-    () => drafts.filter(hasUnsyncedInput).flatMap((draft) => toLocalDraft(draft) ?? []),
-    [drafts]
-  );
+  return useMemo(() => drafts.filter(isUnfinished).map(toLocalDraft), [drafts]);
 }

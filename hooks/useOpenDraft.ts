@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useCity } from '../contexts/CityContext';
@@ -7,6 +7,7 @@ import { createDraftFromListing, createEmptyDraft } from '../services/drafts/dra
 import { getEditableListing, getEditableListingKey } from '../services/listingEdits';
 import type { EditableListing } from '../types/api';
 import type { ListingDraft } from '../types/listingDrafts';
+import { useScreenQuery } from './useScreenQuery';
 
 interface OpenDraft {
   /** Undefined until it has loaded from the phone or from `listingQuery`. */
@@ -24,7 +25,7 @@ export function useOpenDraft(propertyId: string | undefined): OpenDraft {
   const draft = drafts.find((candidate) => candidate.id === id);
   const needsListing = propertyId !== undefined && !draft;
 
-  const listingQuery = useQuery({
+  const listingQuery = useScreenQuery({
     queryKey: getEditableListingKey(id),
     queryFn: () => getEditableListing(id),
     enabled: isLoaded && needsListing,

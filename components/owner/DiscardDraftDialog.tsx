@@ -4,8 +4,8 @@ import { useDiscardDraft } from '../../hooks/useListingActions';
 import { ConfirmDialog } from '../common';
 
 interface DiscardDraftDialogProps {
-  /** The draft to delete. Null closes the dialog. */
-  propertyId: string | null;
+  propertyId: string;
+  isOpen: boolean;
   onClose: () => void;
   onDiscarded?: () => void;
 }
@@ -13,24 +13,25 @@ interface DiscardDraftDialogProps {
 /** A draft that only the phone has can be deleted offline. */
 export function DiscardDraftDialog({
   propertyId,
+  isOpen,
   onClose,
   onDiscarded,
 }: DiscardDraftDialogProps): ReactNode {
   const discarding = useDiscardDraft();
   const { store } = useListingDrafts();
-  const isOnServer = propertyId !== null && store.findDraft(propertyId)?.serverListing !== null;
+  const isOnServer = store.findDraft(propertyId)?.serverListing !== null;
 
   function confirmDiscarding(): void {
-    if (propertyId) discarding.mutate(propertyId, { onSuccess: onDiscarded, onSettled: onClose });
+    discarding.mutate(propertyId, { onSuccess: onDiscarded, onSettled: onClose });
   }
 
   return (
     <ConfirmDialog
-      isOpen={propertyId !== null}
+      isOpen={isOpen}
       title="Delete this draft?"
       message="Its details and photos cannot be restored."
       confirmButton={{
-        label: 'Delete',
+        label: 'Delete draft',
         variant: 'destructive',
         requiresConnection: isOnServer && !discarding.isPending,
         isLoading: discarding.isPending,

@@ -17,7 +17,7 @@ const STATUS_ORDER: PropertyStatus[] = [
 interface ListingStatusTabsProps {
   /** Undefined for all statuses. */
   status: PropertyStatus | undefined;
-  /** Undefined while loading. */
+  /** Undefined while the counts are unknown. */
   listingCounts: ListingCounts | undefined;
   onChange: (status: PropertyStatus | undefined) => void;
 }

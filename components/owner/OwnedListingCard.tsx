@@ -2,20 +2,23 @@ import type { ReactNode } from 'react';
 import { LAST_STEP } from '../../constants/listingWizard';
 import { PROPERTY_STATUSES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import type { LocalDraft } from '../../hooks/useLocalDrafts';
 import type { OwnedListing } from '../../types/api';
 import { formatLocalityAndRent } from '../../utils/listingEntries';
 import { Notice, RemoteImage } from '../common';
 import { ListingRowCard } from './ListingRowCard';
+import { LocalChangesNotice } from './LocalChangesNotice';
 
 interface OwnedListingCardProps {
   listing: OwnedListing;
-  hasLocalChanges: boolean;
+  localDraft: LocalDraft | undefined;
 }
 
-export function OwnedListingCard({ listing, hasLocalChanges }: OwnedListingCardProps): ReactNode {
+export function OwnedListingCard({ listing, localDraft }: OwnedListingCardProps): ReactNode {
   const navigation = useAppNavigation();
   const params = { propertyId: listing.id };
   const isDraft = listing.status === 'draft';
+  const hasLocalChanges = localDraft !== undefined && localDraft.syncState !== 'idle';
 
   function openWizard(): void {
     navigation.navigate('ListingWizard', params);
@@ -40,18 +43,11 @@ export function OwnedListingCard({ listing, hasLocalChanges }: OwnedListingCardP
         <Notice
           tone="info"
           icon="create-outline"
-          message={`Step ${listing.nextStep} of ${LAST_STEP} is next.`}
+          message={`Step ${(localDraft ?? listing).nextStep} of ${LAST_STEP} is next.`}
           action={{ label: 'Continue', onPress: openWizard }}
         />
       )}
-      {hasLocalChanges && (
-        <Notice
-          tone="warning"
-          icon="phone-portrait-outline"
-          message="Some changes are only on this phone."
-          action={{ label: 'Continue', onPress: openWizard }}
-        />
-      )}
+      {localDraft && <LocalChangesNotice draft={localDraft} />}
     </ListingRowCard>
   );
 }

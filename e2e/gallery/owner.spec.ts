@@ -1,5 +1,6 @@
 import { ACCOUNTS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
+import { completeStepsUpToPhotos } from '../support/listingWizard';
 import { failRequests, goOffline, stallRequests } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 
@@ -63,6 +64,36 @@ test('first-time owner', async ({ page, signInAs }) => {
   await page.getByRole('tab', { name: 'Rent', exact: true }).click();
   await expect(page.getByText('Nothing received')).toBeVisible();
   await captureScreen(page, 'owner/rent-empty');
+});
+
+test('drafts on the phone', async ({ page, api, signInAs }) => {
+  await signInAs(ACCOUNTS.newTenant);
+  await page.goto('/owner/listings');
+  await page.getByRole('button', { name: 'List your home' }).click();
+  await completeStepsUpToPhotos(page, 1);
+  await goOffline(page, api);
+  await expect(page.getByText('You’re offline')).toBeVisible();
+  await page.getByRole('button', { name: 'Close the form' }).click();
+  await page.getByRole('button', { name: 'Add property' }).click();
+  await page.getByLabel('Title').fill('Garden room in Indiranagar');
+  await page.getByRole('button', { name: 'Close the form' }).click();
+  await expect(page.getByText('On this phone')).toHaveCount(2);
+  await captureScreen(page, 'owner/listings-offline-drafts');
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await captureScreen(page, 'owner/delete-draft');
+});
+
+test('unsaved edits', async ({ page, signInAs }) => {
+  await signInAs(ACCOUNTS.owner);
+  await page.goto('/owner/listings');
+  await page.getByRole('button', { name: 'Sunlit 2 BHK with balcony' }).click();
+  await page.getByRole('button', { name: 'Edit listing' }).click();
+  await page.getByLabel('Title').fill('Sunlit 2 BHK with two balconies');
+  await page.getByRole('button', { name: 'Close the form' }).click();
+  await page.getByRole('button', { name: 'Keep for later' }).click();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
+  await captureScreen(page, 'owner/dashboard-unsaved');
 });
 
 test('owner loading, error and offline states', async ({ page, api, signInAs }) => {

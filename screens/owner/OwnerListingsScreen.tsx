@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   Button,
   EmptyView,
+  Notice,
   PagedList,
   Screen,
   ScreenHeader,
@@ -33,13 +34,14 @@ export function OwnerListingsScreen({
   const addLabel = width / fontScale < FULL_HEADER_WIDTH ? 'Add' : 'Add property';
 
   const showsDrafts = status === undefined || status === 'draft';
-  // Offline with nothing cached, the server's list is missing, so every local draft needs a row.
-  const isListUnavailable = listingsQuery.isPaused && !listingsQuery.data;
-  const unlistedDrafts = localDrafts.filter(
-    (draft) => showsDrafts && (isListUnavailable || !draft.isOnServer)
-  );
-  const hasOnlyLocalDrafts =
-    unlistedDrafts.length > 0 && (isListUnavailable || listingsQuery.data?.items.length === 0);
+  const listings = listingsQuery.data?.items;
+  const isListUnavailable = !listings && (listingsQuery.isPaused || listingsQuery.isError);
+  // The server's list can be missing, or older than a draft that was synced before going offline.
+  const unlistedDrafts = localDrafts
+    .filter((draft) => showsDrafts && (isListUnavailable || !draft.isSubmitted))
+    .filter((draft) => !listings?.some(({ id }) => id === draft.id));
+  const hasUnlistedDrafts = unlistedDrafts.length > 0;
+  const hasOnlyLocalDrafts = hasUnlistedDrafts && (isListUnavailable || listings?.length === 0);
 
   function openWizard(): void {
     openPrivateRoute({ name: 'ListingWizard', params: {} });
@@ -83,13 +85,21 @@ export function OwnerListingsScreen({
       <View className="px-gutter pb-2">
         <ListingStatusTabs
           status={status}
-          listingCounts={listingsQuery.data?.firstPage?.listingCounts}
+          listingCounts={
+            hasUnlistedDrafts ? undefined : listingsQuery.data?.firstPage?.listingCounts
+          }
           onChange={selectStatus}
         />
       </View>
       {hasOnlyLocalDrafts ? (
         <ScrollContent onRefresh={listingsQuery.refetch}>
           <LocalDraftList drafts={unlistedDrafts} />
+          {isListUnavailable && (
+            <Notice
+              icon="cloud-offline-outline"
+              message="The listings in your account did not load. Pull down to try again."
+            />
+          )}
         </ScrollContent>
       ) : (
         <PagedList
@@ -99,7 +109,7 @@ export function OwnerListingsScreen({
           renderItem={(listing) => (
             <OwnedListingCard
               listing={listing}
-              hasLocalChanges={localDrafts.some(({ id }) => id === listing.id)}
+              localDraft={localDrafts.find(({ id }) => id === listing.id)}
             />
           )}
           emptyView={emptyView}

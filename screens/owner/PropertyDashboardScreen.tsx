@@ -8,10 +8,12 @@ import {
   ScrollContent,
 } from '../../components/common';
 import { CoverSkeleton } from '../../components/listings/CoverSkeleton';
+import { LocalChangesNotice } from '../../components/owner/LocalChangesNotice';
 import { DashboardSummaryCard } from '../../components/owner/dashboard/DashboardSummaryCard';
 import { ListingMenu } from '../../components/owner/dashboard/ListingMenu';
 import { ListingTaskCard } from '../../components/owner/dashboard/ListingTaskCard';
 import { PropertyActivity } from '../../components/owner/dashboard/PropertyActivity';
+import { useLocalDrafts } from '../../hooks/useLocalDrafts';
 import { usePropertyDashboard } from '../../hooks/useOwner';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
 import type { AppScreenProps } from '../../types/navigation';
@@ -23,6 +25,7 @@ export function PropertyDashboardScreen({
   const { propertyId } = route.params;
   const dashboardQuery = usePropertyDashboard(propertyId);
   const refreshQueries = useRefreshPrivateQueries();
+  const localDraft = useLocalDrafts().find(({ id }) => id === propertyId);
 
   return (
     <Screen>
@@ -43,8 +46,10 @@ export function PropertyDashboardScreen({
           <ScrollContent onRefresh={refreshQueries}>
             <View className="gap-3">
               <DashboardSummaryCard dashboard={dashboard} />
+              {localDraft && <LocalChangesNotice draft={localDraft} />}
               <ListingTaskCard dashboard={dashboard} />
-              <PropertyActivity propertyId={propertyId} />
+              {/* A draft that was never submitted has no visits, bookings or rent. */}
+              {!dashboard.listing.canDiscard && <PropertyActivity propertyId={propertyId} />}
             </View>
             <ListingMenu listing={dashboard.listing} />
           </ScrollContent>

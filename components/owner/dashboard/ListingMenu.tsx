@@ -99,7 +99,8 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
         }}
       />
       <DiscardDraftDialog
-        propertyId={actionToConfirm === 'discard' ? listing.id : null}
+        propertyId={listing.id}
+        isOpen={actionToConfirm === 'discard'}
         onClose={closeDialog}
         onDiscarded={() => navigation.goBack()}
       />
