@@ -1,4 +1,6 @@
-const INVISIBLE_CHARACTER_PATTERN = /[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
+/** Format characters that pasted text brings, and the two marks that make a digit an emoji. */
+const INVISIBLE_CHARACTER_PATTERN =
+  /[\u00AD\u061C\u200B-\u200F\u202A-\u202E\u2060-\u2064\u2066-\u206F\uFEFF]|\uFE0F|\u20E3/g;
 const INDIC_CHARACTER_PATTERN = /[\u0900-\u0D7F]/g;
 const INDIC_BLOCK_SIZE = 0x80;
 /** The offset of zero in each block from Devanagari to Malayalam. */

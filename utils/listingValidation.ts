@@ -42,6 +42,7 @@ function checkPublicText(text: string | null, minLength: number, maxLength: numb
 }
 
 function checkRange(value: number | null, min: number, max: number): Message {
+  if (Number.isNaN(value)) return 'Enter a whole number.';
   const isValid = value === null || (value >= min && value <= max);
   return isValid ? undefined : `Enter ${min} to ${formatCount(max)}.`;
 }
