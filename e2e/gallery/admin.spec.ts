@@ -38,6 +38,19 @@ test('resubmission', async ({ page }) => {
   await captureScreen(page, 'admin/review-reason-error');
 });
 
+test('listing edited during its review', async ({ page, api }) => {
+  const owner = await api.signIn(ACCOUNTS.owner);
+  const [{ id }] = (await owner.get('/owner/properties?status=pending')).items;
+  const { version } = await owner.get(`/properties/${id}/editable`);
+  await page.goto(`/admin/listings/${id}`);
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeVisible();
+  await owner.patch(`/properties/${id}`, { version, rentPaise: 35_000_00 });
+
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await expect(page.getByText('The owner edited this listing')).toBeVisible();
+  await captureScreen(page, 'admin/review-edited');
+});
+
 test('live listings', async ({ page }) => {
   await page.goto('/admin/listings');
   const firstListing = page.getByRole('button', { name: '/month' }).first();

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useApproveListing, useRejectListing } from '../../../hooks/useVerification';
 import type { ListingReview, ReviewOutcome } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
-import { ActionBar, Button, ScrollContent, UnsavedInputGuard } from '../../common';
+import { ActionBar, Button, Notice, ScrollContent, UnsavedInputGuard } from '../../common';
 import { ReasonField, showReasonError } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
@@ -17,6 +18,8 @@ interface DecisionFormProps {
 export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
   const navigation = useAppNavigation();
   const { id: propertyId, version } = review.listing;
+  // A refetch, such as after a call to the owner, can replace the version that the admin has read.
+  const [openedVersion] = useState(version);
   const approval = useApproveListing({ propertyId, cityId });
   const rejection = useRejectListing({ propertyId, cityId });
   const form = useForm({ defaultValues: { reason: '' } });
@@ -45,6 +48,15 @@ export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
 
   return (
     <>
+      {version !== openedVersion && (
+        <View role="alert" className="px-gutter pb-2">
+          <Notice
+            tone="warning"
+            icon="alert-circle"
+            message="The owner edited this listing after you opened it. Check it again before you decide."
+          />
+        </View>
+      )}
       <ScrollContent>
         <ReviewContent review={review} />
         <ReasonField control={form.control} label="Reason (needed to reject)" />

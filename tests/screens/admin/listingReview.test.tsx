@@ -1,4 +1,5 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from '../../support/interactions';
 import { buildAdmin, buildListingReview } from '../../support/records/admin';
 import { buildListing } from '../../support/records/listings';
@@ -69,6 +70,20 @@ it('keeps the typed reason when the listing has changed meanwhile', async () => 
 
   await screen.findByText('Check it again.');
   expect(screen.getByLabelText(REASON_LABEL)).toHaveDisplayValue('Blurred photos');
+});
+
+it("warns when a return to the app loads the owner's newer edit", async () => {
+  const review = buildListingReview();
+  await renderReview(review);
+  await screen.findByLabelText(REASON_LABEL);
+  fakeApi.setResponse('get', '/admin/properties/{id}', {
+    ...review,
+    listing: { ...review.listing, version: 4 },
+  });
+
+  act(() => focusManager.onFocus());
+
+  expect(await screen.findByText(/^The owner edited this listing/)).toBeOnTheScreen();
 });
 
 it('unpublishes a live listing with a reason', async () => {
