@@ -24,9 +24,9 @@ export function ListingRowCard({
 }: ListingRowCardProps): ReactNode {
   return (
     <Card testID="owned-listing" className="gap-2.5 p-2.5">
-      <Touchable onPress={() => onPress()} className="flex-row items-center gap-3">
-        <View className="h-[76px] w-[88px] overflow-hidden rounded-input">{photo}</View>
-        <View className="flex-1 items-start gap-0.5">
+      <Touchable onPress={() => onPress()} className="flex-row items-center">
+        <View className="h-[76px] w-[26%] overflow-hidden rounded-input">{photo}</View>
+        <View className="ml-3 flex-1 items-start gap-0.5">
           <StatusBadge {...badge} />
           <AppText weight="extrabold" numberOfLines={2}>
             {title}

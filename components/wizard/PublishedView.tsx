@@ -4,7 +4,7 @@ import { PROPERTY_STATUSES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { EditableListing } from '../../types/api';
-import { formatRupees } from '../../utils/money';
+import { formatLocalityAndRent } from '../../utils/listingEntries';
 import { ActionBar, Button, EmptyView, RemoteImage, Screen, ScrollContent } from '../common';
 import { ListingRowCard } from '../owner/ListingRowCard';
 
@@ -37,7 +37,7 @@ export function PublishedView({ listing }: PublishedViewProps): ReactNode {
             photo={<RemoteImage image={listing.photos[0] ?? null} className="flex-1" />}
             badge={PROPERTY_STATUSES[listing.status]}
             title={listing.title}
-            subtitle={`${listing.locality} · ${formatRupees(listing.rentPaise ?? 0)} /month`}
+            subtitle={formatLocalityAndRent(listing)}
             onPress={() => navigation.popTo('PropertyDashboard', { propertyId: listing.id })}
           />
         </View>
