@@ -7,6 +7,7 @@ import {
   createTenantSignedBooking,
   getNextDueId,
 } from '../support/factories/bookings.js';
+import { savePayoutAccount } from '../support/factories/payouts.js';
 import type { TestUser } from '../support/factories/users.js';
 import { advanceClock, setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -40,6 +41,7 @@ it('drops the token once its deadline has passed', async () => {
 
 it('asks only the tenant for the first signature', async () => {
   const { booking, tenant, owner } = await createConfirmedBooking();
+  await savePayoutAccount(owner).expect(200);
 
   expect(await listNextSteps(tenant)).toMatchObject([
     { kind: 'sign_agreement', targetId: booking.agreementId },
@@ -49,6 +51,7 @@ it('asks only the tenant for the first signature', async () => {
 
 it('asks only the owner for the second signature', async () => {
   const { tenant, owner } = await createTenantSignedBooking();
+  await savePayoutAccount(owner).expect(200);
 
   expect(await listNextSteps(owner)).toMatchObject([{ kind: 'sign_agreement' }]);
   expect(await listNextSteps(tenant)).toEqual([]);

@@ -63,14 +63,14 @@ describe('privacy', () => {
     expect(response.status).toBe(404);
   });
 
-  it('gives an admin the booking with no actions', async () => {
+  it('gives an admin the booking with cancellation as its only action', async () => {
     const { booking } = await createPendingBooking();
 
     expect(await readBooking(await createAdmin(), booking.id)).toMatchObject({
       role: 'admin',
       canPay: false,
       canSign: false,
-      canCancel: false,
+      canCancel: true,
     });
   });
 });
