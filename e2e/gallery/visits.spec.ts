@@ -118,10 +118,10 @@ test('owner visits', async ({ page, signInAs }) => {
   await captureScreen(page, 'visits/owner-overview');
 
   await page.getByRole('button', { name: 'See all visits' }).click();
-  await expect(page.getByRole('button', { name: /Ananya Tomorrow/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: '11:00 AM Ananya' })).toBeVisible();
   await captureScreen(page, 'visits/owner-list');
 
-  await page.getByRole('button', { name: /Ananya Tomorrow/ }).click();
+  await page.getByRole('button', { name: '11:00 AM Ananya' }).click();
   await expect(page.getByText('Chaabi guide')).toBeVisible();
   await captureScreen(page, 'visits/detail-owner');
 
