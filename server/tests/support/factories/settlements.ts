@@ -79,14 +79,14 @@ export async function createProposedSettlement({
   return lease;
 }
 
-export async function createAcceptedSettlement() {
-  const lease = await createProposedSettlement();
+export async function createAcceptedSettlement(options?: LeaseOptions) {
+  const lease = await createProposedSettlement(options);
   await acceptSettlement(lease, { upiId: 'tenant@okbank' }).expect(200);
   return lease;
 }
 
-export async function createReturnedSettlement() {
-  const lease = await createAcceptedSettlement();
+export async function createReturnedSettlement(options?: LeaseOptions) {
+  const lease = await createAcceptedSettlement(options);
   await recordReturn(lease).expect(200);
   return lease;
 }
