@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Booking } from '../../types/api';
 import { formatLeaseTerm, STAGE_TITLES } from '../../utils/bookings';
+import { formatDate } from '../../utils/dates';
 import { AppText, BackButton, HeroHeader, IconButton } from '../common';
 
 interface BookingHeroProps {
@@ -29,7 +30,9 @@ export function BookingHero({ booking }: BookingHeroProps): ReactNode {
           {STAGE_TITLES[booking.stage]}
         </AppText>
         <AppText variant="caption" weight="bold" color="onBrand">
-          {formatLeaseTerm(booking)}
+          {booking.notice
+            ? `${formatDate(booking.moveIn)} to ${formatDate(booking.endDate)}`
+            : formatLeaseTerm(booking)}
         </AppText>
       </View>
     </HeroHeader>
