@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { getAdminSummary, listAdminActions } from '../services/admin';
 import type { AdminAction, AdminSummary } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 import { useScreenQuery } from './useScreenQuery';
+import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 
 export function useAdminSummary(cityId: string | undefined): UseQueryResult<AdminSummary> {
   return useScreenQuery({

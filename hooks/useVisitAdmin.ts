@@ -14,8 +14,8 @@ import {
 } from '../services/visits';
 import type { GuideCandidate, SlotSchedule, SlotTemplate, Visit, VisitPage } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
-import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 import { useScreenQuery } from './useScreenQuery';
+import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 
 export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPage> {
   return usePagedQuery({

@@ -23,6 +23,7 @@ import type { UserNotification } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
 import { getDayHeading } from '../../utils/dayHeadings';
 import { getTargetRoute } from '../../utils/notificationTargets';
+import { showToast } from '../../utils/toast';
 
 export function NotificationListScreen({ navigation }: AppScreenProps<'Notifications'>): ReactNode {
   const listQuery = useNotificationList();
@@ -40,6 +41,11 @@ export function NotificationListScreen({ navigation }: AppScreenProps<'Notificat
     openPrivateRoute(getTargetRoute(notification));
   }
 
+  function handleMarkAllRead(): void {
+    if (isOffline) showToast('error', 'Reconnect to mark these as read.');
+    else markAllRead.mutate();
+  }
+
   function renderNotification(notification: UserNotification, index: number): ReactElement {
     const dayHeading = getDayHeading(notification, notifications[index - 1], getToday());
 
@@ -50,8 +56,8 @@ export function NotificationListScreen({ navigation }: AppScreenProps<'Notificat
             <AppText role="heading" variant="subheading">
               {dayHeading}
             </AppText>
-            {index === 0 && hasUnread && !isOffline && (
-              <TextLink icon="checkmark-done" label="Mark all read" onPress={markAllRead.mutate} />
+            {index === 0 && hasUnread && (
+              <TextLink icon="checkmark-done" label="Mark all read" onPress={handleMarkAllRead} />
             )}
           </View>
         )}

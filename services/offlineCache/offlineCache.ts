@@ -81,6 +81,7 @@ export function createOfflineCache(
 ): OfflineCache {
   const persisters = { public: createPersister('public'), private: createPersister('private') };
   const changedScopes = new Set<Scope>();
+  const adminIds = new Set<string>();
   let writeTimer: ReturnType<typeof setTimeout> | undefined;
 
   // An entry is a copy of the queries in memory, so these are evicted by count instead of by time.
@@ -95,7 +96,10 @@ export function createOfflineCache(
 
   async function writeEntry(scope: Scope): Promise<void> {
     // An admin reads other people's homes, visits and bookings through the ordinary queries.
-    if (scope === 'private' && getUser()?.roles.includes('admin')) {
+    // Those stay in memory if the role is revoked, so the id is remembered until a restart.
+    const user = getUser();
+    if (user?.roles.includes('admin')) adminIds.add(user.id);
+    if (scope === 'private' && user && adminIds.has(user.id)) {
       return persisters.private.removeClient();
     }
     return persistQueryClientSave({

@@ -180,6 +180,17 @@ describe('privacy', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
   });
 
+  it('stores no private query after the admin role is revoked', async () => {
+    const user = buildUser({ roles: ['tenant', 'admin'] });
+    const { queryClient } = await storeQuery(['visit', 'visit-1'], 'visit', user);
+    user.roles = ['tenant'];
+
+    queryClient.setQueryData(VISITS_KEY, 'visits');
+    await waitForWrite();
+
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  });
+
   it('stores no query outside the listed groups', async () => {
     const { queryClient } = await launchApp();
     queryClient.setQueryData(['payouts', 'summary'], 'payouts');
