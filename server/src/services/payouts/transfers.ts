@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/client.js';
 import type { PayoutRow } from '../../db/tables/payouts.js';
 import type { UserRow } from '../../db/tables/users.js';
+import { maskBankCode } from '../../domain/bankDetails.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../domain/errors.js';
 import { formatRupees } from '../../domain/money.js';
 import {
@@ -16,7 +17,6 @@ import { getOwnerBalances } from '../../repositories/ownerBalances.js';
 import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
 import { findPayout, insertPayout, updatePayout } from '../../repositories/payouts.js';
 import { lockUser } from '../../repositories/users.js';
-import { maskBankCode } from '../../domain/bankDetails.js';
 import type { NewPayout, PayoutDetail, PayoutReversal } from '../../schemas/payouts.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
