@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useConnectivity } from '../../hooks/useConnectivity';
 import { useManagedCities } from '../../hooks/useManagedCities';
 import { useSetGuideCity } from '../../hooks/useUserRoles';
 import type { ManagedUser } from '../../types/api';
+import { showToast } from '../../utils/toast';
 import { SelectField } from '../common';
 
 interface GuideCityFieldProps {
@@ -13,6 +15,12 @@ interface GuideCityFieldProps {
 export function GuideCityField({ guide, onChanged }: GuideCityFieldProps): ReactNode {
   const cities = useManagedCities().data?.items ?? [];
   const update = useSetGuideCity(guide.id);
+  const { isOffline } = useConnectivity();
+
+  function saveCity(cityId: string | null): void {
+    if (isOffline) showToast('error', 'Reconnect to change their city.');
+    else update.mutate(cityId, { onSuccess: onChanged });
+  }
 
   return (
     <SelectField
@@ -23,7 +31,7 @@ export function GuideCityField({ guide, onChanged }: GuideCityFieldProps): React
         ...cities.map(({ id, name }) => ({ value: id, label: name })),
       ]}
       value={update.isPending ? update.variables : guide.guideCityId}
-      onChange={(cityId) => update.mutate(cityId, { onSuccess: onChanged })}
+      onChange={saveCity}
     />
   );
 }
