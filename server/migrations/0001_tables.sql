@@ -6,13 +6,13 @@ CREATE TYPE "public"."room_condition" AS ENUM('good', 'worn', 'damaged');--> sta
 CREATE TYPE "public"."payment_attempt_status" AS ENUM('failed', 'captured');--> statement-breakpoint
 CREATE TYPE "public"."payment_status" AS ENUM('due', 'processing', 'paid', 'failed', 'overdue');--> statement-breakpoint
 CREATE TYPE "public"."payment_type" AS ENUM('token', 'deposit', 'rent');--> statement-breakpoint
-CREATE TYPE "public"."ledger_entry_kind" AS ENUM('credit', 'payout', 'reversal');--> statement-breakpoint
+CREATE TYPE "public"."ledger_entry_kind" AS ENUM('credit', 'payout', 'reversal', 'refund');--> statement-breakpoint
 CREATE TYPE "public"."payout_status" AS ENUM('started', 'paid', 'failed', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."furnishing" AS ENUM('unfurnished', 'semi', 'full');--> statement-breakpoint
 CREATE TYPE "public"."paying_guest_occupants" AS ENUM('women', 'men', 'anyone');--> statement-breakpoint
 CREATE TYPE "public"."property_status" AS ENUM('draft', 'pending', 'verified', 'rejected', 'rented', 'archived');--> statement-breakpoint
 CREATE TYPE "public"."property_type" AS ENUM('flat', 'house', 'pg');--> statement-breakpoint
-CREATE TYPE "public"."refund_reason" AS ENUM('booking_cancelled', 'late_payment', 'duplicate_payment', 'amount_mismatch');--> statement-breakpoint
+CREATE TYPE "public"."refund_reason" AS ENUM('booking_cancelled', 'late_payment', 'duplicate_payment', 'amount_mismatch', 'external');--> statement-breakpoint
 CREATE TYPE "public"."refund_status" AS ENUM('pending', 'processed', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."ticket_side" AS ENUM('user', 'support');--> statement-breakpoint
 CREATE TYPE "public"."ticket_status" AS ENUM('open', 'answered', 'closed');--> statement-breakpoint
@@ -196,6 +196,7 @@ CREATE TABLE "payments" (
 	"period_month" date,
 	"amount_paise" bigint NOT NULL,
 	"credit_paise" bigint DEFAULT 0 NOT NULL,
+	"external_refund_paise" bigint DEFAULT 0 NOT NULL,
 	"installment_number" smallint,
 	"installment_count" smallint,
 	"is_split" boolean DEFAULT false NOT NULL,
@@ -219,6 +220,7 @@ CREATE TABLE "payments" (
 	CONSTRAINT "payments_gateway_order_id_key" UNIQUE("gateway_order_id"),
 	CONSTRAINT "payments_gateway_payment_id_key" UNIQUE("gateway_payment_id"),
 	CONSTRAINT "payments_amount_check" CHECK (amount_paise >= 0 AND credit_paise >= 0),
+	CONSTRAINT "payments_external_refund_check" CHECK (external_refund_paise BETWEEN 0 AND amount_paise),
 	CONSTRAINT "payments_period_check" CHECK ((type = 'rent') = (period_month IS NOT NULL)),
 	CONSTRAINT "payments_release_check" CHECK (released_at IS NULL OR (status = 'paid' AND voided_at IS NULL)),
 	CONSTRAINT "payments_split_check" CHECK (NOT is_split OR (voided_at IS NOT NULL AND paid_at IS NULL)),
@@ -233,16 +235,16 @@ CREATE TABLE "ledger_entries" (
 	"payment_id" uuid,
 	"payout_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "ledger_entries_payment_key" UNIQUE("payment_id"),
-	CONSTRAINT "ledger_entries_amount_check" CHECK (amount_paise <> 0 AND (kind = 'payout') = (amount_paise < 0)),
-	CONSTRAINT "ledger_entries_source_check" CHECK (num_nonnulls(payment_id, payout_id) = 1 AND (kind = 'credit') = (payment_id IS NOT NULL))
+	CONSTRAINT "ledger_entries_amount_check" CHECK (amount_paise <> 0 AND (kind IN ('payout', 'refund')) = (amount_paise < 0)),
+	CONSTRAINT "ledger_entries_source_check" CHECK (num_nonnulls(payment_id, payout_id) = 1 AND (kind IN ('credit', 'refund')) = (payment_id IS NOT NULL))
 );
 --> statement-breakpoint
 CREATE TABLE "owner_balances" (
 	"owner_id" uuid PRIMARY KEY NOT NULL,
 	"payable_paise" bigint DEFAULT 0 NOT NULL,
+	"last_entry_kind" "ledger_entry_kind" DEFAULT 'credit' NOT NULL,
 	"payable_since" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "owner_balances_payable_check" CHECK (payable_paise >= 0)
+	CONSTRAINT "owner_balances_payable_check" CHECK (payable_paise >= 0 OR last_entry_kind <> 'payout')
 );
 --> statement-breakpoint
 CREATE TABLE "payout_accounts" (
@@ -250,7 +252,8 @@ CREATE TABLE "payout_accounts" (
 	"encrypted_bank_account" text NOT NULL,
 	"encrypted_pan" text NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
-	"owner_deleted_at" timestamp (3) with time zone
+	"owner_deleted_at" timestamp (3) with time zone,
+	"entered_by_admin_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "payouts" (
@@ -346,7 +349,7 @@ CREATE TABLE "refunds" (
 	"sync_at" timestamp (3) with time zone,
 	"processed_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "refunds_gateway_payment_id_key" UNIQUE("gateway_payment_id"),
+	CONSTRAINT "refunds_gateway_refund_id_key" UNIQUE("gateway_refund_id"),
 	CONSTRAINT "refunds_amount_check" CHECK (amount_paise > 0),
 	CONSTRAINT "refunds_sync_check" CHECK ((status = 'pending') = (sync_at IS NOT NULL))
 );
@@ -479,6 +482,7 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payment_id_payments_
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_payout_id_payouts_id_fk" FOREIGN KEY ("payout_id") REFERENCES "public"."payouts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "owner_balances" ADD CONSTRAINT "owner_balances_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payout_accounts" ADD CONSTRAINT "payout_accounts_entered_by_admin_id_users_id_fk" FOREIGN KEY ("entered_by_admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payouts" ADD CONSTRAINT "payouts_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_property_id_properties_id_fk" FOREIGN KEY ("property_id") REFERENCES "public"."properties"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -536,6 +540,7 @@ CREATE UNIQUE INDEX "payments_rent_period_key" ON "payments" USING btree ("booki
 CREATE UNIQUE INDEX "payments_token_key" ON "payments" USING btree ("booking_id") WHERE type = 'token';--> statement-breakpoint
 CREATE UNIQUE INDEX "payments_installment_key" ON "payments" USING btree ("booking_id","installment_number") WHERE installment_number IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "ledger_entries_owner_idx" ON "ledger_entries" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ledger_entries_payment_key" ON "ledger_entries" USING btree ("payment_id") WHERE kind = 'credit';--> statement-breakpoint
 CREATE UNIQUE INDEX "ledger_entries_payout_key" ON "ledger_entries" USING btree ("payout_id","kind");--> statement-breakpoint
 CREATE INDEX "owner_balances_queue_idx" ON "owner_balances" USING btree ("payable_since","owner_id") WHERE payable_paise > 0;--> statement-breakpoint
 CREATE INDEX "payout_accounts_retained_idx" ON "payout_accounts" USING btree ("owner_id") WHERE owner_deleted_at IS NOT NULL;--> statement-breakpoint
@@ -547,6 +552,7 @@ CREATE INDEX "photos_file_key_idx" ON "photos" USING btree ("file_key");--> stat
 CREATE INDEX "properties_owner_idx" ON "properties" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "properties_queue_idx" ON "properties" USING btree (coalesce(submitted_at, created_at),"id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "refunds_payment_idx" ON "refunds" USING btree ("payment_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "refunds_gateway_payment_id_key" ON "refunds" USING btree ("gateway_payment_id") WHERE reason <> 'external';--> statement-breakpoint
 CREATE INDEX "refunds_sync_idx" ON "refunds" USING btree ("sync_at") WHERE sync_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "refunds_failed_idx" ON "refunds" USING btree ("created_at","id") WHERE status = 'failed';--> statement-breakpoint
 CREATE INDEX "saved_homes_user_idx" ON "saved_homes" USING btree ("user_id","created_at","property_id");--> statement-breakpoint
