@@ -39,4 +39,5 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   late_payment: 'Paid when no longer due',
   duplicate_payment: 'Paid twice',
   amount_mismatch: 'Wrong amount paid',
+  external: 'Refunded by Chaabi support',
 };

@@ -55,6 +55,12 @@ export function PayoutsScreen({ navigation }: AppScreenProps<'Payouts'>): ReactN
                   message={`Paid out includes ${formatRupees(summary.inTransitPaise)} on its way.`}
                 />
               )}
+              {summary.overpaidPaise > 0 && (
+                <Notice
+                  tone="warning"
+                  message={`${formatRupees(summary.overpaidPaise)} that we paid you was later refunded to your tenant. It is deducted from your next payouts.`}
+                />
+              )}
               <PayoutMenu summary={summary} />
             </View>
             <Section title="History">

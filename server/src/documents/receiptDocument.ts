@@ -15,7 +15,9 @@ function formatRefundStatus({ amountPaise, processedAt }: Refund): string {
 function buildReceiptRows(receipt: Receipt): PdfRow[] {
   const { periodMonth, periodEnd, creditPaise } = receipt;
   // The refund of a second capture does not concern the payment that this receipt is for.
-  const refund = receipt.refunds.find(({ reason }) => reason === 'booking_cancelled');
+  const refunds = receipt.refunds.filter(
+    ({ reason }) => reason === 'booking_cancelled' || reason === 'external'
+  );
   const values = {
     'Paid by (tenant)': receipt.tenantName,
     'Paid to (owner)': receipt.ownerName,
@@ -25,7 +27,7 @@ function buildReceiptRows(receipt: Receipt): PdfRow[] {
     'Token credited': creditPaise > 0 && formatRupees(creditPaise),
     'Paid with': receipt.methodLabel,
     'Razorpay reference': receipt.gatewayPaymentId,
-    Refund: refund && formatRefundStatus(refund),
+    Refund: refunds.map(formatRefundStatus).join(', '),
   };
   return Object.entries(values).flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }

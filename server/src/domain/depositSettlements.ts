@@ -16,12 +16,13 @@ export type SettlementStatus = (typeof SETTLEMENT_STATUSES)[number];
 
 /**
  * A revision stays `proposed`, and a corrected UTR stays `returned`. `accepted` goes straight to
- * `settled` if there is no balance to return.
+ * `settled` if there is no balance to return. A refund that leaves too little for a proposal's
+ * deductions returns it to `awaiting_proposal`.
  */
 export const SETTLEMENT_TRANSITIONS: TransitionTable<SettlementStatus> = {
   awaiting_proposal: ['proposed', 'closed'],
-  proposed: ['proposed', 'disputed', 'accepted', 'closed'],
-  disputed: ['proposed', 'accepted', 'closed'],
+  proposed: ['awaiting_proposal', 'proposed', 'disputed', 'accepted', 'closed'],
+  disputed: ['awaiting_proposal', 'proposed', 'accepted', 'closed'],
   accepted: ['returned', 'settled', 'closed'],
   returned: ['returned', 'settled', 'closed'],
   settled: [],

@@ -56,6 +56,7 @@ export const NOTIFICATION_DEFINITIONS = {
   payment_failed: { category: 'payments', targetType: 'payment' },
   refund_started: { category: 'payments', targetType: 'payment' },
   refund_processed: { category: 'payments', targetType: 'payment' },
+  refund_deducted: { category: 'payments', targetType: 'payment' },
   refund_delayed: { category: 'payments', targetType: 'payment' },
   refund_failed: { category: 'payments', targetType: 'payment' },
   settlement_opened: { category: 'payments', targetType: 'settlement' },

@@ -8,8 +8,8 @@ export const MAX_REVERSAL_REASON_LENGTH = 200;
 /** The statuses in which a booking's money can be credited to its owner. */
 export const CREDITABLE_BOOKING_STATUSES: BookingStatus[] = ['active', 'ended'];
 
-/** A `credit` and a `reversal` raise the payable balance. A `payout` lowers it. */
-export const LEDGER_ENTRY_KINDS = ['credit', 'payout', 'reversal'] as const;
+/** A `credit` and a `reversal` raise the payable balance. A `payout` and a `refund` lower it. */
+export const LEDGER_ENTRY_KINDS = ['credit', 'payout', 'reversal', 'refund'] as const;
 
 export const REVERSED_PAYOUT_STATUSES = ['failed', 'cancelled'] as const;
 export const PAYOUT_STATUSES = ['started', 'paid', ...REVERSED_PAYOUT_STATUSES] as const;
@@ -46,6 +46,7 @@ export function isHoldOver(
 
 export interface OwnerBalances {
   heldPaise: number;
+  /** Negative if a refund has taken back money that was already paid out. */
   payablePaise: number;
   paidOutPaise: number;
   /** The part of `paidOutPaise` whose payouts are still `started`. */
@@ -54,5 +55,5 @@ export interface OwnerBalances {
 
 /** Returns the captured money that has not yet reached the owner's bank. */
 export function sumOwedToOwner(balances: OwnerBalances): number {
-  return balances.heldPaise + balances.payablePaise + balances.inTransitPaise;
+  return balances.heldPaise + Math.max(0, balances.payablePaise) + balances.inTransitPaise;
 }

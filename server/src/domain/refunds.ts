@@ -11,11 +11,13 @@ export const REFUND_TRANSITIONS: TransitionTable<RefundStatus> = {
   processed: [],
 };
 
+/** Chaabi starts every refund but an `external` one, which is made in Razorpay's dashboard. */
 export const REFUND_REASONS = [
   'booking_cancelled',
   'late_payment',
   'duplicate_payment',
   'amount_mismatch',
+  'external',
 ] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];
 
@@ -28,4 +30,12 @@ const RETRY_DELAYS_MINUTES = [1, 10, 60, 360];
 export function getRefundRetryTime(failureCount: number, now: Date): Date | null {
   const delayMinutes = RETRY_DELAYS_MINUTES[failureCount - 1];
   return delayMinutes === undefined ? null : addMinutes(now, delayMinutes);
+}
+
+/** Returns what is left of a paid due after its external refunds. */
+export function getUnrefundedPaise(due: {
+  amountPaise: number;
+  externalRefundPaise: number;
+}): number {
+  return due.amountPaise - due.externalRefundPaise;
 }

@@ -9,6 +9,7 @@ import { closeMoveInDrafts, sendMoveInReminders } from '../services/moveIn/recor
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { markOverdueDues } from '../services/payments/overdue.js';
 import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
+import { reconcileRefunds } from '../services/payments/refundEvents.js';
 import { syncPendingRefunds, syncRefund } from '../services/payments/refundSync.js';
 import { sendPaymentReminders } from '../services/payments/reminders.js';
 import { purgeRetainedPayoutAccounts } from '../services/payouts/accountRetention.js';
@@ -55,6 +56,7 @@ export const periodicTasks: PeriodicTask[] = [
   { name: 'endLeases', schedule: '*/15 * * * *', run: endLeases },
   { name: 'sendLeaseEndReminders', schedule: '*/15 * * * *', run: sendLeaseEndReminders },
   { name: 'escalateLateSettlements', schedule: '*/15 * * * *', run: escalateLateSettlements },
+  { name: 'reconcileRefunds', schedule: '*/15 * * * *', run: reconcileRefunds },
   { name: 'releaseHeldPayments', schedule: '*/15 * * * *', run: releaseHeldPayments },
   { name: 'purgeRetainedPayoutAccounts', schedule: '0 21 * * *', run: purgeRetainedPayoutAccounts },
   { name: 'purgeExpiredSessions', schedule: '0 21 * * *', run: purgeExpiredSessions },

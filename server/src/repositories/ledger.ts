@@ -20,12 +20,12 @@ export interface LedgerRecord extends LedgerEntryRow {
   tenantName: string | null;
 }
 
-/** Inserts the entry and applies it to the owner's balance, which a constraint keeps from going negative. */
+/** Inserts the entry and applies it to the owner's balance, which a payout cannot overdraw. */
 export async function appendLedgerEntry(
   tx: Transaction,
   entry: typeof ledgerEntries.$inferInsert
 ): Promise<void> {
-  const { ownerId, amountPaise, createdAt } = entry;
+  const { ownerId, kind, amountPaise, createdAt } = entry;
   const { payablePaise, payableSince } = ownerBalances;
 
   await tx.insert(ownerBalances).values({ ownerId, payableSince: createdAt }).onConflictDoNothing();
@@ -33,7 +33,8 @@ export async function appendLedgerEntry(
     .update(ownerBalances)
     .set({
       payablePaise: sql`${payablePaise} + ${amountPaise}`,
-      payableSince: sql`CASE WHEN ${payablePaise} = 0 THEN ${createdAt} ELSE ${payableSince} END`,
+      lastEntryKind: kind,
+      payableSince: sql`CASE WHEN ${payablePaise} <= 0 THEN ${createdAt} ELSE ${payableSince} END`,
     })
     .where(eq(ownerBalances.ownerId, ownerId));
   await tx.insert(ledgerEntries).values(entry);

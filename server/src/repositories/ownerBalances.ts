@@ -37,11 +37,15 @@ export async function getOwnerBalances(db: Queryable, ownerId: string): Promise<
       and(eq(payouts.ownerId, ownerId), inArray(payouts.status, statuses))
     );
   const isHeld = and(eq(payments.payeeId, ownerId), matchHeldPayment());
+  const sumHeld = (column: PgColumn): SQL<number> => selectSum(db, column, isHeld);
 
   return getOnlyRow(
     await db
       .select({
-        heldPaise: selectSum(db, payments.amountPaise, isHeld),
+        heldPaise:
+          sql`${sumHeld(payments.amountPaise)} - ${sumHeld(payments.externalRefundPaise)}`.mapWith(
+            Number
+          ),
         payablePaise: selectSum(db, ownerBalances.payablePaise, eq(ownerBalances.ownerId, ownerId)),
         paidOutPaise: sumPayouts(['started', 'paid']),
         inTransitPaise: sumPayouts(['started']),

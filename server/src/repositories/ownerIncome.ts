@@ -36,18 +36,22 @@ export interface MonthlyPaymentTotal extends PaymentTotal {
   isRent: boolean;
 }
 
+const unrefundedPaise = sql`${payments.amountPaise} - ${payments.externalRefundPaise}`.mapWith(
+  Number
+);
+
 const totalColumns = {
   paymentCount: count(),
-  totalPaise: sql`coalesce(sum(${payments.amountPaise}), 0)`.mapWith(Number),
+  totalPaise: sql`coalesce(sum(${unrefundedPaise}), 0)`.mapWith(Number),
 };
 
-/** Leaves out refunded payments, which are voided, and dues of ₹0, which a credit settled. */
+/** Leaves out payments that were refunded in full, and dues of ₹0, which a credit settled. */
 function matchReceived(ownerId: string, span?: DateSpan): SQL | undefined {
   return and(
     eq(payments.payeeId, ownerId),
     eq(payments.status, 'paid'),
     isNull(payments.voidedAt),
-    gt(payments.amountPaise, 0),
+    gt(unrefundedPaise, 0),
     span && gte(payments.paidAt, toInstant(span.start)),
     span && lt(payments.paidAt, toInstant(span.end))
   );
@@ -72,7 +76,12 @@ function findIncomingRows(
   limit: number
 ): Promise<IncomingPaymentRow[]> {
   return db
-    .select({ ...getTableColumns(payments), tenantName: users.name, homeTitle: bookings.title })
+    .select({
+      ...getTableColumns(payments),
+      amountPaise: unrefundedPaise,
+      tenantName: users.name,
+      homeTitle: bookings.title,
+    })
     .from(payments)
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
     .innerJoin(users, eq(users.id, payments.payerId))

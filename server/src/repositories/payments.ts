@@ -97,3 +97,15 @@ export async function recordAttempt(tx: Transaction, attempt: PaymentAttemptRow)
     .returning();
   return changedRows.length > 0;
 }
+
+export async function findPaymentByAttempt(
+  db: Queryable,
+  gatewayPaymentId: string
+): Promise<PaymentRow | undefined> {
+  const [row] = await db
+    .select({ due: payments })
+    .from(paymentAttempts)
+    .innerJoin(payments, eq(payments.id, paymentAttempts.paymentId))
+    .where(eq(paymentAttempts.gatewayPaymentId, gatewayPaymentId));
+  return row?.due;
+}

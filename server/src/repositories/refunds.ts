@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, lte, ne, sql } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings } from '../db/tables/bookings.js';
 import { payments } from '../db/tables/payments.js';
@@ -35,7 +35,18 @@ export async function findPaymentRefunds(
     .orderBy(refunds.createdAt, refunds.id);
 }
 
-/** Locks the refund of a capture. A capture has at most one. */
+export async function isGatewayRefundProcessed(
+  db: Queryable,
+  gatewayRefundId: string
+): Promise<boolean> {
+  const isMatch = and(
+    eq(refunds.gatewayRefundId, gatewayRefundId),
+    eq(refunds.status, 'processed')
+  );
+  return (await db.$count(refunds, isMatch)) > 0;
+}
+
+/** Locks the refund that Chaabi started for a capture. A capture has at most one. */
 export async function lockRefund(
   tx: Transaction,
   gatewayPaymentId: string
@@ -43,7 +54,7 @@ export async function lockRefund(
   const [refund] = await tx
     .select()
     .from(refunds)
-    .where(eq(refunds.gatewayPaymentId, gatewayPaymentId))
+    .where(and(eq(refunds.gatewayPaymentId, gatewayPaymentId), ne(refunds.reason, 'external')))
     .for('no key update');
   return refund;
 }

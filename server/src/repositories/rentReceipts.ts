@@ -1,4 +1,4 @@
-import { and, desc, eq, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/client.js';
 import { agreements, type AgreementRow } from '../db/tables/agreements.js';
@@ -11,7 +11,7 @@ import { PAN_REQUEST_KEY } from '../domain/rentTax.js';
 
 export interface PaidPeriod {
   periodStart: BusinessDate;
-  /** The payment plus the part of the token that was credited to it. */
+  /** The payment plus the part of the token that was credited to it, less external refunds. */
   rentPaise: number;
 }
 
@@ -26,7 +26,10 @@ const tokens = alias(payments, 'tokens');
 
 const PERIOD_COLUMNS = {
   periodStart: sql<BusinessDate>`${payments.periodMonth}`,
-  rentPaise: sql`${payments.amountPaise} + ${payments.creditPaise}`.mapWith(Number),
+  rentPaise:
+    sql`${payments.amountPaise} + ${payments.creditPaise} - ${payments.externalRefundPaise}`.mapWith(
+      Number
+    ),
 };
 
 /** Rent that was paid ahead for a period after the lease's end goes back to the tenant. */
@@ -36,6 +39,7 @@ function matchPaidRent(tenantId: string): SQL | undefined {
     eq(payments.type, 'rent'),
     eq(payments.status, 'paid'),
     isNull(payments.voidedAt),
+    gt(PERIOD_COLUMNS.rentPaise, 0),
     lte(payments.periodMonth, bookings.endDate)
   );
 }

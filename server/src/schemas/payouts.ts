@@ -19,6 +19,9 @@ export const payoutSummarySchema = z
     payablePaise: paiseSchema.describe('Credited, and in no payout yet'),
     paidOutPaise: paiseSchema.describe('In payouts that are started or paid'),
     inTransitPaise: paiseSchema.describe('The part of paidOutPaise that has no UTR yet'),
+    overpaidPaise: paiseSchema.describe(
+      'Paid out and then refunded. The next credits make up for it'
+    ),
     holdDays: z.int().describe('Days from move-in to the end of the hold'),
     account: maskedPayoutAccountSchema.nullable(),
     statementYears: z

@@ -21,6 +21,7 @@ export function buildPayoutSummary(fields: Partial<PayoutSummary> = {}): PayoutS
     payablePaise: 20_000_00,
     paidOutPaise: 1_80_000_00,
     inTransitPaise: 0,
+    overpaidPaise: 0,
     holdDays: 2,
     account: buildPayoutAccount(),
     statementYears: [{ year: 2026, label: '2026-27' }],

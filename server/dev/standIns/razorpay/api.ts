@@ -29,6 +29,12 @@ const refundRequestSchema = z.strictObject({
   notes: notesSchema.optional(),
 });
 
+const listQuerySchema = z.strictObject({
+  from: z.coerce.number().default(0),
+  count: z.coerce.number().max(100).default(10),
+  skip: z.coerce.number().default(0),
+});
+
 const idempotencyKeySchema = z
   .string()
   .regex(/^[\w-]{10,}$/)
@@ -90,6 +96,13 @@ export function createApiRouter(config: RazorpayConfig, db: Database, clock: Clo
     return { entity: 'collection', count: items.length, items };
   });
 
+  const getRefunds = createHandler(async ({ query }) => {
+    const { from, count, skip } = parseRequest(listQuerySchema, query);
+    const refunds = await findEntities(db, 'refund');
+    const items = refunds.filter((refund) => refund.created_at >= from).slice(skip, skip + count);
+    return { entity: 'collection', count: items.length, items };
+  });
+
   const postRefund = createHandler((request) => {
     const { amount } = parseRequest(refundRequestSchema, request.body);
     const idempotencyKey = parseRequest(idempotencyKeySchema, request.get('X-Refund-Idempotency'));
@@ -110,5 +123,6 @@ export function createApiRouter(config: RazorpayConfig, db: Database, clock: Clo
     .get('/v1/payments/:id', getPayment)
     .post('/v1/payments/:id/refund', postRefund)
     .get('/v1/payments/:id/refunds', getPaymentRefunds)
+    .get('/v1/refunds', getRefunds)
     .get('/v1/refunds/:id', getRefund);
 }

@@ -23,7 +23,7 @@ export interface RazorpayStandIn {
   /** What Checkout returns to the app after a successful attempt. */
   toCheckoutResult(attempt: PaymentEntity): CheckoutResult;
   /** Plays an operator who refunds from Razorpay's dashboard. */
-  refundFromDashboard(paymentId: string): Promise<RefundEntity>;
+  refundFromDashboard(paymentId: string, amount?: number): Promise<RefundEntity>;
   /** Plays the bank. It delivers no webhook. */
   finishRefund(refund: RefundEntity, status: 'processed' | 'failed'): Promise<RefundEntity>;
   listEntities<Name extends keyof EntityByName>(name: Name): Promise<EntityByName[Name][]>;
@@ -47,8 +47,8 @@ export async function createRazorpayStandIn(
   return {
     router: createApiRouter(config, db, clock),
     recordAttempt: (request) => db.transaction((tx) => recordAttempt(tx, request, clock.now())),
-    refundFromDashboard: (paymentId) =>
-      db.transaction((tx) => createRefund(tx, { paymentId }, clock.now())),
+    refundFromDashboard: (paymentId, amount) =>
+      db.transaction((tx) => createRefund(tx, { paymentId, amount }, clock.now())),
     finishRefund: (refund, status) => db.transaction((tx) => finishRefund(tx, refund, status)),
     listEntities: (name) => findEntities(db, name),
     setFaults: (faults) => setFaults(db, faults),

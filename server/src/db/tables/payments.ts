@@ -44,6 +44,8 @@ export const payments = pgTable(
     amountPaise: definePaise().notNull(),
     /** The part of the token that has already been subtracted from `amountPaise`. */
     creditPaise: definePaise().notNull().default(0),
+    /** The part of the credited capture that was refunded in Razorpay's dashboard. */
+    externalRefundPaise: definePaise().notNull().default(0),
     /** Counts from 1. Null unless the due is an installment of a deposit. */
     installmentNumber: smallint(),
     installmentCount: smallint(),
@@ -108,6 +110,7 @@ export const payments = pgTable(
       .on(table.bookingId)
       .where(sql`type = 'token'`),
     check('payments_amount_check', sql`amount_paise >= 0 AND credit_paise >= 0`),
+    check('payments_external_refund_check', sql`external_refund_paise BETWEEN 0 AND amount_paise`),
     check('payments_period_check', sql`(type = 'rent') = (period_month IS NOT NULL)`),
     check(
       'payments_release_check',

@@ -28,6 +28,8 @@ export const payoutAccounts = pgTable(
     updatedAt: defineInstant().notNull(),
     /** Set while the row is kept only for the last payouts of a deleted user. */
     ownerDeletedAt: defineInstant(),
+    /** The admin who entered the details for a deleted user. */
+    enteredByAdminId: uuid().references(() => users.id),
   },
   (table) => [
     index('payout_accounts_retained_idx')
@@ -88,24 +90,25 @@ export const ledgerEntries = pgTable(
       .notNull()
       .references(() => users.id),
     kind: ledgerEntryKindEnum().notNull(),
-    /** The change of the payable balance. Negative for a `payout`. */
+    /** The change of the payable balance. Negative for a `payout` and a `refund`. */
     amountPaise: definePaise().notNull(),
-    paymentId: uuid()
-      .unique('ledger_entries_payment_key')
-      .references(() => payments.id),
+    paymentId: uuid().references(() => payments.id),
     payoutId: uuid().references(() => payouts.id),
     createdAt: defineInstant().notNull(),
   },
   (table) => [
     index('ledger_entries_owner_idx').on(table.ownerId, table.createdAt, table.id),
+    uniqueIndex('ledger_entries_payment_key')
+      .on(table.paymentId)
+      .where(sql`kind = 'credit'`),
     uniqueIndex('ledger_entries_payout_key').on(table.payoutId, table.kind),
     check(
       'ledger_entries_amount_check',
-      sql`amount_paise <> 0 AND (kind = 'payout') = (amount_paise < 0)`
+      sql`amount_paise <> 0 AND (kind IN ('payout', 'refund')) = (amount_paise < 0)`
     ),
     check(
       'ledger_entries_source_check',
-      sql`num_nonnulls(payment_id, payout_id) = 1 AND (kind = 'credit') = (payment_id IS NOT NULL)`
+      sql`num_nonnulls(payment_id, payout_id) = 1 AND (kind IN ('credit', 'refund')) = (payment_id IS NOT NULL)`
     ),
   ]
 );
@@ -117,15 +120,17 @@ export const ownerBalances = pgTable(
     ownerId: uuid()
       .primaryKey()
       .references(() => users.id),
+    /** Negative after a refund of money that was already paid out, until credits make up for it. */
     payablePaise: definePaise().notNull().default(0),
-    /** When the balance last rose from zero. */
+    lastEntryKind: ledgerEntryKindEnum().notNull().default('credit'),
+    /** When the balance last rose above zero. */
     payableSince: defineInstant().notNull(),
   },
   (table) => [
     index('owner_balances_queue_idx')
       .on(table.payableSince, table.ownerId)
       .where(sql`payable_paise > 0`),
-    check('owner_balances_payable_check', sql`payable_paise >= 0`),
+    check('owner_balances_payable_check', sql`payable_paise >= 0 OR last_entry_kind <> 'payout'`),
   ]
 );
 

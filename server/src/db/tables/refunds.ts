@@ -1,5 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { check, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  check,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { REFUND_REASONS, REFUND_STATUSES } from '../../domain/refunds.js';
 import { defineId, defineInstant, definePaise } from '../columns.js';
 import { paymentAttempts, payments } from './payments.js';
@@ -7,7 +16,7 @@ import { paymentAttempts, payments } from './payments.js';
 export const refundStatusEnum = pgEnum('refund_status', REFUND_STATUSES);
 export const refundReasonEnum = pgEnum('refund_reason', REFUND_REASONS);
 
-/** One row per capture that is returned. Every refund is for the full captured amount. */
+/** A capture has any number of `external` refunds, and at most one other, for all that they left. */
 export const refunds = pgTable(
   'refunds',
   {
@@ -17,14 +26,13 @@ export const refunds = pgTable(
       .references(() => payments.id),
     gatewayPaymentId: text()
       .notNull()
-      .unique('refunds_gateway_payment_id_key')
       .references(() => paymentAttempts.gatewayPaymentId),
     amountPaise: definePaise().notNull(),
     reason: refundReasonEnum().notNull(),
     status: refundStatusEnum().notNull().default('pending'),
     /** Changes only after the gateway has reported that the refund made with it failed. */
     idempotencyKey: uuid().notNull().defaultRandom(),
-    gatewayRefundId: text(),
+    gatewayRefundId: text().unique('refunds_gateway_refund_id_key'),
     failureCount: integer().notNull().default(0),
     failureReason: text(),
     /** When the refund is next submitted to the gateway, or fetched from it. */
@@ -34,6 +42,9 @@ export const refunds = pgTable(
   },
   (table) => [
     index('refunds_payment_idx').on(table.paymentId),
+    uniqueIndex('refunds_gateway_payment_id_key')
+      .on(table.gatewayPaymentId)
+      .where(sql`reason <> 'external'`),
     index('refunds_sync_idx')
       .on(table.syncAt)
       .where(sql`sync_at IS NOT NULL`),

@@ -1,3 +1,4 @@
+import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 import { CURRENCY } from '../../domain/payments.js';
@@ -20,6 +21,9 @@ import {
 
 export const RAZORPAY_API_URL = 'https://api.razorpay.com';
 
+/** Razorpay's maximum. */
+const PAGE_SIZE = 100;
+
 interface RefundRequest {
   gatewayPaymentId: string;
   amountPaise: number;
@@ -36,6 +40,7 @@ export interface PaymentGateway {
   createRefund(request: RefundRequest): Promise<GatewayRefund>;
   fetchRefund(gatewayRefundId: string): Promise<GatewayRefund>;
   fetchPaymentRefunds(gatewayPaymentId: string): Promise<GatewayRefund[]>;
+  fetchRefundsSince(startTime: Date): Promise<GatewayRefund[]>;
   verifyCheckoutSignature(orderId: string, gatewayPaymentId: string, signature: string): boolean;
   verifyWebhookSignature(rawBody: Buffer, signature: string): boolean;
 }
@@ -86,6 +91,17 @@ export function createRazorpayClient(
     async fetchPaymentRefunds(gatewayPaymentId) {
       const path = `/v1/payments/${gatewayPaymentId}/refunds`;
       return (await sendRequest(gatewayRefundListSchema, { path })).items;
+    },
+
+    async fetchRefundsSince(startTime) {
+      const refunds: GatewayRefund[] = [];
+      let page: GatewayRefund[];
+      do {
+        const query = `from=${getUnixTime(startTime)}&count=${PAGE_SIZE}&skip=${refunds.length}`;
+        page = (await sendRequest(gatewayRefundListSchema, { path: `/v1/refunds?${query}` })).items;
+        refunds.push(...page);
+      } while (page.length === PAGE_SIZE);
+      return refunds;
     },
 
     verifyCheckoutSignature: (orderId, gatewayPaymentId, signature) =>

@@ -79,7 +79,7 @@ export async function previewAccountDeletion(
     listingCount: await countUnarchivedListings(db, caller.id),
     ...(await sumOutstandingMoney(db, caller.id)),
     // Held money is excluded, because deletion cancels its booking and refunds it.
-    payoutDuePaise: payablePaise + inTransitPaise,
+    payoutDuePaise: Math.max(0, payablePaise) + inTransitPaise,
     hasPayoutAccount: (await findPayoutAccount(db, caller.id)) !== undefined,
   };
 }

@@ -18,6 +18,7 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { describeNotice } from './moveOutNotifications.js';
+import { getReturnableMoney } from './returnableMoney.js';
 
 async function getOwnLease(
   db: Queryable,
@@ -49,7 +50,8 @@ export async function previewNotice(
 ): Promise<NoticePreview> {
   const { booking } = await getOwnLease(db, caller, bookingId);
   const endDate = getNoticeEndDate(booking, clock.now());
-  const rent = splitRentAtEnd(await findBookingPayments(db, bookingId), endDate);
+  const dues = await findBookingPayments(db, bookingId);
+  const rent = splitRentAtEnd(dues, endDate);
 
   return {
     endDate,
@@ -58,8 +60,7 @@ export async function previewNotice(
     remainingRentPaise: sumAmounts(rent.unpaid),
     voidedRentCount: rent.unpaidAfterEnd.length,
     voidedRentPaise: sumAmounts(rent.unpaidAfterEnd),
-    prepaidRentPaise: sumAmounts(rent.paidAfterEnd),
-    depositPaise: booking.depositPaise,
+    ...getReturnableMoney({ ...booking, endDate }, dues),
     settlementDueDate: getSettlementDueDate(endDate),
   };
 }

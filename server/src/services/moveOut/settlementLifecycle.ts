@@ -2,8 +2,6 @@ import type { Transaction } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { getSettlementDueDate } from '../../domain/depositSettlements.js';
-import { splitRentAtEnd } from '../../domain/leaseNotice.js';
-import { sumAmounts } from '../../domain/money.js';
 import {
   findSettlement,
   findSettlementsToEscalate,
@@ -17,6 +15,7 @@ import { sendNotifications } from '../notifications/sendNotifications.js';
 import { sweepRows } from '../sweep.js';
 import { describeDelay, describeOpening } from './moveOutNotifications.js';
 import { openDelayTicket } from './moveOutTickets.js';
+import { getReturnableMoney } from './returnableMoney.js';
 
 /** Opens the settlement of a lease that is ending, unless the owner holds nothing to return. */
 export async function openSettlement(
@@ -24,9 +23,9 @@ export async function openSettlement(
   booking: BookingRow,
   now: Date
 ): Promise<void> {
-  const { id: bookingId, depositPaise, endDate } = booking;
-  const rent = splitRentAtEnd(await findBookingPayments(tx, bookingId), endDate);
-  const prepaidRentPaise = sumAmounts(rent.paidAfterEnd);
+  const { id: bookingId, endDate } = booking;
+  const dues = await findBookingPayments(tx, bookingId);
+  const { depositPaise, prepaidRentPaise } = getReturnableMoney(booking, dues);
   if (depositPaise + prepaidRentPaise === 0) return;
 
   const dueDate = getSettlementDueDate(endDate);

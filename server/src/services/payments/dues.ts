@@ -3,6 +3,7 @@ import type { Transaction } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getFirstReminderTime } from '../../domain/paymentReminders.js';
+import { getUnrefundedPaise } from '../../domain/refunds.js';
 import {
   insertPayments,
   markPaymentPaid,
@@ -52,8 +53,9 @@ export async function voidAndRefundDues(
 ): Promise<number> {
   let refundedPaise = 0;
   for (const due of await voidBookingPayments(tx, booking.id, now)) {
-    const { gatewayPaymentId, amountPaise } = due;
-    if (gatewayPaymentId === null) continue;
+    const { gatewayPaymentId } = due;
+    const amountPaise = getUnrefundedPaise(due);
+    if (gatewayPaymentId === null || amountPaise === 0) continue;
     await startRefund(tx, due, { gatewayPaymentId, amountPaise, reason: 'booking_cancelled' }, now);
     refundedPaise += amountPaise;
   }

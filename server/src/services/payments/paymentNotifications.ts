@@ -11,6 +11,7 @@ const REFUND_EXPLANATIONS: Record<RefundReason, string> = {
   late_payment: 'your payment arrived after it was no longer due',
   duplicate_payment: 'it was paid twice',
   amount_mismatch: 'the amount paid was not the amount due',
+  external: 'Chaabi support refunded it',
 };
 
 export function buildPaidNotifications({ due, booking }: DueWithBooking): NewNotification[] {
@@ -81,4 +82,28 @@ export function buildRefundFailedNotifications(
     deduplicationKey: `refund_delayed:${refund.id}`,
   };
   return [tenantNotice, ...adminAlerts];
+}
+
+/** Tells the owner and the admins that an external refund has lowered the owner's balance. */
+export function buildRefundDeductedNotifications(
+  due: PaymentRow,
+  refundPaise: number,
+  adminIds: string[]
+): NewNotification[] {
+  const label = getPaymentLabel(due);
+  const title = `${formatRupees(refundPaise)} refunded to a tenant`;
+  const common = { kind: 'refund_deducted', title, targetId: due.id } as const;
+  const ownerNotice = {
+    ...common,
+    userId: due.payeeId,
+    body: `${label}: Chaabi support refunded this amount, so it is deducted from your payouts.`,
+  };
+  const adminAlerts = adminIds
+    .filter((userId) => userId !== due.payeeId)
+    .map((userId) => ({
+      ...common,
+      userId,
+      body: `${label}: refunded in Razorpay’s dashboard, and deducted from the owner’s balance. The booking is not cancelled.`,
+    }));
+  return [ownerNotice, ...adminAlerts];
 }

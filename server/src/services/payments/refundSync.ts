@@ -5,6 +5,7 @@ import type { PaymentGateway } from '../../integrations/razorpay/client.js';
 import type { GatewayRefund } from '../../integrations/razorpay/entities.js';
 import { GatewayError, isRetryable } from '../../integrations/razorpay/transport.js';
 import {
+  findPaymentRefunds,
   findRefund,
   findRefundsToSync,
   lockRefund,
@@ -22,14 +23,20 @@ type SyncResult =
 
 /**
  * Razorpay refunds some late captures itself, and an operator can refund from its dashboard. Returns
- * undefined unless such refunds cover the whole capture.
+ * undefined unless such refunds, other than those already subtracted from `refund`, cover it.
  */
 async function checkExternalRefunds(
-  gateway: PaymentGateway,
+  { db, paymentGateway }: ServiceContext,
   refund: RefundRow
 ): Promise<SyncResult | undefined> {
-  const gatewayRefunds = await gateway.fetchPaymentRefunds(refund.gatewayPaymentId).catch(() => []);
-  const acceptedRefunds = gatewayRefunds.filter(({ status }) => status !== 'failed');
+  const gatewayRefunds = await paymentGateway
+    .fetchPaymentRefunds(refund.gatewayPaymentId)
+    .catch(() => []);
+  const recordedRefunds = await findPaymentRefunds(db, [refund.paymentId]);
+  const recordedIds = recordedRefunds.map(({ gatewayRefundId }) => gatewayRefundId);
+  const acceptedRefunds = gatewayRefunds.filter(
+    ({ id, status }) => status !== 'failed' && !recordedIds.includes(id)
+  );
   const refundedPaise = acceptedRefunds.reduce((total, { amount }) => total + amount, 0);
   if (refundedPaise < refund.amountPaise) return undefined;
 
@@ -38,14 +45,17 @@ async function checkExternalRefunds(
   return isProcessed ? { outcome: 'already_refunded' } : { outcome: 'undecided' };
 }
 
-async function submitRefund(gateway: PaymentGateway, refund: RefundRow): Promise<SyncResult> {
+async function submitRefund(context: ServiceContext, refund: RefundRow): Promise<SyncResult> {
   try {
-    return { outcome: 'reported', gatewayRefund: await gateway.createRefund(refund) };
+    return {
+      outcome: 'reported',
+      gatewayRefund: await context.paymentGateway.createRefund(refund),
+    };
   } catch (error) {
     if (!(error instanceof GatewayError)) throw error;
     const failure: SyncResult = { outcome: 'error', reason: error.reason };
     if (error.gatewayStatus !== 400) return failure;
-    return (await checkExternalRefunds(gateway, refund)) ?? failure;
+    return (await checkExternalRefunds(context, refund)) ?? failure;
   }
 }
 
@@ -62,16 +72,14 @@ async function pollRefund(gateway: PaymentGateway, gatewayRefundId: string): Pro
 }
 
 /** Submits a pending refund to the gateway, or fetches its status if it has been submitted. */
-export async function syncRefund(
-  { db, clock, paymentGateway }: ServiceContext,
-  refundId: string
-): Promise<void> {
+export async function syncRefund(context: ServiceContext, refundId: string): Promise<void> {
+  const { db, clock, paymentGateway } = context;
   const snapshot = await findRefund(db, refundId);
   if (!snapshot?.syncAt || snapshot.syncAt > clock.now()) return;
 
   const result = snapshot.gatewayRefundId
     ? await pollRefund(paymentGateway, snapshot.gatewayRefundId)
-    : await submitRefund(paymentGateway, snapshot);
+    : await submitRefund(context, snapshot);
 
   await db.transaction(async (tx) => {
     const now = clock.now();

@@ -1,27 +1,11 @@
 import { UnauthorizedError } from '../../domain/errors.js';
-import {
-  parseEntity,
-  webhookEventSchema,
-  type GatewayRefund,
-} from '../../integrations/razorpay/entities.js';
-import { lockRefund } from '../../repositories/refunds.js';
+import { parseEntity, webhookEventSchema } from '../../integrations/razorpay/entities.js';
 import type { ServiceContext } from '../context.js';
-import { applyGatewayRefund } from './refunds.js';
+import { applyRefundEvent } from './refundEvents.js';
 import { settleAttempt } from './settlement.js';
 
 const PAYMENT_EVENTS = ['payment.captured', 'payment.failed', 'order.paid'];
 const REFUND_EVENTS = ['refund.processed', 'refund.failed'];
-
-function applyRefundEvent(
-  { db, clock, logger }: ServiceContext,
-  gatewayRefund: GatewayRefund
-): Promise<void> {
-  return db.transaction(async (tx) => {
-    const refund = await lockRefund(tx, gatewayRefund.payment_id);
-    if (refund) await applyGatewayRefund(tx, refund, gatewayRefund, clock.now());
-    else logger.warn({ gatewayRefundId: gatewayRefund.id }, 'Refund was made outside Chaabi');
-  });
-}
 
 /** Acknowledges every signed event, because Razorpay disables a webhook that keeps failing. */
 export async function handleWebhook(

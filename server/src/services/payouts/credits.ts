@@ -1,5 +1,6 @@
 import type { Transaction } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
+import type { PaymentRow } from '../../db/tables/payments.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { getLatestCreditableMoveIn, isHoldOver } from '../../domain/payouts.js';
 import { findBookingsToRelease, findHeldPayments } from '../../repositories/heldPayments.js';
@@ -12,8 +13,24 @@ import { sendNotifications } from '../notifications/sendNotifications.js';
 import { sweepRows } from '../sweep.js';
 import { buildMissingAccountNotification } from './payoutNotifications.js';
 
+export function debitExternalRefund(
+  tx: Transaction,
+  due: PaymentRow,
+  refundPaise: number,
+  now: Date
+): Promise<void> {
+  return appendLedgerEntry(tx, {
+    ownerId: due.payeeId,
+    kind: 'refund',
+    amountPaise: -refundPaise,
+    paymentId: due.id,
+    createdAt: now,
+  });
+}
+
 async function creditHeldPayments(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
-  for (const { id, amountPaise } of await findHeldPayments(tx, booking.id)) {
+  for (const due of await findHeldPayments(tx, booking.id)) {
+    const { id, amountPaise, externalRefundPaise } = due;
     await updatePayment(tx, id, { releasedAt: now });
     await appendLedgerEntry(tx, {
       ownerId: booking.ownerId,
@@ -22,6 +39,7 @@ async function creditHeldPayments(tx: Transaction, booking: BookingRow, now: Dat
       paymentId: id,
       createdAt: now,
     });
+    if (externalRefundPaise > 0) await debitExternalRefund(tx, due, externalRefundPaise, now);
   }
 }
 

@@ -36,7 +36,14 @@ export async function getPayoutSummary(
     findMaskedPayoutAccount(context, caller.id),
     listStatementYears(db, caller.id, toBusinessDate(clock.now())),
   ]);
-  return { ...balances, holdDays: HOLD_DAYS_AFTER_MOVE_IN, account, statementYears };
+  return {
+    ...balances,
+    payablePaise: Math.max(0, balances.payablePaise),
+    overpaidPaise: Math.max(0, -balances.payablePaise),
+    holdDays: HOLD_DAYS_AFTER_MOVE_IN,
+    account,
+    statementYears,
+  };
 }
 
 export function listOwnPayouts(

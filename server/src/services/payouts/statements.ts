@@ -28,9 +28,9 @@ const CREDIT_TYPE_LABELS: Record<PaymentType, string> = {
   rent: 'Rent',
 };
 
-function describeCredit(payment: PaymentRow): LineDescription {
+function describePaymentEntry({ kind }: LedgerRecord, payment: PaymentRow): LineDescription {
   return {
-    type: CREDIT_TYPE_LABELS[payment.type],
+    type: kind === 'refund' ? 'Refund' : CREDIT_TYPE_LABELS[payment.type],
     description: getPaymentLabel(payment),
     paidOn: payment.paidAt && toBusinessDate(payment.paidAt),
     reference: payment.receiptNumber === null ? null : formatReceiptNumber(payment.receiptNumber),
@@ -50,7 +50,9 @@ function describePayoutEntry({ kind, payout }: LedgerRecord): LineDescription {
 
 function toStatementLine(record: LedgerRecord): StatementLine {
   return {
-    ...(record.payment ? describeCredit(record.payment) : describePayoutEntry(record)),
+    ...(record.payment
+      ? describePaymentEntry(record, record.payment)
+      : describePayoutEntry(record)),
     date: toBusinessDate(record.createdAt),
     homeTitle: record.homeTitle,
     tenantName: record.tenantName,
