@@ -1,4 +1,4 @@
-import { and, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { getOnlyRow, type Queryable } from '../db/client.js';
 import { buildMapPoint } from '../db/searchExpressions.js';
@@ -7,7 +7,7 @@ import type { GeoPoint } from '../domain/geo.js';
 import type { PageRequest } from '../domain/paging.js';
 import { MAX_RESULT_COUNT } from '../domain/search/filters.js';
 import { buildKeyset } from './keyset.js';
-import { buildSearchCondition, type SearchCriteria } from './searchConditions.js';
+import { buildSearchCondition, hasViewport, type SearchCriteria } from './searchConditions.js';
 
 const MAX_AREA_SORT_COUNT = 20_000;
 
@@ -47,11 +47,18 @@ function getSortKey(order: SearchOrder): SortKey {
 
 /** The most matches that are sorted directly, without the index of `order`. */
 function getMaxSortCount(criteria: SearchCriteria, order: SearchOrder, hasCursor: boolean): number {
-  const hasArea = criteria.storedLocalities !== undefined || criteria.south !== undefined;
+  const hasArea = criteria.storedLocalities !== undefined || hasViewport(criteria);
   // Rent and distance depend on the location, so an area's homes can lie far along their indexes.
   if (hasArea && order !== 'newest') return MAX_AREA_SORT_COUNT;
   // A later page needs no count, and a B-tree scan starts at its cursor.
   return hasCursor && typeof order === 'string' ? 0 : MAX_RESULT_COUNT;
+}
+
+/** Repeats the viewport as a box, which keeps a nearest-neighbour scan inside it. */
+function buildScanBounds(criteria: SearchCriteria, order: SearchOrder): SQL {
+  if (typeof order === 'string' || !hasViewport(criteria)) return sql`true`;
+  const { south, west, north, east } = criteria;
+  return sql`map_point <@ box(${buildMapPoint(south, west)}, ${buildMapPoint(north, east)})`;
 }
 
 /**
@@ -73,15 +80,16 @@ export async function findListings(
 
   const { rows } = await db.execute<SearchResult>(sql`
     WITH matches AS NOT MATERIALIZED (
-      SELECT id, ${value} AS "sortValue" FROM properties
+      SELECT id, ${value} AS "sortValue", map_point FROM properties
       WHERE ${and(buildSearchCondition(criteria), keyset.condition)}
     ),
-    counted AS (SELECT * FROM matches LIMIT ${maxSortCount + 1}),
+    counted AS (SELECT id, "sortValue" FROM matches LIMIT ${maxSortCount + 1}),
     total AS (SELECT count(*)::int, count(*) <= ${maxSortCount} AS is_complete FROM counted),
     page AS (
       SELECT * FROM counted WHERE (SELECT is_complete FROM total)
       UNION ALL (
-        SELECT * FROM matches WHERE NOT (SELECT is_complete FROM total)
+        SELECT id, "sortValue" FROM matches
+        WHERE NOT (SELECT is_complete FROM total) AND ${buildScanBounds(criteria, order)}
         ORDER BY ${indexOrder} FETCH FIRST ${limit + 1} ROWS WITH TIES
       )
       ORDER BY ${pageOrder} LIMIT ${limit + 1}

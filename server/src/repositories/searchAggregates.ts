@@ -1,4 +1,4 @@
-import { count, desc, sql } from 'drizzle-orm';
+import { count, desc, min, sql, sum } from 'drizzle-orm';
 import { getOnlyRow, type Queryable } from '../db/client.js';
 import { properties } from '../db/tables/properties.js';
 import { APPROXIMATE_GRID_DEGREES } from '../domain/geo.js';
@@ -11,16 +11,28 @@ export async function findMapCells(
   criteria: SearchCriteria,
   cellDegrees: number
 ): Promise<Cluster[]> {
-  const { approximateLat: lat, approximateLng: lng } = properties;
+  // The viewport index yields the homes point by point, so only the points need a sort by cell.
+  const points = db
+    .select({
+      lat: properties.approximateLat,
+      lng: properties.approximateLng,
+      homeCount: count().as('home_count'),
+      minRentPaise: min(properties.rentPaise).as('min_rent_paise'),
+    })
+    .from(properties)
+    .where(buildSearchCondition(criteria))
+    .groupBy(properties.approximateLat, properties.approximateLng)
+    .as('points');
+  const { lat, lng } = points;
   // Cell edges lie between grid points, so rounding cannot move a point across one.
   const edgeOffset = APPROXIMATE_GRID_DEGREES / 2;
 
   return db
     .select({
-      lat: sql<number>`avg(${lat})`,
-      lng: sql<number>`avg(${lng})`,
-      homeCount: count(),
-      minRentPaise: sql`min(${properties.rentPaise})`.mapWith(Number),
+      lat: sql<number>`sum(${lat} * ${points.homeCount}) / sum(${points.homeCount})`,
+      lng: sql<number>`sum(${lng} * ${points.homeCount}) / sum(${points.homeCount})`,
+      homeCount: sum(points.homeCount).mapWith(Number),
+      minRentPaise: min(points.minRentPaise).mapWith(Number),
       bounds: {
         south: sql<number>`min(${lat})`,
         west: sql<number>`min(${lng})`,
@@ -28,8 +40,7 @@ export async function findMapCells(
         east: sql<number>`max(${lng})`,
       },
     })
-    .from(properties)
-    .where(buildSearchCondition(criteria))
+    .from(points)
     .groupBy(...[lat, lng].map((axis) => sql`floor((${axis} + ${edgeOffset}) / ${cellDegrees})`))
     .orderBy(({ homeCount, bounds }) => [desc(homeCount), bounds.south, bounds.west]);
 }
@@ -66,12 +77,14 @@ export async function findLocalityNames(db: Queryable, cityId: string): Promise<
   const isInCity = buildSearchCondition({ cityId });
   const { rows } = await db.execute<{ names: string[] }>(sql`
     WITH RECURSIVE names AS (
-      SELECT min(locality) AS name FROM ${properties} WHERE ${isInCity}
+      (SELECT locality AS name FROM ${properties} WHERE ${isInCity} ORDER BY locality LIMIT 1)
       UNION ALL
-      SELECT (SELECT min(locality) FROM ${properties} WHERE ${isInCity} AND locality > names.name)
-      FROM names WHERE names.name IS NOT NULL
+      SELECT locality FROM names, LATERAL (
+        SELECT locality FROM ${properties} WHERE ${isInCity} AND locality > name
+        ORDER BY locality LIMIT 1
+      ) AS successor
     )
-    SELECT coalesce(json_agg(name), '[]') AS names FROM names WHERE name IS NOT NULL
+    SELECT coalesce(json_agg(name), '[]') AS names FROM names
   `);
   return getOnlyRow(rows).names;
 }

@@ -31,10 +31,14 @@ function matchAmenities({ amenities }: SearchCriteria): SQL | undefined {
   return sql`${properties.amenityMask} & ${mask} >= ${mask}`;
 }
 
-function matchViewport({ south, west, north, east }: SearchCriteria): SQL | undefined {
-  if (south === undefined || west === undefined || north === undefined || east === undefined) {
-    return undefined;
-  }
+export function hasViewport(criteria: SearchCriteria): criteria is SearchCriteria & Bounds {
+  const { south, west, north, east } = criteria;
+  return [south, west, north, east].every((edge) => edge !== undefined);
+}
+
+function matchViewport(criteria: SearchCriteria): SQL | undefined {
+  if (!hasViewport(criteria)) return undefined;
+  const { south, west, north, east } = criteria;
   // PostgreSQL estimates ranges from statistics, but assumes that any box holds 0.1% of the points.
   return and(
     between(properties.approximateLat, south, north),
