@@ -13,6 +13,7 @@ import {
   listOwnPayouts,
   listPayableOwners,
   reversePayout,
+  saveDeletedOwnerAccount,
   savePayoutAccount,
   startPayout,
 } from '../services/payouts';
@@ -32,17 +33,15 @@ import { useScreenQuery } from './useScreenQuery';
 
 const SUMMARY_QUERY_KEY = ['payouts', 'summary'];
 
+export type PayoutAccountUpdate = UseMutationResult<MaskedPayoutAccount, Error, PayoutAccountInput>;
+
 type PayoutMutation<Input> = UseMutationResult<PayoutDetail, Error, Input>;
 
 export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
   return useScreenQuery({ queryKey: SUMMARY_QUERY_KEY, queryFn: getPayoutSummary });
 }
 
-export function useSavePayoutAccount(): UseMutationResult<
-  MaskedPayoutAccount,
-  Error,
-  PayoutAccountInput
-> {
+export function useSavePayoutAccount(): PayoutAccountUpdate {
   const queryClient = useQueryClient();
   return useMutation({
     meta: FORM_MUTATION_META,
@@ -52,6 +51,13 @@ export function useSavePayoutAccount(): UseMutationResult<
         SUMMARY_QUERY_KEY,
         (summary) => summary && { ...summary, account }
       ),
+  });
+}
+
+export function useSaveDeletedOwnerAccount(ownerId: string): PayoutAccountUpdate {
+  return useMutation({
+    meta: FORM_MUTATION_META,
+    mutationFn: (input) => saveDeletedOwnerAccount(ownerId, input),
   });
 }
 

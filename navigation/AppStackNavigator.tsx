@@ -11,6 +11,7 @@ import { AdminConsoleScreen } from '../screens/admin/AdminConsoleScreen';
 import { BookingSearchScreen } from '../screens/admin/BookingSearchScreen';
 import { CityEditorScreen } from '../screens/admin/CityEditorScreen';
 import { CollectionEditorScreen } from '../screens/admin/CollectionEditorScreen';
+import { DeletedOwnerAccountScreen } from '../screens/admin/DeletedOwnerAccountScreen';
 import { FailedRefundsScreen } from '../screens/admin/FailedRefundsScreen';
 import { ListingReviewScreen } from '../screens/admin/ListingReviewScreen';
 import { ManagedCitiesScreen } from '../screens/admin/ManagedCitiesScreen';
@@ -115,6 +116,7 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="FailedRefunds" component={FailedRefundsScreen} />
         <Stack.Screen name="SettlementQueue" component={SettlementQueueScreen} />
         <Stack.Screen name="PayoutQueue" component={PayoutQueueScreen} />
+        <Stack.Screen name="DeletedOwnerAccount" component={DeletedOwnerAccountScreen} />
         <Stack.Screen name="BookingSearch" component={BookingSearchScreen} />
         <Stack.Screen name="VerificationQueue" component={VerificationQueueScreen} />
         <Stack.Screen name="ListingReview" component={ListingReviewScreen} />

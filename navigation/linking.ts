@@ -1,8 +1,8 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { STEP_NUMBERS } from '../constants/listingWizard';
 import { PROPERTY_TYPES } from '../constants/listings';
 import { SORT_OPTIONS } from '../constants/search';
-import { STEP_NUMBERS } from '../constants/listingWizard';
 import type { AppStackParamList } from '../types/navigation';
 import { getKeys } from '../utils/arrays';
 
@@ -65,6 +65,7 @@ export const linking: LinkingOptions<AppStackParamList> = {
       SettlementQueue: 'admin/settlements',
       FailedRefunds: 'admin/refunds',
       PayoutQueue: 'admin/payouts',
+      DeletedOwnerAccount: 'admin/payouts/owners/:ownerId/account',
       BookingSearch: 'admin/bookings',
       VerificationQueue: 'admin/verification',
       PublishedListings: 'admin/listings',

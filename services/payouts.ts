@@ -67,3 +67,10 @@ export function completePayout(id: string, utr: string): Promise<PayoutDetail> {
 export function reversePayout(id: string, body: PayoutReversal): Promise<PayoutDetail> {
   return callApi('post', '/admin/payouts/{id}/reverse', { params: { id }, body });
 }
+
+export function saveDeletedOwnerAccount(
+  id: string,
+  body: PayoutAccountInput
+): Promise<MaskedPayoutAccount> {
+  return callApi('put', '/admin/payable-owners/{id}/payout-account', { params: { id }, body });
+}

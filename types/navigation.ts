@@ -56,6 +56,7 @@ export type AdminParamList = {
   FailedRefunds: undefined;
   SettlementQueue: undefined;
   PayoutQueue: undefined;
+  DeletedOwnerAccount: { ownerId: string };
   BookingSearch: undefined;
   VerificationQueue: { cityId?: string } | undefined;
 };

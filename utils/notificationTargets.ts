@@ -10,6 +10,7 @@ const ROUTES_BY_TARGET_TYPE: Record<NotificationTargetType, (targetId: string) =
   payment: (paymentId) => ({ name: 'PaymentReceipt', params: { paymentId } }),
   payout: (payoutId) => ({ name: 'Payout', params: { payoutId } }),
   payout_account: () => ({ name: 'PayoutDetails', params: undefined }),
+  payout_queue: () => ({ name: 'PayoutQueue', params: undefined }),
   property: (propertyId) => ({ name: 'PropertyDashboard', params: { propertyId } }),
   listing_review: (propertyId) => ({ name: 'ListingReview', params: { propertyId } }),
   move_in_record: (bookingId) => ({ name: 'MoveInRecord', params: { bookingId } }),

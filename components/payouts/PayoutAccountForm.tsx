@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSavePayoutAccount } from '../../hooks/usePayouts';
+import type { PayoutAccountUpdate } from '../../hooks/usePayouts';
 import { showFieldErrors } from '../../services/formErrors';
 import type { PayoutAccountInput } from '../../types/api';
 import {
@@ -21,16 +21,19 @@ const CODE_INPUT_PROPS = {
 } as const;
 
 interface PayoutAccountFormProps {
+  introduction: string;
   initialHolderName: string;
+  accountUpdate: PayoutAccountUpdate;
   onSaved: () => void;
 }
 
 /** The server validates and normalizes every field, so their rules are written once. */
 export function PayoutAccountForm({
+  introduction,
   initialHolderName,
+  accountUpdate,
   onSaved,
 }: PayoutAccountFormProps): ReactNode {
-  const accountUpdate = useSavePayoutAccount();
   const form = useForm<PayoutAccountInput>({
     defaultValues: {
       holderName: initialHolderName,
@@ -61,16 +64,12 @@ export function PayoutAccountForm({
   return (
     <>
       <ScrollContent>
-        <Notice
-          tone="info"
-          icon="lock-closed-outline"
-          message="We send your rent and deposits to this account. The details are stored encrypted."
-        />
+        <Notice tone="info" icon="lock-closed-outline" message={introduction} />
         <FormTextField
           control={form.control}
           name="holderName"
           label="Account holder"
-          hint="As in your passbook or on a cheque."
+          hint="As in the passbook or on a cheque."
           autoCapitalize="words"
           autoComplete="name"
           {...buildNextKeyProps('accountNumber')}
@@ -95,7 +94,7 @@ export function PayoutAccountForm({
           control={form.control}
           name="ifsc"
           label="IFSC"
-          hint="The 11-character branch code on your cheque."
+          hint="The 11-character branch code on a cheque."
           {...CODE_INPUT_PROPS}
           {...buildNextKeyProps('pan')}
         />

@@ -91,6 +91,26 @@ test("the admin's payout queue", async ({ page, signInAs }) => {
   await captureWhenVisible(page, /^Failed$/, 'queue-history');
 });
 
+test('a deleted owner without a bank account', async ({ page, api, signInAs }) => {
+  await api.advanceClock({ months: 12 });
+  await (await api.signIn(ACCOUNTS.newOwner)).delete('/me');
+  await signInAs(ACCOUNTS.admin);
+  await page.goto('/admin/payouts');
+  await page.getByRole('button', { name: 'Enter account' }).scrollIntoViewIfNeeded();
+  await captureWhenVisible(page, 'Has left Chaabi', 'queue-deleted-owner');
+
+  await clickButton(page, 'Enter account');
+  await page.getByLabel('Account holder').fill('Farah Khan');
+  await page.getByLabel('Account number', { exact: true }).fill('50100234567788');
+  await page.getByLabel('Confirm account number').fill('50100234567788');
+  await page.getByLabel('IFSC').fill('HDFC0001234');
+  await page.getByLabel('PAN', { exact: true }).fill('ABCPK1234F');
+  await captureWhenVisible(page, 'named in the agreement', 'deleted-owner-account');
+
+  await clickButton(page, 'Save details');
+  await captureWhenVisible(page, 'another admin has to pay', 'queue-account-entered');
+});
+
 test("the admin's booking search and refund", async ({ page, signInAs }) => {
   await signInAs(ACCOUNTS.admin);
   await page.goto('/admin/bookings');

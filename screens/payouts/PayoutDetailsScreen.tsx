@@ -3,12 +3,13 @@ import { QueryView, Screen, ScreenHeader } from '../../components/common';
 import { PayoutAccountForm } from '../../components/payouts/PayoutAccountForm';
 import { SavedPayoutAccount } from '../../components/payouts/SavedPayoutAccount';
 import { useCurrentUser } from '../../contexts/SessionContext';
-import { usePayoutSummary } from '../../hooks/usePayouts';
+import { usePayoutSummary, useSavePayoutAccount } from '../../hooks/usePayouts';
 
 /** The owner's bank account and PAN. */
 export function PayoutDetailsScreen(): ReactNode {
   const user = useCurrentUser();
   const summaryQuery = usePayoutSummary();
+  const accountUpdate = useSavePayoutAccount();
   const [isEditing, setIsEditing] = useState(false);
 
   return (
@@ -20,6 +21,8 @@ export function PayoutDetailsScreen(): ReactNode {
             <SavedPayoutAccount account={account} onEdit={() => setIsEditing(true)} />
           ) : (
             <PayoutAccountForm
+              introduction="We send your rent and deposits to this account. The details are stored encrypted."
+              accountUpdate={accountUpdate}
               initialHolderName={account?.holderName ?? user.name}
               onSaved={() => setIsEditing(false)}
             />

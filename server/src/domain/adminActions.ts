@@ -18,6 +18,7 @@ export const ADMIN_ACTION_TITLES = {
   slot_templates_saved: 'Edited slot templates',
   refund_retried: 'Retried a refund',
   booking_cancelled: 'Cancelled a booking',
+  payout_account_entered: 'Entered a deleted owner’s bank account',
   payout_started: 'Started a payout',
   payout_paid: 'Recorded a payout',
   payout_failed: 'Marked a payout as failed',

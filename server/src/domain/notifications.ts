@@ -21,6 +21,7 @@ export const NOTIFICATION_TARGET_TYPES = [
   'settlement',
   'payout',
   'payout_account',
+  'payout_queue',
   'move_in_record',
 ] as const;
 export type NotificationTargetType = (typeof NOTIFICATION_TARGET_TYPES)[number];
@@ -71,6 +72,7 @@ export const NOTIFICATION_DEFINITIONS = {
   payment_overdue: { category: 'reminders', targetType: 'payment' },
   payout_account_missing: { category: 'payments', targetType: 'payout_account' },
   payout_account_saved: { category: 'payments', targetType: 'payout_account' },
+  payout_account_needed: { category: 'payments', targetType: 'payout_queue' },
   payout_started: { category: 'payments', targetType: 'payout' },
   payout_paid: { category: 'payments', targetType: 'payout' },
   payout_failed: { category: 'payments', targetType: 'payout' },

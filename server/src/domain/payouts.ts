@@ -27,7 +27,11 @@ export const PAYOUT_TRANSITIONS: TransitionTable<PayoutStatus> = {
 export const PAYOUT_BLOCK_MESSAGES = {
   own_payout: 'Another admin has to handle your own payout.',
   payout_account_missing: 'The owner has not added a bank account.',
+  payout_account_self_entered: 'You entered this bank account, so another admin has to pay to it.',
 } as const;
+
+export const DELETED_OWNER_ACCOUNT_MESSAGE =
+  'This owner has left Chaabi, and we have no bank account for them. Ask them for one, and check its holder against the agreement.';
 
 /** Returns the latest move-in date whose hold is over on `today`. */
 export function getLatestCreditableMoveIn(today: BusinessDate): BusinessDate {

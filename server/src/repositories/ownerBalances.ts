@@ -1,6 +1,19 @@
-import { and, eq, getTableColumns, gt, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNull,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { getOnlyRow, type Queryable } from '../db/client.js';
+import { agreements } from '../db/tables/agreements.js';
+import { bookings } from '../db/tables/bookings.js';
 import { payments } from '../db/tables/payments.js';
 import {
   ownerBalances,
@@ -18,6 +31,9 @@ export interface PayableOwnerRow extends OwnerBalanceRow {
   ownerName: string;
   /** Null if the owner has no payout account. */
   accountUpdatedAt: Date | null;
+  enteredByAdminId: string | null;
+  ownerDeletedAt: Date | null;
+  latestAgreement: { bookingId: string; ownerName: string } | null;
 }
 
 function selectSum(db: Queryable, column: PgColumn, condition: SQL | undefined): SQL<number> {
@@ -71,15 +87,30 @@ export async function findPayableOwnerPage(
   { limit, cursor }: PageRequest
 ): Promise<Page<PayableOwnerRow>> {
   const keyset = buildKeyset([ownerBalances.payableSince, ownerBalances.ownerId], 'asc', cursor);
+  const latestAgreement = db
+    .select({ bookingId: agreements.bookingId, ownerName: agreements.ownerName })
+    .from(bookings)
+    .innerJoin(agreements, eq(agreements.bookingId, bookings.id))
+    .where(eq(bookings.ownerId, ownerBalances.ownerId))
+    .orderBy(desc(bookings.createdAt))
+    .limit(1)
+    .as('latest_agreement');
   const rows = await db
     .select({
       ...getTableColumns(ownerBalances),
       ownerName: users.name,
       accountUpdatedAt: payoutAccounts.updatedAt,
+      enteredByAdminId: payoutAccounts.enteredByAdminId,
+      ownerDeletedAt: users.deletedAt,
+      latestAgreement: {
+        bookingId: latestAgreement.bookingId,
+        ownerName: latestAgreement.ownerName,
+      },
     })
     .from(ownerBalances)
     .innerJoin(users, eq(users.id, ownerBalances.ownerId))
     .leftJoin(payoutAccounts, eq(payoutAccounts.ownerId, ownerBalances.ownerId))
+    .leftJoinLateral(latestAgreement, sql`true`)
     .where(and(gt(ownerBalances.payablePaise, 0), keyset.condition))
     .orderBy(...keyset.order)
     .limit(limit + 1);

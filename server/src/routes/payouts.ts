@@ -12,6 +12,7 @@ import {
   payoutSummarySchema,
   statementQuerySchema,
 } from '../schemas/payouts.js';
+import { saveDeletedOwnerAccount } from '../services/payouts/deletedOwners.js';
 import { savePayoutAccount } from '../services/payouts/payoutAccounts.js';
 import {
   getPayout,
@@ -83,6 +84,18 @@ export const payoutRoutes = [
     query: instantPageQuerySchema,
     response: createPageSchema(payableOwnerSchema),
     handle: ({ context, caller, query }) => listPayableOwners(context, caller, query),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/admin/payable-owners/:id/payout-account',
+    operationId: 'saveDeletedOwnerAccount',
+    summary: 'Add or replace the payout details of a deleted owner who is still owed money',
+    access: 'admin',
+    params: idParamsSchema,
+    body: payoutAccountInputSchema,
+    response: maskedPayoutAccountSchema,
+    handle: ({ context, caller, params, body }) =>
+      saveDeletedOwnerAccount(context, caller, params.id, body),
   }),
   defineRoute({
     method: 'get',

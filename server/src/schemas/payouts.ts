@@ -75,6 +75,8 @@ export const payableOwnerSchema = z
     payablePaise: paiseSchema,
     payableSince: instantSchema,
     accountUpdatedAt: instantSchema.nullable(),
+    latestBookingId: idSchema.nullable(),
+    isDeleted: z.boolean().describe('If true, an admin can enter the payout details'),
     blockedReason: z.string().nullable().describe('Null if the caller can start a payout'),
   })
   .meta({ id: 'PayableOwner' });

@@ -59,6 +59,8 @@ export function buildPayableOwner(fields: Partial<PayableOwner> = {}): PayableOw
     payablePaise: 80_000_00,
     payableSince: '2027-01-06T04:30:00.000Z',
     accountUpdatedAt: '2027-01-02T04:30:00.000Z',
+    latestBookingId: 'booking-1',
+    isDeleted: false,
     blockedReason: null,
     ...fields,
   };

@@ -3,12 +3,14 @@ import { sumOwedToOwner } from '../../domain/payouts.js';
 import { countOpenDuesToOwner, getOwnerBalances } from '../../repositories/ownerBalances.js';
 import {
   erasePayoutAccount,
+  findPayoutAccount,
   findRetainedAccountOwners,
   markPayoutAccountRetained,
 } from '../../repositories/payoutAccounts.js';
 import { lockUser } from '../../repositories/users.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
+import { reportUnpayableBalance } from './deletedOwners.js';
 
 /**
  * Erases the payout details unless another payout can follow.
@@ -27,6 +29,9 @@ export async function closePayoutAccount(
   ownerId: string,
   now: Date
 ): Promise<void> {
+  if (!(await findPayoutAccount(tx, ownerId))) {
+    await reportUnpayableBalance(tx, ownerId, 'missing', now);
+  }
   await markPayoutAccountRetained(tx, ownerId, now);
   await erasePayoutAccountIfSettled(tx, ownerId);
 }

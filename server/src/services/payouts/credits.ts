@@ -7,10 +7,12 @@ import { findBookingsToRelease, findHeldPayments } from '../../repositories/held
 import { appendLedgerEntry } from '../../repositories/ledger.js';
 import { updatePayment } from '../../repositories/payments.js';
 import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
+import { getUser } from '../../repositories/users.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { sweepRows } from '../sweep.js';
+import { reportUnpayableBalance } from './deletedOwners.js';
 import { buildMissingAccountNotification } from './payoutNotifications.js';
 
 export function debitExternalRefund(
@@ -56,7 +58,10 @@ export async function holdOrReleasePayments(
   const balance = isHoldOver(booking, toBusinessDate(now)) ? 'payable' : 'held';
   if (balance === 'payable') await creditHeldPayments(tx, booking, now);
   if (await findPayoutAccount(tx, booking.ownerId)) return;
-  await sendNotifications(tx, [buildMissingAccountNotification(booking, balance)], now);
+
+  const owner = await getUser(tx, booking.ownerId);
+  if (owner.deletedAt) await reportUnpayableBalance(tx, owner.id, 'missing', now);
+  else await sendNotifications(tx, [buildMissingAccountNotification(booking, balance)], now);
 }
 
 export function releaseHeldPayments(context: ServiceContext): Promise<void> {

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Transaction } from '../../db/client.js';
 import type { PayoutAccountRow } from '../../db/tables/payouts.js';
 import { maskBankCode, type BankAccount } from '../../domain/bankDetails.js';
 import type { Caller } from '../../domain/users.js';
@@ -53,31 +54,52 @@ export async function findMaskedPayoutAccount(
   return account ? maskDetails(decryptDetails(fieldCipher, account), account.updatedAt) : null;
 }
 
-/** Saving the stored details again has no effect. */
+/**
+ * Saving the stored details again has no effect, and gives a `change` of null.
+ * @param row Its `ownerId` is a locked user.
+ */
+export async function storePayoutDetails(
+  tx: Transaction,
+  fieldCipher: FieldCipher,
+  row: Omit<PayoutAccountRow, 'encryptedBankAccount' | 'encryptedPan'>,
+  { holderName, accountNumber, ifsc, pan }: PayoutAccountInput
+): Promise<{ account: MaskedPayoutAccount; change: 'added' | 'changed' | null }> {
+  const bankAccount: BankAccount = { holderName, accountNumber, ifsc };
+  const details = { ...bankAccount, pan };
+  const storedAccount = await findPayoutAccount(tx, row.ownerId);
+  if (storedAccount && isDeepStrictEqual(decryptDetails(fieldCipher, storedAccount), details)) {
+    return { account: maskDetails(details, storedAccount.updatedAt), change: null };
+  }
+
+  await upsertPayoutAccount(tx, {
+    ...row,
+    encryptedBankAccount: fieldCipher.encryptField(JSON.stringify(bankAccount), row.ownerId),
+    encryptedPan: fieldCipher.encryptField(pan, row.ownerId),
+  });
+  return {
+    account: maskDetails(details, row.updatedAt),
+    change: storedAccount ? 'changed' : 'added',
+  };
+}
+
 export function savePayoutAccount(
   { db, clock, fieldCipher }: ServiceContext,
   caller: Caller,
-  { holderName, accountNumber, ifsc, pan }: PayoutAccountInput
+  input: PayoutAccountInput
 ): Promise<MaskedPayoutAccount> {
-  const bankAccount: BankAccount = { holderName, accountNumber, ifsc };
-  const details = { ...bankAccount, pan };
-
   return db.transaction(async (tx) => {
     await lockCaller(tx, caller);
-    const storedAccount = await findPayoutAccount(tx, caller.id);
-    if (storedAccount && isDeepStrictEqual(decryptDetails(fieldCipher, storedAccount), details)) {
-      return maskDetails(details, storedAccount.updatedAt);
-    }
-
     const now = clock.now();
-    await upsertPayoutAccount(tx, {
+    const row = {
       ownerId: caller.id,
-      encryptedBankAccount: fieldCipher.encryptField(JSON.stringify(bankAccount), caller.id),
-      encryptedPan: fieldCipher.encryptField(pan, caller.id),
       updatedAt: now,
-    });
-    const change = storedAccount ? 'changed' : 'added';
-    await sendNotifications(tx, [buildAccountSavedNotification(caller.id, change)], now);
-    return maskDetails(details, now);
+      ownerDeletedAt: null,
+      enteredByAdminId: null,
+    };
+    const { account, change } = await storePayoutDetails(tx, fieldCipher, row, input);
+    if (change) {
+      await sendNotifications(tx, [buildAccountSavedNotification(caller.id, change)], now);
+    }
+    return account;
   });
 }

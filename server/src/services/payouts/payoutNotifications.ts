@@ -62,3 +62,24 @@ export function buildPayoutNotification(payout: PayoutEvent): NewNotification {
     targetId: payout.id,
   };
 }
+
+const ACCOUNT_PROBLEM_TEXTS = {
+  missing: 'The owner has left Chaabi, and we have no bank account for them.',
+  refused: 'The owner has left Chaabi, and a transfer to their bank account failed.',
+};
+
+export type AccountProblem = keyof typeof ACCOUNT_PROBLEM_TEXTS;
+
+export function buildAccountNeededNotifications(
+  owner: { id: string; payablePaise: number },
+  problem: AccountProblem,
+  adminIds: string[]
+): NewNotification[] {
+  return adminIds.map((userId) => ({
+    userId,
+    kind: 'payout_account_needed',
+    title: `${formatRupees(owner.payablePaise)} cannot be paid out`,
+    body: `${ACCOUNT_PROBLEM_TEXTS[problem]} Enter their account under Payouts.`,
+    targetId: owner.id,
+  }));
+}

@@ -2,6 +2,7 @@ import { toBusinessDate } from '../../domain/dates.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import {
+  DELETED_OWNER_ACCOUNT_MESSAGE,
   HOLD_DAYS_AFTER_MOVE_IN,
   PAYOUT_BLOCK_MESSAGES,
   PAYOUT_TRANSITIONS,
@@ -89,7 +90,16 @@ export async function getPayout(
 
 function getBlockedReason(owner: PayableOwnerRow, admin: Caller): string | null {
   if (owner.ownerId === admin.id) return PAYOUT_BLOCK_MESSAGES.own_payout;
-  return owner.accountUpdatedAt === null ? PAYOUT_BLOCK_MESSAGES.payout_account_missing : null;
+  if (owner.enteredByAdminId === admin.id) return PAYOUT_BLOCK_MESSAGES.payout_account_self_entered;
+  if (owner.accountUpdatedAt !== null) return null;
+  return owner.ownerDeletedAt === null
+    ? PAYOUT_BLOCK_MESSAGES.payout_account_missing
+    : DELETED_OWNER_ACCOUNT_MESSAGE;
+}
+
+/** A deleted user has no name left, but their agreements keep it. */
+function getOwnerName({ ownerName, ownerDeletedAt, latestAgreement }: PayableOwnerRow): string {
+  return ownerDeletedAt !== null && latestAgreement ? latestAgreement.ownerName : ownerName;
 }
 
 export async function listPayableOwners(
@@ -101,6 +111,9 @@ export async function listPayableOwners(
   return mapPage(page, (owner) => ({
     ...owner,
     id: owner.ownerId,
+    ownerName: getOwnerName(owner),
+    latestBookingId: owner.latestAgreement?.bookingId ?? null,
+    isDeleted: owner.ownerDeletedAt !== null,
     blockedReason: getBlockedReason(owner, admin),
   }));
 }

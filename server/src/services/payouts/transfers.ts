@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/client.js';
-import type { PayoutRow } from '../../db/tables/payouts.js';
+import type { PayoutAccountRow, PayoutRow } from '../../db/tables/payouts.js';
 import type { UserRow } from '../../db/tables/users.js';
 import { maskBankCode } from '../../domain/bankDetails.js';
 import { ConflictError, ForbiddenError, NotFoundError } from '../../domain/errors.js';
@@ -22,6 +22,7 @@ import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { erasePayoutAccountIfSettled } from './accountRetention.js';
+import { reportUnpayableBalance } from './deletedOwners.js';
 import { decryptBankAccount } from './payoutAccounts.js';
 import { buildPayoutNotification, type PayoutEvent } from './payoutNotifications.js';
 import { getPayout } from './payoutQueries.js';
@@ -64,6 +65,18 @@ async function requirePayable(
   );
 }
 
+/** No single admin can both choose an account and pay to it. */
+async function requirePayoutAccount(
+  tx: Transaction,
+  admin: Caller,
+  ownerId: string
+): Promise<PayoutAccountRow> {
+  const account = await findPayoutAccount(tx, ownerId);
+  if (account && account.enteredByAdminId !== admin.id) return account;
+  const code = account ? 'payout_account_self_entered' : 'payout_account_missing';
+  throw new ConflictError(code, PAYOUT_BLOCK_MESSAGES[code]);
+}
+
 function requireTransition(payout: PayoutRow, status: PayoutStatus): void {
   if (canTransition(PAYOUT_TRANSITIONS, payout.status, status)) return;
   throw new ConflictError('payout_closed', `This payout is already marked as ${payout.status}.`);
@@ -101,13 +114,7 @@ export async function startPayout(
     if ((await findPayout(tx, id))?.adminId === admin.id) return;
 
     await requirePayable(tx, ownerId, amountPaise);
-    const encryptedBankAccount = (await findPayoutAccount(tx, ownerId))?.encryptedBankAccount;
-    if (!encryptedBankAccount) {
-      throw new ConflictError(
-        'payout_account_missing',
-        PAYOUT_BLOCK_MESSAGES.payout_account_missing
-      );
-    }
+    const { encryptedBankAccount } = await requirePayoutAccount(tx, admin, ownerId);
 
     const now = clock.now();
     const { accountNumber } = decryptBankAccount(fieldCipher, encryptedBankAccount, ownerId);
@@ -163,7 +170,7 @@ export async function reversePayout(
   { status, reason }: PayoutReversal
 ): Promise<PayoutDetail> {
   await context.db.transaction(async (tx) => {
-    const { payout } = await lockPayout(tx, admin, payoutId);
+    const { owner, payout } = await lockPayout(tx, admin, payoutId);
     if (payout.status === status) return;
     requireTransition(payout, status);
 
@@ -182,6 +189,9 @@ export async function reversePayout(
       createdAt: now,
     });
     await recordPayoutEvent(tx, admin, { ...payout, status }, now);
+    if (owner.deletedAt && status === 'failed') {
+      await reportUnpayableBalance(tx, owner.id, 'refused', now);
+    }
   });
   return getPayout(context, admin, payoutId);
 }

@@ -3,21 +3,26 @@ import { releaseHeldPayments } from '../../../src/services/payouts/credits.js';
 import { setClock } from '../testClock.js';
 import { testServer } from '../testServer.js';
 import { createActiveBooking, type BookingOptions } from './bookings.js';
+import { createEndedLease } from './settlements.js';
 import { createAdmin, type TestUser } from './users.js';
 
 /** The end of the hold for the default move-in date, 1 February 2027. */
 export const HOLD_END_TIME = '2027-02-03T00:00:00+05:30';
 
-export function savePayoutAccount(owner: TestUser, fields: Record<string, string> = {}) {
+export function buildPayoutAccountInput(fields: Record<string, string> = {}) {
   const { accountNumber = '50100123456789' } = fields;
-  return owner.api.put('/me/payout-account', {
+  return {
     holderName: 'Meera S Iyer',
     accountNumber,
     accountNumberConfirmation: accountNumber,
     ifsc: 'HDFC0001234',
     pan: 'ABCPI1234F',
     ...fields,
-  });
+  };
+}
+
+export function savePayoutAccount(owner: TestUser, fields?: Record<string, string>) {
+  return owner.api.put('/me/payout-account', buildPayoutAccountInput(fields));
 }
 
 export async function readPayoutSummary(owner: TestUser): Promise<PayoutSummary> {
@@ -55,4 +60,12 @@ export async function createStartedPayout(options: BookingOptions = {}) {
   const lease = await createPayableLease(options);
   const payout: PayoutDetail = (await requestPayout(lease.admin, lease.owner).expect(201)).body;
   return { ...lease, payout };
+}
+
+/** An ended lease whose owner left no payout account. With the default of 6 rents, ₹1,80,000 is payable. */
+export async function createDeletedOwnerLease(paidRentCount = 6) {
+  const lease = await createEndedLease({ paidRentCount });
+  const admin = await createAdmin();
+  await lease.owner.api.delete('/me').expect(204);
+  return { ...lease, admin };
 }
