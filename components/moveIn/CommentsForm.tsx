@@ -35,14 +35,11 @@ export function CommentsForm({ record }: CommentsFormProps): ReactNode {
     return finalRecord;
   }
 
-  function showRefusal(error: Error): void {
-    showFieldErrors(form, error);
-    // Focus scrolls the field into view from the end of a long record.
-    if (form.getFieldState('comment').invalid) form.setFocus('comment');
-  }
-
   const submitForm = form.handleSubmit(({ comment, roomComments }) =>
-    write.mutate({ comment, rooms: roomComments }, { onError: showRefusal })
+    write.mutate(
+      { comment, rooms: roomComments },
+      { onError: (error) => showFieldErrors(form, error) }
+    )
   );
 
   return (

@@ -59,3 +59,16 @@ test('an admin refunds a tenant who was refused the keys', async ({ page, api, s
     payablePaise: 80_000_00,
   });
 });
+
+test('a refused field is brought into view on a small phone', async ({ page, signInAs }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await signInAs(ACCOUNTS.newOwner);
+  await page.goto('/profile/payout-details');
+  await page.getByLabel('Account holder').fill('');
+  await page.getByLabel('PAN', { exact: true }).fill('ABC');
+
+  await page.getByRole('button', { name: 'Save details' }).click();
+
+  await expect(page.getByLabel('Account holder')).toBeFocused();
+  await expect(page.getByText('Enter the name on the bank account.')).toBeInViewport();
+});

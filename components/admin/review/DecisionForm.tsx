@@ -3,10 +3,11 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useApproveListing, useRejectListing } from '../../../hooks/useVerification';
+import { showFieldErrors } from '../../../services/formErrors';
 import type { ListingReview, ReviewOutcome } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
 import { ActionBar, Button, Notice, ScrollContent, UnsavedInputGuard } from '../../common';
-import { ReasonField, showReasonError } from './ReasonField';
+import { ReasonField } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
 interface DecisionFormProps {
@@ -41,7 +42,7 @@ export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
       { version, reason },
       {
         onSuccess: (outcome) => openNextListing(outcome, 'Rejected. The owner has your reason.'),
-        onError: (error) => showReasonError(form, error),
+        onError: (error) => showFieldErrors(form, error),
       }
     )
   );

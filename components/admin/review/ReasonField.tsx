@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { useController, type Control, type UseFormReturn } from 'react-hook-form';
+import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import { hasErrorCode } from '../../../services/errors';
-import { showFieldErrors } from '../../../services/formErrors';
 import type { Option } from '../../../types/display';
 import { ChipTabs, FieldFrame, FormTextField } from '../../common';
 
@@ -14,12 +12,6 @@ const PRESET_REASONS: Option<string>[] = [
   { label: 'Duplicate', value: 'This home is already listed on Chaabi.' },
   { label: 'Broker', value: 'Only the owner of a home can list it on Chaabi.' },
 ];
-
-/** The field is below the listing, so focusing it is what scrolls its error into view. */
-export function showReasonError(form: UseFormReturn<{ reason: string }>, error: Error): void {
-  showFieldErrors(form, error);
-  if (hasErrorCode(error, 'validation_failed')) form.setFocus('reason');
-}
 
 interface ReasonFieldProps {
   control: Control<{ reason: string }>;

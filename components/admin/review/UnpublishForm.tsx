@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useUnpublishListing } from '../../../hooks/useVerification';
+import { showFieldErrors } from '../../../services/formErrors';
 import type { ListingReview } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
 import { ActionBar, Button, Notice, ScrollContent, UnsavedInputGuard } from '../../common';
-import { ReasonField, showReasonError } from './ReasonField';
+import { ReasonField } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
 interface UnpublishFormProps {
@@ -26,7 +27,7 @@ export function UnpublishForm({ review }: UnpublishFormProps): ReactNode {
           showToast('success', 'Unpublished. The owner has your reason.');
           navigation.popTo('PublishedListings', { cityId });
         },
-        onError: (error) => showReasonError(form, error),
+        onError: (error) => showFieldErrors(form, error),
       }
     )
   );
