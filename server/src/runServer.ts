@@ -6,11 +6,12 @@ import type { Clock } from './domain/clock.js';
 import { startHttpServer } from './httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
-import { waitForShutdownSignal } from './process.js';
+import { handleUnhandledRejection, waitForShutdownSignal } from './process.js';
 
 /** Serves the API and runs its jobs until the process gets a shutdown signal. */
 export async function runServer(config: Config, endpoints: Endpoints, clock: Clock): Promise<void> {
   const logger = createLogger(config.logLevel);
+  process.on('unhandledRejection', (reason) => handleUnhandledRejection(logger, reason));
   const db = openDatabase(config.databaseUrl, config.databasePoolSize, logger);
   const context = await createContext(config, endpoints, { db, logger, clock });
 

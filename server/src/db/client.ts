@@ -14,7 +14,22 @@ type ClosableDatabase = Database & {
   close(): Promise<void>;
 };
 
+const COLUMN_CASING = 'snake_case';
 const CONNECTION_TIMEOUT_MS = 15_000;
+
+/**
+ * Drizzle's own `transaction` never releases a client whose BEGIN fails, so each connection that is
+ * lost at that moment would shrink the pool for good.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (runQueries, config) => {
+    const client = await pool.connect();
+    const db = databasesByClient.get(client) ?? drizzle({ client, casing: COLUMN_CASING });
+    databasesByClient.set(client, db);
+    return db.transaction(runQueries, config).finally(() => client.release());
+  };
+}
 
 export function openDatabase(url: string, poolSize: number, logger: Logger): ClosableDatabase {
   const pool = new pg.Pool({
@@ -40,7 +55,10 @@ export function openDatabase(url: string, poolSize: number, logger: Logger): Clo
     while (connectionCount > 0) await once(pool, 'remove');
   }
 
-  return Object.assign(drizzle({ client: pool, casing: 'snake_case' }), { close });
+  return Object.assign(drizzle({ client: pool, casing: COLUMN_CASING }), {
+    transaction: createTransactionRunner(pool),
+    close,
+  });
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */

@@ -1,4 +1,5 @@
 import type { NextFunction, Request, Response } from 'express';
+import { isConnectionError } from '../db/connectionErrors.js';
 import { findConstraintConflict } from '../db/constraintConflicts.js';
 import { DomainError, PayloadTooLargeError, RateLimitError } from '../domain/errors.js';
 
@@ -8,6 +9,12 @@ const INTERNAL_ERROR: ErrorDescription = {
   status: 500,
   code: 'internal_error',
   message: 'Something went wrong on our side. Try again.',
+};
+
+const CONNECTION_ERROR: ErrorDescription = {
+  status: 503,
+  code: 'service_unavailable',
+  message: 'Chaabi is not available right now. Try again in a minute.',
 };
 
 /** Express and its body parsers mark a request that they cannot read with a 4xx `status`. */
@@ -24,6 +31,7 @@ function describeMalformedRequest(error: unknown): ErrorDescription | undefined 
 
 function describeError(error: unknown): ErrorDescription {
   if (error instanceof DomainError) return error;
+  if (isConnectionError(error)) return CONNECTION_ERROR;
   return findConstraintConflict(error) ?? describeMalformedRequest(error) ?? INTERNAL_ERROR;
 }
 
