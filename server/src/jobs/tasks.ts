@@ -1,4 +1,4 @@
-import type { JobName, JobPayloads } from '../db/jobQueue.js';
+import { unlockAbandonedJobs, type JobName, type JobPayloads } from '../db/jobQueue.js';
 import { purgeExpiredSessions } from '../services/accounts/sessions.js';
 import { storeAgreementPdf } from '../services/agreements/agreementPdf.js';
 import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
@@ -46,6 +46,11 @@ export const queuedTasks: QueuedTasks = {
 
 /** Each task sweeps all rows whose deadline has passed, so one run catches up after downtime. */
 export const periodicTasks: PeriodicTask[] = [
+  {
+    name: 'unlockAbandonedJobs',
+    schedule: '*/5 * * * *',
+    run: ({ db }) => unlockAbandonedJobs(db),
+  },
   { name: 'reconcileOpenOrders', schedule: '* * * * *', run: reconcileOpenOrders },
   { name: 'syncPendingRefunds', schedule: '* * * * *', run: syncPendingRefunds },
   { name: 'markOverdueDues', schedule: '* * * * *', run: markOverdueDues },
