@@ -1,5 +1,6 @@
 import { getTableName } from 'drizzle-orm';
 import type { Request, RequestHandler } from 'express';
+import ipaddr from 'ipaddr.js';
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -12,6 +13,7 @@ import { RateLimitError } from '../domain/errors.js';
 import type { Caller } from '../domain/users.js';
 
 const WINDOW_SECONDS = 60;
+const IPV6_PREFIX_BYTE_COUNT = 8;
 
 /** Requests per minute. Limits per address are high because a mobile carrier shares one among many users. */
 export interface RateLimitConfig {
@@ -21,6 +23,14 @@ export interface RateLimitConfig {
 }
 
 export type WriteLimiter = (request: Request, caller: Caller | null) => Promise<void>;
+
+/** An IPv6 subscriber can send from any address of a /64 prefix, so the prefix is the key. */
+function getAddressKey({ ip = '' }: Request): string {
+  if (!ipaddr.IPv6.isValid(ip)) return ip;
+  const address = ipaddr.IPv6.parse(ip);
+  if (address.isIPv4MappedAddress()) return address.toIPv4Address().toString();
+  return Buffer.from(address.toByteArray()).toString('hex', 0, IPV6_PREFIX_BYTE_COUNT);
+}
 
 async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
@@ -38,7 +48,7 @@ export function createRequestLimiter(config: RateLimitConfig): RequestHandler {
     duration: WINDOW_SECONDS,
   });
   return async (request, _response, next) => {
-    await consumePoint(limiter, String(request.ip));
+    await consumePoint(limiter, getAddressKey(request));
     next();
   };
 }
@@ -59,5 +69,7 @@ export function createWriteLimiter(db: Database, config: RateLimitConfig): Write
   const guestLimiter = createLimiter('address', config.guestWritesPerAddress);
 
   return (request, caller) =>
-    caller ? consumePoint(userLimiter, caller.id) : consumePoint(guestLimiter, String(request.ip));
+    caller
+      ? consumePoint(userLimiter, caller.id)
+      : consumePoint(guestLimiter, getAddressKey(request));
 }

@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { datePageQuerySchema, instantPageQuerySchema } from './paging.js';
 
-const monthSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Enter a month as YYYY-MM.');
+const MONTH_FORMAT = 'YYYY-MM';
+
+const monthSchema = z
+  .string(`Enter a month as ${MONTH_FORMAT}.`)
+  .max(MONTH_FORMAT.length)
+  .regex(/^20\d\d-(0[1-9]|1[0-2])$/);
 
 export const monthParamsSchema = z.object({ month: monthSchema });
 

@@ -123,9 +123,12 @@ export const paymentOrderSchema = z
   .meta({ id: 'PaymentOrder' });
 export type PaymentOrder = z.infer<typeof paymentOrderSchema>;
 
+const MAX_CHECKOUT_VALUE_LENGTH = 128;
+
 const checkoutValueSchema = z
-  .string()
-  .regex(/^[\w-]{1,128}$/, 'Pass the value that Razorpay Checkout returned.');
+  .string('Pass the value that Razorpay Checkout returned.')
+  .max(MAX_CHECKOUT_VALUE_LENGTH)
+  .regex(/^[\w-]+$/);
 
 export const checkoutResultSchema = z
   .object({

@@ -15,12 +15,14 @@ export function createQueryNumberSchema<Schema extends z.ZodType<number>>(
 
 /** Reads a comma-separated query value as an array. */
 export function createQueryListSchema<Item extends z.ZodType>(
-  itemSchema: Item
+  itemSchema: Item,
+  maxLength = MAX_LIST_LENGTH,
+  tooLongMessage = `Pass at most ${maxLength} values.`
 ): z.ZodType<z.output<Item>[]> {
   return z
     .preprocess(
       (value) => (typeof value === 'string' ? value.split(',').map((item) => item.trim()) : value),
-      z.array(itemSchema).max(MAX_LIST_LENGTH)
+      z.array(itemSchema).max(maxLength, tooLongMessage)
     )
     .describe('Comma-separated values');
 }

@@ -15,8 +15,9 @@ export const savedHomeSchema = z
 export type SavedHome = z.infer<typeof savedHomeSchema>;
 
 export const comparisonQuerySchema = z.object({
-  propertyIds: createQueryListSchema(idSchema).refine(
-    (propertyIds) => propertyIds.length <= MAX_COMPARED_HOME_COUNT,
+  propertyIds: createQueryListSchema(
+    idSchema,
+    MAX_COMPARED_HOME_COUNT,
     `Compare up to ${MAX_COMPARED_HOME_COUNT} homes at a time.`
   ),
 });

@@ -51,12 +51,11 @@ const filterQuerySchema = z.object({
   pgBedsPerRoom: createQueryListSchema(
     createQueryNumberSchema(z.int().min(1).max(LISTING_LIMITS.maxPgBedsPerRoom))
   ).optional(),
-  localities: createQueryListSchema(searchTextSchema)
-    .refine(
-      (names) => names.length <= MAX_LOCALITY_FILTER_COUNT,
-      `Choose at most ${MAX_LOCALITY_FILTER_COUNT} localities.`
-    )
-    .optional(),
+  localities: createQueryListSchema(
+    searchTextSchema,
+    MAX_LOCALITY_FILTER_COUNT,
+    `Choose at most ${MAX_LOCALITY_FILTER_COUNT} localities.`
+  ).optional(),
   q: searchTextSchema.optional(),
 });
 export type FilterQuery = z.infer<typeof filterQuerySchema>;

@@ -44,7 +44,10 @@ export const profileChangesSchema = z
 export type ProfileChanges = z.infer<typeof profileChangesSchema>;
 
 export const signInRequestSchema = z.object({
-  idToken: z.string().min(1).max(MAX_ID_TOKEN_LENGTH),
+  idToken: z
+    .string("Pass Google's ID token as idToken.")
+    .max(MAX_ID_TOKEN_LENGTH)
+    .regex(/^[\w.-]+$/),
 });
 
 export const sessionSchema = z

@@ -15,16 +15,17 @@ it('logs a request without its token and query string', async () => {
   });
 });
 
-it('logs a failed query without its parameters', async () => {
+it.each([
+  ['missing_column', sql`SELECT missing_column WHERE ${'+919876543210'} = ''`],
+  ['Data exception 22003', sql`SELECT ${'+919876543210'}::integer`],
+])('logs the query error %s without the parameters', async (description, query) => {
   const { db, idTokenVerifier } = testServer.context;
-  const queryError = await db
-    .execute(sql`SELECT missing_column WHERE ${'+919876543210'} = ''`)
-    .catch((error) => error);
+  const queryError = await db.execute(query).catch((error) => error);
   vi.spyOn(idTokenVerifier, 'verifyIdToken').mockRejectedValue(queryError);
 
   await guest.api.post('/auth/google', { idToken: 'token' }).expect(500);
 
   const log = testServer.logLines.join('');
-  expect(log).toContain('missing_column');
+  expect(log).toContain(description);
   expect(log).not.toContain('9876543210');
 });

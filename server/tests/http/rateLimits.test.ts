@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { guest } from '../support/apiClient.js';
 import { createUser, type TestUser } from '../support/factories/users.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -35,18 +35,64 @@ it('counts users who share an address separately', async () => {
   expect(response.status).toBe(200);
 });
 
-it("refuses a guest write over the address's limit", async () => {
-  await sendGuestWrite('192.0.2.1').expect(401);
+it.each([
+  ['the same address', '192.0.2.1', '192.0.2.1'],
+  ['the same address behind one that the client made up', '192.0.2.1', '198.51.100.7, 192.0.2.1'],
+  ['the same address in its IPv6 form', '192.0.2.1', '::ffff:192.0.2.1'],
+  ['the same IPv6 /64 prefix', '2001:db8:0:1::1', '2001:db8:0:1:ffff::2'],
+])('refuses a second guest write from %s', async (_description, firstAddress, secondAddress) => {
+  await sendGuestWrite(firstAddress).expect(401);
 
-  const response = await sendGuestWrite('192.0.2.1');
+  const response = await sendGuestWrite(secondAddress);
 
   expect(response.status).toBe(429);
 });
 
-it('counts guests behind one proxy by their own addresses', async () => {
+it.each([
+  ['192.0.2.1', '192.0.2.2'],
+  ['::ffff:192.0.2.1', '::ffff:192.0.2.2'],
+  ['2001:db8:0:1::1', '2001:db8:0:2::1'],
+])(
+  'counts guests at %s and %s behind one proxy separately',
+  async (firstAddress, secondAddress) => {
+    await sendGuestWrite(firstAddress).expect(401);
+
+    const response = await sendGuestWrite(secondAddress);
+
+    expect(response.status).toBe(401);
+  }
+);
+
+it("accepts a user's write from an address whose guests are over their limit", async () => {
   await sendGuestWrite('192.0.2.1').expect(401);
+  await sendGuestWrite('192.0.2.1').expect(429);
 
-  const response = await sendGuestWrite('192.0.2.2');
+  const response = await sendWrite(await createUser()).set('X-Forwarded-For', '192.0.2.1');
 
-  expect(response.status).toBe(401);
+  expect(response.status).toBe(200);
+});
+
+it('accepts a read from a user who is over the write limit', async () => {
+  const user = await createUser();
+  await sendWrite(user).expect(200);
+  await sendWrite(user).expect(429);
+
+  const response = await user.api.get('/me');
+
+  expect(response.status).toBe(200);
+});
+
+it.each([
+  [59, 429],
+  [60, 200],
+])('answers a second write after %i seconds with %i', async (seconds, status) => {
+  const user = await createUser();
+  const startTime = Date.now();
+  const getTime = vi.spyOn(Date, 'now').mockReturnValue(startTime);
+  await sendWrite(user).expect(200);
+  getTime.mockReturnValue(startTime + seconds * 1000);
+
+  const response = await sendWrite(user);
+
+  expect(response.status).toBe(status);
 });
