@@ -15,7 +15,8 @@ const COLUMN_HEADERS = {
   balance: 'Balance (INR)',
 };
 
-type CsvRow = Partial<Record<keyof typeof COLUMN_HEADERS, string | null>>;
+/** A number is an amount in paise. Formula escaping leaves its minus sign alone. */
+type CsvRow = Partial<Record<keyof typeof COLUMN_HEADERS, string | number | null>>;
 
 export interface StatementLine {
   date: BusinessDate;
@@ -36,17 +37,17 @@ function formatDecimalRupees(amountPaise: number): string {
 
 export function renderStatementCsv(openingPaise: number, lines: StatementLine[]): Buffer {
   let balancePaise = openingPaise;
-  const rows: CsvRow[] = [{ type: 'Opening balance', balance: formatDecimalRupees(balancePaise) }];
+  const rows: CsvRow[] = [{ type: 'Opening balance', balance: balancePaise }];
   for (const { amountPaise, ...cells } of lines) {
     balancePaise += amountPaise;
     rows.push({
       ...cells,
-      credit: amountPaise > 0 ? formatDecimalRupees(amountPaise) : null,
-      debit: amountPaise < 0 ? formatDecimalRupees(-amountPaise) : null,
-      balance: formatDecimalRupees(balancePaise),
+      credit: amountPaise > 0 ? amountPaise : null,
+      debit: amountPaise < 0 ? -amountPaise : null,
+      balance: balancePaise,
     });
   }
-  rows.push({ type: 'Closing balance', balance: formatDecimalRupees(balancePaise) });
+  rows.push({ type: 'Closing balance', balance: balancePaise });
 
   // Excel reads a CSV file as UTF-8 only if it starts with a byte order mark.
   return Buffer.from(
@@ -56,6 +57,7 @@ export function renderStatementCsv(openingPaise: number, lines: StatementLine[])
       bom: true,
       record_delimiter: 'windows',
       escape_formulas: true,
+      cast: { number: formatDecimalRupees },
     })
   );
 }

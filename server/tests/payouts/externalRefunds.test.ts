@@ -148,6 +148,15 @@ describe('money that was paid out', () => {
     });
   });
 
+  it('leaves a negative balance that a spreadsheet reads as a number', async () => {
+    const { owner } = await createStartedPayout();
+    await refundInDashboard('deposit', 25_000_00);
+
+    const { text } = await owner.api.get('/payouts/statement?year=2026');
+
+    expect(text).toContain(',Closing balance,,,,,,,,-25000.00');
+  });
+
   it('is recovered from the next rent', async () => {
     const { tenant, booking } = await createStartedPayout();
     await refundInDashboard('deposit', 5_000_00);
