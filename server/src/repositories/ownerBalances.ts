@@ -2,6 +2,7 @@ import {
   and,
   desc,
   eq,
+  exists,
   getTableColumns,
   gt,
   inArray,
@@ -71,10 +72,20 @@ export async function getOwnerBalances(db: Queryable, ownerId: string): Promise<
   );
 }
 
+/** Excludes the dues of a deleted tenant, who can no longer sign in to pay them. */
 export async function countOpenDuesToOwner(db: Queryable, ownerId: string): Promise<number> {
+  const payer = db
+    .select({ id: users.id })
+    .from(users)
+    .where(and(eq(users.id, payments.payerId), isNull(users.deletedAt)));
   return db.$count(
     payments,
-    and(eq(payments.payeeId, ownerId), ne(payments.status, 'paid'), isNull(payments.voidedAt))
+    and(
+      eq(payments.payeeId, ownerId),
+      ne(payments.status, 'paid'),
+      isNull(payments.voidedAt),
+      exists(payer)
+    )
   );
 }
 

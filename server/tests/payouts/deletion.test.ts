@@ -83,6 +83,17 @@ it("keeps a deleted owner's details while the tenant can still pay arrears", asy
   expect(await countPayoutAccounts()).toBe(1);
 });
 
+it("erases a deleted owner's details once the tenant in arrears is deleted too", async () => {
+  const { admin, owner, tenant } = await createEndedLease(5);
+  await owner.api.delete('/me').expect(204);
+  const payout = await requestPayout(admin, owner, { amountPaise: 1_60_000_00 });
+  await tenant.api.delete('/me').expect(204);
+
+  await completePayout(admin, payout.body.id).expect(200);
+
+  expect(await countPayoutAccounts()).toBe(0);
+});
+
 it("erases a deleted owner's details once the arrears are voided", async () => {
   const { admin, owner } = await createEndedLease(5);
   await owner.api.delete('/me').expect(204);
