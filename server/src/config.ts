@@ -29,6 +29,10 @@ export interface Config {
 export class ConfigError extends Error {}
 
 const countSchema = z.coerce.number().int().positive();
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+/** Three attempts fit within the app's request timeout of 15 seconds. */
+const attemptTimeoutSchema = countSchema.default(4000);
 
 const databaseSchema = z.object({ DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//) });
 
@@ -38,11 +42,12 @@ const storageSchema = z.discriminatedUnion(
     z.object({ STORAGE_DRIVER: z.literal('disk'), STORAGE_DIRECTORY: z.string() }),
     z.object({
       STORAGE_DRIVER: z.literal('s3'),
-      S3_ENDPOINT: z.url(),
+      S3_ENDPOINT: httpUrlSchema,
       S3_REGION: z.string(),
       S3_BUCKET: z.string(),
       S3_ACCESS_KEY_ID: z.string(),
       S3_SECRET_ACCESS_KEY: z.string(),
+      S3_TIMEOUT_MS: attemptTimeoutSchema,
     }),
   ],
   'expected "disk" or "s3"'
@@ -60,10 +65,9 @@ const environmentSchema = databaseSchema
     RAZORPAY_KEY_SECRET: z.string(),
     RAZORPAY_WEBHOOK_SECRET: z.string(),
     RAZORPAY_PREVIOUS_WEBHOOK_SECRET: z.string().optional(),
-    // Three attempts fit within the app's request timeout of 15 seconds.
-    RAZORPAY_TIMEOUT_MS: countSchema.default(4000),
+    RAZORPAY_TIMEOUT_MS: attemptTimeoutSchema,
     PAYOUT_ENCRYPTION_KEY: z.string().regex(/^[\da-f]{64}$/i, 'expected 64 hexadecimal digits'),
-    PUSH_GATEWAY_URL: z.url({ protocol: /^https?$/ }).optional(),
+    PUSH_GATEWAY_URL: httpUrlSchema.optional(),
     PUSH_GATEWAY_TOKEN: z.string().optional(),
     PUSH_APNS_SANDBOX: z.stringbool().default(false),
     RATE_LIMIT_REQUESTS_PER_ADDRESS: countSchema.default(60_000),
@@ -100,6 +104,7 @@ function toStorageConfig(variables: z.output<typeof storageSchema>): StorageConf
       accessKeyId: variables.S3_ACCESS_KEY_ID,
       secretAccessKey: variables.S3_SECRET_ACCESS_KEY,
     },
+    timeoutMs: variables.S3_TIMEOUT_MS,
   };
 }
 

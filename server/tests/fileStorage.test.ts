@@ -30,3 +30,11 @@ it('never reads part of a file that is being written', async () => {
 
   expect(content.length).toBe(20_000_000);
 });
+
+it('reads back exactly the content of a small file', async () => {
+  const storage = await createDiskStorage();
+
+  await storage.writeFile('agreements/small.pdf', Buffer.from('%PDF'));
+
+  expect(await storage.readFile('agreements/small.pdf')).toEqual(Buffer.from('%PDF'));
+});

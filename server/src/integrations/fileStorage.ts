@@ -12,6 +12,8 @@ export type StorageConfig =
       region: string;
       bucket: string;
       credentials: { accessKeyId: string; secretAccessKey: string };
+      /** The longest wait for a connection or for data, in each of the SDK's 3 attempts. */
+      timeoutMs: number;
     };
 
 /** Every file is private. The server checks access and sends the content itself. */
@@ -29,13 +31,14 @@ async function openDisk(config: StorageConfig): Promise<Disk> {
   }
   // Imported on demand: the AWS SDK adds start-up time and memory that disk storage does not need.
   const { S3Driver } = await import('flydrive/drivers/s3');
-  const { endpoint, region, bucket, credentials } = config;
+  const { endpoint, region, bucket, credentials, timeoutMs } = config;
   return new Disk(
     new S3Driver({
       endpoint,
       region,
       bucket,
       credentials,
+      requestHandler: { connectionTimeout: timeoutMs, socketTimeout: timeoutMs },
       forcePathStyle: true,
       supportsACL: false,
       visibility: 'private',
@@ -60,15 +63,29 @@ async function writeAndRename(
   }
 }
 
+/** flydrive's message names only the path. The reason, such as a wrong key, is in its `cause`. */
+function throwCause(error: Error): never {
+  throw error.cause ?? error;
+}
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT' && error.name !== 'NoSuchKey') throw error;
+}
+
 export async function createFileStorage(config: StorageConfig): Promise<FileStorage> {
   const disk = await openDisk(config);
+  const putFile = (path: string, content: Buffer): Promise<void> =>
+    config.driver === 'disk'
+      ? writeAndRename(disk, config.directory, path, content)
+      : disk.put(path, content);
+
   return {
-    writeFile: (path, content) =>
-      config.driver === 'disk'
-        ? writeAndRename(disk, config.directory, path, content)
-        : disk.put(path, content),
-    readFile: async (path) =>
-      (await disk.exists(path)) ? Buffer.from(await disk.getBytes(path)) : undefined,
-    deleteDirectory: (path) => disk.deleteAll(path),
+    writeFile: (path, content) => putFile(path, content).catch(throwCause),
+    readFile: (path) =>
+      disk
+        .getBytes(path)
+        .then((bytes) => Buffer.from(bytes), throwCause)
+        .catch(ignoreMissingFile),
+    deleteDirectory: (path) => disk.deleteAll(path).catch(throwCause),
   };
 }
