@@ -52,7 +52,9 @@ const responseSchema = z.object({
 
 /** Gorush masks tokens in its log, so each notification has one token and is matched by `notif_id`. */
 function toGorushNotification(message: PushMessage, config: PushGatewayConfig): object {
-  const iosFields = { topic: IOS_BUNDLE_ID, production: !config.usesApnsSandbox, sound: 'default' };
+  // With `production: false` alone, Gorush would choose by its own `ios.production`.
+  const apnsEnvironment = config.usesApnsSandbox ? { development: true } : { production: true };
+  const iosFields = { topic: IOS_BUNDLE_ID, sound: 'default', ...apnsEnvironment };
   return {
     notif_id: message.id,
     tokens: [message.pushId],

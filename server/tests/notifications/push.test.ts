@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createPushGateway } from '../../src/integrations/pushGateway.js';
 import { getUser } from '../../src/repositories/users.js';
 import { createSession } from '../../src/services/accounts/sessions.js';
 import { pushNotifications } from '../../src/services/notifications/pushDelivery.js';
@@ -71,6 +72,17 @@ describe('delivery', () => {
     expect(testServer.standIns.gorush.deliveries).toMatchObject([
       { platform: 1, topic: 'app.chaabi', production: true },
     ]);
+  });
+
+  it('asks for the APNs sandbox when that is configured', async () => {
+    const { gorush, pushGatewayUrl } = testServer.standIns;
+    const gateway = createPushGateway({ url: pushGatewayUrl, usesApnsSandbox: true });
+
+    await gateway.sendMessages([
+      { id: '1', pushId: 'token-1', platform: 'ios', title: 'Title', body: 'Body', data: {} },
+    ]);
+
+    expect(gorush.deliveries).toMatchObject([{ development: true }]);
   });
 
   it('splits 250 messages into requests that the gateway accepts', async () => {

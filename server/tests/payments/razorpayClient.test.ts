@@ -109,6 +109,17 @@ describe('requests', () => {
   });
 });
 
+it("lists a payment's refunds beyond Razorpay's default page of 10", async () => {
+  const client = createClient();
+  const { id: gatewayPaymentId } = await attemptPayment(await client.createOrder(DUE));
+  for (let index = 0; index < 11; index += 1) {
+    const idempotencyKey = `refund-key-${index}`;
+    await client.createRefund({ gatewayPaymentId, amountPaise: 100_00, idempotencyKey });
+  }
+
+  expect(await client.fetchPaymentRefunds(gatewayPaymentId)).toHaveLength(11);
+});
+
 it.each(['RAZORPAY_KEY_ID', 'RAZORPAY_KEY_SECRET', 'RAZORPAY_WEBHOOK_SECRET'])(
   'has no default for %s',
   (variableName) => {

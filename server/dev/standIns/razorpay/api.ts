@@ -89,10 +89,13 @@ export function createApiRouter(config: RazorpayConfig, db: Database, clock: Clo
 
   const getPayment = createHandler(({ params }) => getEntity(db, 'payment', params.id));
 
-  const getPaymentRefunds = createHandler(async ({ params }) => {
+  const getPaymentRefunds = createHandler(async ({ params, query }) => {
+    const { count, skip } = parseRequest(listQuerySchema, query);
     const payment = await getEntity(db, 'payment', params.id);
     const refunds = await findEntities(db, 'refund');
-    const items = refunds.filter((refund) => refund.payment_id === payment.id);
+    const items = refunds
+      .filter((refund) => refund.payment_id === payment.id)
+      .slice(skip, skip + count);
     return { entity: 'collection', count: items.length, items };
   });
 

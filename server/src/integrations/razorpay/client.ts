@@ -1,3 +1,4 @@
+import { stringify } from 'node:querystring';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
@@ -61,6 +62,20 @@ export function createRazorpayClient(
     });
   }
 
+  async function fetchAllRefunds(
+    path: string,
+    filter?: { from: number }
+  ): Promise<GatewayRefund[]> {
+    const refunds: GatewayRefund[] = [];
+    let page: GatewayRefund[];
+    do {
+      const query = stringify({ ...filter, count: PAGE_SIZE, skip: refunds.length });
+      page = (await sendRequest(gatewayRefundListSchema, { path: `${path}?${query}` })).items;
+      refunds.push(...page);
+    } while (page.length === PAGE_SIZE);
+    return refunds;
+  }
+
   return {
     keyId: config.keyId,
 
@@ -88,21 +103,11 @@ export function createRazorpayClient(
     fetchRefund: (gatewayRefundId) =>
       sendRequest(gatewayRefundSchema, { path: `/v1/refunds/${gatewayRefundId}` }),
 
-    async fetchPaymentRefunds(gatewayPaymentId) {
-      const path = `/v1/payments/${gatewayPaymentId}/refunds`;
-      return (await sendRequest(gatewayRefundListSchema, { path })).items;
-    },
+    fetchPaymentRefunds: (gatewayPaymentId) =>
+      fetchAllRefunds(`/v1/payments/${gatewayPaymentId}/refunds`),
 
-    async fetchRefundsSince(startTime) {
-      const refunds: GatewayRefund[] = [];
-      let page: GatewayRefund[];
-      do {
-        const query = `from=${getUnixTime(startTime)}&count=${PAGE_SIZE}&skip=${refunds.length}`;
-        page = (await sendRequest(gatewayRefundListSchema, { path: `/v1/refunds?${query}` })).items;
-        refunds.push(...page);
-      } while (page.length === PAGE_SIZE);
-      return refunds;
-    },
+    fetchRefundsSince: (startTime) =>
+      fetchAllRefunds('/v1/refunds', { from: getUnixTime(startTime) }),
 
     verifyCheckoutSignature: (orderId, gatewayPaymentId, signature) =>
       verifySignature(`${orderId}|${gatewayPaymentId}`, signature, config.keySecret),
