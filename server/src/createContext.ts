@@ -21,7 +21,11 @@ export async function createContext(
     ...resources,
     fieldCipher: createFieldCipher(config.payoutEncryptionKey),
     fileStorage: await createFileStorage(config.storage),
-    idTokenVerifier: createIdTokenVerifier(endpoints.googleJwksUrl, config.googleClientId),
+    idTokenVerifier: createIdTokenVerifier(
+      endpoints.googleJwksUrl,
+      config.googleClientId,
+      resources.logger
+    ),
     paymentGateway: createRazorpayClient(endpoints.razorpayUrl, config.razorpay, resources.logger),
     pushGateway: config.pushGateway && createPushGateway(config.pushGateway),
   };

@@ -1,4 +1,5 @@
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
+import type { Logger } from 'pino';
 import { z } from 'zod';
 import { UnauthorizedError, UnavailableError } from '../domain/errors.js';
 
@@ -33,7 +34,9 @@ export interface IdTokenVerifier {
   verifyIdToken(idToken: string): Promise<GoogleClaims>;
 }
 
-function throwVerificationError(error: unknown): never {
+/** jose's message names the claim that failed, and holds none of the token's values. */
+function throwVerificationError(error: Error, logger: Logger): never {
+  logger.warn({ reason: error.message }, 'Google ID token verification failed');
   if (INVALID_TOKEN_ERRORS.some((errorClass) => error instanceof errorClass)) {
     throw new UnauthorizedError('Google could not confirm this sign-in. Try again.');
   }
@@ -41,7 +44,11 @@ function throwVerificationError(error: unknown): never {
 }
 
 /** @param clientId The OAuth web client id, which is the audience of the app's ID tokens. */
-export function createIdTokenVerifier(jwksUrl: string, clientId: string): IdTokenVerifier {
+export function createIdTokenVerifier(
+  jwksUrl: string,
+  clientId: string,
+  logger: Logger
+): IdTokenVerifier {
   const keySet = createRemoteJWKSet(new URL(jwksUrl));
 
   return {
@@ -52,7 +59,7 @@ export function createIdTokenVerifier(jwksUrl: string, clientId: string): IdToke
         audience: clientId,
         requiredClaims: ['exp'],
         clockTolerance: CLOCK_TOLERANCE_SECONDS,
-      }).catch(throwVerificationError);
+      }).catch((error: Error) => throwVerificationError(error, logger));
 
       const claims = claimsSchema.safeParse(payload);
       if (!claims.success) {

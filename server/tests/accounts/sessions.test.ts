@@ -58,6 +58,12 @@ describe('sign-in', () => {
     expect(response.status).toBe(401);
   });
 
+  it('logs the claim that a rejected ID token fails', async () => {
+    await signIn({ aud: 'another-app' });
+
+    expect(JSON.parse(testServer.logLines[0]).reason).toBe('unexpected "aud" claim value');
+  });
+
   it("rejects an ID token that carries another token's signature", async () => {
     const [header, payload] = (await issueIdToken({ sub: '108' })).split('.');
     const signature = (await issueIdToken({ sub: '109' })).split('.')[2];
