@@ -7,6 +7,7 @@ import { startHttpServer } from './httpServer.js';
 import { startWorker } from './jobs/worker.js';
 import { createLogger } from './logger.js';
 import { handleUnhandledRejection, waitForShutdownSignal } from './process.js';
+import { runStartupChecks } from './startupChecks.js';
 
 /** Serves the API and runs its jobs until the process gets a shutdown signal. */
 export async function runServer(config: Config, endpoints: Endpoints, clock: Clock): Promise<void> {
@@ -14,6 +15,7 @@ export async function runServer(config: Config, endpoints: Endpoints, clock: Clo
   process.on('unhandledRejection', (reason) => handleUnhandledRejection(logger, reason));
   const db = openDatabase(config.databaseUrl, config.databasePoolSize, logger);
   const context = await createContext(config, endpoints, { db, logger, clock });
+  await runStartupChecks(context);
 
   const worker = await startWorker(context);
   const server = await startHttpServer(createApp(context, config), config.port, config.host);

@@ -14,6 +14,11 @@ export async function findPayoutAccount(
   return account;
 }
 
+export async function findAnyPayoutAccount(db: Queryable): Promise<PayoutAccountRow | undefined> {
+  const [account] = await db.select().from(payoutAccounts).limit(1);
+  return account;
+}
+
 export async function upsertPayoutAccount(
   db: Queryable,
   values: typeof payoutAccounts.$inferInsert
