@@ -1,11 +1,35 @@
-import { AMENITIES, MAX_BHK, type Amenity } from '../listings.js';
+import {
+  AMENITIES,
+  FURNISHINGS,
+  MAX_BHK,
+  PROPERTY_TYPES,
+  type Amenity,
+  type Furnishing,
+  type PropertyType,
+} from '../listings.js';
 import type { SearchFilters } from './filters.js';
 import { defineRule, type PhraseRule } from './phraseRules.js';
 
 const BHK = String.raw`[ -]?(?:b\.? ?h\.? ?k\.?s?|bkh|bed ?rooms?|beds?|br)`;
 const BHK_COUNT = `[1-${MAX_BHK}]`;
 const SHARING = '[ -]?(?:sharing|share|seater|occupancy)';
-const FURNISHED = '(?:furnished|furnish|furnishd|furnised|furnishing|furniture)';
+const FURNISHED = '(?:furnish[a-z]*|furnised|furniture)';
+const LIST_SEPARATOR = ' ?(?:,|/|&|or|and) ?';
+
+const SHARING_COUNTS: Record<string, number> = { single: 1, double: 2, twin: 2, triple: 3 };
+const SHARING_COUNT = `(?:[1-6]|${Object.keys(SHARING_COUNTS).join('|')})`;
+
+const TYPE_PHRASES: Record<PropertyType, string> = {
+  flat: 'flats?|app?artments?|apts?',
+  house: '(?:independent )?(?:houses?|villas?|bungalows?)|independent|kothi',
+  pg: String.raw`p\.?g\.?s?|paying guests?|hostels?|co[ -]?living`,
+};
+
+const FURNISHING_PHRASES: Record<Furnishing, string> = {
+  unfurnished: `(?:un|non|not|no|without)[ -]?${FURNISHED}`,
+  semi: `(?:semi|partly|partially)[ -]?${FURNISHED}|semi`,
+  full: `(?:(?:fully|full)[ -]?)?${FURNISHED}`,
+};
 
 const AMENITY_PHRASES: Record<Amenity, string> = {
   lift: 'lifts?|elevator',
@@ -14,7 +38,7 @@ const AMENITY_PHRASES: Record<Amenity, string> = {
   wifi: 'wi[ -]?fi|internet',
   water_24x7: '24(?:[x×*/-]7| ?hours?| ?hrs?) water(?: supply)?',
   gym: 'gym',
-  security: 'security(?! deposit)|gated(?: community| society)?',
+  security: 'security(?! (?:deposit|amount|money))|gated(?: community| society)?',
   air_conditioning: String.raw`a[/.]?c|air[ -]?condition(?:ing|ed|er)`,
   balcony: 'balcony|balconies',
   geyser: 'geyser|hot water',
@@ -28,6 +52,13 @@ const AMENITY_PHRASES: Record<Amenity, string> = {
   housekeeping: 'house ?keeping',
 };
 
+/** The pattern of "no lift", "dont want a pg" and "food not required", for the pattern `phrase`. */
+function negatePhrase(phrase: string): string {
+  const prefix = '(?:non|no|not|without|except|(?:dont|do not) (?:want|need))[ -]?(?:an? )?';
+  const suffix = '(?:not (?:required|needed|allowed)|nahin?)';
+  return `${prefix}(?:${phrase})(?: or (?:${phrase}))*|(?:${phrase}) ${suffix}`;
+}
+
 function toBhkRange(first: number, last: number): SearchFilters {
   const lowest = Math.min(first, last);
   return { bhk: Array.from({ length: Math.abs(last - first) + 1 }, (_, index) => lowest + index) };
@@ -38,46 +69,59 @@ const BHK_RULES = [
     String.raw`(?:1[ -]?)?r\.?k|studio(?: apartment| flat)?s?|(?:1|single) room(?: kitchen| set)?`,
     { bhk: [0] }
   ),
-  defineRule(`(${BHK_COUNT}) ?(?:-|to) ?(${BHK_COUNT})${BHK}`, ([first, last]) =>
+  defineRule(`(${BHK_COUNT})(?:${BHK})? ?(?:-|to) ?(${BHK_COUNT})${BHK}`, ([first, last]) =>
     toBhkRange(Number(first), Number(last))
   ),
-  defineRule(String.raw`(${BHK_COUNT}) ?\+${BHK}`, ([first]) => toBhkRange(Number(first), MAX_BHK)),
+  ...[
+    String.raw`(${BHK_COUNT}) ?\+${BHK}`,
+    String.raw`(${BHK_COUNT})${BHK}(?:\+| (?:or|and|&) (?:more|above|bigger)(?! ?(?:than|₹|rs|\d)))`,
+    `(?:min(?:imum)?|at ?least) (${BHK_COUNT})${BHK}`,
+  ].map((source) => defineRule(source, ([first]) => toBhkRange(Number(first), MAX_BHK))),
+  defineRule(`up ?to (${BHK_COUNT})${BHK}`, ([last]) => toBhkRange(1, Number(last))),
   defineRule(
-    String.raw`(${BHK_COUNT}(?: ?(?:,|/|&|or|and) ?${BHK_COUNT})*)(?:\.5)?${BHK}`,
-    ([counts = '']) => ({
-      bhk: counts.split(/\D+/).map(Number),
-    })
+    String.raw`(${BHK_COUNT}(?:${LIST_SEPARATOR}${BHK_COUNT})*)(?:\.5)?${BHK}`,
+    ([counts = '']) => ({ bhk: counts.split(/\D+/).map(Number) })
   ),
+  defineRule('single bed ?room', { bhk: [1] }),
+  defineRule('double bed ?room', { bhk: [2] }),
 ];
 
 const PG_RULES = [
-  defineRule(`([1-6])(?: beds?)?${SHARING}`, ([count]) => ({ pgBedsPerRoom: [Number(count)] })),
-  defineRule(`single${SHARING}|private room`, { pgBedsPerRoom: [1] }),
-  defineRule(`(?:double|twin)${SHARING}`, { pgBedsPerRoom: [2] }),
-  defineRule(`triple${SHARING}`, { pgBedsPerRoom: [3] }),
-  defineRule('ladies|lady|girls?|wom[ae]ns?|females?', { pgOccupants: ['women'] }),
-  defineRule('gents?|boys?|mens?|males?', { pgOccupants: ['men'] }),
-  defineRule('co[ -]?living|co[ -]?ed|unisex', { pgOccupants: ['anyone'] }),
+  defineRule(
+    `(${SHARING_COUNT}(?:${LIST_SEPARATOR}${SHARING_COUNT})*)(?: beds?)?${SHARING}`,
+    ([counts = '']) => ({
+      pgBedsPerRoom: counts
+        .match(new RegExp(SHARING_COUNT, 'g'))
+        ?.map((count) => SHARING_COUNTS[count] ?? Number(count)),
+    })
+  ),
+  defineRule('private room|(?:no|non|without)[ -]?sharing', { pgBedsPerRoom: [1] }),
+  defineRule('(?:for [1-9] )?(?:ladies|lady|girls?|wom[ae]ns?|females?)', {
+    pgOccupants: ['women'],
+  }),
+  defineRule('(?:for [1-9] )?(?:gents?|boys?|mens?|males?)', { pgOccupants: ['men'] }),
+  defineRule('co[ -]?ed|unisex', { pgOccupants: ['anyone'] }),
 ];
 
 const AMENITY_RULES = [
   // There is no filter for the absence of an amenity, and "non AC" must not ask for one.
-  defineRule(`(?:non|no|without)[ -]?(?:${Object.values(AMENITY_PHRASES).join('|')})`, {}),
-  ...AMENITIES.map((amenity) => defineRule(AMENITY_PHRASES[amenity], { amenities: [amenity] })),
+  defineRule(`ac(?:${LIST_SEPARATOR}| )non[ -]?ac`, {}),
+  defineRule(negatePhrase(Object.values(AMENITY_PHRASES).join('|')), {}),
+  ...AMENITIES.map((amenity) =>
+    defineRule(`(?:with [1-4] )?(?:${AMENITY_PHRASES[amenity]})`, { amenities: [amenity] })
+  ),
 ];
 
-const FURNISHING_RULES = [
-  defineRule(`(?:un|non|not|no|without)[ -]?${FURNISHED}`, { furnishing: ['unfurnished'] }),
-  defineRule(`(?:semi|partly|partially)[ -]?${FURNISHED}|semi`, { furnishing: ['semi'] }),
-  defineRule(`(?:(?:fully|full)[ -]?)?${FURNISHED}`, { furnishing: ['full'] }),
-];
+const FURNISHING_RULES = FURNISHINGS.flatMap((furnishing) => [
+  defineRule(negatePhrase(FURNISHING_PHRASES[furnishing]), {
+    furnishing: FURNISHINGS.filter((other) => other !== furnishing),
+  }),
+  defineRule(FURNISHING_PHRASES[furnishing], { furnishing: [furnishing] }),
+]);
 
 const TYPE_RULES = [
-  defineRule('flats?|app?artments?|apts?', { type: ['flat'] }),
-  defineRule('(?:independent )?(?:houses?|villas?|bungalows?)|independent|kothi', {
-    type: ['house'],
-  }),
-  defineRule(String.raw`p\.?g\.?s?|paying guests?|hostels?`, { type: ['pg'] }),
+  defineRule(negatePhrase(Object.values(TYPE_PHRASES).join('|')), {}),
+  ...PROPERTY_TYPES.map((type) => defineRule(TYPE_PHRASES[type], { type: [type] })),
 ];
 
 const SORT_RULES = [
@@ -87,6 +131,12 @@ const SORT_RULES = [
   defineRule('(?:near|around|close to) me|near ?by|nearest', { sort: 'distance' }),
 ];
 
+/** There is no filter for the floor, and as `q` it would hide the homes whose title omits it. */
+const FLOOR_RULE = defineRule(
+  '(?:not? (?:on )?)?(?:ground|first|second|top|high(?:er)?|low(?:er)?) floor',
+  {}
+);
+
 /** Order matters: a longer phrase goes before one that it contains. */
 export const HOME_RULES: PhraseRule[] = [
   ...PG_RULES,
@@ -95,4 +145,5 @@ export const HOME_RULES: PhraseRule[] = [
   ...FURNISHING_RULES,
   ...TYPE_RULES,
   ...SORT_RULES,
+  FLOOR_RULE,
 ];

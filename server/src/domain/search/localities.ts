@@ -1,8 +1,12 @@
 import { normalizeSearchText, SUBDIVISION_WORDS } from './searchText.js';
 
+export const DIRECTIONS = ['east', 'west', 'north', 'south'];
+
+const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
+
 const QUALIFIER_WORDS = new Set([
   ...SUBDIVISION_WORDS,
-  ...['east', 'west', 'north', 'south'],
+  ...DIRECTIONS,
   ...['layout', 'nagar', 'road', 'colony', 'extension'],
 ]);
 
@@ -15,11 +19,16 @@ const ABBREVIATIONS = new Map([
   ['extn', 'extension'],
 ]);
 
+const DIRECTION_INITIALS = new Map([
+  ['e', 'east'],
+  ['w', 'west'],
+]);
+
 const JOINED_SUFFIX_PATTERN = /\B(nagar|layout)\b/g;
 
 const SUBDIVISION = `(?:${SUBDIVISION_WORDS.join('|')})`;
 const SUBDIVISION_PATTERN = new RegExp(
-  String.raw`\b(?:${SUBDIVISION}[ -]?\d+[a-z]?|\d+(?:st|nd|rd|th)? ${SUBDIVISION})\b`,
+  String.raw`\b(?:${SUBDIVISION}(?:[ -]?\d+[a-z]?|[ -](?:[ivx]+|[a-z]))|(?:\d+(?:st|nd|rd|th)?|[ivx]+) ${SUBDIVISION})\b`,
   'gi'
 );
 
@@ -33,8 +42,29 @@ export interface Locality {
   qualifiers: string[];
 }
 
-function isQualifier(word: string): boolean {
-  return QUALIFIER_WORDS.has(word) || /^\d/.test(word);
+/** True for the "v" of "sector v" and the "c" of "c block", but not for the "r" of "h s r sector 2". */
+function isSubdivisionLabel(word: string, index: number, words: string[]): boolean {
+  if (word.length > 1 && !ROMAN_NUMERALS.includes(word)) return false;
+
+  const previousWord = words[index - 1] ?? '';
+  const [nextWord = '', wordAfterNext = ''] = words.slice(index + 1);
+  return (
+    SUBDIVISION_WORDS.includes(previousWord) ||
+    (SUBDIVISION_WORDS.includes(nextWord) && !/^\d/.test(wordAfterNext))
+  );
+}
+
+/** Writes "sector v" as "sector 5" and "andheri w" as "andheri west". */
+function expandShorthand(word: string, index: number, words: string[]): string {
+  if (isSubdivisionLabel(word, index, words)) {
+    return ROMAN_NUMERALS.includes(word) ? String(ROMAN_NUMERALS.indexOf(word) + 1) : word;
+  }
+  const endsName = index === words.length - 1 && (words[index - 1] ?? '').length > 1;
+  return (endsName && DIRECTION_INITIALS.get(word)) || word;
+}
+
+function isQualifier(word: string, index: number, words: string[]): boolean {
+  return QUALIFIER_WORDS.has(word) || /^\d/.test(word) || isSubdivisionLabel(word, index, words);
 }
 
 export function parseLocality(name: string): Locality {
@@ -42,8 +72,9 @@ export function parseLocality(name: string): Locality {
     .replace(JOINED_SUFFIX_PATTERN, ' $1')
     .split(' ')
     .filter(Boolean)
-    .map((word) => ABBREVIATIONS.get(word) ?? word);
-  const words = allWords.filter((word) => !isQualifier(word));
+    .map((word) => ABBREVIATIONS.get(word) ?? word)
+    .map(expandShorthand);
+  const words = allWords.filter((word, index) => !isQualifier(word, index, allWords));
   return { name, words, key: words.join(''), qualifiers: allWords.filter(isQualifier) };
 }
 

@@ -1,5 +1,5 @@
 import { getEditDistance } from './editDistance.js';
-import { parseLocality, selectOutermost, type Locality } from './localities.js';
+import { DIRECTIONS, parseLocality, selectOutermost, type Locality } from './localities.js';
 
 /** A match costs 1 for each typo, so these rank after an exact name and before a typo. */
 const PREFIX_COST = 0.25;
@@ -89,6 +89,17 @@ function findMatches(text: string, candidates: Locality[], getCost: CostFunction
     .filter(({ qualifiers }) => typed.qualifiers.every((word) => qualifiers.includes(word)))
     .map((locality) => ({ locality, cost: getCost(typed, locality) }))
     .filter(({ cost }) => cost !== NO_MATCH);
+}
+
+/** True for "andheri east" and Andheri West. */
+export function hasOtherDirection(text: string, locality: Locality): boolean {
+  const listDirections = ({ qualifiers }: Locality): string[] =>
+    qualifiers.filter((word) => DIRECTIONS.includes(word));
+  const typedDirections = listDirections(parseLocality(text));
+  return (
+    typedDirections.length > 0 &&
+    listDirections(locality).some((direction) => !typedDirections.includes(direction))
+  );
 }
 
 /** Every locality that the user may be starting to type. */

@@ -1,4 +1,5 @@
 import { normalizeNumericText } from '../digits.js';
+import { createDateRules } from './datePhrases.js';
 import {
   MAX_LOCALITY_FILTER_COUNT,
   MAX_SEARCH_TEXT_LENGTH,
@@ -6,7 +7,7 @@ import {
 } from './filters.js';
 import { HOME_RULES } from './homePhrases.js';
 import type { Locality } from './localities.js';
-import { resolveLocalities } from './localityMatching.js';
+import { hasOtherDirection, resolveLocalities } from './localityMatching.js';
 import { applyRules, defineRule, PHRASE_SEPARATOR } from './phraseRules.js';
 import { orderRentRange, RENT_RULES } from './rentPhrases.js';
 import { SUBDIVISION_WORDS } from './searchText.js';
@@ -22,23 +23,41 @@ const NUMBER_WORD_PATTERN = new RegExp(
 );
 /** The missing spaces of "2bhkhsr" and "hsr2bhk". */
 const JOINED_BHK_PATTERN = /(?<=\d ?bhk)(?=[a-z]{2}|\d|[<>])|(?<=[a-z])(?=\d ?bhk)/g;
+/** The plus of "20k+2k maintenance", unlike that of "20k+" and "3+bhk". */
+const JOINED_PLUS_PATTERN = /\+(?=\d| ?maint)/g;
 
 const SUBDIVISION = `(?:${SUBDIVISION_WORDS.join('|')}|sec|ph|blk)`;
+/** Matches "4th block", "sector 2", "sector v" and "c block". */
 const SUBDIVISION_PATTERN = new RegExp(
-  String.raw`\b\d{1,2}(?:st|nd|rd|th) ${SUBDIVISION}\b|\b${SUBDIVISION}[ .-]?\d{1,3}[a-d]?\b(?!,\d{3}| ?(?:bhk|rk|k)\b)`,
+  [
+    String.raw`\b\d{1,2}(?:st|nd|rd|th) ${SUBDIVISION}\b`,
+    String.raw`\b${SUBDIVISION}[ .-]?\d{1,3}[a-d]?\b(?!,\d{3}| ?(?:bhk|rk|k)\b)`,
+    String.raw`\b${SUBDIVISION}[ -](?:[ivx]+|[a-z])\b`,
+    String.raw`\b[a-z] block\b`,
+  ].join('|'),
   'g'
 );
 
-const AVAILABLE_NOW =
-  'ready to move(?: in)?|immediate(?:ly)?(?: move[ -]?in)?|available (?:now|today)';
+/** The later numbers of "sector_1, 2 or 3". */
+const LISTED_NUMBER = String.raw` ?(?:,|/|&|or|and) ?(\d{1,3})\b`;
+const SUBDIVISION_LIST_PATTERN = new RegExp(
+  String.raw`([a-z., ]*\b${SUBDIVISION})_?\d+(?:${LISTED_NUMBER})+`,
+  'g'
+);
+
+/** No filter excludes a locality, and "not in HSR" must not ask for it. */
+const EXCLUSION_RULE = defineRule(
+  `(?:not(?! far)|except|excluding|other than|apart from|anywhere but) (?:(?! but )[^,${PHRASE_SEPARATOR}])+`,
+  {}
+);
 
 const FILLER_RULE = defineRule(
   [
-    '(?:no|without|zero) broker(?:age|s)?|(?:direct |by )?owners?|verified|available',
-    '(?:per |a )?month(?:ly)?|pm|budget|price|rent(?:als?)?|lease|to[ -]?let',
+    '(?:no|without|zero) broker(?:age|s)?|(?:direct |by |without )?owners?|verified|available',
+    '(?:per |a )?month(?:ly)?|pm|min|max|budget|price|rent(?:als?)?|lease|to[ -]?let',
     'homes?|rooms?|propert(?:y|ies)|accommodation|bachelors?|family|families|students?|working',
-    'i|im|am|want|need|looking|show|find|me|please|any|only|good|best|included',
-    'a|an|the|in|at|on|for|from|with|and|or|to|near|around|close',
+    'i|im|am|want|need|looking|show|find|me|please|any|anywhere|only|good|best|included|urgent(?:ly)?|negotiable|mov(?:e|ing)',
+    'a|an|the|is|but|in|at|on|for|from|with|and|or|to|near|around|close|not far',
     'mein|ke|liye|paas|chahiye|ghar|kiraye|par',
   ].join('|'),
   {}
@@ -64,7 +83,15 @@ function prepareText(text: string): string {
     .replace(/[–—]/g, '-')
     .replace(NUMBER_WORD_PATTERN, (word) => String(NUMBER_WORDS.indexOf(word) + 1))
     .replace(JOINED_BHK_PATTERN, ' ')
+    .replace(JOINED_PLUS_PATTERN, ' + ')
     .replace(SUBDIVISION_PATTERN, (phrase) => phrase.replace(/[ .-]/, '_'));
+}
+
+/** Writes "hsr sector_1 or 2" as two phrases, "hsr sector_1" and "hsr sector_2". */
+function expandSubdivisionLists(text: string): string {
+  return text.replace(SUBDIVISION_LIST_PATTERN, (list, name: string) =>
+    list.replace(new RegExp(LISTED_NUMBER, 'g'), `${PHRASE_SEPARATOR}${name}_$1`)
+  );
 }
 
 function splitPhrases(text: string): string[][] {
@@ -90,7 +117,10 @@ function extractLocalities(
   while (start < Math.min(words.length, MAX_LOOKED_UP_WORD_COUNT)) {
     const span = words.slice(start, end);
     const allowsPrefix = span.length === words.length;
-    const localities = resolveLocalities(span.join(' '), candidates, { allowsPrefix });
+    const textWithNextWord = words.slice(start, end + 1).join(' ');
+    const localities = resolveLocalities(span.join(' '), candidates, { allowsPrefix }).filter(
+      (locality) => !hasOtherDirection(textWithNextWord, locality)
+    );
     if (localities.length === 0 && span.length > 1) {
       end--;
       continue;
@@ -124,12 +154,13 @@ function reconcilePgFilters(filters: SearchFilters): SearchFilters {
 export function parseTypedSearch(text: string, vocabulary: SearchVocabulary): ParsedSearch {
   const { filters, remainingText } = applyRules(prepareText(text), [
     ...HOME_RULES,
+    ...createDateRules(vocabulary.today),
     ...RENT_RULES,
-    defineRule(AVAILABLE_NOW, { availableFrom: vocabulary.today }),
-    FILLER_RULE,
+    EXCLUSION_RULE,
   ]);
+  const freeText = applyRules(expandSubdivisionLists(remainingText), [FILLER_RULE]).remainingText;
 
-  const phrases = splitPhrases(remainingText);
+  const phrases = splitPhrases(freeText);
   const extractions = phrases.map((words) => extractLocalities(words, vocabulary.localities));
   const names = [...new Set(extractions.flatMap((extraction) => extraction.names))];
   // These are dropped only now, since a name can contain them: "East of Kailash", "Navi Mumbai".
