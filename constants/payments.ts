@@ -39,5 +39,6 @@ export const REFUND_REASON_LABELS: Record<RefundReason, string> = {
   late_payment: 'Paid when no longer due',
   duplicate_payment: 'Paid twice',
   amount_mismatch: 'Wrong amount paid',
+  refunded_unconfirmed: 'Sent back before confirmation',
   external: 'Refunded by Chaabi support',
 };

@@ -17,6 +17,7 @@ export const REFUND_REASONS = [
   'late_payment',
   'duplicate_payment',
   'amount_mismatch',
+  'refunded_unconfirmed',
   'external',
 ] as const;
 export type RefundReason = (typeof REFUND_REASONS)[number];

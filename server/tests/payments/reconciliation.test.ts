@@ -1,16 +1,18 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { readBooking } from '../support/factories/bookings.js';
 import {
   attemptPayment,
   confirmAttempt,
+  deliverWebhook,
   failGateway,
   getPayment,
+  listGatewayRefunds,
   openOrder,
   payDue,
   restoreGateway,
 } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer } from '../support/testServer.js';
+import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
 import {
   cancelBooking,
   createRentDue,
@@ -130,4 +132,36 @@ it('refunds an unreported second capture at the last check of a paid order', asy
   expect((await getPayment(tenant, dueId)).refunds).toMatchObject([
     { reason: 'duplicate_payment' },
   ]);
+});
+
+describe('a capture that is refunded in the dashboard before it is reported', () => {
+  async function reconcileRefundedCapture() {
+    const { tenant, dueId, orderId } = await createTokenOrder();
+    const capture = await attemptPayment(orderId);
+    const refund = await testServer.standIns.razorpay.refundFromDashboard(capture.id);
+    await tenant.api.post(`/payments/${dueId}/reconcile`).expect(200);
+    return { tenant, dueId, capture, refund };
+  }
+
+  it('is not credited by its late webhook', async () => {
+    const { tenant, dueId, capture } = await reconcileRefundedCapture();
+
+    await deliverWebhook(capture);
+
+    expect(await getPayment(tenant, dueId)).toMatchObject({
+      status: 'due',
+      refunds: [{ amountPaise: 5_000_00, reason: 'refunded_unconfirmed' }],
+    });
+  });
+
+  it('is refunded again if that refund fails', async () => {
+    const { refund } = await reconcileRefundedCapture();
+    await testServer.standIns.razorpay.finishRefund(refund, 'failed');
+
+    await runJobs();
+
+    expect(await listGatewayRefunds()).toContainEqual(
+      expect.objectContaining({ amount: 5_000_00, status: 'pending' })
+    );
+  });
 });

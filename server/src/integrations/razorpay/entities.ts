@@ -8,6 +8,8 @@ export const gatewayPaymentSchema = z.object({
   amount: z.int().positive(),
   currency: z.string(),
   status: z.enum(['created', 'authorized', 'captured', 'refunded', 'failed']),
+  /** Tells a refunded capture from an authorization that Razorpay returned without capturing it. */
+  captured: z.boolean().optional(),
   method: z.string().nullish(),
   error_description: z.string().nullish(),
 });

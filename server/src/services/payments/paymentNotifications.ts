@@ -11,6 +11,7 @@ const REFUND_EXPLANATIONS: Record<RefundReason, string> = {
   late_payment: 'your payment arrived after it was no longer due',
   duplicate_payment: 'it was paid twice',
   amount_mismatch: 'the amount paid was not the amount due',
+  refunded_unconfirmed: 'your payment was sent back before we could confirm it',
   external: 'Chaabi support refunded it',
 };
 

@@ -5,7 +5,7 @@ import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
 import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
-import { settleAttempt } from './settlement.js';
+import { getAttemptStatus, settleAttempt } from './settlement.js';
 
 /** Makes the due payable again if `processing` has timed out, and schedules its next check. */
 function finishReconciliation({ db, clock }: ServiceContext, paymentId: string): Promise<void> {
@@ -29,7 +29,7 @@ export async function reconcileDue(
 
   const attempts = await context.paymentGateway.fetchOrderPayments(due.gatewayOrderId);
   // Captures go first, so that the tenant is not told of a failure that a retry has made good.
-  const captures = attempts.filter(({ status }) => status === 'captured');
+  const captures = attempts.filter((attempt) => getAttemptStatus(attempt) === 'captured');
   const failures = attempts.filter(({ status }) => status === 'failed');
   for (const attempt of [...captures, ...failures]) await settleAttempt(context, attempt);
 

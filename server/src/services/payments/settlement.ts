@@ -1,6 +1,11 @@
 import type { Transaction } from '../../db/client.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
-import { CURRENCY, getNextReconciliationTime, PAYMENT_TRANSITIONS } from '../../domain/payments.js';
+import {
+  CURRENCY,
+  getNextReconciliationTime,
+  PAYMENT_TRANSITIONS,
+  type AttemptStatus,
+} from '../../domain/payments.js';
 import type { RefundReason } from '../../domain/refunds.js';
 import { canTransition } from '../../domain/transitions.js';
 import type { GatewayPayment } from '../../integrations/razorpay/entities.js';
@@ -20,11 +25,18 @@ import { holdOrReleasePayments } from '../payouts/credits.js';
 import { buildFailedNotification, buildPaidNotifications } from './paymentNotifications.js';
 import { startRefund } from './refunds.js';
 
+/** Returns null for an attempt that has neither failed nor been captured. */
+export function getAttemptStatus({ status, captured }: GatewayPayment): AttemptStatus | null {
+  if (status === 'captured' || status === 'failed') return status;
+  return status === 'refunded' && captured ? 'captured' : null;
+}
+
 /** Returns null if `capture` can be credited to `due`. */
 function getRefundReason(due: PaymentRow, capture: GatewayPayment): RefundReason | null {
   if (due.voidedAt !== null) return 'late_payment';
   if (due.status === 'paid') return 'duplicate_payment';
   if (capture.amount !== due.amountPaise || capture.currency !== CURRENCY) return 'amount_mismatch';
+  if (capture.status === 'refunded') return 'refunded_unconfirmed';
   return null;
 }
 
@@ -83,9 +95,9 @@ export async function settleAttempt(
   { db, clock }: ServiceContext,
   attempt: GatewayPayment
 ): Promise<void> {
-  const { status, order_id: orderId } = attempt;
-  if (orderId === null || (status !== 'captured' && status !== 'failed')) return;
-  const orderDue = await findPaymentByOrderId(db, orderId);
+  const status = getAttemptStatus(attempt);
+  if (attempt.order_id === null || status === null) return;
+  const orderDue = await findPaymentByOrderId(db, attempt.order_id);
   if (!orderDue) return;
 
   await db.transaction(async (tx) => {

@@ -1,0 +1,1 @@
+ALTER TYPE "public"."refund_reason" ADD VALUE 'refunded_unconfirmed' BEFORE 'external';
