@@ -44,6 +44,23 @@ it("rejects a refused write with the service's reason", async () => {
   await expect(write).rejects.toHaveProperty('name', 'InvalidAccessKeyId');
 });
 
+it('rejects a deletion that the service refuses', async () => {
+  const responsesByMethod: Record<string, [status: number, body: string]> = {
+    GET: [
+      200,
+      '<ListBucketResult><Contents><Key>photos/1/card.webp</Key></Contents></ListBucketResult>',
+    ],
+    POST: [200, '<DeleteResult><Error><Code>AccessDenied</Code></Error></DeleteResult>'],
+    DELETE: [403, '<Error><Code>AccessDenied</Code></Error>'],
+  };
+  const storage = await createS3Storage(({ method = '' }, response) => {
+    const [status, body] = responsesByMethod[method];
+    response.writeHead(status).end(body);
+  });
+
+  await expect(storage.deleteDirectory('photos/1')).rejects.toHaveProperty('name', 'AccessDenied');
+});
+
 it('times out when the service does not respond', async () => {
   const storage = await createS3Storage(() => undefined, 50);
 

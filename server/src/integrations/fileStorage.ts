@@ -63,6 +63,14 @@ async function writeAndRename(
   }
 }
 
+/** On S3, flydrive's `deleteAll` resolves even if the service refuses to delete the objects. */
+async function deleteEachObject(disk: Disk, prefix: string): Promise<void> {
+  const { objects } = await disk.listAll(prefix, { recursive: true });
+  for (const object of objects) {
+    if (object.isFile) await disk.delete(object.key);
+  }
+}
+
 /** flydrive's message names only the path. The reason, such as a wrong key, is in its `cause`. */
 function throwCause(error: Error): never {
   throw error.cause ?? error;
@@ -78,6 +86,8 @@ export async function createFileStorage(config: StorageConfig): Promise<FileStor
     config.driver === 'disk'
       ? writeAndRename(disk, config.directory, path, content)
       : disk.put(path, content);
+  const deleteFiles = (path: string): Promise<void> =>
+    config.driver === 'disk' ? disk.deleteAll(path) : deleteEachObject(disk, path);
 
   return {
     writeFile: (path, content) => putFile(path, content).catch(throwCause),
@@ -86,6 +96,6 @@ export async function createFileStorage(config: StorageConfig): Promise<FileStor
         .getBytes(path)
         .then((bytes) => Buffer.from(bytes), throwCause)
         .catch(ignoreMissingFile),
-    deleteDirectory: (path) => disk.deleteAll(path).catch(throwCause),
+    deleteDirectory: (path) => deleteFiles(path).catch(throwCause),
   };
 }
