@@ -7,14 +7,17 @@ import { resolveApiUrl } from './httpClient';
 export function monitorConnectivity(): () => void {
   NetInfo.configure({
     reachabilityUrl: resolveApiUrl('/health'),
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      onlineManager.setOnline(response.ok);
+      return response.ok;
+    },
     useNativeReachability: false,
   });
 
   const removeNetworkListener = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    // Null means that the check is in progress, so the previous state stands.
-    if (isConnected === false) onlineManager.setOnline(false);
-    else if (isInternetReachable !== null) onlineManager.setOnline(isInternetReachable);
+    // Despite `useNativeReachability`, Android also reports the system's own result, which is true
+    // while the API is down. So only `reachabilityTest` puts the app online.
+    if (isConnected === false || isInternetReachable === false) onlineManager.setOnline(false);
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) =>
     focusManager.setFocused(appState === 'active')
