@@ -24,6 +24,8 @@ export function AndroidDatePicker(props: DatePickerProps): ReactNode {
       value: toLocalDate(props.value),
       onValueChange: (_event, localDate) => props.onSelect(fromLocalDate(localDate)),
       onDismiss: props.onCancel,
+      // Otherwise the picker stays mounted with no dialog, and its field cannot open it again.
+      onError: () => props.onCancel(),
     })
   );
 

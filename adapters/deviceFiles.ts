@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { DeviceError } from '../services/errors';
 import type { FileAdapter } from '../types/files';
 
@@ -18,12 +19,23 @@ function isDismissal(error: unknown): boolean {
   return error instanceof Error && 'code' in error && DISMISSAL_CODES.includes(String(error.code));
 }
 
+/** Android numbers a second file of the same name by itself. iOS refuses to create one. */
+function getUnusedName(directory: Directory, fileName: string): string {
+  if (Platform.OS === 'android') return fileName;
+  const { name, ext } = Paths.parse(fileName);
+  let candidateName = fileName;
+  for (let copyNumber = 1; new File(directory, candidateName).exists; copyNumber += 1) {
+    candidateName = `${name} (${copyNumber})${ext}`;
+  }
+  return candidateName;
+}
+
 export const deviceFiles: FileAdapter = {
   // The app's own directories are hidden from the user, so the user picks the destination.
   async saveFile({ fileName, mimeType, content }) {
     try {
       const directory = await Directory.pickDirectoryAsync();
-      directory.createFile(fileName, mimeType).write(content);
+      directory.createFile(getUnusedName(directory, fileName), mimeType).write(content);
       return true;
     } catch (error) {
       if (isDismissal(error)) return false;

@@ -48,6 +48,15 @@ describe('on Android', () => {
     expect(props.onCancel).toHaveBeenCalledTimes(1);
   });
 
+  it('cancels when the dialog cannot open', () => {
+    const props = buildProps();
+    render(<AndroidDatePicker {...props} />);
+
+    openMock.mock.lastCall?.[0].onError?.(new Error('E_NO_ACTIVITY'));
+
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
+  });
+
   it('does not reopen the dialog on a later render', () => {
     render(<AndroidDatePicker {...buildProps()} />);
 
@@ -68,5 +77,14 @@ describe('on iOS', () => {
     await pressButton('Done');
 
     expect(props.onSelect.mock.calls).toEqual([['2027-02-15']]);
+  });
+
+  it('cancels when the sheet is closed', async () => {
+    const props = buildProps();
+    render(<IosDatePicker {...props} />, { wrapper: AppearanceProvider });
+
+    fireEvent(await screen.findByText('Done'), 'close');
+
+    expect(props.onCancel).toHaveBeenCalledTimes(1);
   });
 });

@@ -5,12 +5,13 @@ import { deviceFiles } from '../../adapters/deviceFiles';
 import type { DownloadedFile } from '../../types/files';
 
 const mockFile = { uri: 'file:///cache/agreement.pdf', create: jest.fn(), write: jest.fn() };
+const mockExistingNames = new Set<string>();
 const mockDirectory = { createFile: jest.fn(() => mockFile) };
 
 jest.mock('expo-file-system', () => ({
   Directory: { pickDirectoryAsync: jest.fn(async () => mockDirectory) },
-  File: jest.fn(() => mockFile),
-  Paths: { cache: 'file:///cache' },
+  File: jest.fn((_directory, name) => ({ ...mockFile, exists: mockExistingNames.has(name) })),
+  Paths: { cache: 'file:///cache', parse: jest.requireActual('node:path').parse },
 }));
 jest.mock('expo-print', () => ({
   printAsync: jest.fn(),
@@ -28,11 +29,21 @@ function createNativeError(code: string) {
   return Object.assign(new Error(code), { code });
 }
 
+beforeEach(() => mockExistingNames.clear());
+
 describe('saveFile', () => {
   it('writes the content to the chosen directory', async () => {
     expect(await deviceFiles.saveFile(FILE)).toBe(true);
     expect(mockDirectory.createFile).toHaveBeenCalledWith('agreement.pdf', 'application/pdf');
     expect(mockFile.write).toHaveBeenCalledWith(FILE.content);
+  });
+
+  it('numbers the file on iOS when its name is taken', async () => {
+    mockExistingNames.add('agreement.pdf').add('agreement (1).pdf');
+
+    await deviceFiles.saveFile(FILE);
+
+    expect(mockDirectory.createFile).toHaveBeenLastCalledWith('agreement (2).pdf', FILE.mimeType);
   });
 
   it.each(['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'])(

@@ -89,3 +89,20 @@ it.each([
 
   expect(listener.mock.calls).toEqual(expectedCalls);
 });
+
+it('reports a tap while the app is running', () => {
+  const listener = jest.fn();
+  pushService.onOpen(listener);
+  const [emitResponse] = library.addNotificationResponseReceivedListener.mock.calls[0];
+
+  emitResponse({ notification: buildNativeNotification(MESSAGE) });
+
+  expect(listener.mock.calls).toEqual([[MESSAGE]]);
+});
+
+it('removes the displayed messages and the token when it unregisters', async () => {
+  await pushService.unregister();
+
+  expect(library.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
+  expect(library.unregisterForNotificationsAsync).toHaveBeenCalledTimes(1);
+});

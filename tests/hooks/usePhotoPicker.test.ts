@@ -78,6 +78,14 @@ it('does nothing when the user cancels', async () => {
   expect(showToast).not.toHaveBeenCalled();
 });
 
+it('reports a picker that fails to open', async () => {
+  picker.launchCameraAsync.mockRejectedValue(new Error('No camera app'));
+
+  await pickFromSource('camera');
+
+  expect(showToast).toHaveBeenCalledWith('error', expect.stringContaining('from your camera'));
+});
+
 it('offers Settings when the camera permission is denied', async () => {
   picker.requestCameraPermissionsAsync.mockResolvedValueOnce({
     granted: false,
