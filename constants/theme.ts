@@ -126,4 +126,5 @@ export const RADII = { tag: 8, input: 12, card: 16, sheet: 24, hero: 32 };
 /** The horizontal margin of a screen. */
 export const GUTTER = 24;
 
-export const SHEET_DURATION_MS = 280;
+/** For sheets, banners, list items and the mode switch. */
+export const TRANSITION_DURATION_MS = 280;

@@ -5,7 +5,9 @@ import { useConnectivity } from './useConnectivity';
 
 /** Pull to refresh. The spinner shows only for a pull, never for a background refetch. */
 export function useRefreshControl(
-  onRefresh: (() => Promise<unknown>) | undefined
+  onRefresh: (() => Promise<unknown>) | undefined,
+  /** The height of whatever covers the top of the scroll view, such as the status bar. */
+  topOffset = 0
 ): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useAppearance();
   const { isOffline } = useConnectivity();
@@ -17,6 +19,7 @@ export function useRefreshControl(
       refreshing={isRefreshing && !isOffline}
       tintColor={colors.primary}
       colors={[colors.primary]}
+      progressViewOffset={topOffset}
       progressBackgroundColor={colors.surface}
       onRefresh={() => {
         setIsRefreshing(true);

@@ -57,13 +57,13 @@ import { VisitBookingScreen } from '../screens/visits/VisitBookingScreen';
 import { VisitDetailScreen } from '../screens/visits/VisitDetailScreen';
 import type { AppStackParamList } from '../types/navigation';
 import { TabNavigator } from './TabNavigator';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<AppStackParamList>();
 
 export function AppStackNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />

@@ -5,13 +5,13 @@ import { CollectionsScreen } from '../screens/search/CollectionsScreen';
 import { HomeScreen } from '../screens/search/HomeScreen';
 import { ResultsScreen } from '../screens/search/ResultsScreen';
 import type { HomeStackParamList } from '../types/navigation';
-import { STACK_OPTIONS } from './stackOptions';
+import { useStackOptions } from './useStackOptions';
 
 const Stack = createStackNavigator<HomeStackParamList>();
 
 export function HomeStackNavigator(): ReactNode {
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={useStackOptions()}>
       <Stack.Screen name="Home" component={HomeScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="Collections" component={CollectionsScreen} />

@@ -11,8 +11,7 @@ export function LegalLinks({ separator = '·' }: LegalLinksProps): ReactNode {
   const navigation = useAppNavigation();
 
   return (
-    // A link's `hitSlop` ends at its parent's bounds, which the padding extends without moving the text.
-    <View className="-my-3 flex-row flex-wrap items-center justify-center gap-x-1.5 py-3">
+    <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
       <TextLink label="Terms of use" onPress={() => navigation.navigate('TermsOfUse')} />
       <AppText variant="caption" color="textSecondary">
         {separator}

@@ -25,9 +25,8 @@ export function ConsoleHero({ cityId, onCityChange }: ConsoleHeroProps): ReactNo
             </AppText>
             <Touchable
               aria-label={`City: ${cityName}`}
-              hitSlop={12}
               onPress={() => setIsChoosingCity(true)}
-              className="flex-row items-center gap-1">
+              className="-my-3 min-w-11 flex-row items-center gap-1 py-3">
               <AppText variant="label" color="onBrand">
                 {cityName}
               </AppText>

@@ -62,7 +62,6 @@ export function SigningForm({ agreement }: SigningFormProps): ReactNode {
             label="Type your full name"
             autoCapitalize="words"
             autoCorrect={false}
-            enterKeyHint="done"
           />
           <Controller
             control={form.control}

@@ -4,6 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useConnectivity } from '../../hooks/useConnectivity';
+import { ScreenReaderLayer, ScreenReaderLayerProvider } from '../common';
 import { ConnectivityBanner } from './ConnectivityBanner';
 import { PaperThemeProvider } from './PaperThemeProvider';
 import { ToastHost } from './ToastHost';
@@ -16,12 +17,16 @@ export function AppFrame({ children }: PropsWithChildren): ReactNode {
   return (
     <PaperThemeProvider>
       <StatusBar style={isDark || isOffline ? 'light' : 'dark'} />
-      <Portal.Host>
-        <BottomSheetModalProvider>
-          {isOffline && <ConnectivityBanner />}
-          {children}
-        </BottomSheetModalProvider>
-      </Portal.Host>
+      <ScreenReaderLayerProvider>
+        <Portal.Host>
+          <BottomSheetModalProvider>
+            <ScreenReaderLayer isOpen className="flex-1">
+              {isOffline && <ConnectivityBanner />}
+              {children}
+            </ScreenReaderLayer>
+          </BottomSheetModalProvider>
+        </Portal.Host>
+      </ScreenReaderLayerProvider>
       <ToastHost />
     </PaperThemeProvider>
   );

@@ -2,11 +2,14 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCacheTime } from '../../hooks/useCacheTime';
 import { recheckConnectivity } from '../../services/connectivity';
 import { getToday } from '../../services/serverClock';
 import { formatDateTime, formatTime, toBusinessDate } from '../../utils/dates';
-import { AppText, Icon, TextLink } from '../common';
+import { AppText, FadeInView, Icon, TextLink } from '../common';
+
+const TITLE = 'You’re offline';
 
 /** In flight mode the check fails at once, and Retry would seem to do nothing. */
 const RETRY_FEEDBACK_MS = 1500;
@@ -47,21 +50,24 @@ function RetryLink(): ReactNode {
 export function ConnectivityBanner(): ReactNode {
   const insets = useSafeAreaInsets();
   const cacheTime = useCacheTime();
+  useAnnouncement(TITLE);
 
   return (
-    <View role="alert" style={{ paddingTop: insets.top }} className="bg-inverse">
-      <View className="flex-row items-center gap-3 px-gutter py-2.5">
-        <Icon name="cloud-offline-outline" size={24} color="onInverse" />
-        <View className="flex-1">
-          <AppText variant="label" weight="extrabold" color="onInverse">
-            You’re offline
-          </AppText>
-          <AppText variant="caption" color="onInverse">
-            {describeCacheTime(cacheTime)}
-          </AppText>
+    <FadeInView>
+      <View role="alert" style={{ paddingTop: insets.top }} className="bg-inverse">
+        <View className="flex-row items-center gap-3 px-gutter py-2.5">
+          <Icon name="cloud-offline-outline" size={24} color="onInverse" />
+          <View className="flex-1">
+            <AppText variant="label" weight="extrabold" color="onInverse">
+              {TITLE}
+            </AppText>
+            <AppText variant="caption" color="onInverse">
+              {describeCacheTime(cacheTime)}
+            </AppText>
+          </View>
+          <RetryLink />
         </View>
-        <RetryLink />
       </View>
-    </View>
+    </FadeInView>
   );
 }

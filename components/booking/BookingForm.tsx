@@ -56,8 +56,9 @@ export function BookingForm({ preview, flow }: BookingFormProps): ReactNode {
   return (
     <>
       {preview.propertyVersion !== initialVersion && (
-        <View role="alert" className="px-gutter pb-2">
+        <View className="px-gutter pb-2">
           <Notice
+            isAlert
             tone="warning"
             message="The owner has just changed this listing. Check the new terms before you pay."
           />

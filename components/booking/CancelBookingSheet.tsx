@@ -73,7 +73,6 @@ export function CancelBookingSheet({
         name="reason"
         label={booking.role === 'admin' ? 'Reason' : 'Reason (optional)'}
         hint={REASON_HINTS[booking.role]}
-        enterKeyHint="done"
       />
       {isOffline && <Notice tone="warning" message="Reconnect to cancel." />}
     </Sheet>

@@ -25,13 +25,8 @@ const VARIANTS = {
 const DISABLED_VARIANT = { className: 'bg-muted-container', color: 'muted' } as const;
 
 const SIZES = {
-  regular: { className: 'min-h-[52px] px-4', textVariant: 'subheading', iconSize: 19, hitSlop: 0 },
-  small: {
-    className: 'min-h-10 min-w-[60px] px-4',
-    textVariant: 'label',
-    iconSize: 17,
-    hitSlop: 2,
-  },
+  regular: { className: 'min-h-[52px] px-4', textVariant: 'subheading', iconSize: 19 },
+  small: { className: 'min-h-11 min-w-[60px] px-4', textVariant: 'label', iconSize: 17 },
 } as const;
 
 export interface ButtonProps extends LabelledAction {
@@ -66,14 +61,13 @@ export function Button({
   const isDisabled = disabled || (requiresConnection && isOffline);
   const hasGradient = variant === 'primary' && !isDisabled;
   const { className: variantClassName, color } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
-  const { className: sizeClassName, textVariant, iconSize, hitSlop } = SIZES[size];
+  const { className: sizeClassName, textVariant, iconSize } = SIZES[size];
 
   return (
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
-      hitSlop={hitSlop}
       onPress={() => onPress()}
       style={{ boxShadow: hasGradient ? shadows.action : undefined }}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${sizeClassName} ${variantClassName} ${className}`}>

@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,13 +16,17 @@ interface CheckboxProps {
 export function Checkbox({ label, isChecked, onChange, error }: CheckboxProps): ReactNode {
   const borderClassName = error ? 'border-danger' : 'border-border-strong';
   const boxClassName = isChecked ? 'bg-primary' : `border-[1.5px] bg-surface ${borderClassName}`;
+  useAnnouncement(error);
 
   return (
     <View>
       <Touchable
         role="checkbox"
         aria-checked={isChecked}
-        onPress={() => onChange(!isChecked)}
+        onPress={() => {
+          playSelectionHaptic();
+          onChange(!isChecked);
+        }}
         className="min-h-11 flex-row items-center gap-3">
         <View className={`h-6 w-6 items-center justify-center rounded-tag ${boxClassName}`}>
           {isChecked && <Icon name="checkmark" size={18} color="onAction" />}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { LabelledAction } from '../../types/display';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
@@ -33,17 +34,20 @@ export function Chip({
       role={role}
       aria-label={isRemovable ? `Remove ${label}` : label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      hitSlop={3}
       onPress={() => {
         playSelectionHaptic();
         onPress();
       }}
-      className={`min-h-[38px] min-w-11 max-w-full flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${stateClassName} ${className}`}>
-      {icon && <Icon name={icon} size={16} color={color} />}
-      <AppText variant="label" color={color} className="shrink">
-        {label}
-      </AppText>
-      {isRemovable && <Icon name="close" size={15} color={color} />}
+      // The padding makes a 44-point target, and the margin keeps it out of the layout.
+      className={`-my-[3px] min-w-11 max-w-full py-[3px] ${className}`}>
+      <View
+        className={`min-h-[38px] flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${stateClassName}`}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <AppText variant="label" color={color} className="shrink">
+          {label}
+        </AppText>
+        {isRemovable && <Icon name="close" size={15} color={color} />}
+      </View>
     </Touchable>
   );
 }

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { GUTTER, RADII } from '../../constants/theme';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 import { Notice } from './Notice';
+import { ScreenReaderLayer } from './ScreenReaderLayer';
 
 const CONTAINER_STYLE = { margin: GUTTER, borderRadius: RADII.sheet, maxHeight: '90%' } as const;
 
@@ -33,11 +35,17 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const { isOffline } = useConnectivity();
+  const isVisible = useIsFocused() && isOpen;
+
+  useEffect(() => {
+    if (isVisible) Keyboard.dismiss();
+  }, [isVisible]);
 
   return (
     <Portal>
-      <Modal visible={isOpen} onDismiss={onCancel} contentContainerStyle={CONTAINER_STYLE}>
-        <View
+      <Modal visible={isVisible} onDismiss={onCancel} contentContainerStyle={CONTAINER_STYLE}>
+        <ScreenReaderLayer
+          isOpen={isVisible}
           role="alertdialog"
           aria-label={title}
           className="shrink gap-5 rounded-sheet bg-surface p-6">
@@ -55,7 +63,7 @@ export function ConfirmDialog({
             <Button {...confirmButton} />
             <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
           </View>
-        </View>
+        </ScreenReaderLayer>
       </Modal>
     </Portal>
   );

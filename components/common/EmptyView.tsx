@@ -26,9 +26,14 @@ export function EmptyView({ illustration, title, message, action }: EmptyViewPro
   const height = Math.min(MAX_ILLUSTRATION_HEIGHT, useWindowDimensions().height / 4);
 
   return (
-    <View className="grow items-center justify-center gap-2 px-gutter py-6">
+    <View className="shrink grow items-center justify-center gap-2 px-gutter py-6">
       {illustration && (
-        <Image source={ILLUSTRATIONS[illustration]} style={{ height, aspectRatio: 5 / 4 }} />
+        <Image
+          source={ILLUSTRATIONS[illustration]}
+          contentFit="contain"
+          // In a parent that does not scroll, the illustration gives way to large text.
+          style={{ height, aspectRatio: 5 / 4, flexShrink: 1 }}
+        />
       )}
       <AppText role="heading" variant="title" className="text-center">
         {title}

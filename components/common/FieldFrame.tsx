@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 export interface FieldFrameProps {
@@ -19,6 +20,7 @@ export function FieldFrame({
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
   const message = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
 
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -29,7 +31,6 @@ export function FieldFrame({
       {message !== undefined && (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'danger' : 'textSecondary'}>
           {message}

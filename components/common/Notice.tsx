@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { IconName, LabelledAction } from '../../types/display';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -13,6 +14,8 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   action?: LabelledAction;
+  /** Announces `message` to screen readers, for a notice that appears while the screen is open. */
+  isAlert?: boolean;
 }
 
 export function Notice({
@@ -20,12 +23,15 @@ export function Notice({
   tone,
   icon = 'information-circle-outline',
   action,
+  isAlert = false,
 }: NoticeProps): ReactNode {
   const { colors } = useAppearance();
   const color = tone ?? 'textSecondary';
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View
+      role={isAlert ? 'alert' : undefined}
       style={{ backgroundColor: tone && colors[`${tone}Container`] }}
       className={`flex-row items-center gap-3 ${tone ? 'rounded-input px-3 py-2.5' : ''}`}>
       <View className="flex-1 flex-row gap-2">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Option } from '../../types/display';
+import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Sheet, type SheetProps } from './Sheet';
@@ -31,6 +32,7 @@ export function OptionSheet<Value>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => {
+                playSelectionHaptic();
                 onChange(option.value);
                 sheetProps.onClose();
               }}

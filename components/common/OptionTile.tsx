@@ -3,7 +3,7 @@ import { RADII } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
-import { GradientFill } from './GradientFill';
+import { SelectionFill } from './SelectionFill';
 import { Touchable } from './Touchable';
 
 interface OptionTileProps {
@@ -39,7 +39,7 @@ export function OptionTile({
       }}
       style={{ boxShadow: isSelected ? shadows.action : undefined }}
       className={`min-h-11 items-center justify-center rounded-card px-2 ${isSelected ? '' : idleClassName} ${className}`}>
-      {isSelected && <GradientFill gradient="action" borderRadius={RADII.card} />}
+      {isSelected && <SelectionFill borderRadius={RADII.card} />}
       {children ?? (
         <AppText variant="label" color={isSelected ? 'onAction' : 'textPrimary'}>
           {label}

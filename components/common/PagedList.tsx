@@ -7,7 +7,13 @@ import type { PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { Button } from './Button';
+import { FadeInView } from './FadeInView';
 import { QueryView } from './QueryView';
+
+const ITEM_OFFSET_Y = 8;
+const STAGGER_MS = 40;
+/** About one screen of items. Later ones mount out of view. */
+const STAGGERED_ITEM_COUNT = 8;
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
@@ -36,7 +42,7 @@ function NextPageFooter({ query }: { query: PagedQuery<unknown> }): ReactNode {
   return (
     <View className="items-center pt-5">
       {query.isFetchingNextPage ? (
-        <ActivityIndicator aria-label="Loading more" color={colors.primary} className="h-10" />
+        <ActivityIndicator aria-label="Loading more" color={colors.primary} className="h-11" />
       ) : (
         <Button
           requiresConnection
@@ -82,7 +88,13 @@ export function PagedList<Item extends { id: string }>({
           <FlashList
             data={items}
             keyExtractor={(item) => item.id}
-            renderItem={({ item, index }) => renderItem(item, index)}
+            renderItem={({ item, index }) => (
+              <FadeInView
+                offsetY={ITEM_OFFSET_Y}
+                delayMs={index < STAGGERED_ITEM_COUNT ? index * STAGGER_MS : 0}>
+                {renderItem(item, index)}
+              </FadeInView>
+            )}
             ItemSeparatorComponent={ItemSeparator}
             ListHeaderComponent={header}
             ListFooterComponent={

@@ -33,6 +33,7 @@ export function PickerField({
     <FieldFrame {...frameProps}>
       <Touchable
         aria-label={`${frameProps.label}: ${text ?? placeholder}`}
+        accessibilityHint={frameProps.error ?? note}
         onPress={() => {
           Keyboard.dismiss();
           onPress();

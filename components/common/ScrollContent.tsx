@@ -18,7 +18,7 @@ interface ScrollContentProps {
 /** The scrolling body of a screen, with the gutter and the gap between sections. */
 export function ScrollContent({ hero, onRefresh, children }: ScrollContentProps): ReactNode {
   const insets = useScreenInsets();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, hero ? insets.top : 0);
   const [isScrolled, setIsScrolled] = useState(false);
 
   return (

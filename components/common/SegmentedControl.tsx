@@ -4,8 +4,9 @@ import type { Option } from '../../types/display';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { CountBadge } from './CountBadge';
-import { GradientFill } from './GradientFill';
 import { Icon } from './Icon';
+import { SelectionFill } from './SelectionFill';
+import { TabList } from './TabList';
 import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -24,9 +25,7 @@ export function SegmentedControl<Value>({
   const selectedColor = variant === 'gradient' ? 'onAction' : 'primary';
 
   return (
-    <View
-      role="tablist"
-      className="flex-row rounded-full border border-border bg-surface-muted p-1">
+    <TabList className="flex-row rounded-full border border-border bg-surface-muted px-1">
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? selectedColor : 'textSecondary';
@@ -35,23 +34,23 @@ export function SegmentedControl<Value>({
             key={option.label}
             role="tab"
             aria-selected={isSelected}
-            hitSlop={{ top: 4, bottom: 4 }}
             onPress={() => {
               playSelectionHaptic();
               onChange(option.value);
             }}
-            className={`min-h-9 flex-1 flex-row items-center justify-center gap-1.5 rounded-full ${isSelected ? 'bg-surface' : ''}`}>
-            {isSelected && variant === 'gradient' && (
-              <GradientFill gradient="action" borderRadius={999} />
-            )}
-            {option.icon && <Icon name={option.icon} size={17} color={color} />}
-            <AppText variant="label" color={color} numberOfLines={1}>
-              {option.label}
-            </AppText>
-            <CountBadge count={option.count ?? 0} />
+            className="flex-1 py-1">
+            <View
+              className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-1 ${isSelected ? 'bg-surface' : ''}`}>
+              {isSelected && variant === 'gradient' && <SelectionFill borderRadius={999} />}
+              {option.icon && <Icon name={option.icon} size={17} color={color} />}
+              <AppText variant="label" color={color} numberOfLines={1} className="shrink">
+                {option.label}
+              </AppText>
+              <CountBadge count={option.count ?? 0} />
+            </View>
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }

@@ -4,16 +4,20 @@ import {
   BottomSheetView,
   useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADII, SHEET_DURATION_MS } from '../../constants/theme';
-import { useAppearance } from '../../contexts/AppearanceContext';
+import { TRANSITION_DURATION_MS } from '../../constants/theme';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { ScreenReaderLayer } from './ScreenReaderLayer';
+import { SheetScrollView } from './SheetScrollView';
 
 /** The handle, and a strip of the backdrop above it. */
 const TOP_CLEARANCE = 28;
@@ -30,22 +34,41 @@ export interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.6} />;
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
 }
 
-function SheetBody({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>): ReactNode {
-  const insets = useSafeAreaInsets();
+// The library's own background and handle are screen reader stops that do nothing.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={style} className="pointer-events-none rounded-t-sheet bg-surface" />;
+}
+
+function Handle(): ReactNode {
+  return <View className="my-2 h-1 w-10 self-center rounded-full bg-border-strong opacity-50" />;
+}
+
+function SheetBody({ isOpen, title, onClose, footer, children }: SheetProps): ReactNode {
+  const topInset = useSafeAreaInsets().top;
+  const bottomInset = useScreenInsets().bottom;
   const { height } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
 
   return (
-    <View
+    <ScreenReaderLayer
+      isOpen={isOpen}
       role="dialog"
-      aria-modal
       aria-label={title}
+      onAccessibilityEscape={onClose}
       style={{
-        maxHeight: height - insets.top - TOP_CLEARANCE,
-        paddingBottom: Math.max(insets.bottom, keyboardHeight + MIN_BOTTOM_PADDING),
+        maxHeight: height - topInset - TOP_CLEARANCE,
+        paddingBottom: Math.max(bottomInset, keyboardHeight + MIN_BOTTOM_PADDING),
       }}>
       <View className="flex-row items-center gap-3 px-gutter pb-1">
         <AppText role="heading" variant="title" className="flex-1">
@@ -53,35 +76,31 @@ function SheetBody({ title, onClose, footer, children }: Omit<SheetProps, 'isOpe
         </AppText>
         <IconButton variant="muted" icon="close" label="Close" onPress={onClose} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        className="shrink grow-0"
-        contentContainerClassName="gap-4 px-gutter pb-4 pt-2">
-        {children}
-      </ScrollView>
+      <SheetScrollView>{children}</SheetScrollView>
       {footer && (
         <View className="flex-row gap-3 border-t border-border px-gutter pt-3">{footer}</View>
       )}
-    </View>
+    </ScreenReaderLayer>
   );
 }
 
 /** A modal bottom sheet that is as tall as its content. It renders outside its screen's contexts. */
 export function Sheet({ isOpen, ...bodyProps }: SheetProps): ReactNode {
-  const { colors } = useAppearance();
-  const animationConfigs = useBottomSheetTimingConfigs({ duration: SHEET_DURATION_MS });
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: TRANSITION_DURATION_MS });
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  // Sheets are above every screen, including one that a link or a push message opens.
+  const isVisible = useIsFocused() && isOpen;
 
-  useBackButton(isOpen, bodyProps.onClose);
+  useBackButton(isVisible, bodyProps.onClose);
 
   useEffect(() => {
-    if (isOpen === isPresentedRef.current) return;
-    isPresentedRef.current = isOpen;
+    if (isVisible === isPresentedRef.current) return;
+    isPresentedRef.current = isVisible;
     Keyboard.dismiss();
-    if (isOpen) modalRef.current?.present();
+    if (isVisible) modalRef.current?.present();
     else modalRef.current?.dismiss();
-  }, [isOpen]);
+  }, [isVisible]);
 
   function handleDismiss(): void {
     if (!isPresentedRef.current) return;
@@ -93,17 +112,18 @@ export function Sheet({ isOpen, ...bodyProps }: SheetProps): ReactNode {
     <BottomSheetModal
       ref={modalRef}
       accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
       stackBehavior="push"
       // Only the handle drags the sheet, so lists and sliders inside it keep their own gestures.
       enableContentPanningGesture={false}
       animationConfigs={animationConfigs}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: RADII.sheet }}
-      handleStyle={{ paddingVertical: 8 }}
-      handleIndicatorStyle={{ backgroundColor: colors.borderStrong, width: 40, opacity: 0.5 }}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       onDismiss={handleDismiss}>
       <BottomSheetView>
-        <SheetBody {...bodyProps} />
+        <SheetBody isOpen={isVisible} {...bodyProps} />
       </BottomSheetView>
     </BottomSheetModal>
   );

@@ -28,6 +28,9 @@ export function TextField({
       <TextInput
         mode="outlined"
         aria-label={label}
+        accessibilityHint={error ?? hint}
+        // On iOS this also adds a Done button to the number pads, which have no return key.
+        enterKeyHint={inputProps.multiline ? undefined : 'done'}
         error={error !== undefined}
         placeholderTextColor={colors.textSecondary}
         outlineStyle={{ borderRadius: RADII.input }}

@@ -10,7 +10,7 @@ interface TextLinkProps extends LabelledAction {
   accessibilityLabel?: string;
 }
 
-/** A text-only action, such as "See all". `hitSlop` extends it to a 44-point target. */
+/** A text-only action, such as "See all". Its 44-point target takes one line in the layout. */
 export function TextLink({
   label,
   icon,
@@ -21,9 +21,8 @@ export function TextLink({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      hitSlop={12}
       onPress={() => onPress()}
-      className="flex-row items-center gap-1">
+      className="-mx-2 -my-3 min-w-11 flex-row items-center gap-1 px-2 py-3">
       {icon && <Icon name={icon} size={16} color={color} />}
       <AppText variant="label" color={color}>
         {label}

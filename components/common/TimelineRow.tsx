@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { StatusBadge } from './StatusBadge';
 
 const STATE_LABELS = { done: 'Done', current: 'Current step', upcoming: 'Later' };
+const VIEWER_TURN_LABEL = 'Your turn';
 
 export type TimelineState = keyof typeof STATE_LABELS;
 
@@ -60,11 +61,12 @@ export function TimelineRow({
   const { state } = nodeProps;
   const isDone = state === 'done';
   const isCurrent = state === 'current';
+  const stateLabel = isCurrent && isViewerTurn ? VIEWER_TURN_LABEL : STATE_LABELS[state];
 
   return (
     <View
       accessible
-      aria-label={[title, amount, subtitle, STATE_LABELS[state]].filter(Boolean).join(', ')}
+      aria-label={[title, amount, subtitle, stateLabel].filter(Boolean).join(', ')}
       className="flex-row gap-2.5">
       <View className="items-center">
         <TimelineNode {...nodeProps} />
@@ -86,7 +88,7 @@ export function TimelineRow({
             {amount}
           </AppText>
         )}
-        {isCurrent && isViewerTurn && <StatusBadge label="Your turn" tone="info" />}
+        {isCurrent && isViewerTurn && <StatusBadge label={VIEWER_TURN_LABEL} tone="info" />}
       </View>
     </View>
   );

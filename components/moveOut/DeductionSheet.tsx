@@ -88,10 +88,10 @@ export function DeductionSheet({
           <AmountField
             ref={field.ref}
             label="Amount"
+            hint={`Up to ${formatRupees(maxPaise)}.`}
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}
-            enterKeyHint="done"
           />
         )}
       />

@@ -48,7 +48,7 @@ export function ProposalForm({ settlement }: ProposalFormProps): ReactNode {
         offlineMessage="Reconnect to send your proposal."
         footnote={
           hasErrorCode(proposal.error, 'validation_failed') && (
-            <Notice tone="danger" message={getErrorMessage(proposal.error)} />
+            <Notice isAlert tone="danger" message={getErrorMessage(proposal.error)} />
           )
         }>
         <Button

@@ -47,7 +47,6 @@ export function AcceptButton({ settlement }: SettlementButtonProps): ReactNode {
           keyboardType="email-address"
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="done"
         />
       )}
     </SettlementFormButton>

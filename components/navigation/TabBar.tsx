@@ -8,7 +8,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import type { IconName } from '../../types/display';
 import type { TabParamList } from '../../types/navigation';
 import { FIRST_TABS, getTabMode } from '../../utils/tabs';
-import { AppText, GradientFill, Icon, Touchable } from '../common';
+import { AppText, FadeInView, GradientFill, Icon, TabList, Touchable } from '../common';
 
 const ICON_SIZE = 24;
 
@@ -55,47 +55,50 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 
   return (
     <View
-      role="tablist"
       style={{ paddingBottom: Math.max(insets.bottom, 6) }}
-      className="flex-row border-t border-border bg-surface px-2">
-      {visibleRoutes.map((route) => {
-        const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
-        const isSelected = route.name === selectedName;
+      className="border-t border-border bg-surface">
+      <FadeInView key={visibleMode}>
+        <TabList className="flex-row">
+          {visibleRoutes.map((route) => {
+            const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
+            const isSelected = route.name === selectedName;
 
-        function selectTab(): void {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          if (!isSelected) navigation.navigate(route.name);
-        }
+            function selectTab(): void {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              if (!isSelected) navigation.navigate(route.name);
+            }
 
-        return (
-          <Touchable
-            key={route.key}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={selectTab}
-            className="min-h-12 flex-1 items-center gap-0.5 pt-2">
-            {isSelected && (
-              <View className="absolute -top-px h-[3px] w-8">
-                <GradientFill gradient="tabIcon" direction="horizontal" borderRadius={2} />
-              </View>
-            )}
-            <View className="h-6">
-              {isSelected ? (
-                <GradientIcon name={selectedIcon} />
-              ) : (
-                <Icon name={icon} size={ICON_SIZE} color="textSecondary" />
-              )}
-            </View>
-            <AppText
-              variant="micro"
-              color={isSelected ? 'primary' : 'textSecondary'}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}>
-              {label}
-            </AppText>
-          </Touchable>
-        );
-      })}
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={selectTab}
+                className="min-h-12 flex-1 items-center gap-0.5 pt-2">
+                {isSelected && (
+                  <View className="absolute -top-px h-[3px] w-8">
+                    <GradientFill gradient="tabIcon" direction="horizontal" borderRadius={2} />
+                  </View>
+                )}
+                <View className="h-6">
+                  {isSelected ? (
+                    <GradientIcon name={selectedIcon} />
+                  ) : (
+                    <Icon name={icon} size={ICON_SIZE} color="textSecondary" />
+                  )}
+                </View>
+                <AppText
+                  variant="micro"
+                  color={isSelected ? 'primary' : 'textSecondary'}
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={1.2}>
+                  {label}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </TabList>
+      </FadeInView>
     </View>
   );
 }

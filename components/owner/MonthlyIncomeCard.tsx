@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useMonthlyIncome } from '../../hooks/useOwner';
 import { formatRupees } from '../../utils/money';
 import { formatMonth, shiftMonth } from '../../utils/months';
@@ -17,6 +17,12 @@ function formatLoadedAmount(amountPaise: number | undefined): string {
 export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardProps): ReactNode {
   const income = useMonthlyIncome(month).data;
 
+  function changeMonth(monthOffset: number): void {
+    const newMonth = shiftMonth(month, monthOffset);
+    onMonthChange(newMonth);
+    AccessibilityInfo.announceForAccessibility(formatMonth(newMonth));
+  }
+
   return (
     <Card className="px-4 pb-3">
       <View className="-mx-3 flex-row items-center justify-between">
@@ -25,9 +31,9 @@ export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardPro
           color="primary"
           icon="chevron-back"
           label="Previous month"
-          onPress={() => onMonthChange(shiftMonth(month, -1))}
+          onPress={() => changeMonth(-1)}
         />
-        <AppText role="heading" aria-live="polite" variant="subheading">
+        <AppText role="heading" variant="subheading">
           {formatMonth(month)}
         </AppText>
         <IconButton
@@ -35,7 +41,7 @@ export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardPro
           color="primary"
           icon="chevron-forward"
           label="Next month"
-          onPress={() => onMonthChange(shiftMonth(month, 1))}
+          onPress={() => changeMonth(1)}
         />
       </View>
       <View className="gap-3">

@@ -29,7 +29,7 @@ export function RentChart({ months, selectedMonth, onSelect }: RentChartProps): 
           key={amountPaise}
           aria-hidden
           style={{ top: PLOT_HEIGHT - amountPaise * pointsPerPaisa }}
-          className="absolute left-0 right-0 -mt-2 h-4 flex-row items-center gap-2">
+          className="absolute -left-2 -right-2 -mt-2 h-4 flex-row items-center gap-2">
           <AppText
             variant="micro"
             color="textSecondary"
@@ -40,7 +40,8 @@ export function RentChart({ months, selectedMonth, onSelect }: RentChartProps): 
           <View className="h-px flex-1 bg-border" />
         </View>
       ))}
-      <View role="radiogroup" aria-label="Rent received by month" className="ml-11 flex-row">
+      {/* Reaches into the card's padding, so that six columns are 44 wide on a small phone. */}
+      <View role="radiogroup" aria-label="Rent received by month" className="-mr-4 ml-8 flex-row">
         {months.map(({ month, rentReceivedPaise }) => {
           const isSelected = month === selectedMonth;
           const height = Math.max(rentReceivedPaise * pointsPerPaisa, MIN_BAR_HEIGHT);
@@ -50,7 +51,6 @@ export function RentChart({ months, selectedMonth, onSelect }: RentChartProps): 
               role="radio"
               aria-checked={isSelected}
               aria-label={`${formatMonth(month)}: ${formatRupees(rentReceivedPaise)}`}
-              hitSlop={3}
               onPress={() => onSelect(month)}
               className="flex-1 items-center gap-1.5">
               <View

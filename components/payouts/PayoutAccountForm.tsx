@@ -103,7 +103,6 @@ export function PayoutAccountForm({
           name="pan"
           label="PAN"
           hint="Printed on a tenant’s HRA receipts when the year’s rent is above ₹1,00,000."
-          enterKeyHint="done"
           {...CODE_INPUT_PROPS}
         />
       </ScrollContent>

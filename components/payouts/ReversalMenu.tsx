@@ -70,7 +70,6 @@ function ReversalRow({ payout, status }: ReversalRowProps): ReactNode {
           name="reason"
           label="Reason"
           hint="The owner will see this."
-          enterKeyHint="done"
         />
         {isOffline && <Notice tone="warning" message="Reconnect to change this payout." />}
       </Sheet>

@@ -16,7 +16,6 @@ export function UtrField<Values extends FieldValues>(props: UtrFieldProps<Values
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}
-      enterKeyHint="done"
     />
   );
 }

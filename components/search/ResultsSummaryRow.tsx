@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { SORT_OPTIONS } from '../../constants/search';
 import { useAppearance } from '../../contexts/AppearanceContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SearchPage, SearchSort } from '../../types/api';
 import { formatHomeCount } from '../../utils/searchFilters';
 import { AppText, OptionSheet, Skeleton, TextLink } from '../common';
@@ -23,12 +24,13 @@ export function ResultsSummaryRow({
   const { colors } = useAppearance();
   const [isSortOpen, setIsSortOpen] = useState(false);
   const sortLabel = SORT_OPTIONS.find(({ value }) => value === sort)?.label ?? 'Sort';
+  useAnnouncement(firstPage && formatHomeCount(firstPage));
 
   return (
     <View className="min-h-11 flex-row items-center gap-3 px-gutter">
       <View className="flex-1 flex-row items-center gap-2">
         {firstPage ? (
-          <AppText role="heading" aria-live="polite" variant="heading" className="shrink">
+          <AppText role="heading" variant="heading" className="shrink">
             {formatHomeCount(firstPage)}
           </AppText>
         ) : (

@@ -50,7 +50,6 @@ export function MeetingPointRow({ visit }: MeetingPointRowProps): ReactNode {
           label="Landmark"
           placeholder="Metro station, gate B"
           hint="The tenant sees this. Choose a public place, not the home’s address."
-          enterKeyHint="done"
           onSubmitEditing={() => void submitForm()}
         />
         {isOffline && <Notice tone="warning" message="Reconnect to save the meeting point." />}

@@ -6,6 +6,8 @@ import type { WizardForm } from '../../hooks/useWizardForm';
 import { checkHouseRule } from '../../utils/listingValidation';
 import { AppText, Chip, Icon, Notice, Section, TextField } from '../common';
 
+const REMOVE_BUTTON_STYLE = { width: 44, height: 44, borderRadius: 22 };
+
 interface HouseRulesFieldProps {
   form: WizardForm;
 }
@@ -37,7 +39,7 @@ export function HouseRulesField({ form }: HouseRulesFieldProps): ReactNode {
         variant="caption"
         color="textSecondary">{`Up to ${maxHouseRuleCount}. They become part of the rental agreement.`}</AppText>
       {serverError !== undefined && (
-        <Notice tone="danger" icon="alert-circle" message={serverError} />
+        <Notice isAlert tone="danger" icon="alert-circle" message={serverError} />
       )}
       {houseRules.map((rule, index) => (
         <TextField
@@ -53,6 +55,7 @@ export function HouseRulesField({ form }: HouseRulesFieldProps): ReactNode {
               icon={() => <Icon name="close" color="textSecondary" />}
               accessibilityLabel={`Remove rule ${index + 1}`}
               forceTextInputFocus={false}
+              style={REMOVE_BUTTON_STYLE}
               onPress={() => removeRule(index)}
             />
           }

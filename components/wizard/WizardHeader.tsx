@@ -38,9 +38,8 @@ export function WizardHeader({
           <Touchable
             aria-label={stepText}
             accessibilityHint="Shows all steps"
-            hitSlop={13}
             onPress={() => setIsSheetOpen(true)}
-            className="max-w-full flex-row items-center gap-0.5">
+            className="-my-[13px] max-w-full flex-row items-center gap-0.5 py-[13px]">
             <AppText
               variant="caption"
               weight="bold"

@@ -12,6 +12,7 @@ import { useConnectivity } from '../../hooks/useConnectivity';
 import { useCachedListingSummary, useListing } from '../../hooks/useListing';
 import { useOpenResults } from '../../hooks/useOpenResults';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { isAccessLost } from '../../services/errors';
 import type { AppScreenProps } from '../../types/navigation';
 
@@ -60,7 +61,7 @@ export function ListingDetailScreen({ route }: AppScreenProps<'ListingDetail'>):
   const { propertyId } = route.params;
   const query = useListing(propertyId);
   const summary = useCachedListingSummary(propertyId);
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch, useScreenInsets().top);
   const { isOffline } = useConnectivity();
   const heightRatio = isOffline ? OFFLINE_GALLERY_HEIGHT_RATIO : GALLERY_HEIGHT_RATIO;
   const galleryHeight = Math.round(useWindowDimensions().height * heightRatio);
@@ -104,7 +105,7 @@ export function ListingDetailScreen({ route }: AppScreenProps<'ListingDetail'>):
         />
         <View className="grow gap-5 rounded-t-sheet bg-surface px-gutter pb-6 pt-5">
           <ListingOverview listing={listing} />
-          <QueryView query={query} skeleton={<SectionsSkeleton />}>
+          <QueryView isSection query={query} skeleton={<SectionsSkeleton />}>
             {(loadedListing) => <ListingSections listing={loadedListing} />}
           </QueryView>
         </View>

@@ -50,8 +50,9 @@ export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
   return (
     <>
       {version !== openedVersion && (
-        <View role="alert" className="px-gutter pb-2">
+        <View className="px-gutter pb-2">
           <Notice
+            isAlert
             tone="warning"
             icon="alert-circle"
             message="The owner edited this listing after you opened it. Check it again before you decide."

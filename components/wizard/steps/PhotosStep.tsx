@@ -52,7 +52,7 @@ export function PhotosStep({ form }: PhotosStepProps): ReactNode {
         }
         counter={`${photoCount} of ${maxPhotoCount}`}
       />
-      {error !== undefined && <Notice tone="danger" icon="alert-circle" message={error} />}
+      {error !== undefined && <Notice isAlert tone="danger" icon="alert-circle" message={error} />}
       <PhotoGrid
         form={form}
         onSelect={openActions}

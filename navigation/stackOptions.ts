@@ -1,4 +1,0 @@
-import type { StackNavigationOptions } from '@react-navigation/stack';
-
-/** Each screen draws its own header, fills the window and scrolls inside itself. */
-export const STACK_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
