@@ -1,6 +1,7 @@
 import { ACCOUNTS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { failRequests, goOffline, stallRequests } from '../support/network';
+import { goOffline } from '../support/network';
+import { captureQueryStates } from '../support/screenStates';
 import { captureScreen } from '../support/screenshots';
 
 test('profile', async ({ page, signInAs }) => {
@@ -59,20 +60,20 @@ test('notifications', async ({ page, api, signInAs }) => {
   await captureScreen(page, 'notifications/settings-denied-offline');
 });
 
-test('notification list states', async ({ page, api, signInAs }) => {
+test('notification query states', async ({ page, api, signInAs }) => {
   await signInAs(ACCOUNTS.newTenant);
-  await stallRequests(page, api, '/notifications');
+  await captureQueryStates(page, api, {
+    name: 'notifications/list',
+    screenPath: '/notifications',
+    apiPathPrefix: '/notifications',
+  });
+  await captureQueryStates(page, api, {
+    name: 'notifications/settings',
+    screenPath: '/profile/notifications',
+    apiPathPrefix: '/me/notification-settings',
+  });
+
   await page.goto('/notifications');
-  await expect(page.getByRole('heading', { name: 'Notifications' })).toBeVisible();
-  await captureScreen(page, 'notifications/list-loading');
-
-  await failRequests(page, api, '/notifications');
-  await page.reload();
-  await expect(page.getByRole('heading', { name: 'That did not load' })).toBeVisible();
-  await captureScreen(page, 'notifications/list-error');
-
-  await page.unrouteAll();
-  await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('You’re all caught up')).toBeVisible();
   await captureScreen(page, 'notifications/list-empty');
 });

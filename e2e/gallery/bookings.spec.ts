@@ -2,8 +2,9 @@ import { ACCOUNTS } from '../support/accounts';
 import { findSeededBooking } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
 import { findSunlitFlat } from '../support/listings';
-import { failRequests, goOffline, stallRequests } from '../support/network';
+import { goOffline } from '../support/network';
 import { completeCheckout } from '../support/payments';
+import { captureQueryStates } from '../support/screenStates';
 import { captureScreen } from '../support/screenshots';
 
 test('new booking', async ({ page, api, signInAs }) => {
@@ -89,15 +90,16 @@ test('booking list', async ({ page, signInAs }) => {
   await captureScreen(page, 'bookings/owner-to-sign');
 });
 
-test('loading and error', async ({ page, api, signInAs }) => {
+test('booking query states', async ({ page, api, signInAs }) => {
   const booking = await findSeededBooking(await signInAs(ACCOUNTS.activeTenant), 'active');
-  await stallRequests(page, api, '/bookings');
-  await page.goto(`/bookings/${booking.id}`);
-  await expect(page.getByRole('heading', { name: 'Booking', exact: true })).toBeVisible();
-  await captureScreen(page, 'bookings/detail-loading');
-
-  await failRequests(page, api, '/bookings');
-  await page.reload();
-  await expect(page.getByText('That did not load')).toBeVisible();
-  await captureScreen(page, 'bookings/detail-error');
+  await captureQueryStates(page, api, {
+    name: 'bookings/detail',
+    screenPath: `/bookings/${booking.id}`,
+    apiPathPrefix: '/bookings',
+  });
+  await captureQueryStates(page, api, {
+    name: 'bookings/list',
+    screenPath: '/bookings',
+    apiPathPrefix: '/bookings',
+  });
 });
