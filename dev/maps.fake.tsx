@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useConnectivity } from '../hooks/useConnectivity';
 import type { MapAdapter, MapSurfaceProps } from '../types/map';
 import { METERS_PER_DEGREE } from '../utils/mapRegions';
+import { PlaceLabels } from './map/PlaceLabels';
 import { StreetTiles } from './map/StreetTiles';
 import {
   fitRegion,
@@ -102,7 +103,10 @@ function FakeMapSurface({
       <GestureDetector gesture={Gesture.Race(...gestures)}>
         <View collapsable={false} className="absolute inset-0">
           {size !== UNMEASURED_SIZE && (
-            <StreetTiles camera={camera} frame={frame} height={size.height} />
+            <>
+              <StreetTiles camera={camera} frame={frame} height={size.height} />
+              <PlaceLabels camera={camera} frame={frame} pins={pins} />
+            </>
           )}
           {circle && (
             <View
