@@ -8,7 +8,7 @@ import type { City } from '../../types/api';
 import { isWithinCity } from '../../utils/cities';
 import { getDistanceKm } from '../../utils/geo';
 import { Button, EmptyView, QueryView, Section, TextLink } from '../common';
-import { CompactListingCard, CompactListingCardSkeleton } from '../listings/CompactListingCard';
+import { CompactListingCard, CompactListingListSkeleton } from '../listings/CompactListingCard';
 import { SaveButton } from '../saved/SaveButton';
 
 interface SuggestedHomesSectionProps {
@@ -25,16 +25,6 @@ function NoHomesView({ city }: SuggestedHomesSectionProps): ReactNode {
       message="New homes appear here as soon as we verify them."
       action={{ label: 'Choose another city', onPress: () => navigation.navigate('CityPicker') }}
     />
-  );
-}
-
-function CardsSkeleton(): ReactNode {
-  return (
-    <View className="gap-3">
-      <CompactListingCardSkeleton />
-      <CompactListingCardSkeleton />
-      <CompactListingCardSkeleton />
-    </View>
   );
 }
 
@@ -55,7 +45,7 @@ export function SuggestedHomesSection({ city }: SuggestedHomesSectionProps): Rea
       trailing={
         <TextLink label="See all" accessibilityLabel="See all homes" onPress={openResults} />
       }>
-      <QueryView isSection query={query} skeleton={<CardsSkeleton />}>
+      <QueryView isSection query={query} skeleton={<CompactListingListSkeleton />}>
         {(listings) => (
           <View className="gap-3">
             {listings.map((listing) => (

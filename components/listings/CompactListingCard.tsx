@@ -52,3 +52,13 @@ export function CompactListingCardSkeleton(): ReactNode {
     </Card>
   );
 }
+
+export function CompactListingListSkeleton({ className = '' }: { className?: string }): ReactNode {
+  return (
+    <View className={`gap-3 ${className}`}>
+      <CompactListingCardSkeleton />
+      <CompactListingCardSkeleton />
+      <CompactListingCardSkeleton />
+    </View>
+  );
+}

@@ -91,7 +91,7 @@ export const ListingCard = memo(function ListingCard({
   );
 });
 
-export function ListingCardSkeleton(): ReactNode {
+function ListingCardSkeleton(): ReactNode {
   return (
     <Card size="large" className="p-0">
       <Skeleton className="h-52 rounded-t-sheet" />
@@ -111,5 +111,14 @@ export function ListingCardSkeleton(): ReactNode {
         </View>
       </View>
     </Card>
+  );
+}
+
+export function ListingListSkeleton(): ReactNode {
+  return (
+    <View className="gap-3 px-gutter pt-1">
+      <ListingCardSkeleton />
+      <ListingCardSkeleton />
+    </View>
   );
 }

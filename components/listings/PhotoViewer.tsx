@@ -33,6 +33,7 @@ export function PhotoViewer({ photos, initialIndex, onClose }: PhotoViewerProps)
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
+      aria-label="Photos"
       animationType="fade"
       onRequestClose={() => onClose(index)}>
       <StatusBar style="light" />

@@ -43,7 +43,11 @@ export function AppMap({
       <View aria-hidden={isUnavailable} className="absolute inset-0">
         {isConfigured && <maps.MapSurface {...surfaceProps} onLoad={() => setIsLoaded(true)} />}
       </View>
-      {isUnavailable ? <MapPlaceholder text={placeholderText} /> : children}
+      {isUnavailable ? (
+        <MapPlaceholder text={placeholderText} padding={surfaceProps.padding} />
+      ) : (
+        children
+      )}
     </View>
   );
 }

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { MapSurfaceProps } from '../../types/map';
 import { AppText, IconTile } from '../common';
 
-interface MapPlaceholderProps {
+interface MapPlaceholderProps extends Pick<MapSurfaceProps, 'padding'> {
   /** The address or the locality, whichever the viewer may see. */
   text: string;
 }
 
-export function MapPlaceholder({ text }: MapPlaceholderProps): ReactNode {
+export function MapPlaceholder({ text, padding }: MapPlaceholderProps): ReactNode {
   return (
-    <View className="absolute inset-0 items-center justify-center gap-1 bg-surface-muted px-gutter">
+    <View
+      style={{ paddingTop: padding?.top, paddingBottom: padding?.bottom }}
+      className="absolute inset-0 items-center justify-center gap-1 bg-surface-muted px-gutter">
       <IconTile icon="location-outline" />
       <AppText weight="extrabold" numberOfLines={3} className="mt-1 text-center">
         {text}

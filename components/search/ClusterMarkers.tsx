@@ -18,10 +18,11 @@ interface RentMarkerProps extends CountMarkerProps {
 }
 
 function RentMarker({ rentPaise, homeCount, isSelected }: RentMarkerProps): ReactNode {
-  const { shadows } = useAppearance();
+  const { shadows, isDark } = useAppearance();
+  const borderClassName = isDark ? 'border-border-strong' : 'border-border';
   const stateClassName = isSelected
     ? 'h-10 border-2 border-surface px-3'
-    : 'h-8 border border-border px-2.5';
+    : `h-8 border px-2.5 ${borderClassName}`;
 
   return (
     // A native marker is clipped to its box, so the padding holds the badge and the shadow.

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import type { Option } from '../../types/display';
 import { AppText, Chip } from '../common';
 
+/** A longer group can end with one chip on a line, which would stretch to the full width. */
+const MAX_STRETCHED_CHIP_COUNT = 6;
+
 interface FilterGroupProps<Value> {
   title: string;
   options: Option<Value>[];
@@ -22,6 +25,8 @@ export function FilterGroup<Value>({
   isDense = false,
   trailing,
 }: FilterGroupProps<Value>): ReactNode {
+  const isStretched = !isDense && options.length <= MAX_STRETCHED_CHIP_COUNT;
+
   return (
     <View role="group" aria-label={title} className="gap-2">
       <View className="flex-row items-center justify-between">
@@ -38,7 +43,7 @@ export function FilterGroup<Value>({
             {...option}
             isSelected={selectedValues.includes(value)}
             onPress={() => onToggle(value)}
-            className={isDense ? '' : 'grow'}
+            className={isStretched ? 'grow' : ''}
           />
         ))}
       </View>

@@ -24,10 +24,11 @@ export function RentHistogram({
       {homeCounts.map((homeCount, index) => (
         <View
           key={index}
+          testID="rent-bar"
           style={{
             height: MIN_BAR_HEIGHT + (homeCount / highestCount) * (MAX_BAR_HEIGHT - MIN_BAR_HEIGHT),
             backgroundColor:
-              index >= start && index < end
+              homeCount > 0 && index >= start && index < end
                 ? interpolateColor(index, [start, end], gradients.tabIcon)
                 : colors.border,
           }}

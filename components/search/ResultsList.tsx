@@ -8,14 +8,11 @@ import type { GeoPoint, SearchSort } from '../../types/api';
 import { getDistanceKm } from '../../utils/geo';
 import { listFilterChips } from '../../utils/searchFilters';
 import { EmptyView, Notice, PagedList } from '../common';
-import { ListingCard, ListingCardSkeleton } from '../listings/ListingCard';
+import { ListingCard, ListingListSkeleton } from '../listings/ListingCard';
 import { SaveButton } from '../saved/SaveButton';
 import { ResultsSummaryRow } from './ResultsSummaryRow';
 import { UncachedResultsView } from './UncachedResultsView';
-import { ViewToggle } from './ViewToggle';
-
-/** Lets the last card scroll clear of the Map button. */
-const TOGGLE_CLEARANCE = 44;
+import { VIEW_TOGGLE_HEIGHT, ViewToggle } from './ViewToggle';
 
 interface ResultsListProps {
   cityName: string;
@@ -28,15 +25,6 @@ interface ResultsListProps {
   onReset: () => void;
   onRestoreSearch: (query: ListingQuery) => void;
   onShowMap: () => void;
-}
-
-export function ResultsSkeleton(): ReactNode {
-  return (
-    <View className="gap-3 px-gutter pt-1">
-      <ListingCardSkeleton />
-      <ListingCardSkeleton />
-    </View>
-  );
 }
 
 function NoResultsView({
@@ -119,12 +107,12 @@ export function ResultsList({
       <PagedList
         key={listKey}
         query={results}
-        skeleton={<ResultsSkeleton />}
-        bottomClearance={TOGGLE_CLEARANCE}
+        skeleton={<ListingListSkeleton />}
+        bottomClearance={VIEW_TOGGLE_HEIGHT}
         header={isByDistance && !position ? <CityCenterNotice cityName={cityName} /> : undefined}
         emptyView={
           results.isPlaceholderData ? (
-            <ResultsSkeleton />
+            <ListingListSkeleton />
           ) : (
             <NoResultsView cityName={cityName} query={query} onReset={onReset} />
           )

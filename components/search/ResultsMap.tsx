@@ -22,11 +22,13 @@ import { IconButton } from '../common';
 import { AppMap } from '../map/AppMap';
 import { createClusterPin } from './ClusterMarkers';
 import { MapFooter, type MapMessageProps } from './MapFooter';
-import { ViewToggle } from './ViewToggle';
+import { VIEW_TOGGLE_HEIGHT, ViewToggle } from './ViewToggle';
 
 const NEARBY_SPAN_METERS = 4000;
 /** The height of the card strip at the default text size. */
-const FOOTER_HEIGHT = 128;
+const DEFAULT_FOOTER_HEIGHT = 128;
+/** A constant, because the measured height depends on the viewport that this padding changes. */
+const MAP_BOTTOM_PADDING = DEFAULT_FOOTER_HEIGHT + VIEW_TOGGLE_HEIGHT;
 
 interface ResultsMapProps {
   city: City;
@@ -54,6 +56,7 @@ export function ResultsMap({
   const [selectedPoint, setSelectedPoint] = useState<GeoPoint>();
   const [selectionCount, setSelectionCount] = useState(0);
   const [activeIndex, setActiveIndex] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
   const resultsRegion = useResultsRegion(mapRef, city, query, results);
   const clusters = useMapClusters(query, viewport);
   const strip = useMapHomes(query, viewport, selectedPoint);
@@ -93,7 +96,7 @@ export function ResultsMap({
     firstPage?.totalCount === 0
       ? {
           title: 'No homes match these filters',
-          subtitle: 'Remove a filter to see more.',
+          subtitle: 'Try fewer filters.',
           action: { label: 'Reset', onPress: onReset },
         }
       : {
@@ -107,7 +110,7 @@ export function ResultsMap({
       <AppMap
         ref={mapRef}
         initialRegion={resultsRegion}
-        padding={{ top: headerHeight, bottom: FOOTER_HEIGHT }}
+        padding={{ top: headerHeight, bottom: MAP_BOTTOM_PADDING }}
         pins={clusters.data?.map((cluster) => ({
           ...createClusterPin(cluster, cluster === activeCluster ? activeHome : undefined),
           onPress: () => openCluster(cluster),
@@ -124,7 +127,7 @@ export function ResultsMap({
           colors={[background, `${background}CC`, `${background}00`]}
           style={{ height: headerHeight, pointerEvents: 'none' }}
         />
-        <View style={{ bottom: FOOTER_HEIGHT }} className="absolute right-gutter">
+        <View style={{ bottom: footerHeight }} className="absolute right-gutter">
           <IconButton
             icon="locate-outline"
             label="Show homes near me"
@@ -139,14 +142,16 @@ export function ResultsMap({
         onPress={onShowList}
         className="self-center"
       />
-      <MapFooter
-        resetKey={JSON.stringify([query, selectedPoint ?? viewport, selectionCount])}
-        {...strip}
-        hasFailed={clusters.isLoadingError || strip.results.isLoadingError}
-        emptyMessage={emptyMessage}
-        onRetry={retryFailedQueries}
-        onActiveChange={setActiveIndex}
-      />
+      <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+        <MapFooter
+          resetKey={JSON.stringify([query, selectedPoint ?? viewport, selectionCount])}
+          {...strip}
+          hasFailed={clusters.isLoadingError || strip.results.isLoadingError}
+          emptyMessage={emptyMessage}
+          onRetry={retryFailedQueries}
+          onActiveChange={setActiveIndex}
+        />
+      </View>
     </View>
   );
 }

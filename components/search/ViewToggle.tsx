@@ -3,6 +3,8 @@ import { useAppearance } from '../../contexts/AppearanceContext';
 import type { LabelledAction } from '../../types/display';
 import { AppText, Icon, Touchable } from '../common';
 
+export const VIEW_TOGGLE_HEIGHT = 44;
+
 interface ViewToggleProps extends Required<LabelledAction> {
   /** Sets the position. */
   className: string;
@@ -17,8 +19,8 @@ export function ViewToggle({ label, icon, onPress, className }: ViewToggleProps)
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={{ boxShadow: shadows.overlay }}
-      className={`min-h-11 flex-row items-center gap-2 rounded-full border bg-inverse px-5 ${borderClassName} ${className}`}>
+      style={{ minHeight: VIEW_TOGGLE_HEIGHT, boxShadow: shadows.overlay }}
+      className={`flex-row items-center gap-2 rounded-full border bg-inverse px-5 ${borderClassName} ${className}`}>
       <Icon name={icon} size={18} color="onInverse" />
       <AppText variant="label" weight="extrabold" color="onInverse">
         {label}

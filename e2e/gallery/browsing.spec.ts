@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import { ACCOUNTS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { findSunlitFlat, SUNLIT_FLAT_TITLE } from '../support/listings';
-import { failRequests, goOffline, stallRequests } from '../support/network';
+import { findCity, findSunlitFlat, SUNLIT_FLAT_TITLE } from '../support/listings';
+import { emptyLists, failRequests, goOffline, stallRequests } from '../support/network';
+import { captureQueryStates } from '../support/screenStates';
 import { captureScreen } from '../support/screenshots';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 
 async function scrollToHeading(page: Page, name: string) {
   await page
@@ -16,6 +19,9 @@ test('home and collections', async ({ page, signInAs }) => {
   await page.goto('/');
   await expect(page.getByText(SUNLIT_FLAT_TITLE)).toBeVisible();
   await captureScreen(page, 'browsing/home');
+
+  await page.getByRole('button', { name: 'More homes in' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'browsing/home-nearby');
 
   await page.getByRole('button', { name: 'See all collections' }).click();
   await captureScreen(page, 'browsing/collections');
@@ -47,6 +53,48 @@ test('home states', async ({ page, api }) => {
 
   await page.getByRole('searchbox').fill('Jaipur');
   await captureScreen(page, 'browsing/city-picker-empty');
+});
+
+test('a city without homes', async ({ page, api }) => {
+  await emptyLists(page, api, '/collections');
+  await emptyLists(page, api, '/properties');
+  await page.goto('/');
+  await expect(page.getByText('No homes in Bengaluru yet')).toBeVisible();
+  await captureScreen(page, 'browsing/home-empty');
+});
+
+test('city picker states', async ({ page, api }) => {
+  await captureQueryStates(page, api, {
+    name: 'browsing/city-picker',
+    screenPath: '/cities',
+    apiPathPrefix: '/cities',
+  });
+});
+
+test('collections states', async ({ page, api }) => {
+  const screenPath = `/cities/${(await findCity(api)).id}/collections`;
+  const apiPathPrefix = '/collections';
+  await captureQueryStates(page, api, { name: 'browsing/collections', screenPath, apiPathPrefix });
+
+  await emptyLists(page, api, apiPathPrefix);
+  await page.goto(screenPath);
+  await expect(page.getByText('No collections yet')).toBeVisible();
+  await captureScreen(page, 'browsing/collections-empty');
+});
+
+test('collection states', async ({ page, api }) => {
+  const { items } = await api.get(`/collections?cityId=${(await findCity(api)).id}`);
+  const path = `/collections/${items[0].id}`;
+  await captureQueryStates(page, api, {
+    name: 'browsing/collection',
+    screenPath: path,
+    apiPathPrefix: path,
+  });
+
+  await emptyLists(page, api, path);
+  await page.goto(path);
+  await expect(page.getByText('These homes are taken')).toBeVisible();
+  await captureScreen(page, 'browsing/collection-empty');
 });
 
 test('first launch', async ({ page, context, api }) => {
@@ -88,7 +136,7 @@ test('home details', async ({ page, api }) => {
 });
 
 test('home details states', async ({ page, api }) => {
-  await page.goto('/homes/00000000-0000-4000-8000-000000000000');
+  await page.goto(`/homes/${UNKNOWN_ID}`);
   await expect(page.getByText('This home is not listed now')).toBeVisible();
   await captureScreen(page, 'browsing/detail-unlisted');
 
@@ -142,4 +190,23 @@ test('saved homes states', async ({ page, api, signInAs }) => {
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByText('No saved homes yet')).toBeVisible();
   await captureScreen(page, 'saved/empty');
+});
+
+test('comparison states', async ({ page, api, signInAs }) => {
+  await signInAs(ACCOUNTS.newTenant);
+  const screenPath = `/compare/${(await findSunlitFlat(api)).id},${UNKNOWN_ID}`;
+  await captureQueryStates(page, api, {
+    name: 'saved/comparison',
+    screenPath,
+    apiPathPrefix: '/comparison',
+  });
+
+  await page.goto(screenPath);
+  await expect(page.getByText('Not listed now')).toBeVisible();
+  await captureScreen(page, 'saved/comparison-partial');
+
+  await emptyLists(page, api, '/comparison');
+  await page.goto(screenPath);
+  await expect(page.getByText('These homes are not listed now')).toBeVisible();
+  await captureScreen(page, 'saved/comparison-empty');
 });

@@ -45,6 +45,27 @@ test('typed search', async ({ page }) => {
   await captureScreen(page, 'search/typed-suggestions');
 });
 
+test('typed search states', async ({ page, api }) => {
+  await openResults(page);
+  await stallRequests(page, api, '/search/suggestions');
+  await typeSearch(page, 'kora');
+  await captureScreen(page, 'search/typed-loading');
+
+  await failRequests(page, api, '/search/suggestions');
+  await page.getByRole('searchbox').fill('koram');
+  await expect(page.getByText('Suggestions did not load.')).toBeVisible();
+  await captureScreen(page, 'search/typed-error');
+
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  await page.getByRole('searchbox').fill('sea view');
+  await expect(page.getByText('“sea view”', { exact: true })).toBeVisible();
+  await captureScreen(page, 'search/typed-empty');
+
+  await goOffline(page, api);
+  await expect(page.getByText('Reconnect to start a new search.')).toBeVisible();
+  await captureScreen(page, 'search/typed-offline');
+});
+
 test('map', async ({ page }) => {
   await openResults(page);
   await page.getByRole('button', { name: 'Map', exact: true }).click();
@@ -61,6 +82,20 @@ test('map', async ({ page }) => {
   await submitSearch(page, '5bhk under 5k');
   await expect(page.getByText('No homes match these filters')).toBeVisible();
   await captureScreen(page, 'search/map-empty');
+});
+
+test('map without an answer', async ({ page, api }) => {
+  await openResults(page);
+  await stallRequests(page, api, '/search/clusters');
+  await stallRequests(page, api, '/properties');
+  await page.getByRole('button', { name: 'Map', exact: true }).click();
+  await captureScreen(page, 'search/map-loading');
+
+  await failRequests(page, api, '/search/clusters');
+  await failRequests(page, api, '/properties');
+  await submitSearch(page, 'flat');
+  await expect(page.getByText('We could not get the homes in this area.')).toBeVisible();
+  await captureScreen(page, 'search/map-error');
 });
 
 test('results without an answer', async ({ page, api }) => {

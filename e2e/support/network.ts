@@ -39,6 +39,29 @@ export async function failRequests(page: Page, api: TestApi, pathPrefix: string)
   );
 }
 
+/** Replaces the JSON body of matching API responses, for a state that the seed does not have. */
+export async function rewriteResponses<Body>(
+  page: Page,
+  api: TestApi,
+  pathPrefix: string,
+  rewriteBody: (body: Body) => Body
+) {
+  await discardOfflineCache(page);
+  await page.route(matchApiPath(api, pathPrefix), async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: rewriteBody(await response.json()) });
+  });
+}
+
+/** Removes the items of matching lists, which shows a screen's empty state. */
+export function emptyLists(page: Page, api: TestApi, pathPrefix: string) {
+  return rewriteResponses<object>(page, api, pathPrefix, (body) => ({
+    ...body,
+    items: [],
+    nextCursor: null,
+  }));
+}
+
 async function announceConnectionChange(page: Page) {
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }

@@ -9,6 +9,7 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  Skeleton,
   Touchable,
 } from '../../components/common';
 import { ComparisonTable } from '../../components/saved/ComparisonTable';
@@ -18,6 +19,9 @@ import { getToday } from '../../services/serverClock';
 import type { ComparedHome } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
 import { listAmenityRows, listCostRows, listFactRows } from '../../utils/comparison';
+import { formatQuantity } from '../../utils/text';
+
+const SKELETON_ROW_COUNT = 6;
 
 function ColumnHeaders({ homes }: { homes: ComparedHome[] }): ReactNode {
   const openListing = useOpenListing();
@@ -36,13 +40,29 @@ function ColumnHeaders({ homes }: { homes: ComparedHome[] }): ReactNode {
   );
 }
 
+function ColumnsSkeleton({ columnCount }: { columnCount: number }): ReactNode {
+  return (
+    <View className="flex-row gap-2 px-gutter pt-1">
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <View key={columnIndex} className="flex-1 gap-8">
+          <Skeleton className="h-28 rounded-input" />
+          {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+            <Skeleton key={rowIndex} className="h-9 rounded-input" />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function ComparisonScreen({ navigation, route }: AppScreenProps<'Comparison'>): ReactNode {
-  const query = useComparison(route.params.propertyIds);
+  const { propertyIds } = route.params;
+  const query = useComparison(propertyIds);
 
   return (
     <Screen>
       <ScreenHeader title="Compare homes" />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ColumnsSkeleton columnCount={propertyIds.length} />}>
         {(homes) =>
           homes.length === 0 ? (
             <EmptyView
@@ -56,6 +76,12 @@ export function ComparisonScreen({ navigation, route }: AppScreenProps<'Comparis
               <ColumnHeaders homes={homes} />
               <ScrollContent onRefresh={query.refetch}>
                 <View className="gap-3 pt-3">
+                  {homes.length < propertyIds.length && (
+                    <Notice
+                      tone="warning"
+                      message={`Not listed now: ${formatQuantity(propertyIds.length - homes.length, 'home')} that you chose.`}
+                    />
+                  )}
                   <ComparisonTable title="Costs" homes={homes} rows={listCostRows(homes)} />
                   <Notice message="Green marks the best of these homes. Cash before move-in is the deposit plus the first rent, token included." />
                 </View>

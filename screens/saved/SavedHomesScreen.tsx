@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, EmptyView, PagedList, Screen, ScreenHeader } from '../../components/common';
+import { CompactListingListSkeleton } from '../../components/listings/CompactListingCard';
 import { SavedHomeCard } from '../../components/saved/SavedHomeCard';
 import { SelectableHomeCard } from '../../components/saved/SelectableHomeCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -68,6 +69,7 @@ export function SavedHomesScreen(): ReactNode {
       <PagedList
         query={query}
         renderItem={renderHome}
+        skeleton={<CompactListingListSkeleton className="px-gutter pt-1" />}
         emptyView={
           <EmptyView
             illustration="noListings"

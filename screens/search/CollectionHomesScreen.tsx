@@ -1,8 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AppText, EmptyView, PagedList, Screen, ScreenHeader } from '../../components/common';
-import { ListingCard, ListingCardSkeleton } from '../../components/listings/ListingCard';
+import { ListingCard, ListingListSkeleton } from '../../components/listings/ListingCard';
 import { SaveButton } from '../../components/saved/SaveButton';
 import { useCollectionHomes } from '../../hooks/useCollections';
 import type { HomeStackParamList } from '../../types/navigation';
@@ -20,7 +19,8 @@ export function CollectionHomesScreen({
       <ScreenHeader
         title={collection?.title ?? 'Collection'}
         trailing={
-          collection && (
+          collection &&
+          query.data?.items.length !== 0 && (
             <AppText variant="label" color="textSecondary">
               {formatQuantity(collection.homeCount, 'home')}
             </AppText>
@@ -32,12 +32,7 @@ export function CollectionHomesScreen({
         renderItem={(listing) => (
           <ListingCard listing={listing} accessory={<SaveButton listing={listing} />} />
         )}
-        skeleton={
-          <View className="gap-3 px-gutter pt-1">
-            <ListingCardSkeleton />
-            <ListingCardSkeleton />
-          </View>
-        }
+        skeleton={<ListingListSkeleton />}
         emptyView={
           <EmptyView
             illustration="noListings"

@@ -1,7 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { CollectionCard } from '../../components/collections/CollectionCard';
-import { EmptyView, PagedList, Screen, ScreenHeader } from '../../components/common';
+import { EmptyView, PagedList, Screen, ScreenHeader, Skeleton } from '../../components/common';
 import { useCollections } from '../../hooks/useCollections';
 import type { HomeStackParamList } from '../../types/navigation';
 
@@ -17,6 +18,13 @@ export function CollectionsScreen({
       <PagedList
         query={query}
         renderItem={(collection) => <CollectionCard collection={collection} size="large" />}
+        skeleton={
+          <View className="gap-3 px-gutter pt-1">
+            <Skeleton className="h-56 rounded-card" />
+            <Skeleton className="h-56 rounded-card" />
+            <Skeleton className="h-56 rounded-card" />
+          </View>
+        }
         emptyView={
           <EmptyView
             illustration="noListings"

@@ -1,8 +1,8 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { EmptyView, QueryView, Screen, ScreenHeader } from '../../components/common';
+import { ListingListSkeleton } from '../../components/listings/ListingCard';
 import { CityResults } from '../../components/search/CityResults';
-import { ResultsSkeleton } from '../../components/search/ResultsList';
 import { useCity } from '../../contexts/CityContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCities } from '../../hooks/useCities';
@@ -16,7 +16,7 @@ function CityPrompt(): ReactNode {
   return (
     <>
       <ScreenHeader title="Search" />
-      <QueryView query={cities} skeleton={<ResultsSkeleton />}>
+      <QueryView query={cities} skeleton={<ListingListSkeleton />}>
         {() => (
           <EmptyView
             illustration="noResults"

@@ -4,7 +4,7 @@ import type { Agreement } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildAgreement } from '../../support/records/bookings';
 import { buildUser } from '../../support/records/users';
-import { fakeApi, renderApp } from '../../support/renderApp';
+import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
 
 async function openAgreement(fields: Partial<Agreement> = {}) {
   fakeApi.setResponse('get', '/agreements/{id}', buildAgreement(fields));
@@ -45,6 +45,15 @@ it("shows the server's message below the name", async () => {
   await pressButton('Sign');
 
   expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+});
+
+it('disables signing while offline and says why', async () => {
+  await openAgreement();
+
+  goOffline();
+
+  expect(await screen.findByText('Reconnect to sign.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Sign' })).toBeDisabled();
 });
 
 it('disables the download until both parties have signed', async () => {

@@ -35,6 +35,24 @@ async function showMap() {
   });
 }
 
+function setTwoHomesOnOnePoint() {
+  const neighbour = { ...HOUSE, id: 'neighbour', title: 'Corner house', rentPaise: 27_000_00 };
+  fakeApi.setResponse('get', '/properties', ({ query }) =>
+    buildPage(query.south === '12.92' ? [HOUSE, neighbour] : [FLAT])
+  );
+  fakeApi.setResponse('get', '/search/clusters', {
+    items: [
+      {
+        center: { lat: 12.92, lng: 77.65 },
+        bounds: { south: 12.92, west: 77.65, north: 12.92, east: 77.65 },
+        homeCount: 2,
+        minRentPaise: 20_000_00,
+      },
+    ],
+    nextCursor: null,
+  });
+}
+
 beforeEach(() => {
   fakeApi.setResponse('get', '/properties', buildPage([FLAT]));
   fakeApi.setResponse('get', '/search/suggestions', ({ query }) => ({
@@ -97,6 +115,29 @@ describe('list', () => {
     expect(await screen.findByText('No connection')).toBeOnTheScreen();
   });
 
+  it('offers the last results in place of a search that is not cached', async () => {
+    await renderApp({ path: 'search?type=flat' });
+    await screen.findByText('Sunlit flat');
+    goOffline();
+    await pressButton('Remove Flat');
+
+    await pressButton('Show last results');
+
+    expect(await screen.findByText('Sunlit flat')).toBeOnTheScreen();
+  });
+
+  it('queries again in the chosen order', async () => {
+    fakeApi.setResponse('get', '/properties', ({ query }) =>
+      buildPage(query.sort === 'rent_asc' ? [HOUSE] : [FLAT])
+    );
+    await renderApp({ path: 'search' });
+    await pressButton('Sort: Newest first');
+
+    await userEvent.press(await screen.findByRole('radio', { name: 'Lowest rent' }));
+
+    expect(await screen.findByText('Garden house')).toBeOnTheScreen();
+  });
+
   it('says that distance is from the city centre when the position is unknown', async () => {
     await renderApp({ path: 'search?sort=distance' });
 
@@ -108,6 +149,33 @@ describe('list', () => {
     await screen.findByText('Sunlit flat');
 
     expect(await screen.findByRole('button', { name: 'Filters, 0 applied' })).toBeOnTheScreen();
+  });
+});
+
+describe('filter sheet', () => {
+  it('sends the PG filters', async () => {
+    await renderApp({ path: 'search?type=pg&open=filters' });
+
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'For women' }));
+    await userEvent.press(screen.getByRole('checkbox', { name: 'Private' }));
+
+    await waitFor(() =>
+      expect(fakeApi.getRequests('get', '/properties').at(-1)?.query).toMatchObject({
+        pgOccupants: 'women',
+        pgBedsPerRoom: '1',
+      })
+    );
+  });
+
+  it('scales the bars of the rent histogram to the highest count', async () => {
+    fakeApi.setResponse('get', '/search/rent-histogram', { homeCounts: [0, 4, 8] });
+
+    await renderApp({ path: 'search?open=filters' });
+
+    await waitFor(() => {
+      const bars = screen.getAllByTestId('rent-bar', { includeHiddenElements: true });
+      expect(bars.map((bar) => bar.props.style.height)).toEqual([3, 26.5, 50]);
+    });
   });
 });
 
@@ -146,27 +214,34 @@ describe('typed search', () => {
 
 describe('map', () => {
   it('loads every home of a pressed marker', async () => {
-    const neighbour = { ...HOUSE, id: 'neighbour', title: 'Corner house' };
-    fakeApi.setResponse('get', '/properties', ({ query }) =>
-      buildPage(query.south === '12.92' ? [HOUSE, neighbour] : [FLAT])
-    );
-    fakeApi.setResponse('get', '/search/clusters', {
-      items: [
-        {
-          center: { lat: 12.92, lng: 77.65 },
-          bounds: { south: 12.92, west: 77.65, north: 12.92, east: 77.65 },
-          homeCount: 2,
-          minRentPaise: 20_000_00,
-        },
-      ],
-      nextCursor: null,
-    });
+    setTwoHomesOnOnePoint();
     await renderApp({ path: 'search' });
     await showMap();
 
     await pressButton('2 homes from ₹20,000');
 
     expect(await screen.findAllByText(/^(Garden|Corner) house$/)).toHaveLength(2);
+  });
+
+  it('shows the rent of the card in view on its marker', async () => {
+    setTwoHomesOnOnePoint();
+    await renderApp({ path: 'search' });
+    await showMap();
+    await pressButton('2 homes from ₹20,000');
+    await screen.findByText('Corner house');
+    const strip = screen.getByTestId('map-cards');
+
+    fireEvent.scroll(strip, {
+      nativeEvent: {
+        contentOffset: { x: strip.props.snapToInterval, y: 0 },
+        contentSize: { width: 2000, height: 128 },
+        layoutMeasurement: { width: 390, height: 128 },
+      },
+    });
+
+    expect(screen.getByRole('button', { name: '2 homes from ₹20,000' })).toHaveTextContent(
+      /₹27,000/
+    );
   });
 
   it('offers a retry when the markers fail to load', async () => {
