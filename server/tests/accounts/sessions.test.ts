@@ -38,6 +38,15 @@ describe('sign-in', () => {
     expect(second.body.user).toMatchObject({ id: first.body.user.id, email: 'new@example.com' });
   });
 
+  it.each([
+    [8192, 401],
+    [8193, 422],
+  ])('answers an invalid ID token of %i characters with %i', async (length, status) => {
+    const response = await guest.api.post('/auth/google', { idToken: 'a'.repeat(length) });
+
+    expect(response.status).toBe(status);
+  });
+
   it('keeps two Google accounts with one email apart', async () => {
     const first = await signIn({ sub: '108' });
 

@@ -23,7 +23,7 @@ import {
 } from '../support/factories/settlements.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
 import { deliverWebhook, listGatewayRefunds } from '../support/payments.js';
-import { setClock } from '../support/testClock.js';
+import { advanceClock, setClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -133,6 +133,19 @@ describe('credited money', () => {
     await runJobs();
 
     expect(await expectMoneyConserved()).toMatchObject({ payablePaise: 77_000_00 });
+  });
+
+  it.each([
+    [{ days: 14 }, 77_000_00],
+    [{ days: 14, seconds: 1 }, 80_000_00],
+  ])('with a refund that the job first sees after %j is %i', async (downtime, payablePaise) => {
+    const { owner } = await createPayableLease();
+    await refundWithoutWebhook('rent', 3_000_00);
+    advanceClock(downtime);
+
+    await runJobs();
+
+    expect(await readPayoutSummary(owner)).toMatchObject({ payablePaise });
   });
 });
 
