@@ -1,0 +1,27 @@
+import { OPERATIONS } from './operations/index.js';
+import { ALLOWED_STATUS_CHANGES } from './statusChanges.js';
+
+/** Counts events by name, to show which states a run has reached. */
+export class Coverage {
+  private readonly countsByEvent = new Map<string, number>();
+
+  recordEvent(event: string, count = 1) {
+    this.countsByEvent.set(event, this.getCount(event) + count);
+  }
+
+  getCount(event: string) {
+    return this.countsByEvent.get(event) ?? 0;
+  }
+
+  /** Also lists each operation and status change that never happened. */
+  formatHistogram() {
+    const events = new Set([
+      ...Object.keys(OPERATIONS).flatMap((name) => [`${name} accepted`, `${name} refused`]),
+      ...ALLOWED_STATUS_CHANGES,
+      ...this.countsByEvent.keys(),
+    ]);
+    return [...events]
+      .map((event) => `${String(this.getCount(event)).padStart(7)}  ${event}`)
+      .join('\n');
+  }
+}
