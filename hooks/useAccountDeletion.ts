@@ -5,6 +5,7 @@ import { deleteAccount, getDeletionPreview } from '../services/account';
 import { clearAllRecentSearches } from '../services/recentSearches';
 import type { DeletionPreview } from '../types/api';
 import { showToast } from '../utils/toast';
+import { useRoomDraftStore } from './useRoomDrafts';
 
 /** A mutation, because the dialog must never open with a cached preview. */
 export function useDeletionPreview(): UseMutationResult<DeletionPreview, Error, void> {
@@ -14,13 +15,18 @@ export function useDeletionPreview(): UseMutationResult<DeletionPreview, Error, 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
   const { endSession } = useSession();
   const draftStore = useListingDrafts().store;
+  const roomDraftStore = useRoomDraftStore();
 
   return useMutation({
     meta: { skipsRefresh: true },
     mutationFn: deleteAccount,
     async onSuccess() {
       // The account is gone, so the session ends even if the phone's storage fails.
-      await Promise.allSettled([draftStore.deleteAllDrafts(), clearAllRecentSearches()]);
+      await Promise.allSettled([
+        draftStore.deleteAllDrafts(),
+        roomDraftStore.deleteAllDrafts(),
+        clearAllRecentSearches(),
+      ]);
       await endSession();
       showToast('success', 'Your account has been deleted.');
     },

@@ -1,9 +1,11 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { saveRoomFindings } from '../services/moveIn';
+import { reportStorageFailure } from '../services/userStorage';
 import type { MoveInRoom, RoomFindings } from '../types/api';
 import { useConnectivity } from './useConnectivity';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useRecordWrite } from './useMoveInRecord';
+import { useRoomDraftStore } from './useRoomDrafts';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
@@ -15,19 +17,36 @@ interface RoomFindingsForm {
   saveState: 'saved' | 'saving' | 'unsaved';
 }
 
-/** Saves after each pause in typing and after reconnecting. A failed save keeps the input. */
-export function useRoomFindings(bookingId: string, room: MoveInRoom): RoomFindingsForm {
+/**
+ * Saves after each pause in typing and after reconnecting. Until then the input is stored on the phone.
+ * @param storedFindings Input that was still unsaved when the app last ended.
+ */
+export function useRoomFindings(
+  bookingId: string,
+  room: MoveInRoom,
+  storedFindings: RoomFindings | null
+): RoomFindingsForm {
   const { isOffline } = useConnectivity();
-  const [findings, setFindings] = useState({ condition: room.condition, notes: room.notes });
-  const [initialFindings] = useState(findings);
+  const store = useRoomDraftStore();
+  const [serverFindings] = useState({ condition: room.condition, notes: room.notes });
+  const [findings, setFindings] = useState(storedFindings ?? serverFindings);
+  const latestFindings = useRef(findings);
   const debouncedFindings = useDebouncedValue(findings, AUTOSAVE_DELAY_MS);
-  const write = useRecordWrite(bookingId, (input: RoomFindings) =>
-    saveRoomFindings(bookingId, room.id, input)
-  );
+  const write = useRecordWrite(bookingId, async (input: RoomFindings) => {
+    const record = await saveRoomFindings(bookingId, room.id, input);
+    if (input === latestFindings.current) store.deleteFindings(room.id).catch(reportStorageFailure);
+    return record;
+  });
   const isSaved = write.isIdle
-    ? findings === initialFindings
+    ? findings === serverFindings
     : write.isSuccess && findings === write.variables;
   const pendingState = isOffline || write.isError ? 'unsaved' : 'saving';
+
+  function changeFindings(changes: Partial<RoomFindings>): void {
+    latestFindings.current = { ...latestFindings.current, ...changes };
+    setFindings(latestFindings.current);
+    store.saveFindings(room.id, latestFindings.current).catch(reportStorageFailure);
+  }
 
   async function saveFindings(): Promise<boolean> {
     if (isSaved) return true;
@@ -47,7 +66,7 @@ export function useRoomFindings(bookingId: string, room: MoveInRoom): RoomFindin
 
   return {
     findings,
-    changeFindings: (changes) => setFindings((current) => ({ ...current, ...changes })),
+    changeFindings,
     saveFindings,
     saveState: isSaved ? 'saved' : pendingState,
   };

@@ -8,13 +8,18 @@ const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 interface UnsavedInputGuardProps {
   hasUnsavedInput: boolean;
+  /** Deletes any stored copy of the input. The screen closes after it resolves. */
+  onDiscard?: () => Promise<void>;
 }
 
 /**
  * Asks before the back button or gesture discards typed input. It lets `replace` and `popTo`
  * through, so a screen leaves with one of those after it has saved.
  */
-export function UnsavedInputGuard({ hasUnsavedInput }: UnsavedInputGuardProps): ReactNode {
+export function UnsavedInputGuard({
+  hasUnsavedInput,
+  onDiscard,
+}: UnsavedInputGuardProps): ReactNode {
   const navigation = useAppNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -24,8 +29,9 @@ export function UnsavedInputGuard({ hasUnsavedInput }: UnsavedInputGuardProps): 
     else navigation.dispatch(action);
   });
 
-  function discardInput(): void {
+  async function discardInput(): Promise<void> {
     setBlockedAction(null);
+    if (onDiscard) await onDiscard();
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRecordWrite } from '../../hooks/useMoveInRecord';
+import { useUnsavedRooms } from '../../hooks/useRoomDrafts';
 import { addRoom } from '../../services/moveIn';
 import type { MoveInRecord, NewRoom, RoomType } from '../../types/api';
 import { formatDate } from '../../utils/dates';
@@ -52,6 +53,7 @@ function ProgressCard({ record: { rooms, lastDate } }: RecordDraftProps): ReactN
 function RoomsSection({ record }: RecordDraftProps): ReactNode {
   const { bookingId, rooms, addableRoomTypes } = record;
   const navigation = useAppNavigation();
+  const unsavedRooms = useUnsavedRooms(rooms);
   const [isChoosingType, setIsChoosingType] = useState(false);
   const addition = useRecordWrite(bookingId, (room: NewRoom) => addRoom(bookingId, room));
   const openRoom = (roomId: string): void =>
@@ -71,6 +73,9 @@ function RoomsSection({ record }: RecordDraftProps): ReactNode {
             leading={<IconTile {...getRoomAppearance(room)} />}
             title={room.name}
             subtitle={summarizeRoom(room)}
+            trailing={
+              unsavedRooms.includes(room) && <StatusBadge tone="warning" label="Not saved" />
+            }
             onPress={() => openRoom(room.id)}
           />
         ))}

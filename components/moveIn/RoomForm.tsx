@@ -1,8 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { ROOM_CONDITIONS } from '../../constants/moveIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useRoomDraftStore, useStoredRoomDraft } from '../../hooks/useRoomDrafts';
 import { useRoomFindings } from '../../hooks/useRoomFindings';
 import { useRoomUploads } from '../../hooks/useRoomUploads';
+import type { RoomDraft } from '../../services/RoomDraftStore';
+import { reportStorageFailure } from '../../services/userStorage';
 import type { MoveInRecord, MoveInRoom } from '../../types/api';
 import { getKeys } from '../../utils/arrays';
 import { ActionBar, AppText, Button, ScrollContent, TextField, UnsavedInputGuard } from '../common';
@@ -25,20 +29,31 @@ interface RoomFormProps {
   room: MoveInRoom;
 }
 
-export function RoomForm({ record, room }: RoomFormProps): ReactNode {
+interface RoomFieldsProps extends RoomFormProps {
+  storedDraft: RoomDraft;
+}
+
+function RoomFields({ record, room, storedDraft }: RoomFieldsProps): ReactNode {
   const { bookingId } = record;
   const navigation = useAppNavigation();
-  const { findings, changeFindings, saveFindings, saveState } = useRoomFindings(bookingId, room);
-  const uploads = useRoomUploads(bookingId, room);
+  const { isOffline } = useConnectivity();
+  const store = useRoomDraftStore();
+  const { findings, changeFindings, saveFindings, saveState } = useRoomFindings(
+    bookingId,
+    room,
+    storedDraft.findings
+  );
+  const uploads = useRoomUploads(bookingId, room, storedDraft.photos);
   const [isFinishing, setIsFinishing] = useState(false);
   const hasPendingPhotos = uploads.pendingPhotos.length > 0;
+  const isWaitingForPhotos = hasPendingPhotos && !isOffline;
   const hasFailedPhotos = uploads.pendingPhotos.some(({ hasFailed }) => hasFailed);
 
   async function finishRoom(): Promise<void> {
     setIsFinishing(true);
-    const isSaved = await saveFindings();
+    const canLeave = isOffline || (await saveFindings());
     setIsFinishing(false);
-    if (isSaved) navigation.popTo('MoveInRecord', { bookingId });
+    if (canLeave) navigation.popTo('MoveInRecord', { bookingId });
   }
 
   return (
@@ -62,24 +77,31 @@ export function RoomForm({ record, room }: RoomFormProps): ReactNode {
         <RoomPhotoEditor record={record} room={room} uploads={uploads} />
       </ScrollContent>
       <ActionBar
-        offlineMessage="Reconnect to save this room."
+        offlineMessage="Open this room again when you are online."
         footnote={
-          hasPendingPhotos && (
+          isWaitingForPhotos && (
             <AppText variant="caption" color="textSecondary" className="text-center">
               {hasFailedPhotos ? 'Retry or discard the photos that failed.' : 'Uploading photos…'}
             </AppText>
           )
         }>
         <Button
-          requiresConnection
-          label="Done"
-          disabled={hasPendingPhotos}
+          label={isOffline ? 'Keep on this phone' : 'Done'}
+          disabled={isWaitingForPhotos}
           isLoading={isFinishing}
           onPress={finishRoom}
           className="flex-1"
         />
       </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={saveState !== 'saved' || hasPendingPhotos} />
+      <UnsavedInputGuard
+        hasUnsavedInput={saveState !== 'saved' || hasPendingPhotos}
+        onDiscard={() => store.deleteDraft(room.id).catch(reportStorageFailure)}
+      />
     </>
   );
+}
+
+export function RoomForm({ record, room }: RoomFormProps): ReactNode {
+  const storedDraft = useStoredRoomDraft(room.id);
+  return storedDraft && <RoomFields record={record} room={room} storedDraft={storedDraft} />;
 }

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useRecordWrite } from '../../hooks/useMoveInRecord';
+import { useUnsavedRooms } from '../../hooks/useRoomDrafts';
 import { submitMoveInRecord } from '../../services/moveIn';
 import type { MoveInRecord } from '../../types/api';
 import { countCheckedRooms } from '../../utils/moveIn';
@@ -15,22 +16,26 @@ export function SubmissionBar({ record }: SubmissionBarProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const submission = useRecordWrite(bookingId, () => submitMoveInRecord(bookingId));
   const uncheckedCount = rooms.length - countCheckedRooms(rooms);
+  const [unsavedRoom] = useUnsavedRooms(rooms);
+  const isBlocked = !canSubmit || unsavedRoom !== undefined;
 
   return (
     <>
       <ActionBar
         offlineMessage="Reconnect to change or send this record."
         footnote={
-          !canSubmit && (
+          isBlocked && (
             <AppText variant="caption" color="textSecondary" className="text-center">
-              Check at least one room first.
+              {unsavedRoom
+                ? `Open ${unsavedRoom.name} to finish saving it.`
+                : 'Check at least one room first.'}
             </AppText>
           )
         }>
         <Button
           requiresConnection
           label="Send to owner"
-          disabled={!canSubmit}
+          disabled={isBlocked}
           onPress={() => setIsConfirming(true)}
           className="flex-1"
         />

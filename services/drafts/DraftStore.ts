@@ -1,6 +1,7 @@
 import type { PhotoFiles } from '../../types/adapters';
 import type { DraftPhoto, ListingDraft } from '../../types/listingDrafts';
 import { showToast } from '../../utils/toast';
+import { reportStorageFailure } from '../userStorage';
 import { getPhotoIds, isPhotoUploaded } from './draftState';
 import { readStoredDrafts, removeStoredDraft, writeStoredDraft } from './draftStorage';
 
@@ -9,10 +10,6 @@ export interface DraftStoreState {
   drafts: ListingDraft[];
   /** The sent fraction of each running upload, by photo id. */
   uploadProgress: Record<string, number | undefined>;
-}
-
-function reportStorageFailure(): void {
-  showToast('error', 'We could not keep your draft on this phone. Free up some storage.');
 }
 
 /** One user's drafts. Every change is written to the phone's storage at once. */

@@ -1,13 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { RoomDraftStore } from '../../../services/RoomDraftStore';
 import { pressButton } from '../../support/interactions';
+import { createMemoryPhotoFiles } from '../../support/memoryPhotoFiles';
 import { buildMoveInRecord, buildRoom, buildSubmittedRecord } from '../../support/records/moveIn';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
 
 const RECORD_PATH = '/bookings/booking-1/move-in-record';
 const ROOM_OPERATION = '/bookings/{id}/move-in-record/rooms/{roomId}';
+
+const store = new RoomDraftStore(buildUser().id, createMemoryPhotoFiles());
 
 async function openRecord(record = buildMoveInRecord(), subpath = '') {
   fakeApi.setResponse('get', '/bookings/{id}/move-in-record', record);
@@ -63,6 +67,45 @@ it('asks before going back from unsaved notes', async () => {
   await pressButton('Go back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('saves notes that were stored before a restart', async () => {
+  await store.saveFindings('room-1', { condition: 'worn', notes: 'Broken hinge' });
+
+  await openNotesField();
+
+  await screen.findByText('Saved as you type.');
+  expect(getSavedFindings()).toEqual({ condition: 'worn', notes: 'Broken hinge' });
+});
+
+it('deletes the stored notes when they are discarded', async () => {
+  const notesField = await openNotesField();
+  goOffline();
+  await userEvent.paste(notesField, 'Broken hinge');
+  await pressButton('Go back');
+
+  await pressButton('Discard');
+
+  await waitFor(async () => expect(await store.listRoomIds()).toEqual([]));
+});
+
+it('cannot send a record while a room is only stored on the phone', async () => {
+  await store.saveFindings('room-1', { condition: 'worn', notes: '' });
+
+  await openRecord(buildMoveInRecord({ canSubmit: true }));
+
+  await screen.findByText('Open Kitchen to finish saving it.');
+  expect(screen.getByRole('button', { name: 'Send to owner' })).toBeDisabled();
+});
+
+it('lets the tenant go on to the next room while offline', async () => {
+  const notesField = await openNotesField();
+  goOffline();
+  await userEvent.paste(notesField, 'Broken hinge');
+
+  await pressButton('Keep on this phone');
+
+  expect(await screen.findByText('Not saved')).toBeOnTheScreen();
 });
 
 it('warns of unchecked rooms before sending', async () => {

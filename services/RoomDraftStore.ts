@@ -1,0 +1,82 @@
+import type { PhotoFiles } from '../types/adapters';
+import type { RoomFindings } from '../types/api';
+import { createUserStorage } from './userStorage';
+
+/** Increase it when a stored entry changes shape. */
+const FORMAT_VERSION = 1;
+
+/** `id` is the room's. */
+const findingsStorage = createUserStorage<{ id: string; findings: RoomFindings }>(
+  'roomFindings',
+  FORMAT_VERSION
+);
+const photoStorage = createUserStorage<{ id: string; roomId: string }>('roomPhoto', FORMAT_VERSION);
+
+export interface LocalPhoto {
+  id: string;
+  uri: string;
+}
+
+export interface RoomDraft {
+  findings: RoomFindings | null;
+  photos: LocalPhoto[];
+}
+
+/** Keeps one user's move-in notes and photos on the phone until the server has them. */
+export class RoomDraftStore {
+  constructor(
+    private readonly userId: string,
+    private readonly photoFiles: PhotoFiles
+  ) {}
+
+  async listRoomIds(): Promise<string[]> {
+    const findings = await findingsStorage.readDrafts(this.userId);
+    const photos = await photoStorage.readDrafts(this.userId);
+    return [...new Set([...findings.map(({ id }) => id), ...photos.map(({ roomId }) => roomId)])];
+  }
+
+  async readDraft(roomId: string): Promise<RoomDraft> {
+    const entries = await findingsStorage.readDrafts(this.userId);
+    const photos: LocalPhoto[] = [];
+    for (const id of await this.listPhotoIds(roomId)) {
+      const uri = await this.photoFiles.findFileUri(id);
+      if (uri === null) await this.deletePhoto(id);
+      else photos.push({ id, uri });
+    }
+    return { findings: entries.find(({ id }) => id === roomId)?.findings ?? null, photos };
+  }
+
+  saveFindings(roomId: string, findings: RoomFindings): Promise<void> {
+    return findingsStorage.writeDraft(this.userId, { id: roomId, findings });
+  }
+
+  deleteFindings(roomId: string): Promise<void> {
+    return findingsStorage.removeDraft(this.userId, roomId);
+  }
+
+  /** Resolves to the stored copy of the photo. */
+  async savePhoto(roomId: string, { id, uri: sourceUri }: LocalPhoto): Promise<LocalPhoto> {
+    const uri = await this.photoFiles.saveFile(id, sourceUri);
+    await photoStorage.writeDraft(this.userId, { id, roomId });
+    return { id, uri };
+  }
+
+  async deletePhoto(photoId: string): Promise<void> {
+    await photoStorage.removeDraft(this.userId, photoId);
+    await this.photoFiles.deleteFile(photoId);
+  }
+
+  async deleteDraft(roomId: string): Promise<void> {
+    await this.deleteFindings(roomId);
+    for (const photoId of await this.listPhotoIds(roomId)) await this.deletePhoto(photoId);
+  }
+
+  async deleteAllDrafts(): Promise<void> {
+    for (const roomId of await this.listRoomIds()) await this.deleteDraft(roomId);
+  }
+
+  private async listPhotoIds(roomId: string): Promise<string[]> {
+    const photos = await photoStorage.readDrafts(this.userId);
+    return photos.filter((photo) => photo.roomId === roomId).map(({ id }) => id);
+  }
+}
