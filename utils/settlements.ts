@@ -50,9 +50,13 @@ export function describeSettlementStep(
   return ownTurnDescription ?? STATUS_DESCRIPTIONS[status];
 }
 
-export function getBalanceLabel({ status, role }: Settlement): string {
+export function getBalanceLabel({ status, role, proposedAt, acceptedAt }: Settlement): string {
   if (status === 'awaiting_proposal') return 'Before deductions';
-  if (status === 'closed') return 'Balance at closing';
+  if (status === 'closed') {
+    return proposedAt !== null && acceptedAt === null
+      ? 'Owner’s last proposal'
+      : 'Balance at closing';
+  }
   if (status === 'settled') return 'Returned';
   return { tenant: 'You get back', owner: 'You return', admin: 'To return' }[role];
 }

@@ -137,3 +137,13 @@ it('names the outstanding money before an account is deleted', async () => {
     await screen.findByText(/^₹60,000 of deposit is not settled, and ₹20,000 of rent is unpaid/)
   ).toBeOnTheScreen();
 });
+
+it('does not present a closed, unaccepted proposal as the final balance', async () => {
+  await openSettlement({
+    status: 'closed',
+    proposedAt: '2027-08-02T04:30:00.000Z',
+    acceptedAt: null,
+  });
+
+  expect(screen.getByText('Owner’s last proposal')).toBeOnTheScreen();
+});
