@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { openDevClock } from '../../dev/devClock.js';
 import { seedOnce } from '../../dev/seed/seedOnce.js';
 import { users } from '../../src/db/tables/users.js';
 import { createProperty } from '../support/factories/properties.js';
@@ -27,4 +28,14 @@ it('replaces the rows of an interrupted seed', async () => {
   await seedOnce(db, () => createUser({ name: 'Second run' }));
 
   expect(await db.select().from(users)).toMatchObject([{ name: 'Second run' }]);
+});
+
+it('keeps the development clock after an interrupted seed', async () => {
+  const { db } = testServer.context;
+  const clock = await openDevClock(db);
+  await expect(seedOnce(db, () => Promise.reject(new Error('Interrupted')))).rejects.toThrow();
+
+  await seedOnce(db, () => createUser());
+
+  await expect(clock.advanceBy(60)).resolves.toBeUndefined();
 });

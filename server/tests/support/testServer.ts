@@ -10,6 +10,7 @@ import {
   getDatabaseName,
   replaceDatabaseName,
 } from '../../dev/databases.js';
+import { deleteAllRows } from '../../dev/deleteAllRows.js';
 import { createDevApp } from '../../dev/devApp.js';
 import { readDevConfig } from '../../dev/devConfig.js';
 import { startDevRuntime, type DevRuntime } from '../../dev/devRuntime.js';
@@ -22,28 +23,11 @@ import { setClock, START_TIME, testClock } from './testClock.js';
 /** The server of the running test file. `logLines` holds the running test's log. */
 export let testServer: DevRuntime & { url: string; logLines: string[] };
 
-/** One statement deletes from all tables, so foreign keys are checked only once all are empty. */
-async function deleteAllRows() {
-  const { db } = testServer.context;
-  const { rows } = await db.execute<{ name: string }>(sql`
-    SELECT format('%I.%I', schemaname, tablename) AS name FROM pg_tables
-    WHERE schemaname IN ('public', 'dev') OR tablename = '_private_jobs'
-  `);
-  const deletions = rows.map(({ name }, index) => `deletion_${index} AS (DELETE FROM ${name})`);
-  await db.execute(
-    sql.raw(`
-      ALTER TABLE ledger_entries DISABLE TRIGGER ledger_entries_append_only;
-      WITH ${deletions.join(', ')} SELECT;
-      ALTER TABLE ledger_entries ENABLE TRIGGER ledger_entries_append_only
-    `)
-  );
-}
-
 /** Empties the database and the log, and sets the clock to `START_TIME`. */
 export async function resetTestServer() {
   setClock(START_TIME);
   testServer.logLines.length = 0;
-  await deleteAllRows();
+  await deleteAllRows(testServer.context.db);
 }
 
 /** Gives the test file its own server and database. Each test starts with no rows, at `START_TIME`. */
