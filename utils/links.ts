@@ -1,8 +1,8 @@
 import { openURL } from 'expo-linking';
-import { formatPhone } from './text';
-import { showToast } from './toast';
 import { Platform } from 'react-native';
 import type { GeoPoint } from '../types/api';
+import { formatPhone } from './text';
+import { showToast } from './toast';
 
 export function openDialer(phone: string): void {
   openURL(`tel:${phone}`).catch(() =>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { Booking, TimelineStep } from '../../types/api';
+import type { Booking } from '../../types/api';
 import { describeTimelineStep } from '../../utils/bookingTimeline';
 import { formatDateTime } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
