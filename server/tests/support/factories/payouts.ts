@@ -65,6 +65,7 @@ export async function createStartedPayout(options: BookingOptions = {}) {
 /** An ended lease whose owner left no payout account. With the default of 6 rents, ₹1,80,000 is payable. */
 export async function createDeletedOwnerLease(paidRentCount = 6) {
   const lease = await createEndedLease({ paidRentCount });
+  await releaseHeldPayments(testServer.context);
   const admin = await createAdmin();
   await lease.owner.api.delete('/me').expect(204);
   return { ...lease, admin };
