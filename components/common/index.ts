@@ -45,6 +45,7 @@ export { ScrollContent } from './ScrollContent';
 export { SearchField } from './SearchField';
 export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
+export { SelectableValue } from './SelectableValue';
 export { SelectField } from './SelectField';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';

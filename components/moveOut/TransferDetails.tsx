@@ -1,25 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Settlement } from '../../types/api';
-import { AppText, Card, Notice } from '../common';
+import { Card, Notice, SelectableValue } from '../common';
 
-interface SelectableValueProps {
-  label: string;
-  value: string;
-}
-
-function SelectableValue({ label, value }: SelectableValueProps): ReactNode {
-  return (
-    <View>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText selectable variant="subheading">
-        {value}
-      </AppText>
-    </View>
-  );
-}
+const MISSING_UPI_ID_MESSAGES: Record<Settlement['role'], string> = {
+  tenant: 'You gave no UPI ID. Tell the owner where to send the balance.',
+  owner: 'The tenant gave no UPI ID. Ask them where to send the balance.',
+  admin: 'The tenant gave no UPI ID.',
+};
 
 interface TransferDetailsProps {
   settlement: Settlement;
@@ -37,6 +24,9 @@ export function TransferDetails({
           label={role === 'tenant' ? 'Your UPI ID' : 'Tenant’s UPI ID'}
           value={upiId}
         />
+      )}
+      {upiId === null && utr === null && (
+        <Notice tone="warning" message={MISSING_UPI_ID_MESSAGES[role]} />
       )}
       {utr === null ? (
         <Notice message="The balance goes straight from the owner to the tenant, by UPI or bank transfer. It does not pass through Chaabi." />

@@ -6,35 +6,17 @@ import { showFieldErrors } from '../../services/formErrors';
 import type { PayoutDetail } from '../../types/api';
 import {
   ActionBar,
-  AppText,
   Button,
   Card,
   Notice,
   ScrollContent,
   Section,
+  SelectableValue,
   UnsavedInputGuard,
 } from '../common';
 import { PayoutCard } from './PayoutCard';
 import { ReversalMenu } from './ReversalMenu';
 import { UtrField } from './UtrField';
-
-interface SelectableValueProps {
-  label: string;
-  value: string;
-}
-
-function SelectableValue({ label, value }: SelectableValueProps): ReactNode {
-  return (
-    <View>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppText selectable variant="subheading">
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 interface TransferFormProps {
   payout: PayoutDetail;

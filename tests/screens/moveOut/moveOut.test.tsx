@@ -147,3 +147,9 @@ it('does not present a closed, unaccepted proposal as the final balance', async 
 
   expect(screen.getByText('Owner’s last proposal')).toBeOnTheScreen();
 });
+
+it('tells the owner to ask a tenant who gave no UPI ID', async () => {
+  await openSettlement({ role: 'owner', status: 'accepted', upiId: null });
+
+  expect(screen.getByText(/Ask them where to send the balance/)).toBeOnTheScreen();
+});
