@@ -14,3 +14,7 @@ export async function findActiveCities(db: Queryable): Promise<CityRow[]> {
 export async function getCity(db: Queryable, cityId: string): Promise<CityRow> {
   return getOnlyRow(await db.select().from(cities).where(eq(cities.id, cityId)));
 }
+
+export async function isCityActive(db: Queryable, cityId: string | null): Promise<boolean> {
+  return cityId !== null && (await findCity(db, cityId))?.active === true;
+}

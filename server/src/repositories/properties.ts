@@ -1,5 +1,6 @@
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
+import { cities } from '../db/tables/cities.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 
 export async function findProperty(
@@ -10,11 +11,15 @@ export async function findProperty(
   return property;
 }
 
-export async function findPropertiesByIds(
+export async function findPropertiesInActiveCities(
   db: Queryable,
   propertyIds: string[]
 ): Promise<PropertyRow[]> {
-  return db.select().from(properties).where(inArray(properties.id, propertyIds));
+  return db
+    .select(getTableColumns(properties))
+    .from(properties)
+    .innerJoin(cities, eq(cities.id, properties.cityId))
+    .where(and(inArray(properties.id, propertyIds), eq(cities.active, true)));
 }
 
 export async function lockProperty(

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
+import { cities } from '../db/tables/cities.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 import { savedHomes, type SavedHomeRow } from '../db/tables/savedHomes.js';
 import type { PageRequest } from '../domain/paging.js';
@@ -8,6 +9,8 @@ import { buildKeyset } from './keyset.js';
 export interface SavedHomeRecord {
   savedHome: SavedHomeRow;
   property: PropertyRow;
+  /** Null for a draft that has no city. */
+  isCityActive: boolean | null;
 }
 
 export async function findSavedPropertyIds(db: Queryable, userId: string): Promise<string[]> {
@@ -26,9 +29,10 @@ export async function findSavedHomes(
 ): Promise<SavedHomeRecord[]> {
   const keyset = buildKeyset([savedHomes.createdAt, savedHomes.propertyId], 'desc', cursor);
   return db
-    .select({ savedHome: savedHomes, property: properties })
+    .select({ savedHome: savedHomes, property: properties, isCityActive: cities.active })
     .from(savedHomes)
     .innerJoin(properties, eq(properties.id, savedHomes.propertyId))
+    .leftJoin(cities, eq(cities.id, properties.cityId))
     .where(and(eq(savedHomes.userId, userId), keyset.condition))
     .orderBy(...keyset.order)
     .limit(limit + 1);

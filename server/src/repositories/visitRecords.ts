@@ -1,6 +1,7 @@
 import { and, eq, gte, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { getOnlyRow, type Queryable } from '../db/client.js';
+import { cities } from '../db/tables/cities.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 import { users } from '../db/tables/users.js';
 import { visits, type VisitRow } from '../db/tables/visits.js';
@@ -14,6 +15,8 @@ import { matchActiveVisits, matchUnassignedVisits } from './visits.js';
 export interface VisitRecord {
   visit: VisitRow;
   property: PropertyRow;
+  /** Null for a draft that has no city. */
+  isCityActive: boolean | null;
   tenantName: string;
   guide: { name: string; phone: string | null } | null;
 }
@@ -74,12 +77,14 @@ async function selectRecords(
     .select({
       visit: visits,
       property: properties,
+      isCityActive: cities.active,
       tenantName: users.name,
       guide: { name: guides.name, phone: guides.phone },
     })
     .from(visits)
     .innerJoin(properties, eq(properties.id, visits.propertyId))
     .innerJoin(users, eq(users.id, visits.tenantId))
+    .leftJoin(cities, eq(cities.id, properties.cityId))
     .leftJoin(guides, eq(guides.id, visits.guideId))
     .where(condition)
     .orderBy(...order)

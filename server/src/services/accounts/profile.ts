@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
 import { UnauthorizedError, ValidationError } from '../../domain/errors.js';
 import { isProfileComplete, type Caller } from '../../domain/users.js';
-import { findCity } from '../../repositories/cities.js';
+import { isCityActive } from '../../repositories/cities.js';
 import { getUser, lockUser, updateUser } from '../../repositories/users.js';
 import type { ProfileChanges, User } from '../../schemas/users.js';
 import type { ServiceContext } from '../context.js';
@@ -27,7 +27,7 @@ export async function updateProfile(
   caller: Caller,
   changes: ProfileChanges
 ): Promise<User> {
-  if (changes.cityId && !(await findCity(db, changes.cityId))?.active) {
+  if (changes.cityId && !(await isCityActive(db, changes.cityId))) {
     throw new ValidationError({ cityId: 'Chaabi is not available in this city.' });
   }
 

@@ -26,7 +26,7 @@ export async function previewBooking(
   propertyId: string,
   query: BookingPreviewQuery
 ): Promise<BookingPreview> {
-  const property = requireBookableProperty(await findProperty(db, propertyId), caller.id);
+  const property = await requireBookableProperty(db, await findProperty(db, propertyId), caller.id);
   const [city, owner, pendingBooking] = await Promise.all([
     getCity(db, property.cityId),
     getUser(db, property.ownerId),

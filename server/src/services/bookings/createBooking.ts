@@ -116,7 +116,8 @@ export async function createBooking(
     const repeatedBooking = await findRepeatedBooking(tx, caller.id, request);
     if (repeatedBooking) return repeatedBooking.id;
 
-    const property = requireBookableProperty(await lockProperty(tx, request.propertyId), caller.id);
+    const lockedProperty = await lockProperty(tx, request.propertyId);
+    const property = await requireBookableProperty(tx, lockedProperty, caller.id);
     const now = context.clock.now();
     const today = toBusinessDate(now);
     checkRequestedTerms(property, request, today);

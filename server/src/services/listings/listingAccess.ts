@@ -2,6 +2,7 @@ import type { Queryable } from '../../db/client.js';
 import type { CompletePropertyRow, PropertyRow } from '../../db/tables/properties.js';
 import { hasRole, type Caller } from '../../domain/users.js';
 import { findNonTerminalBooking } from '../../repositories/bookings.js';
+import { isCityActive } from '../../repositories/cities.js';
 import { hasScheduledGuideVisit } from '../../repositories/visits.js';
 
 export interface ListingAccess {
@@ -28,8 +29,10 @@ export async function getListingAccess(
   property: PropertyRow
 ): Promise<ListingAccess> {
   const booking = await findNonTerminalBooking(db, property.id);
+  const isInActiveCity = await isCityActive(db, property.cityId);
   const viewerBooking = booking?.tenantId === viewer?.id ? booking : undefined;
 
+  const isListed = isPublicListing(property) && isInActiveCity;
   const isOwner = viewer?.id === property.ownerId;
   const isAdmin = hasRole(viewer, 'admin');
   const isConfirmedTenant = viewerBooking !== undefined && viewerBooking.status !== 'pending_token';
@@ -39,10 +42,10 @@ export async function getListingAccess(
     (await hasScheduledGuideVisit(db, viewer.id, property.id));
 
   return {
-    canView: isPublicListing(property) || isOwner || isAdmin,
+    canView: isListed || isOwner || isAdmin || viewerBooking !== undefined,
     canSeeExactLocation: isOwner || isAdmin || isConfirmedTenant || isVisitGuide,
     canSeeOwnerPhone: isAdmin || isConfirmedTenant,
-    canBook: property.status === 'verified' && !isOwner && booking === undefined,
+    canBook: isListed && property.status === 'verified' && !isOwner && booking === undefined,
     isOwner,
     bookingId: viewerBooking?.id ?? null,
   };

@@ -1,7 +1,7 @@
 import type { CompletePropertyRow } from '../../db/tables/properties.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import type { Page } from '../../domain/paging.js';
-import { findPropertiesByIds } from '../../repositories/properties.js';
+import { findPropertiesInActiveCities } from '../../repositories/properties.js';
 import type { ComparedHome } from '../../schemas/savedHomes.js';
 import type { ServiceContext } from '../context.js';
 import { isPublicListing } from '../listings/listingAccess.js';
@@ -23,7 +23,7 @@ export async function compareHomes(
   { db }: ServiceContext,
   propertyIds: string[]
 ): Promise<Page<ComparedHome>> {
-  const items = (await findPropertiesByIds(db, propertyIds))
+  const items = (await findPropertiesInActiveCities(db, propertyIds))
     .filter(isPublicListing)
     .sort((first, second) => propertyIds.indexOf(first.id) - propertyIds.indexOf(second.id))
     .map(toComparedHome);

@@ -16,9 +16,9 @@ import type { ServiceContext } from '../context.js';
 import { isPublicListing } from '../listings/listingAccess.js';
 import { toListingSummary } from '../listings/listingSummary.js';
 
-function toSavedHome({ savedHome, property }: SavedHomeRecord): SavedHome {
+function toSavedHome({ savedHome, property, isCityActive }: SavedHomeRecord): SavedHome {
   // A listing that is not public can hold edits that no admin has approved.
-  const listing = isPublicListing(property) ? toListingSummary(property) : null;
+  const listing = isCityActive && isPublicListing(property) ? toListingSummary(property) : null;
   const { title, locality } = listing ?? savedHome;
   return { id: property.id, title, locality, listing };
 }

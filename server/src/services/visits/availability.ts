@@ -11,7 +11,7 @@ import {
 import { getBookableDates } from '../../domain/slots.js';
 import type { Caller } from '../../domain/users.js';
 import { getEarliestStart, MAX_ACTIVE_VISIT_COUNT } from '../../domain/visits.js';
-import { findCity } from '../../repositories/cities.js';
+import { isCityActive } from '../../repositories/cities.js';
 import { findProperty } from '../../repositories/properties.js';
 import { findFreeSlots } from '../../repositories/slots.js';
 import { getVisitRecord } from '../../repositories/visitRecords.js';
@@ -34,8 +34,7 @@ export async function findVisitRefusal(
   if (property.status !== 'verified') {
     return new ConflictError('property_unavailable', 'This home is no longer available.');
   }
-  const city = property.cityId ? await findCity(db, property.cityId) : undefined;
-  if (!city?.active) {
+  if (!(await isCityActive(db, property.cityId))) {
     return new ConflictError('city_inactive', 'Chaabi does not offer visits in this city now.');
   }
   if (activeVisits.some((visit) => visit.propertyId === property.id)) {
@@ -75,7 +74,7 @@ export async function getVisitAvailability(
   const refusal = await findVisitRefusal(db, caller.id, property, activeVisits);
 
   return {
-    property: toVisitProperty(property),
+    property: toVisitProperty({ property, isCityActive: await isCityActive(db, property.cityId) }),
     activeVisit: activeVisit
       ? toVisit(await getVisitRecord(db, activeVisit.id), caller, now)
       : null,

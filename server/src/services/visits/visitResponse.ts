@@ -1,4 +1,3 @@
-import type { PropertyRow } from '../../db/tables/properties.js';
 import type { VisitRow } from '../../db/tables/visits.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { getSlotEnd } from '../../domain/slots.js';
@@ -20,14 +19,21 @@ import { toCover } from '../listings/listingSummary.js';
 
 type VisitActions = Pick<Visit, keyof Visit & `can${Capitalize<string>}`>;
 
-export function toVisitProperty(property: PropertyRow): VisitProperty {
+type VisitedHome = Pick<VisitRecord, 'property' | 'isCityActive'>;
+
+function isHomeAvailable({ property, isCityActive }: VisitedHome): boolean {
+  return property.status === 'verified' && isCityActive === true;
+}
+
+export function toVisitProperty(home: VisitedHome): VisitProperty {
+  const { property } = home;
   return {
     id: property.id,
     title: property.title,
     locality: property.locality,
     rentPaise: property.rentPaise,
     cover: toCover(property),
-    isAvailable: property.status === 'verified',
+    isAvailable: isHomeAvailable(home),
   };
 }
 
@@ -53,14 +59,11 @@ function toCancelReason({ cancelCause }: VisitRow, role: Role): string | null {
   return cancelCause && VISIT_CANCEL_REASONS[cancelCause];
 }
 
-function getVisitActions(
-  { visit, property }: VisitRecord,
-  viewer: Caller,
-  now: Date
-): VisitActions {
+function getVisitActions(record: VisitRecord, viewer: Caller, now: Date): VisitActions {
+  const { visit } = record;
   const isTenant = visit.tenantId === viewer.id;
   const isStaff = isVisitStaff(visit, viewer);
-  const canFollowUp = isTenant && property.status === 'verified' && !isVisitActive(visit, now);
+  const canFollowUp = isTenant && isHomeAvailable(record) && !isVisitActive(visit, now);
   // A tenant can book straight after the visit, before the guide has marked it.
   const isAttended = visit.status === 'completed' || isAwaitingOutcome(visit, now);
 
@@ -76,7 +79,7 @@ function getVisitActions(
 
 /** The visit as `viewer` may see it. Throws NotFoundError if they have no role in it. */
 export function toVisit(record: VisitRecord, viewer: Caller, now: Date): Visit {
-  const { visit, property, tenantName } = record;
+  const { visit, tenantName } = record;
   const role = findVisitRole(visit, viewer);
   if (!role) throw new NotFoundError('visit');
 
@@ -87,7 +90,7 @@ export function toVisit(record: VisitRecord, viewer: Caller, now: Date): Visit {
     slotId: visit.slotId,
     startsAt: visit.startsAt,
     endsAt: getSlotEnd(visit.startsAt),
-    property: toVisitProperty(property),
+    property: toVisitProperty(record),
     tenantName: role === 'owner' ? getFirstName(tenantName) : tenantName,
     guide: toGuide(record, role),
     location: toLocation(record, role),
