@@ -2,7 +2,7 @@ import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addDaysToDate, toInstant, type BusinessDate } from './dates.js';
 import type { TransitionTable } from './transitions.js';
-import { hasRole, type Caller } from './users.js';
+import { getFirstName, hasRole, type Caller } from './users.js';
 
 export const LEASE_MONTHS = [6, 11, 23] as const;
 export type LeaseMonths = (typeof LEASE_MONTHS)[number];
@@ -90,6 +90,15 @@ export function canCancelBooking(
 /** True while the parties see each other's phone number, and the tenant sees the exact address. */
 export function isContactShared(status: BookingStatus): boolean {
   return status === 'confirmed' || status === 'agreement_signed' || status === 'active';
+}
+
+/** The tenant sees only the owner's first name until the token is paid. */
+export function getVisibleOwnerName(
+  booking: { confirmedAt: Date | null },
+  role: BookingRole,
+  ownerName: string
+): string {
+  return role === 'tenant' && booking.confirmedAt === null ? getFirstName(ownerName) : ownerName;
 }
 
 export function getTokenDeadline(createdAt: Date): Date {

@@ -46,6 +46,12 @@ it("hides the reason for a tenant's failed payment from the owner", async () => 
   expect((await getPayment(owner, dueId)).failureReason).toBeNull();
 });
 
+it("hides the owner's surname from the tenant until the token is paid", async () => {
+  const { tenant, dueId } = await createTokenOrder();
+
+  expect((await getPayment(tenant, dueId)).ownerName).toBe('Meera');
+});
+
 it('serves the receipt as a PDF named after its number', async () => {
   const { tenant, dueId } = await createPaidToken();
 

@@ -3,12 +3,12 @@ import { findBookingRole, type BookingParty, type BookingRole } from '../../doma
 import { ForbiddenError, NotFoundError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
 
-type RecordName = 'booking' | 'agreement' | 'move-in record' | 'settlement';
+type RecordName = 'booking' | 'agreement' | 'payment' | 'move-in record' | 'settlement';
 
 /** Throws unless the caller is a party or an admin. */
 export function requireBookingRole(
   booking: BookingRow,
-  caller: Caller,
+  caller: Pick<Caller, 'id' | 'roles'>,
   recordName: RecordName
 ): BookingRole {
   const role = findBookingRole(booking, caller);

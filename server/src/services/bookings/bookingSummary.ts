@@ -2,13 +2,17 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getNextSigner, isAgreementWithdrawn } from '../../domain/agreements.js';
 import { getBookingStage, isMoveInDue } from '../../domain/bookingTimeline.js';
-import { isBeforeActivation, type BookingRole } from '../../domain/bookings.js';
+import {
+  getVisibleOwnerName,
+  isBeforeActivation,
+  type BookingRole,
+} from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
 import { sumAmounts } from '../../domain/money.js';
 import { mapPage, type Page } from '../../domain/paging.js';
 import { getPaymentLabel } from '../../domain/payments.js';
-import { getFirstName, type Caller } from '../../domain/users.js';
+import type { Caller } from '../../domain/users.js';
 import {
   findBookingRecordPage,
   findDuesOfBookings,
@@ -62,7 +66,6 @@ export function toBookingSummary(
   role: BookingRole,
   now: Date
 ): BookingSummary {
-  const canSeeOwnerFullName = role !== 'tenant' || booking.confirmedAt !== null;
   const isAgreementVisible =
     agreement !== null && !isAgreementWithdrawn(booking.status, agreement.status);
   return {
@@ -76,7 +79,7 @@ export function toBookingSummary(
     stage: getBookingStage(booking.status, agreement?.status),
     role,
     tenantName: tenant.name,
-    ownerName: canSeeOwnerFullName ? owner.name : getFirstName(owner.name),
+    ownerName: getVisibleOwnerName(booking, role, owner.name),
     leaseMonths: booking.leaseMonths,
     moveIn: booking.moveIn,
     endDate: booking.endDate,

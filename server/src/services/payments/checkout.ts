@@ -1,50 +1,25 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
-import type { Queryable } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
-import { ConflictError, ForbiddenError } from '../../domain/errors.js';
+import { ConflictError } from '../../domain/errors.js';
 import {
   CURRENCY,
   getPaymentLabel,
-  getUnpayableReason,
   PAYMENT_TRANSITIONS,
   PROCESSING_TIMEOUT_MINUTES,
-  type UnpayableReason,
 } from '../../domain/payments.js';
 import { canTransition } from '../../domain/transitions.js';
 import { GatewayError } from '../../integrations/razorpay/transport.js';
-import type { DueWithBooking } from '../../repositories/paymentLists.js';
 import { lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { CheckoutResult, PaymentDetail, PaymentOrder } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
-import { getPayment, getVisibleDue, type PaymentViewer } from './paymentDetail.js';
+import { assertPayable, getOwnDue, type PaymentViewer } from './paymentAccess.js';
+import { getPayment } from './paymentDetail.js';
 import { reconcileDue } from './reconciliation.js';
 import { settleAttempt } from './settlement.js';
 
 const MAX_CHECKOUT_SECONDS = 30 * 60;
-
-const UNPAYABLE_MESSAGES: Record<UnpayableReason, string> = {
-  voided: 'This payment is no longer due.',
-  paid: 'This is already paid.',
-  processing: 'Your last payment is still being confirmed. Please wait a few minutes.',
-  expired: 'The time to pay for this booking has run out.',
-};
-
-export async function getOwnDue(
-  db: Queryable,
-  payer: PaymentViewer,
-  paymentId: string
-): Promise<DueWithBooking> {
-  const row = await getVisibleDue(db, payer, paymentId);
-  if (row.due.payerId !== payer.id) throw new ForbiddenError('Only the tenant can pay this.');
-  return row;
-}
-
-export function assertPayable(due: PaymentRow, booking: BookingRow, now: Date): void {
-  const reason = getUnpayableReason(due, booking, now);
-  if (reason !== null) throw new ConflictError(`payment_${reason}`, UNPAYABLE_MESSAGES[reason]);
-}
 
 /** The changes that start the reconciliation schedule of an order from its shortest interval. */
 function getCheckoutChanges(now: Date): Pick<PaymentRow, 'checkoutAt' | 'reconcileAt'> {

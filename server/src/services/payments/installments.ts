@@ -16,9 +16,9 @@ import type { PaymentDetail } from '../../schemas/payments.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications, type NewNotification } from '../notifications/sendNotifications.js';
-import { assertPayable, getOwnDue } from './checkout.js';
 import { createDues, type NewDue } from './dues.js';
-import { getPayment, type PaymentViewer } from './paymentDetail.js';
+import { assertPayable, getOwnDue, type PaymentViewer } from './paymentAccess.js';
+import { getPayment } from './paymentDetail.js';
 import { reconcileDue } from './reconciliation.js';
 
 function buildSplitNotifications(

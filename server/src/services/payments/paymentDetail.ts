@@ -1,29 +1,14 @@
 import type { Queryable } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
-import { NotFoundError } from '../../domain/errors.js';
+import { getVisibleOwnerName } from '../../domain/bookings.js';
 import { formatReceiptNumber, getMethodLabel, getRentPeriodEnd } from '../../domain/receipts.js';
-import { hasRole, type Caller } from '../../domain/users.js';
 import { findBookingAgreement } from '../../repositories/agreements.js';
-import { findDueWithBooking, type DueWithBooking } from '../../repositories/paymentLists.js';
 import { findPaymentRefunds } from '../../repositories/refunds.js';
 import { getUser } from '../../repositories/users.js';
 import type { PaymentDetail } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
+import { getVisibleDue, type PaymentViewer } from './paymentAccess.js';
 import { toPayment } from './paymentViews.js';
-
-export type PaymentViewer = Pick<Caller, 'id' | 'roles'>;
-
-/** A due is visible to its two parties and to admins. */
-export async function getVisibleDue(
-  db: Queryable,
-  viewer: PaymentViewer,
-  paymentId: string
-): Promise<DueWithBooking> {
-  const row = await findDueWithBooking(db, paymentId);
-  const isParty = row?.due.payerId === viewer.id || row?.due.payeeId === viewer.id;
-  if (!row || !(isParty || hasRole(viewer, 'admin'))) throw new NotFoundError('payment');
-  return row;
-}
 
 /** The agreement's names survive a renamed or deleted account, so a receipt never changes parties. */
 async function getPartyNames(
@@ -42,16 +27,17 @@ export async function getPayment(
   viewer: PaymentViewer,
   paymentId: string
 ): Promise<PaymentDetail> {
-  const { due, booking } = await getVisibleDue(db, viewer, paymentId);
-  const [refunds, partyNames] = await Promise.all([
+  const { due, booking, role } = await getVisibleDue(db, viewer, paymentId);
+  const [refunds, { tenantName, ownerName }] = await Promise.all([
     findPaymentRefunds(db, [due.id]),
     getPartyNames(db, booking),
   ]);
-  const isPayer = due.payerId === viewer.id;
+  const isPayer = role === 'tenant';
 
   return {
     ...toPayment({ due, booking }, refunds, viewer.id, clock.now()),
-    ...partyNames,
+    tenantName,
+    ownerName: getVisibleOwnerName(booking, role, ownerName),
     locality: booking.locality,
     periodEnd: due.periodMonth && getRentPeriodEnd(booking.moveIn, due.periodMonth),
     receiptNumber: due.receiptNumber === null ? null : formatReceiptNumber(due.receiptNumber),

@@ -2,7 +2,8 @@ import { renderReceiptPdf } from '../../documents/receiptDocument.js';
 import { ConflictError } from '../../domain/errors.js';
 import type { FileContent } from '../../domain/files.js';
 import type { ServiceContext } from '../context.js';
-import { getPayment, type PaymentViewer } from './paymentDetail.js';
+import type { PaymentViewer } from './paymentAccess.js';
+import { getPayment } from './paymentDetail.js';
 
 /** The PDF is rendered for each request, so it shows the current state of a refund. */
 export async function getReceiptPdf(
