@@ -40,3 +40,7 @@ export function getUnrefundedPaise(due: {
 }): number {
   return due.amountPaise - due.externalRefundPaise;
 }
+
+export function sumExternalRefunds(dues: { externalRefundPaise: number }[]): number {
+  return dues.reduce((totalPaise, due) => totalPaise + due.externalRefundPaise, 0);
+}

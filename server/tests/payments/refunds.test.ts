@@ -1,7 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
 import { GatewayError } from '../../src/integrations/razorpay/transport.js';
+import type { Refund } from '../../src/schemas/payments.js';
 import { syncPendingRefunds } from '../../src/services/payments/refundSync.js';
+import { readBooking } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import {
   deliverWebhook,
@@ -23,7 +25,7 @@ async function createRefund() {
   const capture = await payDue(tenant, dueId);
   await cancelBooking(tenant, booking.id);
   const getRefund = async () => (await getPayment(tenant, dueId)).refunds[0];
-  return { tenant, capture, getRefund };
+  return { tenant, dueId, capture, getRefund };
 }
 
 async function finishGatewayRefund(status: 'processed' | 'failed') {
@@ -216,6 +218,20 @@ describe('a refund that keeps failing', () => {
     expect(await listGatewayRefunds()).toHaveLength(6);
   });
 
+  it('cannot be retried by the id of a dashboard refund of its capture', async () => {
+    const admin = await createAdmin();
+    const { tenant, dueId, capture } = await createRefund();
+    await testServer.standIns.razorpay.refundFromDashboard(capture.id, 1_000_00);
+    await deliverWebhook(await finishGatewayRefund('processed'));
+    await failSubmissions(5);
+    const { refunds } = await getPayment(tenant, dueId);
+    const { id } = refunds.find((refund: Refund) => refund.reason === 'external');
+
+    const response = await admin.api.post(`/admin/refunds/${id}/retry`);
+
+    expect(response.status).toBe(404);
+  });
+
   it('cannot be listed by a user who is not an admin', async () => {
     const user = await createUser();
 
@@ -229,4 +245,14 @@ describe('a refund that keeps failing', () => {
 
     expect(response.status).toBe(403);
   });
+});
+
+it("subtracts a dashboard refund from the booking's paid total", async () => {
+  const { tenant, booking, dueId } = await createTokenOrder();
+  const capture = await payDue(tenant, dueId);
+  await testServer.standIns.razorpay.refundFromDashboard(capture.id, 1_000_00);
+
+  await deliverWebhook(await finishGatewayRefund('processed'));
+
+  expect((await readBooking(tenant, booking.id)).paidPaise).toBe(4_000_00);
 });

@@ -12,6 +12,7 @@ import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
 import { sumAmounts } from '../../domain/money.js';
 import { mapPage, type Page } from '../../domain/paging.js';
 import { getPaymentLabel } from '../../domain/payments.js';
+import { sumExternalRefunds } from '../../domain/refunds.js';
 import type { Caller } from '../../domain/users.js';
 import {
   findBookingRecordPage,
@@ -49,7 +50,7 @@ function computeBalance(
   const [nextDue] = openDues;
 
   return {
-    paidPaise: sumAmounts(paidDues),
+    paidPaise: sumAmounts(paidDues) - sumExternalRefunds(paidDues),
     outstandingPaise: isBeforeActivation(booking.status)
       ? computeBreakdown(booking).totalPaise - sumAmounts(paidMoveInDues)
       : sumAmounts(openDues),

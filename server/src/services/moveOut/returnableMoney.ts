@@ -4,15 +4,12 @@ import type { SettlementRow } from '../../db/tables/depositSettlements.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { splitRentAtEnd } from '../../domain/leaseNotice.js';
 import { sumAmounts } from '../../domain/money.js';
+import { sumExternalRefunds } from '../../domain/refunds.js';
 import { findSettlement, updateSettlement } from '../../repositories/depositSettlements.js';
 import { findBookingPayments } from '../../repositories/payments.js';
 import { toSettlementAmounts } from './settlementAmounts.js';
 
 type ReturnableMoney = Pick<SettlementRow, 'depositPaise' | 'prepaidRentPaise'>;
-
-function sumExternalRefunds(dues: PaymentRow[]): number {
-  return dues.reduce((total, due) => total + due.externalRefundPaise, 0);
-}
 
 /** The deposit and the rent paid for periods after `endDate`, less what has been refunded of them. */
 export function getReturnableMoney(

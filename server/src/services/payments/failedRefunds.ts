@@ -32,7 +32,8 @@ export function retryRefund(
   return db.transaction(async (tx) => {
     const snapshot = await findRefund(tx, refundId);
     const refund = snapshot && (await lockRefund(tx, snapshot.gatewayPaymentId));
-    if (!refund) throw new NotFoundError('refund');
+    // `refundId` can name an external refund of the same capture.
+    if (refund?.id !== refundId) throw new NotFoundError('refund');
     if (!canTransition(REFUND_TRANSITIONS, refund.status, 'pending')) return toRefund(refund);
 
     const now = clock.now();
