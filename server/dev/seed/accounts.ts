@@ -143,6 +143,11 @@ export const TEST_ACCOUNTS = {
   },
 } satisfies Record<string, TestAccount>;
 
+/** "Neha Joshi" gives `neha.joshi@example.com`. */
+export function toExampleEmail(name: string): string {
+  return `${name.toLowerCase().replace(' ', '.')}@example.com`;
+}
+
 /** Creates the account's user if it is missing, and returns it. */
 export function seedAccount(
   { db, clock }: ServiceContext,

@@ -11,10 +11,9 @@ import type { Booking } from '../../src/schemas/bookings.js';
 import { signAgreement } from '../../src/services/agreements/signAgreement.js';
 import { getBookingDetail } from '../../src/services/bookings/bookingDetail.js';
 import { createBooking } from '../../src/services/bookings/createBooking.js';
-import type { ServiceContext } from '../../src/services/context.js';
 import { toCaller } from './accounts.js';
 import { payDueInSeed } from './payments.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 export interface SeededBooking {
   id: string;
@@ -32,12 +31,7 @@ export interface BookingPlan {
   stage: Exclude<BookingStage, 'cancelled' | 'ended'>;
 }
 
-/** Returns a context whose clock stands at `instant`, for running a real service in the past. */
-export function getContextAt({ context }: Seed, instant: Date): ServiceContext {
-  return { ...context, clock: { now: () => instant } };
-}
-
-export function readSeededBooking(seed: Seed, { id, tenant }: SeededBooking): Promise<Booking> {
+function readSeededBooking(seed: Seed, { id, tenant }: SeededBooking): Promise<Booking> {
   return getBookingDetail(seed.context, tenant, id);
 }
 
@@ -51,7 +45,7 @@ export async function payNextDueAt(
   await payDueInSeed(seed, getContextAt(seed, instant), nextDue.id);
 }
 
-export async function signAgreementAt(
+async function signAgreementAt(
   seed: Seed,
   booking: SeededBooking,
   signer: Caller,

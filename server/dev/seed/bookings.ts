@@ -13,14 +13,13 @@ import { markOverdueDues } from '../../src/services/payments/overdue.js';
 import { sendPaymentReminders } from '../../src/services/payments/reminders.js';
 import { BOOKED_HOMES } from './bookedHomes.js';
 import {
-  getContextAt,
   payRentThrough,
   seedBooking,
   type BookingPlan,
   type SeededBooking,
 } from './bookingSteps.js';
 import { seedListing } from './listings.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 type HomeName = keyof typeof BOOKED_HOMES;
 

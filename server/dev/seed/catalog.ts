@@ -1,7 +1,7 @@
 import type { UserRow } from '../../src/db/tables/users.js';
 import { toBusinessDate } from '../../src/domain/dates.js';
 import { DEFAULT_ROLES } from '../../src/domain/users.js';
-import { seedAccount } from './accounts.js';
+import { seedAccount, toExampleEmail } from './accounts.js';
 import { CITY_NAMES } from './cities.js';
 import { generateListings } from './listingGenerator.js';
 import { insertListings, seedListing } from './listings.js';
@@ -30,7 +30,7 @@ function seedOwners({ context }: Seed): Promise<UserRow[]> {
     OWNER_NAMES.map((name, index) =>
       seedAccount(context, {
         name,
-        email: `${name.toLowerCase().replace(' ', '.')}@example.com`,
+        email: toExampleEmail(name),
         phone: `+91${9_876_500_100 + index}`,
         roles: DEFAULT_ROLES,
       })

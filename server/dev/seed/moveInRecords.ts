@@ -7,9 +7,9 @@ import { getMoveInRecord } from '../../src/services/moveIn/recordDetail.js';
 import { saveMeterReadings, saveRoomFindings } from '../../src/services/moveIn/recordEdits.js';
 import { submitMoveInRecord } from '../../src/services/moveIn/recordSubmission.js';
 import { readImage } from '../../src/services/photos/images.js';
-import { getContextAt, type SeededBooking } from './bookingSteps.js';
+import type { SeededBooking } from './bookingSteps.js';
 import type { PhotoName } from './photoFiles.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 const FINDINGS_BY_ROOM_NAME: Record<string, RoomFindings & { photoNames: PhotoName[] }> = {
   'Living room': {

@@ -11,10 +11,10 @@ import { escalateLateSettlements } from '../../src/services/moveOut/settlementLi
 import { acceptSettlement, disputeSettlement } from '../../src/services/moveOut/tenantActions.js';
 import { markOverdueDues } from '../../src/services/payments/overdue.js';
 import { seedAccount } from './accounts.js';
-import { getContextAt, payRentThrough, seedBooking, type SeededBooking } from './bookingSteps.js';
+import { payRentThrough, seedBooking, type SeededBooking } from './bookingSteps.js';
 import { seedListing } from './listings.js';
 import { seedSubmittedRecord } from './moveInRecords.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 const DISPUTING_TENANT = {
   email: 'gautam@example.com',

@@ -6,10 +6,10 @@ import { commentOnMoveInRecord } from '../../src/services/moveIn/recordReview.js
 import { closeMoveInDrafts, sendMoveInReminders } from '../../src/services/moveIn/recordSweeps.js';
 import { prepareRentReceipts } from '../../src/services/payments/rentReceipts.js';
 import { toCaller } from './accounts.js';
-import { getContextAt, seedBooking, type BookingPlan, type SeededBooking } from './bookingSteps.js';
+import { seedBooking, type BookingPlan, type SeededBooking } from './bookingSteps.js';
 import { seedListing } from './listings.js';
 import { seedMoveInDraft, seedSubmittedRecord } from './moveInRecords.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 interface Tenancy extends Pick<BookingPlan, 'tenant' | 'stage'> {
   home: Parameters<typeof seedListing>[1];

@@ -11,9 +11,9 @@ import {
   startPayout,
 } from '../../src/services/payouts/transfers.js';
 import { seedAccount, toCaller } from './accounts.js';
-import { getContextAt, seedBooking } from './bookingSteps.js';
+import { seedBooking } from './bookingSteps.js';
 import { seedListing } from './listings.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 const PAYOUT_DETAILS = {
   holderName: 'Meera Iyer',

@@ -5,8 +5,7 @@ import { findPaymentPage } from '../../src/repositories/paymentLists.js';
 import { findPaymentRefunds } from '../../src/repositories/refunds.js';
 import { syncRefund } from '../../src/services/payments/refundSync.js';
 import { settleAttempt } from '../../src/services/payments/settlement.js';
-import { getContextAt } from './bookingSteps.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 /** Runs the refund's retries at their scheduled times, while the bank rejects each submission. */
 async function exhaustRefundRetries(seed: Seed, paymentId: string): Promise<void> {

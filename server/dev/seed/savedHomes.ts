@@ -6,7 +6,7 @@ import { updateProperty } from '../../src/repositories/properties.js';
 import { saveHome } from '../../src/services/savedHomes/savedHomes.js';
 import { toCaller } from './accounts.js';
 import { seedListing } from './listings.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 function findNewestFlats({ context: { db }, cities }: Seed): Promise<PropertyRow[]> {
   return db
@@ -44,8 +44,8 @@ export async function seedSavedHomes(seed: Seed): Promise<void> {
   ];
 
   for (const [index, home] of homes.entries()) {
-    const clock = { now: () => subDays(context.clock.now(), index) };
-    await saveHome({ ...context, clock }, toCaller(accounts.activeTenant), home.id);
+    const savedAt = subDays(context.clock.now(), index);
+    await saveHome(getContextAt(seed, savedAt), toCaller(accounts.activeTenant), home.id);
   }
   await updateProperty(context.db, withdrawnHome.id, { status: 'archived' });
 }

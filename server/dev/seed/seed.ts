@@ -1,6 +1,7 @@
 import type { CityRow } from '../../src/db/tables/cities.js';
 import type { UserRow } from '../../src/db/tables/users.js';
 import type { StoredImage } from '../../src/domain/photos.js';
+import type { ServiceContext } from '../../src/services/context.js';
 import type { DevRuntime } from '../devRuntime.js';
 import { seedAccount, TEST_ACCOUNTS } from './accounts.js';
 import { CITY_NAMES, seedCity, type CityName } from './cities.js';
@@ -33,4 +34,9 @@ export async function createSeed(runtime: DevRuntime): Promise<Seed> {
     createRecord(PHOTO_NAMES, (name) => storePhoto(context, name)),
   ]);
   return { ...runtime, accounts, cities, images };
+}
+
+/** Returns a context whose clock stands at `instant`, for running a real service in the past. */
+export function getContextAt({ context }: Seed, instant: Date): ServiceContext {
+  return { ...context, clock: { now: () => instant } };
 }

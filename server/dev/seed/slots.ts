@@ -3,7 +3,7 @@ import { DEFAULT_ROLES } from '../../src/domain/users.js';
 import { replaceSlotTemplates } from '../../src/repositories/slots.js';
 import { updateUser } from '../../src/repositories/users.js';
 import { generateSlots } from '../../src/services/visits/slotSchedule.js';
-import { seedAccount } from './accounts.js';
+import { seedAccount, toExampleEmail } from './accounts.js';
 import { CITY_NAMES, type CityName } from './cities.js';
 import type { Seed } from './seed.js';
 
@@ -33,7 +33,7 @@ async function seedCitySchedule({ context, cities }: Seed, cityName: CityName): 
   for (const [index, name] of guideNames.entries()) {
     const guide = await seedAccount(context, {
       name,
-      email: `${name.toLowerCase().replace(' ', '.')}@example.com`,
+      email: toExampleEmail(name),
       phone: `+91${9_123_457_000 + CITY_NAMES.indexOf(cityName) * 10 + index}`,
       roles: [...DEFAULT_ROLES, 'guide'],
     });

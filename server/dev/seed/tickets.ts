@@ -9,7 +9,7 @@ import {
   replyToTicket,
 } from '../../src/services/support/ticketThread.js';
 import { toCaller } from './accounts.js';
-import type { Seed } from './seed.js';
+import { getContextAt, type Seed } from './seed.js';
 
 const REPLY_DELAY_MINUTES = 37;
 
@@ -64,7 +64,8 @@ const EXAMPLES: TicketExample[] = [
   },
 ];
 
-async function seedTicket({ context, accounts }: Seed, example: TicketExample): Promise<void> {
+async function seedTicket(seed: Seed, example: TicketExample): Promise<void> {
+  const { context, accounts } = seed;
   const { subject, message, replies = [] } = example;
   const callers = {
     user: toCaller(accounts[example.account]),
@@ -72,7 +73,7 @@ async function seedTicket({ context, accounts }: Seed, example: TicketExample): 
   };
   function getContextAtStep(stepIndex: number): ServiceContext {
     const ageMinutes = example.ageHours * 60 - stepIndex * REPLY_DELAY_MINUTES;
-    return { ...context, clock: { now: () => subMinutes(context.clock.now(), ageMinutes) } };
+    return getContextAt(seed, subMinutes(context.clock.now(), ageMinutes));
   }
 
   const [booking] = example.hasBooking

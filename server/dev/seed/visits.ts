@@ -14,9 +14,8 @@ import { assignGuide } from '../../src/services/visits/assignment.js';
 import { cancelVisit } from '../../src/services/visits/cancellation.js';
 import { markVisitOutcome, setMeetingPoint } from '../../src/services/visits/guideTasks.js';
 import { createVisit } from '../../src/services/visits/scheduling.js';
-import { seedAccount, toCaller } from './accounts.js';
-import { getContextAt } from './bookingSteps.js';
-import type { Seed } from './seed.js';
+import { seedAccount, toCaller, toExampleEmail } from './accounts.js';
+import { getContextAt, type Seed } from './seed.js';
 
 const LAKE_FLAT = 'Airy 1 BHK near the lake';
 const GARDEN_HOUSE = 'Garden house with a roof terrace';
@@ -55,7 +54,7 @@ async function seedTenant(seed: Seed, { tenantName, hour }: VisitExample): Promi
   if (!tenantName) return seed.accounts.activeTenant;
   return seedAccount(seed.context, {
     name: tenantName,
-    email: `${tenantName.toLowerCase().replace(' ', '.')}@example.com`,
+    email: toExampleEmail(tenantName),
     phone: `+91${9_123_458_000 + hour}`,
     roles: DEFAULT_ROLES,
   });
