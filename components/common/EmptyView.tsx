@@ -4,13 +4,22 @@ import { useWindowDimensions, View } from 'react-native';
 import noListings from '../../assets/illustrations/no-listings.svg';
 import noPayments from '../../assets/illustrations/no-payments.svg';
 import noResults from '../../assets/illustrations/no-results.svg';
+import noSavedHomes from '../../assets/illustrations/no-saved-homes.svg';
 import noVisits from '../../assets/illustrations/no-visits.svg';
 import offlineError from '../../assets/illustrations/offline-error.svg';
 import success from '../../assets/illustrations/success.svg';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
 
-const ILLUSTRATIONS = { noListings, noPayments, noResults, noVisits, offlineError, success };
+const ILLUSTRATIONS = {
+  noListings,
+  noPayments,
+  noResults,
+  noSavedHomes,
+  noVisits,
+  offlineError,
+  success,
+};
 
 const MAX_ILLUSTRATION_HEIGHT = 200;
 

@@ -20,7 +20,6 @@ function NoHomesView({ city }: SuggestedHomesSectionProps): ReactNode {
 
   return (
     <EmptyView
-      illustration="noListings"
       title={`No homes in ${city.name} yet`}
       message="New homes appear here as soon as we verify them."
       action={{ label: 'Choose another city', onPress: () => navigation.navigate('CityPicker') }}

@@ -8,10 +8,17 @@ interface ComparisonTableProps {
   title: string;
   homes: ComparedHome[];
   rows: ComparisonRow[];
+  /** Shrinks a value that does not fit, since an amount must not wrap between its digits. */
+  hasAmounts?: boolean;
 }
 
 /** Each label is above its values, which leaves the whole width to the homes' columns. */
-export function ComparisonTable({ title, homes, rows }: ComparisonTableProps): ReactNode {
+export function ComparisonTable({
+  title,
+  homes,
+  rows,
+  hasAmounts = false,
+}: ComparisonTableProps): ReactNode {
   if (rows.length === 0) return null;
 
   return (
@@ -32,6 +39,8 @@ export function ComparisonTable({ title, homes, rows }: ComparisonTableProps): R
                   variant="label"
                   weight={isBest ? 'extrabold' : 'semibold'}
                   color={isBest ? 'success' : 'textPrimary'}
+                  numberOfLines={hasAmounts ? 1 : undefined}
+                  adjustsFontSizeToFit={hasAmounts}
                   maxFontSizeMultiplier={1.3}
                   className="text-center">
                   {text}

@@ -139,6 +139,7 @@ export function ResultsMap({
       <ViewToggle
         icon="list-outline"
         label={firstPage ? `List · ${formatHomeCount(firstPage)}` : 'List'}
+        isUpdating={clusters.isFetching}
         onPress={onShowList}
         className="self-center"
       />

@@ -33,6 +33,13 @@ function describeFilters(filters: SearchFilters): string {
     .join(' · ');
 }
 
+/** Text that names no filter is already in the row's title. */
+function describePreview({ q, ...otherFilters }: SearchFilters): string {
+  return q && describeFilters(otherFilters) === ''
+    ? 'In titles and localities'
+    : describeFilters({ q, ...otherFilters });
+}
+
 /** Covers the results while the user types. */
 export function TypedSearchPanel({
   city,
@@ -63,7 +70,7 @@ export function TypedSearchPanel({
       parseText.mutate(text, { onSuccess: (parsed) => applyFilters(parsed.filters) });
   }
 
-  const preview = suggestions.data && describeFilters(suggestions.data.filters);
+  const preview = suggestions.data && describePreview(suggestions.data.filters);
 
   return (
     <View style={{ paddingTop: insets.top }} className="absolute inset-0 bg-background">

@@ -27,12 +27,12 @@ export async function stallRequests(page: Page, api: TestApi, pathPrefix: string
   await page.route(matchApiPath(api, pathPrefix), () => undefined);
 }
 
-/** Answers matching API requests with 500, which shows a screen's error state. */
-export async function failRequests(page: Page, api: TestApi, pathPrefix: string) {
+/** Answers matching API requests with `status`, which shows a screen's error state. */
+export async function failRequests(page: Page, api: TestApi, pathPrefix: string, status = 500) {
   await discardOfflineCache(page);
   await page.route(matchApiPath(api, pathPrefix), (route) =>
     route.fulfill({
-      status: 500,
+      status,
       headers: { 'Access-Control-Allow-Origin': '*' },
       json: { code: 'internal_error', message: 'Something went wrong on our side. Try again.' },
     })

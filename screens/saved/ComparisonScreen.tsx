@@ -82,7 +82,12 @@ export function ComparisonScreen({ navigation, route }: AppScreenProps<'Comparis
                       message={`Not listed now: ${formatQuantity(propertyIds.length - homes.length, 'home')} that you chose.`}
                     />
                   )}
-                  <ComparisonTable title="Costs" homes={homes} rows={listCostRows(homes)} />
+                  <ComparisonTable
+                    hasAmounts
+                    title="Costs"
+                    homes={homes}
+                    rows={listCostRows(homes)}
+                  />
                   <Notice message="Green marks the best of these homes. Cash before move-in is the deposit plus the first rent, token included." />
                 </View>
                 <ComparisonTable

@@ -72,7 +72,7 @@ export function SavedHomesScreen(): ReactNode {
         skeleton={<CompactListingListSkeleton className="px-gutter pt-1" />}
         emptyView={
           <EmptyView
-            illustration="noListings"
+            illustration="noSavedHomes"
             title="No saved homes yet"
             message="Tap the heart on homes you like, then compare them here side by side."
             action={{ label: 'Browse homes', onPress: openResults }}

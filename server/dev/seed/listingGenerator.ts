@@ -86,6 +86,12 @@ function generateCoordinateOffset(random: Random): number {
   return random.getInteger(-35, 35) / 10_000;
 }
 
+/** PGs have few covers, so they count among themselves. Neighbours in a PG search then differ. */
+function getPhotoIndex(listingIndex: number): number {
+  const isPg = (index: number): boolean => getCyclicItem(LAYOUTS, index).type === 'pg';
+  return isPg(listingIndex) ? [...Array(listingIndex).keys()].filter(isPg).length : listingIndex;
+}
+
 /** Returns `count` verified listings, newest first. Their content is the same on every run. */
 export function generateListings(
   seed: Seed,
@@ -116,7 +122,7 @@ export function generateListings(
       lat: lat + generateCoordinateOffset(random),
       lng: lng + generateCoordinateOffset(random),
       availableFrom: addDaysToDate(toBusinessDate(now), random.pickItem([-7, -3, 0, 7, 14, 24])),
-      photoNames: selectPhotos(layout, index),
+      photoNames: selectPhotos(layout, getPhotoIndex(index)),
       status: 'verified',
       createdAt: subHours(now, (index + 1) * HOURS_BETWEEN_LISTINGS),
     };

@@ -244,6 +244,15 @@ describe('map', () => {
     );
   });
 
+  it('marks the List button as busy while the markers load', async () => {
+    fakeApi.setResponse('get', '/search/clusters', () => new Promise(() => undefined));
+    await renderApp({ path: 'search' });
+
+    await showMap();
+
+    expect(await screen.findByRole('button', { name: /^List/, busy: true })).toBeEnabled();
+  });
+
   it('offers a retry when the markers fail to load', async () => {
     fakeApi.setError('get', '/search/clusters', 429, {
       code: 'rate_limited',
