@@ -9,6 +9,7 @@ import {
   signAgreement,
 } from '../support/factories/bookings.js';
 import { createAdmin, createUser } from '../support/factories/users.js';
+import { runBeforeNextTransaction } from '../support/races.js';
 import { advanceClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -186,4 +187,13 @@ describe('refusals', () => {
 
     expect(response.status).toBe(expectedStatus);
   });
+});
+
+it('answers 404 if the owner deletes their account while the tenant signs', async () => {
+  const { booking, tenant, owner } = await createConfirmedBooking();
+  runBeforeNextTransaction(() => owner.api.delete('/me').expect(204));
+
+  const response = await signAgreement(tenant, booking.agreementId);
+
+  expect(response.status).toBe(404);
 });

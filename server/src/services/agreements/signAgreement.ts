@@ -12,7 +12,7 @@ import { toBusinessDate } from '../../domain/dates.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { buildLeaseDues, getMoveInDueDate } from '../../domain/rentSchedule.js';
 import type { Caller } from '../../domain/users.js';
-import { findAgreement, getAgreement, updateAgreement } from '../../repositories/agreements.js';
+import { findAgreement, updateAgreement } from '../../repositories/agreements.js';
 import { updateBooking } from '../../repositories/bookings.js';
 import type { Agreement, Signature } from '../../schemas/agreements.js';
 import { advanceBookingAfterPayment } from '../bookings/advanceBooking.js';
@@ -94,7 +94,9 @@ export async function signAgreement(
   await context.db.transaction(async (tx) => {
     const booking = await lockBookingAndProperty(tx, unlockedAgreement.bookingId);
     const party = requireBookingParty(booking, caller, 'agreement');
-    const agreement = await getAgreement(tx, agreementId);
+    // A concurrent account deletion can have erased the agreement.
+    const agreement = await findAgreement(tx, agreementId);
+    if (!agreement) throw new NotFoundError('agreement');
     const signedAt = party === 'tenant' ? agreement.tenantSignedAt : agreement.ownerSignedAt;
     if (signedAt !== null) return;
 
