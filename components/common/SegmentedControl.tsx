@@ -38,7 +38,7 @@ export function SegmentedControl<Value>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            className="flex-1 py-1">
+            className="shrink grow py-1">
             <View
               className={`min-h-9 flex-row items-center justify-center gap-1.5 rounded-full px-1 ${isSelected ? 'bg-surface' : ''}`}>
               {isSelected && variant === 'gradient' && <SelectionFill borderRadius={999} />}

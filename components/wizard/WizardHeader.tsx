@@ -40,12 +40,7 @@ export function WizardHeader({
             accessibilityHint="Shows all steps"
             onPress={() => setIsSheetOpen(true)}
             className="-my-[13px] max-w-full flex-row items-center gap-0.5 py-[13px]">
-            <AppText
-              variant="caption"
-              weight="bold"
-              color="onBrand"
-              numberOfLines={1}
-              className="shrink">
+            <AppText variant="caption" weight="bold" color="onBrand" className="shrink">
               {stepText}
             </AppText>
             <Icon name="chevron-down" size={13} color="onBrand" />
