@@ -22,7 +22,7 @@ const layerZones = LAYERS.slice(1).map((directories, index) => ({
 }));
 
 export default defineConfig(
-  { ignores: ['dist', '.data'] },
+  { ignores: ['dist'] },
   js.configs.recommended,
   tseslint.configs.strict,
   importPlugin.flatConfigs.typescript,

@@ -1,4 +1,5 @@
-import { fileURLToPath } from 'node:url';
+import { homedir } from 'node:os';
+import { join } from 'node:path';
 import {
   ConfigError,
   readConfig,
@@ -7,8 +8,6 @@ import {
   type Environment,
 } from '../src/config.js';
 import { getDatabaseName } from './databases.js';
-
-const DATA_DIRECTORY_URL = new URL('../.data/', import.meta.url);
 
 /** Only the stand-ins accept these keys. */
 const DEVELOPMENT_VARIABLES: Environment = {
@@ -22,9 +21,9 @@ const DEVELOPMENT_VARIABLES: Environment = {
   PAYOUT_ENCRYPTION_KEY: 'de'.repeat(32),
 };
 
-/** Each development database has its own directory of stored files. */
+/** A database's stored files are outside the checkout, because every checkout shares the database. */
 export function getDataDirectory(databaseUrl: string): string {
-  return fileURLToPath(new URL(getDatabaseName(databaseUrl), DATA_DIRECTORY_URL));
+  return join(homedir(), '.chaabi', getDatabaseName(databaseUrl));
 }
 
 export function readDevConfig(environment: Environment): Config {
