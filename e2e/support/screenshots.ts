@@ -67,3 +67,15 @@ export async function captureScreen(page: Page, name: string) {
   await saveLargeTextScreenshot(page, `${name}.large-text.360`);
   await applyVariant(page, VARIANTS[0]);
 }
+
+/** Opens `screenPath` and captures it once `text` is visible. */
+export async function capturePath(
+  page: Page,
+  screenPath: string,
+  text: string | RegExp,
+  name: string
+) {
+  await page.goto(screenPath);
+  await expect(page.getByText(text).last()).toBeVisible();
+  await captureScreen(page, name);
+}
