@@ -19,6 +19,7 @@ export { ErrorView } from './ErrorView';
 export { FadeInView } from './FadeInView';
 export { FieldFrame } from './FieldFrame';
 export { FigureRow } from './FigureRow';
+export { FormSkeleton } from './FormSkeleton';
 export { FormTextField } from './FormTextField';
 export { GradientFill } from './GradientFill';
 export { HeroHeader } from './HeroHeader';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { CityForm } from '../../components/admin/CityForm';
-import { EmptyView, QueryView, Screen, ScreenHeader } from '../../components/common';
+import { EmptyView, FormSkeleton, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { useManagedCities } from '../../hooks/useManagedCities';
 import type { City, ManagedCities } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
@@ -32,7 +32,9 @@ export function CityEditorScreen({ navigation, route }: AppScreenProps<'CityEdit
   return (
     <Screen>
       <ScreenHeader title={cityId ? 'Edit city' : 'New city'} />
-      <QueryView query={citiesQuery}>{renderForm}</QueryView>
+      <QueryView query={citiesQuery} skeleton={<FormSkeleton fieldCount={5} />}>
+        {renderForm}
+      </QueryView>
     </Screen>
   );
 }

@@ -3,7 +3,9 @@ import { CollectionForm } from '../../components/admin/collections/CollectionFor
 import {
   ConfirmDialog,
   EmptyView,
+  FormSkeleton,
   IconButton,
+  ListSkeleton,
   QueryView,
   Screen,
   ScreenHeader,
@@ -11,6 +13,15 @@ import {
 import { useDeleteCollection, useManagedCollections } from '../../hooks/useManagedCollections';
 import type { AppScreenProps } from '../../types/navigation';
 import { showToast } from '../../utils/toast';
+
+function EditorSkeleton(): ReactNode {
+  return (
+    <>
+      <FormSkeleton fieldCount={2} />
+      <ListSkeleton rowCount={3} className="px-gutter pt-5" />
+    </>
+  );
+}
 
 export function CollectionEditorScreen({
   navigation,
@@ -67,7 +78,9 @@ export function CollectionEditorScreen({
           )
         }
       />
-      <QueryView query={collectionsQuery}>{renderForm}</QueryView>
+      <QueryView query={collectionsQuery} skeleton={<EditorSkeleton />}>
+        {renderForm}
+      </QueryView>
       {collection && (
         <ConfirmDialog
           isOpen={isConfirmingDeletion}

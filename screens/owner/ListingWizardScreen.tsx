@@ -1,23 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { QueryView, Screen, ScreenHeader, Skeleton } from '../../components/common';
+import { FormSkeleton, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { ListingWizard } from '../../components/wizard/ListingWizard';
 import { useOpenDraft } from '../../hooks/useOpenDraft';
 import type { AppScreenProps } from '../../types/navigation';
-
-function FormSkeleton(): ReactNode {
-  return (
-    <View className="gap-5 px-gutter pt-3">
-      <Skeleton className="h-7 w-3/4 rounded-full" />
-      {[1, 2, 3, 4].map((row) => (
-        <View key={row} className="gap-2">
-          <Skeleton className="h-4 w-24 rounded-full" />
-          <Skeleton className="h-[50px] rounded-input" />
-        </View>
-      ))}
-    </View>
-  );
-}
 
 export function ListingWizardScreen({ route }: AppScreenProps<'ListingWizard'>): ReactNode {
   const { propertyId, step } = route.params ?? {};
