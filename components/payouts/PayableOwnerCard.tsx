@@ -49,9 +49,14 @@ export function PayableOwnerCard({ owner, onStartPayout }: PayableOwnerCardProps
       <ListRow
         leading={<Avatar name={owner.ownerName} />}
         title={owner.ownerName}
-        subtitle={owner.isDeleted ? `Has left Chaabi\n${waitText}` : waitText}
-        trailing={<AppText variant="heading">{formatRupees(owner.payablePaise)}</AppText>}
+        subtitle={owner.isDeleted ? 'Has left Chaabi' : undefined}
       />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 pb-3">
+        <AppText variant="heading">{formatRupees(owner.payablePaise)}</AppText>
+        <AppText variant="caption" color="textSecondary">
+          {waitText}
+        </AppText>
+      </View>
       {owner.blockedReason === null ? (
         <Button
           requiresConnection
