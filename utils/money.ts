@@ -14,6 +14,11 @@ export function formatRupees(amountPaise: number): string {
   return `${sign}₹${formatCount(rupees)}${fraction}`;
 }
 
+/** `₹20,000 /month`, with a space that does not break. */
+export function formatMonthlyRent(rentPaise: number): string {
+  return `${formatRupees(rentPaise)}\u00A0/month`;
+}
+
 const COMPACT_UNITS = [
   { suffix: 'Cr', rupees: 1_00_00_000 },
   { suffix: 'L', rupees: 1_00_000 },

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { BookingSummary } from '../../types/api';
 import { describePendingStep, formatLeaseTerm, getBookingAppearance } from '../../utils/bookings';
-import { formatRupees } from '../../utils/money';
+import { formatMonthlyRent } from '../../utils/money';
 import { AppText, Card, Icon, Notice, RemoteImage, StatusBadge } from '../common';
 
 interface BookingSummaryCardProps {
@@ -31,8 +31,8 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
           <AppText weight="extrabold" numberOfLines={2}>
             {booking.title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {`${otherPartyName} · ${formatRupees(booking.rentPaise)} /month`}
+          <AppText variant="caption" color="textSecondary">
+            {`${otherPartyName} · ${formatMonthlyRent(booking.rentPaise)}`}
           </AppText>
           {booking.role === 'admin' && (
             <AppText

@@ -31,7 +31,7 @@ export function ListingRowCard({
           <AppText weight="extrabold" numberOfLines={2}>
             {title}
           </AppText>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText variant="caption" color="textSecondary">
             {subtitle}
           </AppText>
         </View>

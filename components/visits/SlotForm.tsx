@@ -6,7 +6,7 @@ import { getToday } from '../../services/serverClock';
 import type { SlotDay, VisitAvailability, VisitProperty } from '../../types/api';
 import { formatDate, formatTime } from '../../utils/dates';
 import { playSuccessHaptic } from '../../utils/haptics';
-import { formatRupees } from '../../utils/money';
+import { formatMonthlyRent } from '../../utils/money';
 import { showToast } from '../../utils/toast';
 import { formatVisitStart } from '../../utils/visits';
 import {
@@ -30,7 +30,7 @@ interface SlotFormProps {
 }
 
 function describeProperty({ locality, rentPaise }: VisitProperty): string {
-  return [locality, rentPaise && `${formatRupees(rentPaise)} /month`].filter(Boolean).join(' · ');
+  return [locality, rentPaise && formatMonthlyRent(rentPaise)].filter(Boolean).join(' · ');
 }
 
 /** Books a visit, or moves the caller's active visit to this home if there is one. */
