@@ -3,18 +3,25 @@ import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
 
 /** A calendar date in India as `YYYY-MM-DD`. String order equals date order. */
 export type BusinessDate = string;
 
-const BUSINESS_DATE_PATTERN = 'yyyy-MM-dd';
-
 /** India has one time zone and no daylight saving time. */
 const INDIA_OFFSET_MS = 330 * 60_000;
 
+function toIndiaTime(instant: Date): UTCDate {
+  return new UTCDate(instant.getTime() + INDIA_OFFSET_MS);
+}
+
+function formatIsoDate(date: UTCDate): BusinessDate {
+  return formatISO(date, { representation: 'date' });
+}
+
 /** @param pattern A date-fns pattern, such as `d MMM yyyy, h:mm a`. */
 export function formatInstant(instant: Date, pattern: string): string {
-  return format(new UTCDate(instant.getTime() + INDIA_OFFSET_MS), pattern);
+  return format(toIndiaTime(instant), pattern);
 }
 
 /** @param pattern A date-fns pattern. */
@@ -23,7 +30,7 @@ export function formatDate(date: BusinessDate, pattern = 'd MMM yyyy'): string {
 }
 
 export function toBusinessDate(instant: Date): BusinessDate {
-  return formatInstant(instant, BUSINESS_DATE_PATTERN);
+  return formatIsoDate(toIndiaTime(instant));
 }
 
 /** @param time India time as `HH:mm` or `HH:mm:ss`. */
@@ -32,12 +39,12 @@ export function toInstant(date: BusinessDate, time = '00:00'): Date {
 }
 
 export function addDaysToDate(date: BusinessDate, dayCount: number): BusinessDate {
-  return format(addDays(new UTCDate(date), dayCount), BUSINESS_DATE_PATTERN);
+  return formatIsoDate(addDays(new UTCDate(date), dayCount));
 }
 
 /** Clamps to the end of the month: 31 January plus one month is 28 or 29 February. */
 export function addMonthsToDate(date: BusinessDate, monthCount: number): BusinessDate {
-  return format(addMonths(new UTCDate(date), monthCount), BUSINESS_DATE_PATTERN);
+  return formatIsoDate(addMonths(new UTCDate(date), monthCount));
 }
 
 /** Negative when `endDate` is before `startDate`. */

@@ -1,9 +1,8 @@
-import { and, eq, gt, gte, inArray, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNull, lt, lte, or } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { NON_TERMINAL_BOOKING_STATUSES } from '../domain/bookings.js';
 import type { BusinessDate } from '../domain/dates.js';
-import type { SweepBatch } from '../domain/sweep.js';
 
 export async function findNonTerminalBooking(
   db: Queryable,
@@ -99,30 +98,16 @@ export async function updateBooking(
   );
 }
 
-export async function findExpiredBookings(
-  db: Queryable,
-  now: Date,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
-  return db
-    .select({ id: bookings.id })
-    .from(bookings)
-    .where(and(lte(bookings.expiresAt, now), gt(bookings.id, afterId)))
-    .orderBy(bookings.id)
-    .limit(limit);
+export async function findExpiredBookings(db: Queryable, now: Date): Promise<{ id: string }[]> {
+  return db.select({ id: bookings.id }).from(bookings).where(lte(bookings.expiresAt, now));
 }
 
 export async function findLeasesPastEndDate(
   db: Queryable,
-  today: BusinessDate,
-  { afterId, limit }: SweepBatch
+  today: BusinessDate
 ): Promise<{ id: string }[]> {
   return db
     .select({ id: bookings.id })
     .from(bookings)
-    .where(
-      and(eq(bookings.status, 'active'), lt(bookings.endDate, today), gt(bookings.id, afterId))
-    )
-    .orderBy(bookings.id)
-    .limit(limit);
+    .where(and(eq(bookings.status, 'active'), lt(bookings.endDate, today)));
 }

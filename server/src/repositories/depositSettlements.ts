@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { depositSettlements, type SettlementRow } from '../db/tables/depositSettlements.js';
@@ -6,7 +6,6 @@ import { tickets } from '../db/tables/tickets.js';
 import type { BusinessDate } from '../domain/dates.js';
 import { MOVE_OUT_CAUSE_PREFIX } from '../domain/depositSettlements.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
-import type { SweepBatch } from '../domain/sweep.js';
 import { buildKeyset } from './keyset.js';
 
 export interface SettlementWithBooking {
@@ -87,16 +86,13 @@ export async function countOpenSettlements(db: Queryable): Promise<number> {
 
 export function findSettlementsToEscalate(
   db: Queryable,
-  today: BusinessDate,
-  { afterId, limit }: SweepBatch
+  today: BusinessDate
 ): Promise<{ id: string }[]> {
   const { bookingId, dueDate, escalatedAt } = depositSettlements;
   return db
     .select({ id: bookingId })
     .from(depositSettlements)
-    .where(and(IS_OPEN, isNull(escalatedAt), lt(dueDate, today), gt(bookingId, afterId)))
-    .orderBy(bookingId)
-    .limit(limit);
+    .where(and(IS_OPEN, isNull(escalatedAt), lt(dueDate, today)));
 }
 
 /** Returns the latest unclosed ticket that the booking's move-out opened for one of `userIds`. */

@@ -1,10 +1,9 @@
-import { and, eq, gt, inArray, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { bookings } from '../db/tables/bookings.js';
 import { payments, type PaymentRow } from '../db/tables/payments.js';
 import type { BusinessDate } from '../domain/dates.js';
 import { CREDITABLE_BOOKING_STATUSES } from '../domain/payouts.js';
-import type { SweepBatch } from '../domain/sweep.js';
 
 /** Captured money that is neither refunded nor in the ledger. It matches `payments_held_idx`. */
 export function matchHeldPayment(): SQL | undefined {
@@ -26,21 +25,18 @@ export async function findHeldPayments(db: Queryable, bookingId: string): Promis
 
 export async function findBookingsToRelease(
   db: Queryable,
-  latestMoveIn: BusinessDate,
-  { afterId, limit }: SweepBatch
+  latestMoveIn: BusinessDate
 ): Promise<{ id: string }[]> {
+  const bookingIds = db.select({ id: payments.bookingId }).from(payments).where(matchHeldPayment());
   return db
-    .selectDistinct({ id: bookings.id })
-    .from(payments)
-    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
+    .select({ id: bookings.id })
+    .from(bookings)
     .where(
       and(
-        matchHeldPayment(),
+        // PostgreSQL overestimates the held payments, so a join would read every booking.
+        sql`${bookings.id} = ANY(ARRAY${bookingIds})`,
         inArray(bookings.status, CREDITABLE_BOOKING_STATUSES),
-        lte(bookings.moveIn, latestMoveIn),
-        gt(bookings.id, afterId)
+        lte(bookings.moveIn, latestMoveIn)
       )
-    )
-    .orderBy(bookings.id)
-    .limit(limit);
+    );
 }

@@ -1,19 +1,14 @@
-import { and, between, eq, gt, inArray, isNull, ne, or } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/client.js';
 import { bookings } from '../db/tables/bookings.js';
 import { payments } from '../db/tables/payments.js';
 import { addDaysToDate, type BusinessDate } from '../domain/dates.js';
 import { LEASE_END_REMINDER_DAYS } from '../domain/leaseNotice.js';
-import type { SweepBatch } from '../domain/sweep.js';
 import { selectDuesWithBooking, type DueWithBooking } from './paymentLists.js';
 
 const IS_OPEN_DUE = and(ne(payments.status, 'paid'), isNull(payments.voidedAt));
 
-export function findLeasesToRemind(
-  db: Queryable,
-  today: BusinessDate,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
+export function findLeasesToRemind(db: Queryable, today: BusinessDate): Promise<{ id: string }[]> {
   return db
     .select({ id: bookings.id })
     .from(bookings)
@@ -21,12 +16,9 @@ export function findLeasesToRemind(
       and(
         eq(bookings.status, 'active'),
         isNull(bookings.endRemindedAt),
-        between(bookings.endDate, today, addDaysToDate(today, LEASE_END_REMINDER_DAYS)),
-        gt(bookings.id, afterId)
+        between(bookings.endDate, today, addDaysToDate(today, LEASE_END_REMINDER_DAYS))
       )
-    )
-    .orderBy(bookings.id)
-    .limit(limit);
+    );
 }
 
 /** A capture that arrives for a voided due is refunded. */

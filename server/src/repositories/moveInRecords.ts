@@ -1,9 +1,8 @@
-import { and, eq, gt, lt, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lt, lte, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { moveInRecords, type MoveInRecordRow } from '../db/tables/moveIn.js';
 import type { BusinessDate } from '../domain/dates.js';
-import type { SweepBatch } from '../domain/sweep.js';
 
 export interface RecordWithBooking {
   record: MoveInRecordRow;
@@ -55,32 +54,18 @@ export async function updateMoveInRecord(
   await db.update(moveInRecords).set(changes).where(eq(moveInRecords.bookingId, bookingId));
 }
 
-function selectBookingIds(
-  db: Queryable,
-  condition: SQL | undefined,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
-  return db
-    .select({ id: moveInRecords.bookingId })
-    .from(moveInRecords)
-    .where(and(condition, gt(moveInRecords.bookingId, afterId)))
-    .orderBy(moveInRecords.bookingId)
-    .limit(limit);
+function selectBookingIds(db: Queryable, condition: SQL | undefined): Promise<{ id: string }[]> {
+  return db.select({ id: moveInRecords.bookingId }).from(moveInRecords).where(condition);
 }
 
-export function findRecordsToRemind(
-  db: Queryable,
-  now: Date,
-  batch: SweepBatch
-): Promise<{ id: string }[]> {
-  return selectBookingIds(db, lte(moveInRecords.remindAt, now), batch);
+export function findRecordsToRemind(db: Queryable, now: Date): Promise<{ id: string }[]> {
+  return selectBookingIds(db, lte(moveInRecords.remindAt, now));
 }
 
 export function findDraftsStartedBefore(
   db: Queryable,
-  date: BusinessDate,
-  batch: SweepBatch
+  date: BusinessDate
 ): Promise<{ id: string }[]> {
   const condition = and(eq(moveInRecords.status, 'draft'), lt(moveInRecords.startDate, date));
-  return selectBookingIds(db, condition, batch);
+  return selectBookingIds(db, condition);
 }

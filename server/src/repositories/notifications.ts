@@ -1,15 +1,32 @@
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { notifications, type NotificationRow } from '../db/tables/notifications.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset } from './keyset.js';
 
-/** Returns the inserted rows. A row whose user already has its `deduplicationKey` is skipped. */
+export type NotificationContent = Pick<
+  NotificationRow,
+  'id' | 'userId' | 'kind' | 'title' | 'body' | 'targetType' | 'targetId'
+>;
+
+/**
+ * Returns the inserted rows. A row whose user already has its `deduplicationKey` is skipped. `values`
+ * is one JSON parameter, because Drizzle is slow to build a statement with thousands of parameters.
+ */
 export async function insertNotifications(
   db: Queryable,
-  values: (typeof notifications.$inferInsert)[]
-): Promise<NotificationRow[]> {
-  return db.insert(notifications).values(values).onConflictDoNothing().returning();
+  values: (Omit<NotificationContent, 'id'> & { deduplicationKey?: string })[],
+  createdAt: Date
+): Promise<NotificationContent[]> {
+  const { rows } = await db.execute<NotificationContent>(sql`
+    INSERT INTO notifications (user_id, kind, title, body, target_type, target_id, deduplication_key, created_at)
+    SELECT *, ${createdAt}::timestamptz FROM json_to_recordset(${JSON.stringify(values)}) AS (
+      "userId" uuid, kind text, title text, body text, "targetType" text, "targetId" uuid, "deduplicationKey" text
+    )
+    ON CONFLICT DO NOTHING
+    RETURNING id, user_id AS "userId", kind, title, body, target_type AS "targetType", target_id AS "targetId"
+  `);
+  return rows;
 }
 
 export async function findNotificationPage(

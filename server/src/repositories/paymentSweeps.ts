@@ -1,21 +1,27 @@
-import { and, gt, inArray, isNull, lt, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, lte, ne, sql } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/client.js';
-import { payments, type PaymentRow } from '../db/tables/payments.js';
+import { bookings, type BookingRow } from '../db/tables/bookings.js';
+import { paymentLabelColumns, payments, type PaymentRow } from '../db/tables/payments.js';
 import type { BusinessDate } from '../domain/dates.js';
-import type { SweepBatch } from '../domain/sweep.js';
-import { selectDuesWithBooking, type DueWithBooking } from './paymentLists.js';
 
-export function findDuesToReconcile(
-  db: Queryable,
-  now: Date,
-  { afterId, limit }: SweepBatch
-): Promise<PaymentRow[]> {
-  return db
-    .select()
-    .from(payments)
-    .where(and(lte(payments.reconcileAt, now), gt(payments.id, afterId)))
-    .orderBy(payments.id)
-    .limit(limit);
+const remindedDueColumns = {
+  ...paymentLabelColumns,
+  id: payments.id,
+  payerId: payments.payerId,
+  payeeId: payments.payeeId,
+  status: payments.status,
+  amountPaise: payments.amountPaise,
+  dueDate: payments.dueDate,
+  remindAt: payments.remindAt,
+};
+
+export interface DueToRemind {
+  due: Pick<PaymentRow, keyof typeof remindedDueColumns>;
+  booking: Pick<BookingRow, 'title' | 'moveIn'>;
+}
+
+export function findDuesToReconcile(db: Queryable, now: Date): Promise<PaymentRow[]> {
+  return db.select().from(payments).where(lte(payments.reconcileAt, now));
 }
 
 /** Marks up to `limit` dues, and returns how many. A locked due is left for the next run. */
@@ -53,8 +59,14 @@ export function lockDuesToRemind(
   tx: Transaction,
   now: Date,
   limit: number
-): Promise<DueWithBooking[]> {
-  return selectDuesWithBooking(tx)
+): Promise<DueToRemind[]> {
+  return tx
+    .select({
+      due: remindedDueColumns,
+      booking: { title: bookings.title, moveIn: bookings.moveIn },
+    })
+    .from(payments)
+    .innerJoin(bookings, eq(bookings.id, payments.bookingId))
     .where(lte(payments.remindAt, now))
     .orderBy(payments.remindAt)
     .limit(limit)

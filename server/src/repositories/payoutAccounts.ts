@@ -1,7 +1,6 @@
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import type { Queryable, Transaction } from '../db/client.js';
 import { payoutAccounts, payouts, type PayoutAccountRow } from '../db/tables/payouts.js';
-import type { SweepBatch } from '../domain/sweep.js';
 
 export async function findPayoutAccount(
   db: Queryable,
@@ -41,16 +40,11 @@ export async function markPayoutAccountRetained(
 }
 
 /** Returns the ids of deleted users who still have a payout account. */
-export async function findRetainedAccountOwners(
-  db: Queryable,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
+export async function findRetainedAccountOwners(db: Queryable): Promise<{ id: string }[]> {
   return db
     .select({ id: payoutAccounts.ownerId })
     .from(payoutAccounts)
-    .where(and(isNotNull(payoutAccounts.ownerDeletedAt), gt(payoutAccounts.ownerId, afterId)))
-    .orderBy(payoutAccounts.ownerId)
-    .limit(limit);
+    .where(isNotNull(payoutAccounts.ownerDeletedAt));
 }
 
 /** Also clears the account digits and the typed reasons on the owner's payouts. */

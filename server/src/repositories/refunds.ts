@@ -1,11 +1,10 @@
-import { and, eq, getTableColumns, gt, inArray, lte, ne, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte, ne, sql } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings } from '../db/tables/bookings.js';
 import { payments } from '../db/tables/payments.js';
 import { refunds, type RefundRow } from '../db/tables/refunds.js';
 import { users } from '../db/tables/users.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
-import type { SweepBatch } from '../domain/sweep.js';
 import type { FailedRefund } from '../schemas/payments.js';
 import { buildKeyset } from './keyset.js';
 
@@ -69,17 +68,8 @@ export async function updateRefund(
   );
 }
 
-export function findRefundsToSync(
-  db: Queryable,
-  now: Date,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
-  return db
-    .select({ id: refunds.id })
-    .from(refunds)
-    .where(and(lte(refunds.syncAt, now), gt(refunds.id, afterId)))
-    .orderBy(refunds.id)
-    .limit(limit);
+export function findRefundsToSync(db: Queryable, now: Date): Promise<{ id: string }[]> {
+  return db.select({ id: refunds.id }).from(refunds).where(lte(refunds.syncAt, now));
 }
 
 export async function countFailedRefunds(db: Queryable): Promise<number> {

@@ -2,7 +2,6 @@ import { and, count, eq, gt, gte, inArray, lt, notInArray, sql } from 'drizzle-o
 import type { Queryable, Transaction } from '../db/client.js';
 import { slots, slotTemplates, type SlotRow } from '../db/tables/visits.js';
 import type { PlannedSlot, SlotTemplate } from '../domain/slots.js';
-import type { SweepBatch } from '../domain/sweep.js';
 
 export async function findSlotTemplates(db: Queryable, cityId: string): Promise<SlotTemplate[]> {
   return db
@@ -26,16 +25,8 @@ export async function findDailySlotCounts(
   return rows.map((row) => row.slotCount);
 }
 
-export async function findCitiesWithTemplates(
-  db: Queryable,
-  { afterId, limit }: SweepBatch
-): Promise<{ id: string }[]> {
-  return db
-    .selectDistinct({ id: slotTemplates.cityId })
-    .from(slotTemplates)
-    .where(gt(slotTemplates.cityId, afterId))
-    .orderBy(slotTemplates.cityId)
-    .limit(limit);
+export async function findCitiesWithTemplates(db: Queryable): Promise<{ id: string }[]> {
+  return db.selectDistinct({ id: slotTemplates.cityId }).from(slotTemplates);
 }
 
 export async function replaceSlotTemplates(

@@ -2,7 +2,6 @@ import { and, eq, gt, inArray, lte, or, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { visits, type VisitRow } from '../db/tables/visits.js';
 import { getEndedSlotCutoff } from '../domain/slots.js';
-import type { SweepBatch } from '../domain/sweep.js';
 import { getAlertCutoff, NON_TERMINAL_VISIT_STATUSES } from '../domain/visits.js';
 
 const IS_NON_TERMINAL = inArray(visits.status, NON_TERMINAL_VISIT_STATUSES);
@@ -136,44 +135,22 @@ export async function supersedeEndedVisits(
     );
 }
 
-async function findSweepBatch(
-  db: Queryable,
-  conditions: (SQL | undefined)[],
-  { afterId, limit }: SweepBatch
-): Promise<VisitRow[]> {
+async function selectVisits(db: Queryable, conditions: (SQL | undefined)[]): Promise<VisitRow[]> {
   return db
     .select()
     .from(visits)
-    .where(and(...conditions, gt(visits.id, afterId)))
-    .orderBy(visits.id)
-    .limit(limit);
+    .where(and(...conditions));
 }
 
-export function findVisitsToAlert(
-  db: Queryable,
-  now: Date,
-  batch: SweepBatch
-): Promise<VisitRow[]> {
+export function findVisitsToAlert(db: Queryable, now: Date): Promise<VisitRow[]> {
   const isImminent = lte(visits.startsAt, getAlertCutoff(now));
-  return findSweepBatch(
-    db,
-    [matchUnassignedVisits(now), isImminent, eq(visits.isAlertSent, false)],
-    batch
-  );
+  return selectVisits(db, [matchUnassignedVisits(now), isImminent, eq(visits.isAlertSent, false)]);
 }
 
-export function findStartedUnassignedVisits(
-  db: Queryable,
-  now: Date,
-  batch: SweepBatch
-): Promise<VisitRow[]> {
-  return findSweepBatch(db, [eq(visits.status, 'requested'), lte(visits.startsAt, now)], batch);
+export function findStartedUnassignedVisits(db: Queryable, now: Date): Promise<VisitRow[]> {
+  return selectVisits(db, [eq(visits.status, 'requested'), lte(visits.startsAt, now)]);
 }
 
-export function findVisitsToRemind(
-  db: Queryable,
-  now: Date,
-  batch: SweepBatch
-): Promise<VisitRow[]> {
-  return findSweepBatch(db, [lte(visits.remindAt, now)], batch);
+export function findVisitsToRemind(db: Queryable, now: Date): Promise<VisitRow[]> {
+  return selectVisits(db, [lte(visits.remindAt, now)]);
 }

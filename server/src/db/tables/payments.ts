@@ -140,4 +140,12 @@ export const paymentAttempts = pgTable(
 );
 
 export type PaymentRow = typeof payments.$inferSelect;
+
+/** The columns that `getPaymentLabel` reads. */
+export const paymentLabelColumns = {
+  type: payments.type,
+  periodMonth: payments.periodMonth,
+  installmentNumber: payments.installmentNumber,
+  installmentCount: payments.installmentCount,
+};
 export type PaymentAttemptRow = typeof paymentAttempts.$inferSelect;

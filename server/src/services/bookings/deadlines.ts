@@ -33,7 +33,7 @@ async function expireBooking(context: ServiceContext, bookingId: string): Promis
 export function expireBookings(context: ServiceContext): Promise<void> {
   return sweepRows(context, {
     name: 'expireBookings',
-    findBatch: (batch) => findExpiredBookings(context.db, context.clock.now(), batch),
+    findRows: () => findExpiredBookings(context.db, context.clock.now()),
     processRow: ({ id }) => expireBooking(context, id),
   });
 }
@@ -56,7 +56,7 @@ export function endLeases(context: ServiceContext): Promise<void> {
   const today = toBusinessDate(context.clock.now());
   return sweepRows(context, {
     name: 'endLeases',
-    findBatch: (batch) => findLeasesPastEndDate(context.db, today, batch),
+    findRows: () => findLeasesPastEndDate(context.db, today),
     processRow: ({ id }) => endLease(context, id),
   });
 }

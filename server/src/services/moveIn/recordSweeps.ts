@@ -41,7 +41,7 @@ export function sendMoveInReminders(context: ServiceContext): Promise<void> {
   const now = context.clock.now();
   return sweepRows(context, {
     name: 'sendMoveInReminders',
-    findBatch: (batch) => findRecordsToRemind(context.db, now, batch),
+    findRows: () => findRecordsToRemind(context.db, now),
     processRow: ({ id }) => context.db.transaction((tx) => remindTenant(tx, id, now)),
   });
 }
@@ -64,7 +64,7 @@ export function closeMoveInDrafts(context: ServiceContext): Promise<void> {
   const earliestOpenDate = addDaysToDate(toBusinessDate(now), -RECORDING_WINDOW_DAYS);
   return sweepRows(context, {
     name: 'closeMoveInDrafts',
-    findBatch: (batch) => findDraftsStartedBefore(context.db, earliestOpenDate, batch),
+    findRows: () => findDraftsStartedBefore(context.db, earliestOpenDate),
     processRow: ({ id }) => context.db.transaction((tx) => closeDraft(tx, id, now)),
   });
 }

@@ -25,7 +25,7 @@ export async function sendLeaseEndReminders(context: ServiceContext): Promise<vo
 
   await sweepRows(context, {
     name: 'sendLeaseEndReminders',
-    findBatch: (batch) => findLeasesToRemind(context.db, toBusinessDate(now), batch),
+    findRows: () => findLeasesToRemind(context.db, toBusinessDate(now)),
     processRow: ({ id }) => remindOfLeaseEnd(context, id),
   });
 }

@@ -55,7 +55,7 @@ export function escalateLateSettlements(context: ServiceContext): Promise<void> 
   const today = toBusinessDate(context.clock.now());
   return sweepRows(context, {
     name: 'escalateLateSettlements',
-    findBatch: (batch) => findSettlementsToEscalate(context.db, today, batch),
+    findRows: () => findSettlementsToEscalate(context.db, today),
     processRow: ({ id }) => escalateSettlement(context, id),
   });
 }

@@ -1,11 +1,11 @@
 import { subHours } from 'date-fns/subHours';
 import type { Queryable, Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
-import type { NotificationRow } from '../../db/tables/notifications.js';
 import { splitIntoBatches } from '../../domain/batches.js';
 import { NOTIFICATION_DEFINITIONS } from '../../domain/notifications.js';
 import { PUSH_LIFETIME_HOURS } from '../../domain/push.js';
 import { MAX_PUSH_BATCH_SIZE, type PushMessage } from '../../integrations/pushGateway.js';
+import type { NotificationContent } from '../../repositories/notifications.js';
 import {
   claimNotificationsForPush,
   clearPushDevicesByToken,
@@ -17,7 +17,7 @@ import type { ServiceContext } from '../context.js';
 /** Omits each notification whose user has no signed-in phone or has muted its category. */
 async function buildPushMessages(
   db: Queryable,
-  notifications: NotificationRow[],
+  notifications: NotificationContent[],
   now: Date
 ): Promise<PushMessage[]> {
   const userIds = notifications.map((notification) => notification.userId);
@@ -36,7 +36,7 @@ async function buildPushMessages(
 /** Enqueues one job for each request that the gateway needs. */
 export async function enqueuePushJobs(
   tx: Transaction,
-  notifications: NotificationRow[],
+  notifications: NotificationContent[],
   now: Date
 ): Promise<void> {
   const messages = await buildPushMessages(tx, notifications, now);

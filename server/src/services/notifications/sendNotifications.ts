@@ -4,7 +4,7 @@ import { NOTIFICATION_DEFINITIONS, type NotificationKind } from '../../domain/no
 import { insertNotifications } from '../../repositories/notifications.js';
 import { enqueuePushJobs } from './pushDelivery.js';
 
-/** Keeps one statement below PostgreSQL's limit of 65,535 parameters. */
+/** Keeps the query for the push recipients below PostgreSQL's limit of 65,535 parameters. */
 const INSERT_BATCH_SIZE = 1000;
 
 /** `title` and `body` also go out as a push message, so they hold no phone, address or bank detail. */
@@ -29,10 +29,9 @@ export async function sendNotifications(
   const values = newNotifications.map((notification) => ({
     ...notification,
     targetType: NOTIFICATION_DEFINITIONS[notification.kind].targetType,
-    createdAt: now,
   }));
 
   for (const batch of splitIntoBatches(values, INSERT_BATCH_SIZE)) {
-    await enqueuePushJobs(tx, await insertNotifications(tx, batch), now);
+    await enqueuePushJobs(tx, await insertNotifications(tx, batch, now), now);
   }
 }

@@ -47,7 +47,7 @@ export async function reconcileBooking(context: ServiceContext, bookingId: strin
 export function reconcileOpenOrders(context: ServiceContext): Promise<void> {
   return sweepRows(context, {
     name: 'reconcileOpenOrders',
-    findBatch: (batch) => findDuesToReconcile(context.db, context.clock.now(), batch),
+    findRows: () => findDuesToReconcile(context.db, context.clock.now()),
     processRow: (due) => reconcileDue(context, due),
   });
 }

@@ -104,7 +104,7 @@ export async function syncRefund(context: ServiceContext, refundId: string): Pro
 export function syncPendingRefunds(context: ServiceContext): Promise<void> {
   return sweepRows(context, {
     name: 'syncPendingRefunds',
-    findBatch: (batch) => findRefundsToSync(context.db, context.clock.now(), batch),
+    findRows: () => findRefundsToSync(context.db, context.clock.now()),
     processRow: ({ id }) => syncRefund(context, id),
   });
 }

@@ -13,8 +13,11 @@ import {
   isWithinReminderHours,
 } from '../../domain/paymentReminders.js';
 import { getPaymentLabel, isFirstRent } from '../../domain/payments.js';
-import type { DueWithBooking } from '../../repositories/paymentLists.js';
-import { lockDuesToRemind, updateReminderTimes } from '../../repositories/paymentSweeps.js';
+import {
+  lockDuesToRemind,
+  updateReminderTimes,
+  type DueToRemind,
+} from '../../repositories/paymentSweeps.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications, type NewNotification } from '../notifications/sendNotifications.js';
 
@@ -29,7 +32,7 @@ function formatDaysUntil(today: BusinessDate, date: BusinessDate): string {
 }
 
 /** The advance reminder of the first rent is sent even if that rent is paid, until the lease starts. */
-function buildPaidReminders({ due, booking }: DueWithBooking, today: BusinessDate): Reminder[] {
+function buildPaidReminders({ due, booking }: DueToRemind, today: BusinessDate): Reminder[] {
   const isFirstReminder = due.remindAt?.getTime() === getFirstReminderTime(due.dueDate).getTime();
   if (!isFirstRent(due, booking) || !isFirstReminder || today > booking.moveIn) return [];
 
@@ -44,7 +47,7 @@ function buildPaidReminders({ due, booking }: DueWithBooking, today: BusinessDat
   ];
 }
 
-function buildUnpaidReminders({ due, booking }: DueWithBooking, today: BusinessDate): Reminder[] {
+function buildUnpaidReminders({ due, booking }: DueToRemind, today: BusinessDate): Reminder[] {
   const kind = getReminderKind(due.dueDate, today);
   const label = getPaymentLabel(due);
   const subject = `${formatRupees(due.amountPaise)} for ${booking.title}`;
@@ -61,7 +64,7 @@ function buildUnpaidReminders({ due, booking }: DueWithBooking, today: BusinessD
   ];
 }
 
-function buildReminders(row: DueWithBooking, today: BusinessDate): NewNotification[] {
+function buildReminders(row: DueToRemind, today: BusinessDate): NewNotification[] {
   const { id, status } = row.due;
   const reminders =
     status === 'paid' ? buildPaidReminders(row, today) : buildUnpaidReminders(row, today);

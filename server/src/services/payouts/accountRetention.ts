@@ -40,7 +40,7 @@ export async function closePayoutAccount(
 export function purgeRetainedPayoutAccounts(context: ServiceContext): Promise<void> {
   return sweepRows(context, {
     name: 'purgeRetainedPayoutAccounts',
-    findBatch: (batch) => findRetainedAccountOwners(context.db, batch),
+    findRows: () => findRetainedAccountOwners(context.db),
     processRow: ({ id }) =>
       context.db.transaction(async (tx) => {
         await lockUser(tx, id);

@@ -69,7 +69,7 @@ export function releaseHeldPayments(context: ServiceContext): Promise<void> {
   const latestMoveIn = getLatestCreditableMoveIn(toBusinessDate(clock.now()));
   return sweepRows(context, {
     name: 'releaseHeldPayments',
-    findBatch: (batch) => findBookingsToRelease(db, latestMoveIn, batch),
+    findRows: () => findBookingsToRelease(db, latestMoveIn),
     processRow: ({ id }) =>
       db.transaction(async (tx) => {
         const booking = await lockBookingAndProperty(tx, id);

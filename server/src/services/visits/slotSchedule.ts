@@ -32,7 +32,7 @@ export function generateSlots(context: ServiceContext): Promise<void> {
   const { db, clock } = context;
   return sweepRows(context, {
     name: 'generateSlots',
-    findBatch: (batch) => findCitiesWithTemplates(db, batch),
+    findRows: () => findCitiesWithTemplates(db),
     processRow: (city) => db.transaction((tx) => generateCitySlots(tx, city.id, clock.now())),
   });
 }

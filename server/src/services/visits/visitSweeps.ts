@@ -15,7 +15,7 @@ export function alertUnassignedVisits(context: ServiceContext): Promise<void> {
   const now = context.clock.now();
   return sweepRows(context, {
     name: 'alertUnassignedVisits',
-    findBatch: (batch) => findVisitsToAlert(context.db, now, batch),
+    findRows: () => findVisitsToAlert(context.db, now),
     processRow: ({ id: visitId }) =>
       context.db.transaction(async (tx) => {
         const visit = await lockExistingVisit(tx, visitId);
@@ -31,7 +31,7 @@ export function cancelUnassignedVisits(context: ServiceContext): Promise<void> {
   const now = context.clock.now();
   return sweepRows(context, {
     name: 'cancelUnassignedVisits',
-    findBatch: (batch) => findStartedUnassignedVisits(context.db, now, batch),
+    findRows: () => findStartedUnassignedVisits(context.db, now),
     processRow: ({ id: visitId, tenantId }) =>
       context.db.transaction(async (tx) => {
         const visit = await lockTenantVisit(tx, tenantId, visitId);
@@ -46,7 +46,7 @@ export function sendVisitReminders(context: ServiceContext): Promise<void> {
   const now = context.clock.now();
   return sweepRows(context, {
     name: 'sendVisitReminders',
-    findBatch: (batch) => findVisitsToRemind(context.db, now, batch),
+    findRows: () => findVisitsToRemind(context.db, now),
     processRow: ({ id: visitId }) =>
       context.db.transaction(async (tx) => {
         const visit = await lockExistingVisit(tx, visitId);
