@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/client.js';
 import { agreements, type AgreementRow } from '../db/tables/agreements.js';
@@ -28,6 +28,8 @@ interface BookingFilter {
   propertyId?: string;
   status?: BookingStatus[];
 }
+
+const MAX_PARTY_LOOKUP_COUNT = 500;
 
 const tenants = alias(users, 'tenants');
 const owners = alias(users, 'owners');
@@ -81,15 +83,30 @@ async function selectBookingRecordPage(
   return toPage(records, limit, ({ booking }) => [booking.createdAt, booking.id]);
 }
 
+/** Few matching users are looked up by id. With more, a scan of the newest bookings soon has a page. */
+async function buildPartyCondition(db: Queryable, search: UserSearch): Promise<SQL | undefined> {
+  const isMatch = matchUserSearch(search);
+  const matches = await db
+    .select({ id: users.id })
+    .from(users)
+    .where(isMatch)
+    .limit(MAX_PARTY_LOOKUP_COUNT + 1);
+  if (matches.length <= MAX_PARTY_LOOKUP_COUNT) {
+    const userIds = matches.map(({ id }) => id);
+    return or(inArray(bookings.tenantId, userIds), inArray(bookings.ownerId, userIds));
+  }
+
+  const isParty = sql`${users.id} = ANY(ARRAY[${bookings.tenantId}, ${bookings.ownerId}])`;
+  return exists(db.select({ id: users.id }).from(users).where(and(isParty, isMatch)));
+}
+
 /** Returns the bookings whose tenant or owner matches `search`, or all of them without one. */
-export function searchBookingRecords(
+export async function searchBookingRecords(
   db: Queryable,
   search: UserSearch | undefined,
   pageRequest: PageRequest
 ): Promise<Page<BookingRecord>> {
-  const userIds = search && db.select({ id: users.id }).from(users).where(matchUserSearch(search));
-  const filter =
-    userIds && or(inArray(bookings.tenantId, userIds), inArray(bookings.ownerId, userIds));
+  const filter = search && (await buildPartyCondition(db, search));
   return selectBookingRecordPage(db, filter, pageRequest);
 }
 

@@ -15,12 +15,14 @@ export interface VisibleCollection extends StoredImage {
   homeCount: number;
 }
 
-const isAvailableMember = and(
-  sql`${properties.id} = ANY(${collections.propertyIds})`,
+const isAvailable = and(
   eq(properties.status, 'verified'),
   // An owner can move a listing to another city after it was added.
   eq(properties.cityId, collections.cityId)
 );
+
+/** `IS TRUE` rules out the search indexes, from which PostgreSQL would read the whole city. */
+const isAvailableMember = sql`${properties.id} = ANY(${collections.propertyIds}) AND ${isAvailable} IS TRUE`;
 
 const memberPosition = sql<number>`array_position(${collections.propertyIds}, ${properties.id})`;
 

@@ -39,7 +39,9 @@ export async function findGuideCandidates(
 ): Promise<GuideCandidateRow[]> {
   const isFree = sql<boolean>`bool_or(${eq(visits.startsAt, visit.startsAt)}) IS NOT TRUE`;
   const isLocal = matchGuideCity(visit.cityId);
-  const upcomingVisitCount = count(visits.id);
+  const upcomingVisitCount = count(visits.startsAt);
+  // A requested visit has no guide, and excluding it lets `visits_guide_start_key` serve the join alone.
+  const isUpcoming = and(eq(visits.status, 'scheduled'), matchActiveVisits(now));
 
   return db
     .select({
@@ -52,7 +54,7 @@ export async function findGuideCandidates(
     })
     .from(users)
     .leftJoin(cities, eq(cities.id, users.guideCityId))
-    .leftJoin(visits, and(eq(visits.guideId, users.id), matchActiveVisits(now)))
+    .leftJoin(visits, and(eq(visits.guideId, users.id), isUpcoming))
     .where(and(matchGuides(), notInArray(users.id, [visit.tenantId, visit.ownerId])))
     .groupBy(users.id, cities.name)
     .orderBy(desc(isFree), desc(isLocal), upcomingVisitCount, users.name, users.id)

@@ -1,8 +1,8 @@
-import { and, eq, getTableColumns, gte, lt, min, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, min, sql } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { agreements } from '../db/tables/agreements.js';
 import { bookings } from '../db/tables/bookings.js';
-import { payments, type PaymentRow } from '../db/tables/payments.js';
+import { paymentLabelColumns, payments, type PaymentRow } from '../db/tables/payments.js';
 import {
   ledgerEntries,
   ownerBalances,
@@ -13,8 +13,16 @@ import {
 import { toInstant, type BusinessDate } from '../domain/dates.js';
 import type { DateSpan } from '../domain/months.js';
 
-export interface LedgerRecord extends LedgerEntryRow {
-  payment: PaymentRow | null;
+const ledgerPaymentColumns = {
+  ...paymentLabelColumns,
+  paidAt: payments.paidAt,
+  receiptNumber: payments.receiptNumber,
+};
+
+export type LedgerPayment = Pick<PaymentRow, keyof typeof ledgerPaymentColumns>;
+
+export interface LedgerRecord extends Pick<LedgerEntryRow, 'kind' | 'amountPaise' | 'createdAt'> {
+  payment: LedgerPayment | null;
   payout: Pick<PayoutRow, 'status' | 'utr'> | null;
   homeTitle: string | null;
   tenantName: string | null;
@@ -47,8 +55,10 @@ export async function findLedgerRecords(
 ): Promise<LedgerRecord[]> {
   return db
     .select({
-      ...getTableColumns(ledgerEntries),
-      payment: payments,
+      kind: ledgerEntries.kind,
+      amountPaise: ledgerEntries.amountPaise,
+      createdAt: ledgerEntries.createdAt,
+      payment: ledgerPaymentColumns,
       payout: { status: payouts.status, utr: payouts.utr },
       homeTitle: bookings.title,
       tenantName: agreements.tenantName,

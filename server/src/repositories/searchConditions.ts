@@ -3,9 +3,7 @@ import { properties } from '../db/tables/properties.js';
 import type { Bounds } from '../domain/search/clusters.js';
 import { toAmenityMask, type SearchFilters } from '../domain/search/filters.js';
 import { toSearchTerms } from '../domain/search/searchText.js';
-import { toContainsPattern } from './likePatterns.js';
-
-const TRIGRAM_LENGTH = 3;
+import { hasTrigram, toContainsPattern } from './likePatterns.js';
 
 /** A literal, because a partial index cannot be matched against a parameter. */
 const IS_VERIFIED = sql`${properties.status} = 'verified'`;
@@ -19,8 +17,7 @@ export interface SearchCriteria
 
 function matchTerm(term: string): SQL {
   // The trigram index cannot serve a shorter term, and `LIKE` would still scan all of it.
-  if (term.trim().length < TRIGRAM_LENGTH)
-    return sql`strpos(${properties.searchText}, ${term}) > 0`;
+  if (!hasTrigram(term)) return sql`strpos(${properties.searchText}, ${term}) > 0`;
   return like(properties.searchText, toContainsPattern(term));
 }
 

@@ -4,7 +4,7 @@ import { users, type UserRow } from '../db/tables/users.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import type { Role } from '../domain/users.js';
 import { buildKeyset } from './keyset.js';
-import { toContainsPattern } from './likePatterns.js';
+import { hasTrigram, toContainsPattern } from './likePatterns.js';
 
 export interface UserSearch {
   role?: Role;
@@ -40,7 +40,10 @@ export async function findUserPage(
   search: UserSearch,
   { limit, cursor }: PageRequest
 ): Promise<Page<UserRow>> {
-  const keyset = buildKeyset([users.name, users.id], 'asc', cursor);
+  // Equal names are adjacent in the name index, so its scan can pass most users before the first
+  // match. `|| ''` rules that index out, and the matches of the trigram index are sorted instead.
+  const sortName = hasTrigram(search.text ?? '') ? sql`(${users.name} || '')` : users.name;
+  const keyset = buildKeyset([sortName, users.id], 'asc', cursor);
   const rows = await db
     .select()
     .from(users)

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { users } from '../../src/db/tables/users.js';
 import { releaseHeldPayments } from '../../src/services/payouts/credits.js';
 import { listNotificationBodies } from '../support/bookingEffects.js';
 import {
@@ -102,3 +103,17 @@ it.each([
   const tenantNames = body.items.map((booking: { tenantName: string }) => booking.tenantName);
   expect(tenantNames.sort()).toEqual(expectedTenantNames);
 });
+
+it.each(['tenant', 'owner'])(
+  'finds a booking whose %s shares a name with 500 users',
+  async (party) => {
+    const namesake = { name: 'Kavya Reddy', email: '', roles: [], createdAt: new Date(0) };
+    await testServer.context.db.insert(users).values(Array(500).fill(namesake));
+    await createPendingBooking();
+    await createPendingBooking({ [party]: await createUser({ name: 'Kavya Reddy' }) });
+
+    const { body } = await (await createAdmin()).api.get('/admin/bookings', { q: 'kavya' });
+
+    expect(body.items).toMatchObject([{ [`${party}Name`]: 'Kavya Reddy' }]);
+  }
+);

@@ -54,6 +54,16 @@ describe('user search', () => {
       'Suresh Gowda',
     ]);
   });
+
+  it('continues a text search from a cursor', async () => {
+    await createUser({ name: 'Kavya Reddy' });
+    await createUser({ name: 'Arjun Reddy' });
+    const firstPage = await admin.api.get('/admin/users', { q: 'reddy', limit: 1 });
+
+    const names = await searchNames({ q: 'reddy', cursor: firstPage.body.nextCursor });
+
+    expect(names).toEqual(['Kavya Reddy']);
+  });
 });
 
 describe('granting', () => {

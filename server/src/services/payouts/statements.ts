@@ -1,5 +1,4 @@
 import type { Queryable } from '../../db/client.js';
-import type { PaymentRow } from '../../db/tables/payments.js';
 import { renderStatementCsv, type StatementLine } from '../../documents/statementCsv.js';
 import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
 import type { FileContent } from '../../domain/files.js';
@@ -15,6 +14,7 @@ import {
   findFirstEntryTime,
   findLedgerRecords,
   sumLedgerBefore,
+  type LedgerPayment,
   type LedgerRecord,
 } from '../../repositories/ledger.js';
 import type { PayoutSummary } from '../../schemas/payouts.js';
@@ -28,7 +28,7 @@ const CREDIT_TYPE_LABELS: Record<PaymentType, string> = {
   rent: 'Rent',
 };
 
-function describePaymentEntry({ kind }: LedgerRecord, payment: PaymentRow): LineDescription {
+function describePaymentEntry({ kind }: LedgerRecord, payment: LedgerPayment): LineDescription {
   return {
     type: kind === 'refund' ? 'Refund' : CREDIT_TYPE_LABELS[payment.type],
     description: getPaymentLabel(payment),
