@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { openSync, type Font } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
@@ -45,6 +46,15 @@ function resolveFontPath(script: string | undefined, weight: FontWeight): string
   const packageName = `@expo-google-fonts/${familyWords.join('-').toLowerCase()}`;
   const style = FONT_STYLES[weight];
   return require.resolve(`${packageName}/${style}/${familyWords.join('')}_${style}.ttf`);
+}
+
+const fontsByPath = new Map<string, Font>();
+
+/** Documents share one object for each font, because parsing it takes longer than drawing a page. */
+export function loadFont(fontPath: string): Font {
+  const font = fontsByPath.get(fontPath) ?? (openSync(fontPath) as Font);
+  fontsByPath.set(fontPath, font);
+  return font;
 }
 
 /** pdfkit has no font fallback, so each run of one script is drawn with that script's font. */

@@ -1,4 +1,4 @@
-import { splitFontRuns, type FontRun } from './fonts.js';
+import { loadFont, splitFontRuns, type FontRun } from './fonts.js';
 import type { TextStyle } from './pdfTheme.js';
 
 export type Pdf = PDFKit.PDFDocument;
@@ -18,7 +18,9 @@ const graphemeSegmenter = new Intl.Segmenter('en-IN', { granularity: 'grapheme' 
 
 /** Also selects the run's font for the next drawing call. */
 function measureRun(pdf: Pdf, run: FontRun, style: TextStyle): number {
-  return pdf.font(run.fontPath).fontSize(style.size).widthOfString(run.text);
+  // @ts-expect-error -- pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
+  pdf.font(loadFont(run.fontPath));
+  return pdf.fontSize(style.size).widthOfString(run.text);
 }
 
 export function measureLine(pdf: Pdf, { text, style }: TextLine): number {
