@@ -2,6 +2,7 @@ import type { AgreementStatus } from './agreements.js';
 import type { BookingStatus } from './bookings.js';
 import { computeBreakdown } from './breakdown.js';
 import type { BusinessDate } from './dates.js';
+import { isFirstRent } from './payments.js';
 import type { Lease, ScheduledDue } from './rentSchedule.js';
 
 /** A booking's status, with `confirmed` divided by whose signature is next. */
@@ -53,13 +54,9 @@ export function getBookingStage(
   return agreementStatus === 'tenant_signed' ? 'owner_to_sign' : 'tenant_to_sign';
 }
 
-function isFirstRent(due: ScheduledDue, moveIn: BusinessDate): boolean {
-  return due.type === 'rent' && due.periodMonth === moveIn;
-}
-
 /** True for the dues that activation waits for. */
 export function isMoveInDue(due: ScheduledDue, moveIn: BusinessDate): boolean {
-  return due.type === 'deposit' || isFirstRent(due, moveIn);
+  return due.type === 'deposit' || isFirstRent(due, { moveIn });
 }
 
 function buildStep(kind: TimelineStepKind, completedAt: Date | null = null): TimelineStep {
@@ -92,7 +89,7 @@ export function buildTimeline(
   const hasMovedIn = (status === 'active' || status === 'ended') && moveIn <= today;
   const tokenDues = dues.filter((due) => due.type === 'token');
   const depositDues = dues.filter((due) => due.type === 'deposit' && !due.isSplit);
-  const firstRentDues = dues.filter((due) => isFirstRent(due, moveIn));
+  const firstRentDues = dues.filter((due) => isFirstRent(due, { moveIn }));
 
   const steps: TimelineStep[] = [
     buildPaymentStep('token', tokenPaise, tokenDues),

@@ -1,6 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { addMinutes } from 'date-fns/addMinutes';
-import { addDaysToDate, toInstant, type BusinessDate } from './dates.js';
+import { addDaysToDate, toEndOfDay, type BusinessDate } from './dates.js';
 import type { TransitionTable } from './transitions.js';
 import { getFirstName, hasRole, type Caller } from './users.js';
 
@@ -111,5 +111,5 @@ export function getSigningDeadline(turnStartedAt: Date): Date {
 
 /** Returns the end of the last day on which the deposit and the first rent are accepted. */
 export function getActivationDeadline(dueDate: BusinessDate): Date {
-  return toInstant(addDaysToDate(dueDate, ACTIVATION_WINDOW_DAYS), '23:59:59');
+  return toEndOfDay(addDaysToDate(dueDate, ACTIVATION_WINDOW_DAYS));
 }

@@ -38,6 +38,11 @@ export function toInstant(date: BusinessDate, time = '00:00'): Date {
   return new Date(`${date}T${time}+05:30`);
 }
 
+/** Returns the last second of `date`. */
+export function toEndOfDay(date: BusinessDate): Date {
+  return toInstant(date, '23:59:59');
+}
+
 export function addDaysToDate(date: BusinessDate, dayCount: number): BusinessDate {
   return formatIsoDate(addDays(new UTCDate(date), dayCount));
 }
@@ -50,6 +55,12 @@ export function addMonthsToDate(date: BusinessDate, monthCount: number): Busines
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: BusinessDate, endDate: BusinessDate): number {
   return differenceInCalendarDays(new UTCDate(endDate), new UTCDate(startDate));
+}
+
+export function formatDaysUntil(today: BusinessDate, date: BusinessDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0) return 'today';
+  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
 }
 
 export function getLaterDate(first: BusinessDate, second: BusinessDate): BusinessDate {

@@ -1,5 +1,5 @@
 import type { BookingStatus } from './bookings.js';
-import { addDaysToDate, toInstant, type BusinessDate } from './dates.js';
+import { addDaysToDate, type BusinessDate } from './dates.js';
 import type { TransitionTable } from './transitions.js';
 
 export const MOVE_IN_STATUSES = ['draft', 'submitted', 'accepted', 'commented', 'missed'] as const;
@@ -39,8 +39,6 @@ export const MAX_ROOM_COUNT = 25;
 export const MAX_ROOM_PHOTO_COUNT = 8;
 export const MAX_MOVE_IN_TEXT_LENGTH = 1000;
 
-const REMINDER_TIME = '09:00';
-
 interface RecordState {
   record: { status: MoveInStatus; startDate: BusinessDate };
   booking: { status: BookingStatus };
@@ -48,10 +46,6 @@ interface RecordState {
 
 export function getLastRecordingDate(startDate: BusinessDate): BusinessDate {
   return addDaysToDate(startDate, RECORDING_WINDOW_DAYS);
-}
-
-export function getRecordReminderTime(date: BusinessDate): Date {
-  return toInstant(date, REMINDER_TIME);
 }
 
 export type UneditableReason = 'submitted' | 'not_started' | 'closed';

@@ -1,3 +1,5 @@
+import { UTCDate } from '@date-fns/utc';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { computeBreakdown, type LeaseAmounts } from './breakdown.js';
 import { addDaysToDate, addMonthsToDate, getLaterDate, type BusinessDate } from './dates.js';
 import type { PaymentType } from './payments.js';
@@ -36,6 +38,12 @@ export function isInMoveInRange(date: BusinessDate, { earliest, latest }: MoveIn
 /** Returns the last day of the lease. */
 export function getLeaseEndDate(moveIn: BusinessDate, leaseMonths: number): BusinessDate {
   return addDaysToDate(addMonthsToDate(moveIn, leaseMonths), -1);
+}
+
+/** Counts from `moveIn`, because `periodStart` may have been clamped to the end of a short month. */
+export function getRentPeriodEnd(moveIn: BusinessDate, periodStart: BusinessDate): BusinessDate {
+  const monthIndex = differenceInCalendarMonths(new UTCDate(periodStart), new UTCDate(moveIn));
+  return getLeaseEndDate(moveIn, monthIndex + 1);
 }
 
 /** Returns the due date of the deposit and the first rent. */

@@ -1,3 +1,5 @@
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import {
   addDaysToDate,
   formatDate,
@@ -6,8 +8,7 @@ import {
   type BusinessDate,
 } from './dates.js';
 
-export const HOUR_MS = 3_600_000;
-export const SLOT_DURATION_MS = HOUR_MS;
+const SLOT_DURATION_HOURS = 1;
 export const BOOKABLE_DAY_COUNT = 14;
 
 /** Slots start on the hour, so two slots either coincide or do not overlap. */
@@ -35,12 +36,12 @@ export function getBookableDates(now: Date): BusinessDate[] {
 }
 
 export function getSlotEnd(startsAt: Date): Date {
-  return new Date(startsAt.getTime() + SLOT_DURATION_MS);
+  return addHours(startsAt, SLOT_DURATION_HOURS);
 }
 
 /** A slot that starts at or before the result has ended at `now`. */
 export function getEndedSlotCutoff(now: Date): Date {
-  return new Date(now.getTime() - SLOT_DURATION_MS);
+  return subHours(now, SLOT_DURATION_HOURS);
 }
 
 /** The slots after `now` that `templates` give on the bookable dates. */
@@ -51,7 +52,7 @@ export function planSlots(templates: SlotTemplate[], now: Date): PlannedSlot[] {
       return templates
         .filter((template) => template.weekday === weekday)
         .map(({ startHour, capacity }) => ({
-          startsAt: new Date(toInstant(date).getTime() + startHour * HOUR_MS),
+          startsAt: addHours(toInstant(date), startHour),
           capacity,
         }));
     })

@@ -1,5 +1,8 @@
+import { min } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { subHours } from 'date-fns/subHours';
 import { formatInstant, toBusinessDate, toInstant } from './dates.js';
-import { getSlotEnd, HOUR_MS } from './slots.js';
+import { getSlotEnd } from './slots.js';
 import { canTransition, type TransitionTable } from './transitions.js';
 import { hasRole, type Caller, type Role } from './users.js';
 
@@ -54,7 +57,8 @@ export const MAX_ACTIVE_VISIT_COUNT = 5;
 
 /** A visit is booked, moved or cancelled at least this long before it starts. */
 export const NOTICE_HOURS = 2;
-const ALERT_LEAD_MS = HOUR_MS;
+const ALERT_LEAD_HOURS = 1;
+const MIN_REMINDER_LEAD_HOURS = 1;
 const REMINDER_TIME = '08:00';
 
 interface VisitState {
@@ -74,18 +78,18 @@ export function formatVisitStart({ startsAt }: VisitState): string {
 }
 
 export function getEarliestStart(now: Date): Date {
-  return new Date(now.getTime() + NOTICE_HOURS * HOUR_MS);
+  return addHours(now, NOTICE_HOURS);
 }
 
 /** Admins are alerted to a visit with no guide that starts at or before the result. */
 export function getAlertCutoff(now: Date): Date {
-  return new Date(now.getTime() + ALERT_LEAD_MS);
+  return addHours(now, ALERT_LEAD_HOURS);
 }
 
 /** Null if the time has passed, because a visit booked that late needs no reminder. */
 export function getReminderTime(startsAt: Date, now: Date): Date | null {
   const morning = toInstant(toBusinessDate(startsAt), REMINDER_TIME);
-  const remindAt = new Date(Math.min(morning.getTime(), startsAt.getTime() - HOUR_MS));
+  const remindAt = min([morning, subHours(startsAt, MIN_REMINDER_LEAD_HOURS)]);
   return remindAt > now ? remindAt : null;
 }
 

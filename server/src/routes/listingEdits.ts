@@ -1,14 +1,12 @@
-import { idParamsSchema } from '../schemas/common.js';
+import { clientIdSchema, idParamsSchema } from '../schemas/common.js';
 import {
-  clientIdSchema,
   editableListingSchema,
   listingChangesSchema,
-  listingPhotoParamsSchema,
   listingSubmissionSchema,
   newListingSchema,
   photoOrderSchema,
 } from '../schemas/listingEdits.js';
-import { photoSchema } from '../schemas/photos.js';
+import { photoParamsSchema, photoSchema } from '../schemas/photos.js';
 import { archiveListing, relistListing } from '../services/listings/archiveListing.js';
 import {
   createListing,
@@ -144,7 +142,7 @@ export const listingEditRoutes = [
     operationId: 'removeListingPhoto',
     summary: 'Remove a photo',
     access: 'user',
-    params: listingPhotoParamsSchema,
+    params: photoParamsSchema,
     response: editableListingSchema,
     handle: ({ context, caller, params }) =>
       removeListingPhoto(context, caller, params.id, params.photoId),

@@ -1,4 +1,4 @@
-import { idParamsSchema } from '../schemas/common.js';
+import { clientIdSchema, idParamsSchema } from '../schemas/common.js';
 import {
   meterReadingsSchema,
   moveInCommentsSchema,
@@ -6,10 +6,9 @@ import {
   newRoomSchema,
   roomFindingsSchema,
   roomParamsSchema,
-  roomPhotoFieldsSchema,
   roomPhotoFileParamsSchema,
-  roomPhotoParamsSchema,
 } from '../schemas/moveIn.js';
+import { photoParamsSchema } from '../schemas/photos.js';
 import { getMoveInRecord } from '../services/moveIn/recordDetail.js';
 import {
   addRoom,
@@ -86,7 +85,7 @@ export const moveInRoutes = [
     summary: 'Upload a photo of a room',
     access: 'user',
     params: roomParamsSchema,
-    customBody: definePhotoBody(roomPhotoFieldsSchema),
+    customBody: definePhotoBody(clientIdSchema),
     response: moveInRecordSchema,
     handle: ({ context, caller, params, request }) =>
       addRoomPhoto(
@@ -94,7 +93,7 @@ export const moveInRoutes = [
         caller,
         params.id,
         params.roomId,
-        readPhotoBody(request, roomPhotoFieldsSchema)
+        readPhotoBody(request, clientIdSchema)
       ),
   }),
   defineRoute({
@@ -103,7 +102,7 @@ export const moveInRoutes = [
     operationId: 'removeRoomPhoto',
     summary: 'Remove a photo from a draft record',
     access: 'user',
-    params: roomPhotoParamsSchema,
+    params: photoParamsSchema,
     response: moveInRecordSchema,
     handle: ({ context, caller, params }) =>
       removeRoomPhoto(context, caller, params.id, params.photoId),

@@ -5,6 +5,8 @@ export const idSchema = z.uuid('This is not a valid id.').toLowerCase();
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+export const clientIdSchema = z.object({ id: idSchema.optional() });
+
 export const businessDateSchema = z.iso
   .date('Enter a date as YYYY-MM-DD.')
   .refine((date) => date >= '2000' && date < '2100', 'Enter a year from 2000 to 2099.');

@@ -34,10 +34,6 @@ export type ListingChanges = z.infer<typeof listingChangesSchema>;
 
 export const listingSubmissionSchema = z.object({ version: versionSchema.optional() });
 
-export const clientIdSchema = z.object({ id: idSchema.optional() });
-
-export const listingPhotoParamsSchema = z.object({ id: idSchema, photoId: idSchema });
-
 export const photoOrderSchema = z.object({
   photoIds: z
     .array(idSchema)

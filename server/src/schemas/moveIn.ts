@@ -10,7 +10,7 @@ import {
 import { PHOTO_VARIANTS } from '../domain/photos.js';
 import { bookingRoleSchema } from './bookings.js';
 import { businessDateSchema, idParamsSchema, idSchema, instantSchema } from './common.js';
-import { photoSchema } from './photos.js';
+import { photoParamsSchema, photoSchema } from './photos.js';
 import { createParagraphSchema } from './text.js';
 
 const METER_READING_MESSAGE = 'Enter only the number on the meter, such as 4521.6.';
@@ -28,11 +28,9 @@ const meterReadingSchema = z
   .describe('Empty for a meter that was not read');
 
 export const roomParamsSchema = idParamsSchema.extend({ roomId: idSchema });
-export const roomPhotoParamsSchema = idParamsSchema.extend({ photoId: idSchema });
-export const roomPhotoFileParamsSchema = roomPhotoParamsSchema.extend({
+export const roomPhotoFileParamsSchema = photoParamsSchema.extend({
   variant: z.enum(PHOTO_VARIANTS),
 });
-export const roomPhotoFieldsSchema = z.object({ id: idSchema.optional() });
 
 export const newRoomSchema = z
   .object({ id: idSchema.optional(), type: roomTypeSchema })

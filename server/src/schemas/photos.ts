@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PHOTO_VARIANTS } from '../domain/photos.js';
-import { idSchema } from './common.js';
+import { idParamsSchema, idSchema } from './common.js';
 
 export const imageSchema = z
   .object({
@@ -15,6 +15,8 @@ export const photoSchema = z
   .object({ id: idSchema, position: z.int(), ...imageSchema.shape })
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photoSchema>;
+
+export const photoParamsSchema = idParamsSchema.extend({ photoId: idSchema });
 
 export const photoFileParamsSchema = z.object({
   fileKey: idSchema,

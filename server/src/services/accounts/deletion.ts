@@ -37,7 +37,7 @@ import {
 import { closePayoutAccount } from '../payouts/accountRetention.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { cancelUserVisits } from '../visits/cancellation.js';
-import { lockCaller } from './profile.js';
+import { lockCaller } from './callerLock.js';
 
 const ACTIVE_LEASE_MESSAGE =
   'You have an active lease. You can delete your account once it has ended.';

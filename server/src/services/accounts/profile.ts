@@ -1,21 +1,14 @@
-import type { Transaction } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
-import { UnauthorizedError, ValidationError } from '../../domain/errors.js';
+import { ValidationError } from '../../domain/errors.js';
 import { isProfileComplete, type Caller } from '../../domain/users.js';
 import { isCityActive } from '../../repositories/cities.js';
-import { getUser, lockUser, updateUser } from '../../repositories/users.js';
+import { getUser, updateUser } from '../../repositories/users.js';
 import type { ProfileChanges, User } from '../../schemas/users.js';
 import type { ServiceContext } from '../context.js';
+import { lockCaller } from './callerLock.js';
 
 export function toUser(user: UserRow): User {
   return { ...user, isProfileComplete: isProfileComplete(user) };
-}
-
-/** Serializes the caller's writes, and refuses one that waited for the account's deletion. */
-export async function lockCaller(tx: Transaction, caller: Caller): Promise<UserRow> {
-  const user = await lockUser(tx, caller.id);
-  if (!user || user.deletedAt) throw new UnauthorizedError();
-  return user;
 }
 
 export async function getProfile({ db }: ServiceContext, caller: Caller): Promise<User> {

@@ -91,6 +91,17 @@ async function reportDecision(
   );
 }
 
+/** A `pending` listing can have active visits too, from before an edit. */
+async function markRejected(
+  tx: Transaction,
+  propertyId: string,
+  rejectReason: string,
+  now: Date
+): Promise<PropertyRow> {
+  await cancelPropertyVisits(tx, propertyId, now);
+  return updateProperty(tx, propertyId, { status: 'rejected', rejectReason, updatedAt: now });
+}
+
 async function getReviewOutcome(
   db: Queryable,
   caller: Caller,
@@ -139,13 +150,7 @@ export async function rejectListing(
     requireStatus(property, 'pending');
 
     const now = clock.now();
-    // Visits from before an edit returned the listing to `pending` can still be active.
-    await cancelPropertyVisits(tx, propertyId, now);
-    const rejected = await updateProperty(tx, propertyId, {
-      status: 'rejected',
-      rejectReason: reason,
-      updatedAt: now,
-    });
+    const rejected = await markRejected(tx, propertyId, reason, now);
     await reportDecision(tx, caller, 'listing_rejected', rejected, now);
   });
   return getReviewOutcome(db, caller, cityId);
@@ -169,12 +174,7 @@ export async function unpublishListing(
       const booking = await lockBookingAndProperty(tx, unpaidBooking.id);
       await cancelLockedBooking(tx, booking, 'listing_unpublished', now);
     }
-    await cancelPropertyVisits(tx, propertyId, now);
-    const unpublished = await updateProperty(tx, propertyId, {
-      status: 'rejected',
-      rejectReason: reason,
-      updatedAt: now,
-    });
+    const unpublished = await markRejected(tx, propertyId, reason, now);
     await reportDecision(tx, caller, 'listing_unpublished', unpublished, now);
   });
 }

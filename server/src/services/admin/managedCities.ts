@@ -15,7 +15,7 @@ import {
 import { findCity } from '../../repositories/cities.js';
 import type { CityInput, ManagedCities, NewCity } from '../../schemas/adminCities.js';
 import type { City } from '../../schemas/cities.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { recordAdminAction } from './adminActions.js';
 

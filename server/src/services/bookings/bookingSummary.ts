@@ -8,10 +8,9 @@ import {
   type BookingRole,
 } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
-import { toBusinessDate, type BusinessDate } from '../../domain/dates.js';
 import { sumAmounts } from '../../domain/money.js';
 import { mapPage, type Page } from '../../domain/paging.js';
-import { getPaymentLabel } from '../../domain/payments.js';
+import { getPaymentLabel, getUnpaidStatus } from '../../domain/payments.js';
 import { sumExternalRefunds } from '../../domain/refunds.js';
 import type { Caller } from '../../domain/users.js';
 import {
@@ -34,16 +33,11 @@ type BookingBalance = Pick<
   'paidPaise' | 'outstandingPaise' | 'overduePaise' | 'paidRentCount' | 'nextDue'
 >;
 
-function computeBalance(
-  booking: BookingRow,
-  allDues: PaymentRow[],
-  today: BusinessDate
-): BookingBalance {
+function computeBalance(booking: BookingRow, allDues: PaymentRow[], now: Date): BookingBalance {
   const dues = allDues.filter((due) => due.voidedAt === null);
   const paidDues = dues.filter((due) => due.status === 'paid');
   const openDues = dues.filter((due) => due.status !== 'paid');
-  // A token has the booking's 30-minute deadline, which can fall after midnight.
-  const overdueDues = openDues.filter((due) => due.type !== 'token' && due.dueDate < today);
+  const overdueDues = openDues.filter((due) => getUnpaidStatus(due, now) === 'overdue');
   const paidMoveInDues = paidDues.filter(
     (due) => due.type === 'token' || isMoveInDue(due, booking.moveIn)
   );
@@ -87,7 +81,7 @@ export function toBookingSummary(
     rentPaise: booking.rentPaise,
     depositPaise: booking.depositPaise,
     tokenPaise: booking.tokenPaise,
-    ...computeBalance(booking, dues, toBusinessDate(now)),
+    ...computeBalance(booking, dues, now),
     expiresAt: booking.expiresAt,
     createdAt: booking.createdAt,
     agreementId: isAgreementVisible ? agreement.id : null,

@@ -3,7 +3,7 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { CompletePropertyRow } from '../../db/tables/properties.js';
 import { getTokenDeadline, MAX_UNPAID_BOOKINGS_PER_DAY } from '../../domain/bookings.js';
 import { formatDate, toBusinessDate, toInstant, type BusinessDate } from '../../domain/dates.js';
-import { ConflictError, UnauthorizedError, ValidationError } from '../../domain/errors.js';
+import { ConflictError, ValidationError } from '../../domain/errors.js';
 import { getLeaseEndDate, getMoveInRange, isInMoveInRange } from '../../domain/rentSchedule.js';
 import type { Caller } from '../../domain/users.js';
 import {
@@ -13,8 +13,8 @@ import {
   insertBooking,
 } from '../../repositories/bookings.js';
 import { lockProperty } from '../../repositories/properties.js';
-import { lockUser } from '../../repositories/users.js';
 import type { Booking, NewBooking } from '../../schemas/bookings.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { createDues } from '../payments/dues.js';
 import { requireBookableProperty } from './bookableProperty.js';
@@ -110,8 +110,7 @@ export async function createBooking(
   request: NewBooking
 ): Promise<Booking> {
   const bookingId = await context.db.transaction(async (tx) => {
-    const tenant = await lockUser(tx, caller.id);
-    if (!tenant || tenant.deletedAt) throw new UnauthorizedError();
+    await lockCaller(tx, caller);
 
     const repeatedBooking = await findRepeatedBooking(tx, caller.id, request);
     if (repeatedBooking) return repeatedBooking.id;

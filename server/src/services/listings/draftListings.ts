@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
-import { ConflictError, NotFoundError, UnauthorizedError } from '../../domain/errors.js';
+import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { clearUnusedPgFields } from '../../domain/listingFields.js';
 import type { Caller } from '../../domain/users.js';
 import {
@@ -12,9 +12,9 @@ import {
 } from '../../repositories/listingEdits.js';
 import { findPhotos } from '../../repositories/photos.js';
 import { findProperty, lockProperty } from '../../repositories/properties.js';
-import { lockUser } from '../../repositories/users.js';
 import type { EditableListing, NewListing } from '../../schemas/listingEdits.js';
 import { listingFieldsSchema } from '../../schemas/listingFields.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { loadEditableListing, loadListingActions, lockOwnProperty } from './editableListing.js';
 import { assertValidFields } from './listingWrites.js';
@@ -22,12 +22,6 @@ import { assertValidFields } from './listingWrites.js';
 const MAX_DRAFT_COUNT = 100;
 
 type DraftValues = NewListing & Partial<Pick<PropertyRow, 'coverFileKey' | 'coverBlurhash'>>;
-
-/** Serializes an owner's creates with each other and with the deletion of the account. */
-async function lockOwner(tx: Transaction, owner: Caller): Promise<void> {
-  const user = await lockUser(tx, owner.id);
-  if (user?.deletedAt !== null) throw new UnauthorizedError();
-}
 
 /** Returns the listing that an earlier request with the same client `id` created. */
 async function findCreatedProperty(
@@ -60,7 +54,7 @@ export async function createListing(
   newListing: NewListing
 ): Promise<EditableListing> {
   return db.transaction(async (tx) => {
-    await lockOwner(tx, owner);
+    await lockCaller(tx, owner);
     const existingProperty = await findCreatedProperty(tx, owner, newListing.id);
     if (existingProperty) return loadEditableListing(tx, existingProperty);
 
@@ -82,7 +76,7 @@ export async function duplicateListing(
   copyId: string | undefined
 ): Promise<EditableListing> {
   return db.transaction(async (tx) => {
-    await lockOwner(tx, owner);
+    await lockCaller(tx, owner);
     const existingCopy = await findCreatedProperty(tx, owner, copyId);
     if (existingCopy) return loadEditableListing(tx, existingCopy);
 

@@ -1,5 +1,6 @@
 import type { Queryable } from '../../db/client.js';
 import type { CompletePropertyRow, PropertyRow } from '../../db/tables/properties.js';
+import { isContactShared } from '../../domain/bookings.js';
 import { hasRole, type Caller } from '../../domain/users.js';
 import { findNonTerminalBooking } from '../../repositories/bookings.js';
 import { isCityActive } from '../../repositories/cities.js';
@@ -35,7 +36,7 @@ export async function getListingAccess(
   const isListed = isPublicListing(property) && isInActiveCity;
   const isOwner = viewer?.id === property.ownerId;
   const isAdmin = hasRole(viewer, 'admin');
-  const isConfirmedTenant = viewerBooking !== undefined && viewerBooking.status !== 'pending_token';
+  const isConfirmedTenant = viewerBooking !== undefined && isContactShared(viewerBooking.status);
   const isVisitGuide =
     viewer !== null &&
     hasRole(viewer, 'guide') &&

@@ -1,7 +1,8 @@
 import type { Transaction } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { getLaterDate, toBusinessDate } from '../../domain/dates.js';
-import { getRecordReminderTime, listInitialRoomNames } from '../../domain/moveIn.js';
+import { listInitialRoomNames } from '../../domain/moveIn.js';
+import { toReminderTime } from '../../domain/reminderHours.js';
 import { insertMoveInRecord } from '../../repositories/moveInRecords.js';
 import { insertRooms } from '../../repositories/moveInRooms.js';
 import { findProperty } from '../../repositories/properties.js';
@@ -25,7 +26,7 @@ export async function openMoveInRecord(
   await insertMoveInRecord(tx, {
     bookingId,
     startDate,
-    remindAt: getRecordReminderTime(startDate),
+    remindAt: toReminderTime(startDate),
   });
   await insertRooms(tx, rooms);
 }

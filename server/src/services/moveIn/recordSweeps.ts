@@ -2,11 +2,11 @@ import type { Transaction } from '../../db/client.js';
 import { addDaysToDate, toBusinessDate } from '../../domain/dates.js';
 import {
   getLastRecordingDate,
-  getRecordReminderTime,
   getUneditableReason,
   MOVE_IN_TRANSITIONS,
   RECORDING_WINDOW_DAYS,
 } from '../../domain/moveIn.js';
+import { toReminderTime } from '../../domain/reminderHours.js';
 import { canTransition } from '../../domain/transitions.js';
 import {
   findDraftsStartedBefore,
@@ -29,7 +29,7 @@ async function remindTenant(tx: Transaction, bookingId: string, now: Date): Prom
 
   const today = toBusinessDate(now);
   const lastDate = getLastRecordingDate(row.record.startDate);
-  const remindAt = today < lastDate ? getRecordReminderTime(lastDate) : null;
+  const remindAt = today < lastDate ? toReminderTime(lastDate) : null;
   await updateMoveInRecord(tx, bookingId, { remindAt });
   if (getUneditableReason(row, today) === null) {
     await sendNotifications(tx, [buildRecordReminder(row.booking, lastDate, today)], now);

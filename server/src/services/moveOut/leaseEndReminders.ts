@@ -1,5 +1,5 @@
 import { toBusinessDate } from '../../domain/dates.js';
-import { isWithinReminderHours } from '../../domain/paymentReminders.js';
+import { isWithinReminderHours } from '../../domain/reminderHours.js';
 import { updateBooking } from '../../repositories/bookings.js';
 import { findLeasesToRemind } from '../../repositories/leaseEnds.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';

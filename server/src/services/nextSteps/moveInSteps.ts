@@ -1,5 +1,5 @@
 import type { Queryable } from '../../db/client.js';
-import { formatDate, toBusinessDate, toInstant } from '../../domain/dates.js';
+import { formatDate, toBusinessDate, toEndOfDay } from '../../domain/dates.js';
 import {
   getLastRecordingDate,
   getUneditableReason,
@@ -28,7 +28,7 @@ function toRecordingStep({ record, booking }: RecordWithBooking): NextStep {
     kind: 'record_move_in',
     subtitle: `By ${formatDate(lastDate, 'EEE, d MMM')}`,
     actionLabel: 'Fill in',
-    dueAt: toInstant(lastDate, '23:59:59'),
+    dueAt: toEndOfDay(lastDate),
     targetId: booking.id,
   };
 }

@@ -3,15 +3,16 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import {
   addDaysToDate,
-  countDaysBetween,
   formatDate,
+  formatDaysUntil,
   formatInstant,
   toBusinessDate,
-  toInstant,
+  toEndOfDay,
   type BusinessDate,
 } from '../../domain/dates.js';
 import { isSplittable } from '../../domain/installments.js';
 import { formatRupees } from '../../domain/money.js';
+import { getUnpayableReason } from '../../domain/payments.js';
 import { findFirstOpenDues } from '../../repositories/bookingRecords.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
 import type { NextStepRequest } from './nextStepSource.js';
@@ -19,12 +20,6 @@ import type { NextStepRequest } from './nextStepSource.js';
 const RENT_LOOKAHEAD_DAYS = 7;
 
 type DueDescription = Pick<NextStep, 'title' | 'subtitle' | 'dueAt' | 'isOverdue'>;
-
-function describeDaysLeft(dayCount: number): string {
-  if (dayCount < 0) return 'is overdue';
-  if (dayCount === 0) return 'due today';
-  return dayCount === 1 ? 'due tomorrow' : `due in ${dayCount} days`;
-}
 
 function getDueName({ type, installmentNumber, installmentCount }: PaymentRow): string {
   if (installmentNumber) return `Installment ${installmentNumber} of ${installmentCount}`;
@@ -41,12 +36,13 @@ function describeDue(
     const subtitle = `${amount} · By ${formatInstant(expiresAt, 'h:mm a')}`;
     return { title: 'Pay your token', subtitle, dueAt: expiresAt, isOverdue: false };
   }
-  const daysLeft = countDaysBetween(today, due.dueDate);
+  const isOverdue = due.dueDate < today;
+  const timing = isOverdue ? 'is overdue' : `due ${formatDaysUntil(today, due.dueDate)}`;
   return {
-    title: `${getDueName(due)} ${describeDaysLeft(daysLeft)}`,
+    title: `${getDueName(due)} ${timing}`,
     subtitle: `${amount} · ${formatDate(due.dueDate, 'EEE, d MMM')}`,
-    dueAt: toInstant(due.dueDate, '23:59:59'),
-    isOverdue: daysLeft < 0,
+    dueAt: toEndOfDay(due.dueDate),
+    isOverdue,
   };
 }
 
@@ -60,10 +56,7 @@ export async function findPaymentSteps(
   const rows = await findFirstOpenDues(db, userId, addDaysToDate(today, RENT_LOOKAHEAD_DAYS));
 
   return rows
-    .filter(
-      ({ booking, due }) =>
-        due.status !== 'processing' && (booking.expiresAt === null || now < booking.expiresAt)
-    )
+    .filter(({ booking, due }) => getUnpayableReason(due, booking, now) === null)
     .map(({ booking, due }) => ({
       ...describeDue(booking, due, today),
       kind: `pay_${due.type}`,

@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/client.js';
 import { getPartyId } from '../../domain/bookings.js';
-import { toBusinessDate, toInstant } from '../../domain/dates.js';
+import { toBusinessDate, toEndOfDay } from '../../domain/dates.js';
 import { getSettlementProgress, type SettlementStatus } from '../../domain/depositSettlements.js';
 import { findUserSettlements } from '../../repositories/depositSettlements.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
@@ -35,7 +35,7 @@ export async function findSettlementSteps(
         ...stepText,
         category: 'payment',
         subtitle: booking.title,
-        dueAt: toInstant(settlement.dueDate, '23:59:59'),
+        dueAt: toEndOfDay(settlement.dueDate),
         isOverdue,
         targetType: 'settlement',
         targetId: booking.id,

@@ -4,7 +4,7 @@ import type { Caller } from '../../domain/users.js';
 import { clearPushDevicesByToken } from '../../repositories/push.js';
 import { getUser, updateUser } from '../../repositories/users.js';
 import type { NotificationSettings, PushDevice } from '../../schemas/notifications.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 
 function toNotificationSettings({ mutedCategories }: UserRow): NotificationSettings {

@@ -1,7 +1,8 @@
 import type { Queryable } from '../../db/client.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { getVisibleOwnerName } from '../../domain/bookings.js';
-import { formatReceiptNumber, getMethodLabel, getRentPeriodEnd } from '../../domain/receipts.js';
+import { formatReceiptNumber, getMethodLabel } from '../../domain/receipts.js';
+import { getRentPeriodEnd } from '../../domain/rentSchedule.js';
 import { findBookingAgreement } from '../../repositories/agreements.js';
 import { findPaymentRefunds } from '../../repositories/refunds.js';
 import { getUser } from '../../repositories/users.js';

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/client.js';
 import {
-  countDaysBetween,
   formatDate,
+  formatDaysUntil,
   toBusinessDate,
   type BusinessDate,
 } from '../../domain/dates.js';
@@ -10,9 +10,9 @@ import {
   getFirstReminderTime,
   getNextReminderTime,
   getReminderKind,
-  isWithinReminderHours,
 } from '../../domain/paymentReminders.js';
 import { getPaymentLabel, isFirstRent } from '../../domain/payments.js';
+import { isWithinReminderHours } from '../../domain/reminderHours.js';
 import {
   lockDuesToRemind,
   updateReminderTimes,
@@ -24,12 +24,6 @@ import { sendNotifications, type NewNotification } from '../notifications/sendNo
 const BATCH_SIZE = 1000;
 
 type Reminder = Pick<NewNotification, 'userId' | 'kind' | 'title' | 'body'>;
-
-function formatDaysUntil(today: BusinessDate, date: BusinessDate): string {
-  const dayCount = countDaysBetween(today, date);
-  if (dayCount === 0) return 'today';
-  return dayCount === 1 ? 'tomorrow' : `in ${dayCount} days`;
-}
 
 /** The advance reminder of the first rent is sent even if that rent is paid, until the lease starts. */
 function buildPaidReminders({ due, booking }: DueToRemind, today: BusinessDate): Reminder[] {

@@ -15,7 +15,8 @@ import {
   getFinancialYear,
   getFinancialYearSpan,
 } from '../../domain/financialYears.js';
-import { formatReceiptNumber, getMethodLabel, getRentPeriodEnd } from '../../domain/receipts.js';
+import { formatReceiptNumber, getMethodLabel } from '../../domain/receipts.js';
+import { getRentPeriodEnd } from '../../domain/rentSchedule.js';
 import { isPanRequired } from '../../domain/rentTax.js';
 import type { Caller } from '../../domain/users.js';
 import {

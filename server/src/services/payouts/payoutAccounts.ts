@@ -6,7 +6,7 @@ import type { Caller } from '../../domain/users.js';
 import type { FieldCipher } from '../../integrations/fieldCipher.js';
 import { findPayoutAccount, upsertPayoutAccount } from '../../repositories/payoutAccounts.js';
 import type { MaskedPayoutAccount, PayoutAccountInput } from '../../schemas/payoutAccounts.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { buildAccountSavedNotification } from './payoutNotifications.js';

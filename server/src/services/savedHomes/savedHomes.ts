@@ -11,7 +11,7 @@ import {
   type SavedHomeRecord,
 } from '../../repositories/savedHomes.js';
 import type { SavedHome } from '../../schemas/savedHomes.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { isPublicListing } from '../listings/listingAccess.js';
 import { toListingSummary } from '../listings/listingSummary.js';

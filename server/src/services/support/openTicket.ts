@@ -6,7 +6,7 @@ import type { Caller } from '../../domain/users.js';
 import { findBooking } from '../../repositories/bookings.js';
 import { countOpenTickets, findTicketView, insertTicket } from '../../repositories/tickets.js';
 import type { NewTicket, Ticket } from '../../schemas/tickets.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { notifyAdminsOfTicket, notifyTicketUser } from './ticketNotifications.js';
 import { loadTicket } from './ticketViews.js';

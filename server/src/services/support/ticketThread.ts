@@ -13,7 +13,7 @@ import type { Caller } from '../../domain/users.js';
 import { setAllNotificationsRead } from '../../repositories/notifications.js';
 import { findReplies, insertReply, lockTicket, updateTicket } from '../../repositories/tickets.js';
 import type { NewTicketReply, Ticket } from '../../schemas/tickets.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
 import { notifyAdminsOfTicket, notifyTicketUser } from './ticketNotifications.js';
@@ -52,6 +52,19 @@ function getChangesAfterReply(ticket: TicketRow, side: TicketSide, now: Date): P
   };
 }
 
+/** Writes the action log and notifies the ticket's user. */
+async function reportSupportAction(
+  tx: Transaction,
+  admin: Caller,
+  ticket: TicketRow,
+  kind: 'ticket_answered' | 'ticket_closed',
+  now: Date
+): Promise<void> {
+  const action = { adminId: admin.id, kind, targetId: ticket.id, subjectUserId: ticket.userId };
+  await recordAdminAction(tx, action, now);
+  await notifyTicketUser(tx, ticket, kind, now);
+}
+
 export function replyToTicket(
   { db, clock }: ServiceContext,
   caller: Caller,
@@ -79,17 +92,7 @@ export function replyToTicket(
     await updateTicket(tx, ticketId, getChangesAfterReply(ticket, side, now));
 
     if (side === 'support') {
-      await recordAdminAction(
-        tx,
-        {
-          adminId: caller.id,
-          kind: 'ticket_answered',
-          targetId: ticketId,
-          subjectUserId: ticket.userId,
-        },
-        now
-      );
-      await notifyTicketUser(tx, ticket, 'ticket_answered', now);
+      await reportSupportAction(tx, caller, ticket, 'ticket_answered', now);
     } else if (ticket.status === 'answered') {
       await notifyAdminsOfTicket(tx, ticket, 'ticket_reopened', now);
     }
@@ -109,17 +112,7 @@ export function closeTicket(
     const now = clock.now();
     await updateTicket(tx, ticketId, { status: 'closed', statusChangedAt: now, updatedAt: now });
     if (getTicketSide(ticket, caller.id) === 'support') {
-      await recordAdminAction(
-        tx,
-        {
-          adminId: caller.id,
-          kind: 'ticket_closed',
-          targetId: ticketId,
-          subjectUserId: ticket.userId,
-        },
-        now
-      );
-      await notifyTicketUser(tx, ticket, 'ticket_closed', now);
+      await reportSupportAction(tx, caller, ticket, 'ticket_closed', now);
     }
     return loadTicket(tx, caller, ticketId);
   });

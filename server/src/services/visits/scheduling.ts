@@ -13,7 +13,7 @@ import {
   updateVisit,
 } from '../../repositories/visits.js';
 import type { NewVisit, Visit } from '../../schemas/visits.js';
-import { lockCaller } from '../accounts/profile.js';
+import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { UNASSIGNED_FIELDS } from './assignment.js';
 import { findVisitRefusal } from './availability.js';
