@@ -3,7 +3,7 @@ import { openDatabase } from '../db/client.js';
 import { systemClock } from '../domain/clock.js';
 import { createLogger } from '../logger.js';
 import { runEntryPoint } from '../process.js';
-import { findUsersByEmail } from '../repositories/userRoles.js';
+import { findUsersByEmail } from '../repositories/users.js';
 import { grantRole } from '../services/admin/userRoles.js';
 
 await runEntryPoint(async () => {

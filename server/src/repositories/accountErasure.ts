@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, lte, ne, or, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Transaction } from '../db/client.js';
 import { adminActions } from '../db/tables/adminActions.js';
 import { agreements } from '../db/tables/agreements.js';
@@ -11,6 +11,7 @@ import { tickets } from '../db/tables/tickets.js';
 import type { UserRow } from '../db/tables/users.js';
 import { visits } from '../db/tables/visits.js';
 import { getFirstName } from '../domain/users.js';
+import { matchBookingParty } from './bookings.js';
 
 const REDACTED_BODY = 'The details were removed because someone in them deleted their account.';
 
@@ -26,10 +27,6 @@ const ERASED_LISTING_FIELDS = {
   coverBlurhash: null,
   rejectReason: null,
 };
-
-function matchBookingParty(userId: string): SQL | undefined {
-  return or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId));
-}
 
 function selectOwnedPropertyIds(tx: Transaction, ownerId: string): SQLWrapper {
   return tx.select({ id: properties.id }).from(properties).where(eq(properties.ownerId, ownerId));

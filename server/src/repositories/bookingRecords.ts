@@ -1,16 +1,14 @@
-import { and, eq, exists, inArray, isNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, inArray, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/client.js';
 import { agreements, type AgreementRow } from '../db/tables/agreements.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
-import { payments, type PaymentRow } from '../db/tables/payments.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 import { users, type UserRow } from '../db/tables/users.js';
 import type { BookingParty, BookingStatus } from '../domain/bookings.js';
-import type { BusinessDate } from '../domain/dates.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset } from './keyset.js';
-import { matchUserSearch, type UserSearch } from './userRoles.js';
+import { matchUserSearch, type UserSearch } from './userSearch.js';
 
 type PartyRecord = Pick<UserRow, 'name' | 'phone'>;
 
@@ -121,43 +119,4 @@ export function findBookingRecordPage(
     status && inArray(bookings.status, status)
   );
   return selectBookingRecordPage(db, filter, pageRequest);
-}
-
-/** In payment order: token, deposit, then rent by period. */
-export async function findDuesOfBookings(
-  db: Queryable,
-  bookingIds: string[]
-): Promise<PaymentRow[]> {
-  return db
-    .select()
-    .from(payments)
-    .where(inArray(payments.bookingId, bookingIds))
-    .orderBy(payments.type, payments.periodMonth, payments.dueDate, payments.id);
-}
-
-/**
- * Returns the first unpaid due of each booking of the tenant, if it is due by `latestDueDate` or the
- * booking expires without it.
- */
-export async function findFirstOpenDues(
-  db: Queryable,
-  tenantId: string,
-  latestDueDate: BusinessDate
-): Promise<{ booking: BookingRow; due: PaymentRow }[]> {
-  return db
-    .selectDistinctOn([bookings.id], { booking: bookings, due: payments })
-    .from(bookings)
-    .innerJoin(payments, eq(payments.bookingId, bookings.id))
-    .where(
-      and(
-        eq(bookings.tenantId, tenantId),
-        ne(payments.status, 'paid'),
-        isNull(payments.voidedAt),
-        or(
-          lte(payments.dueDate, latestDueDate),
-          inArray(bookings.status, ['pending_token', 'agreement_signed'])
-        )
-      )
-    )
-    .orderBy(bookings.id, payments.type, payments.periodMonth, payments.dueDate);
 }

@@ -1,8 +1,15 @@
-import { and, eq, gte, inArray, isNull, lt, lte, or } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { NON_TERMINAL_BOOKING_STATUSES } from '../domain/bookings.js';
-import type { BusinessDate } from '../domain/dates.js';
+import { addDaysToDate, type BusinessDate } from '../domain/dates.js';
+import { LEASE_END_REMINDER_DAYS } from '../domain/leaseNotice.js';
+
+export const IS_NON_TERMINAL_BOOKING = inArray(bookings.status, NON_TERMINAL_BOOKING_STATUSES);
+
+export function matchBookingParty(userId: string): SQL | undefined {
+  return or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId));
+}
 
 export async function findNonTerminalBooking(
   db: Queryable,
@@ -11,12 +18,7 @@ export async function findNonTerminalBooking(
   const [booking] = await db
     .select()
     .from(bookings)
-    .where(
-      and(
-        eq(bookings.propertyId, propertyId),
-        inArray(bookings.status, NON_TERMINAL_BOOKING_STATUSES)
-      )
-    );
+    .where(and(eq(bookings.propertyId, propertyId), IS_NON_TERMINAL_BOOKING));
   return booking;
 }
 
@@ -28,12 +30,7 @@ export async function findNonTerminalBookingsOfUser(
   return db
     .select()
     .from(bookings)
-    .where(
-      and(
-        or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId)),
-        inArray(bookings.status, NON_TERMINAL_BOOKING_STATUSES)
-      )
-    )
+    .where(and(matchBookingParty(userId), IS_NON_TERMINAL_BOOKING))
     .orderBy(bookings.propertyId);
 }
 
@@ -81,6 +78,10 @@ export async function countUnpaidBookings(
   );
 }
 
+export async function countPropertyBookings(db: Queryable, propertyId: string): Promise<number> {
+  return db.$count(bookings, eq(bookings.propertyId, propertyId));
+}
+
 export async function insertBooking(
   db: Queryable,
   values: typeof bookings.$inferInsert
@@ -110,4 +111,17 @@ export async function findLeasesPastEndDate(
     .select({ id: bookings.id })
     .from(bookings)
     .where(and(eq(bookings.status, 'active'), lt(bookings.endDate, today)));
+}
+
+export function findLeasesToRemind(db: Queryable, today: BusinessDate): Promise<{ id: string }[]> {
+  return db
+    .select({ id: bookings.id })
+    .from(bookings)
+    .where(
+      and(
+        eq(bookings.status, 'active'),
+        isNull(bookings.endRemindedAt),
+        between(bookings.endDate, today, addDaysToDate(today, LEASE_END_REMINDER_DAYS))
+      )
+    );
 }

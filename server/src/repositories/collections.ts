@@ -1,86 +1,59 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Queryable } from '../db/client.js';
-import { cities } from '../db/tables/cities.js';
-import { collections } from '../db/tables/collections.js';
-import { properties, type CompletePropertyRow } from '../db/tables/properties.js';
-import type { PageRequest } from '../domain/paging.js';
-import type { StoredImage } from '../domain/photos.js';
-import { buildKeyset } from './keyset.js';
+import { and, eq } from 'drizzle-orm';
+import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
+import { collections, type CollectionRow } from '../db/tables/collections.js';
 
-/** An active collection that has an available home. The image is its first such home's cover. */
-export interface VisibleCollection extends StoredImage {
-  id: string;
-  title: string;
-  position: number;
-  homeCount: number;
-}
-
-const isAvailable = and(
-  eq(properties.status, 'verified'),
-  // An owner can move a listing to another city after it was added.
-  eq(properties.cityId, collections.cityId)
-);
-
-/** `IS TRUE` rules out the search indexes, from which PostgreSQL would read the whole city. */
-const isAvailableMember = sql`${properties.id} = ANY(${collections.propertyIds}) AND ${isAvailable} IS TRUE`;
-
-const memberPosition = sql<number>`array_position(${collections.propertyIds}, ${properties.id})`;
-
-async function selectVisibleCollections(
-  db: Queryable,
-  condition: SQL,
-  { limit, cursor }: PageRequest
-): Promise<VisibleCollection[]> {
-  const keyset = buildKeyset([collections.position, collections.id], 'asc', cursor);
+export async function findCityCollections(db: Queryable, cityId: string): Promise<CollectionRow[]> {
   return db
-    .select({
-      id: collections.id,
-      title: collections.title,
-      position: collections.position,
-      homeCount: sql<number>`count(*)::int`,
-      fileKey: sql<string>`(array_agg(${properties.coverFileKey} ORDER BY ${memberPosition}))[1]`,
-      blurhash: sql<string>`(array_agg(${properties.coverBlurhash} ORDER BY ${memberPosition}))[1]`,
-    })
+    .select()
     .from(collections)
-    .innerJoin(cities, eq(cities.id, collections.cityId))
-    .innerJoin(properties, isAvailableMember)
-    .where(and(condition, eq(collections.active, true), eq(cities.active, true), keyset.condition))
-    .groupBy(collections.id)
-    .orderBy(...keyset.order)
-    .limit(limit + 1);
+    .where(eq(collections.cityId, cityId))
+    .orderBy(collections.position, collections.id);
 }
 
-export function findVisibleCollections(
+export async function countActiveCollections(
   db: Queryable,
-  cityId: string,
-  page: PageRequest
-): Promise<VisibleCollection[]> {
-  return selectVisibleCollections(db, eq(collections.cityId, cityId), page);
+  cityId: string | undefined
+): Promise<number> {
+  return db.$count(
+    collections,
+    and(eq(collections.active, true), cityId ? eq(collections.cityId, cityId) : undefined)
+  );
 }
 
-export async function findVisibleCollection(
-  db: Queryable,
+export async function lockCollection(
+  tx: Transaction,
   collectionId: string
-): Promise<VisibleCollection | undefined> {
-  const [collection] = await selectVisibleCollections(db, eq(collections.id, collectionId), {
-    limit: 1,
-  });
+): Promise<CollectionRow | undefined> {
+  const [collection] = await tx
+    .select()
+    .from(collections)
+    .where(eq(collections.id, collectionId))
+    .for('update');
   return collection;
 }
 
-export async function findCollectionMembers(
+export async function insertCollection(
+  db: Queryable,
+  values: typeof collections.$inferInsert
+): Promise<CollectionRow> {
+  return getOnlyRow(await db.insert(collections).values(values).returning());
+}
+
+export async function updateCollection(
   db: Queryable,
   collectionId: string,
-  { limit, cursor }: PageRequest
-): Promise<{ property: CompletePropertyRow; position: number }[]> {
-  const keyset = buildKeyset([memberPosition, properties.id], 'asc', cursor);
-  const members = await db
-    .select({ property: properties, position: memberPosition })
-    .from(collections)
-    .innerJoin(properties, isAvailableMember)
-    .where(and(eq(collections.id, collectionId), keyset.condition))
-    .orderBy(...keyset.order)
-    .limit(limit + 1);
-  // `properties_complete_check` holds for every verified row.
-  return members as { property: CompletePropertyRow; position: number }[];
+  changes: Partial<CollectionRow>
+): Promise<void> {
+  await db.update(collections).set(changes).where(eq(collections.id, collectionId));
+}
+
+export async function deleteCollection(
+  db: Queryable,
+  collectionId: string
+): Promise<CollectionRow | undefined> {
+  const [collection] = await db
+    .delete(collections)
+    .where(eq(collections.id, collectionId))
+    .returning();
+  return collection;
 }

@@ -1,11 +1,10 @@
-import { and, desc, eq, inArray, isNull, lt, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { depositSettlements, type SettlementRow } from '../db/tables/depositSettlements.js';
-import { tickets } from '../db/tables/tickets.js';
 import type { BusinessDate } from '../domain/dates.js';
-import { MOVE_OUT_CAUSE_PREFIX } from '../domain/depositSettlements.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
+import { matchBookingParty } from './bookings.js';
 import { buildKeyset } from './keyset.js';
 
 export interface SettlementWithBooking {
@@ -60,8 +59,9 @@ export function findUserSettlements(
   userId: string,
   scope: 'open' | 'all'
 ): Promise<SettlementWithBooking[]> {
-  const isParty = or(eq(bookings.tenantId, userId), eq(bookings.ownerId, userId));
-  return selectSettlements(db).where(and(isParty, scope === 'open' ? IS_OPEN : undefined));
+  return selectSettlements(db).where(
+    and(matchBookingParty(userId), scope === 'open' ? IS_OPEN : undefined)
+  );
 }
 
 export async function findOpenSettlementPage(
@@ -93,26 +93,4 @@ export function findSettlementsToEscalate(
     .select({ id: bookingId })
     .from(depositSettlements)
     .where(and(IS_OPEN, isNull(escalatedAt), lt(dueDate, today)));
-}
-
-/** Returns the latest unclosed ticket that the booking's move-out opened for one of `userIds`. */
-export async function findMoveOutTicketId(
-  db: Queryable,
-  bookingId: string,
-  userIds: string[]
-): Promise<string | undefined> {
-  const [ticket] = await db
-    .select({ id: tickets.id })
-    .from(tickets)
-    .where(
-      and(
-        inArray(tickets.userId, userIds),
-        eq(tickets.bookingId, bookingId),
-        ne(tickets.status, 'closed'),
-        sql`starts_with(${tickets.causeKey}, ${MOVE_OUT_CAUSE_PREFIX})`
-      )
-    )
-    .orderBy(desc(tickets.createdAt))
-    .limit(1);
-  return ticket?.id;
 }

@@ -3,7 +3,7 @@ import type { Queryable } from '../db/client.js';
 import { cities } from '../db/tables/cities.js';
 import { users } from '../db/tables/users.js';
 import { visits, type VisitRow } from '../db/tables/visits.js';
-import { matchRole } from './userRoles.js';
+import { matchRole } from './users.js';
 import { matchActiveVisits } from './visits.js';
 
 const MAX_CANDIDATE_COUNT = 100;

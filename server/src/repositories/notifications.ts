@@ -2,6 +2,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { notifications, type NotificationRow } from '../db/tables/notifications.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
+import { PAN_REQUEST_KEY } from '../domain/rentTax.js';
 import { buildKeyset } from './keyset.js';
 
 export type NotificationContent = Pick<
@@ -42,6 +43,19 @@ export async function findNotificationPage(
     .orderBy(...keyset.order)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.createdAt, row.id]);
+}
+
+export async function findPanRequestTime(
+  db: Queryable,
+  ownerId: string
+): Promise<Date | undefined> {
+  const [request] = await db
+    .select({ createdAt: notifications.createdAt })
+    .from(notifications)
+    .where(
+      and(eq(notifications.userId, ownerId), eq(notifications.deduplicationKey, PAN_REQUEST_KEY))
+    );
+  return request?.createdAt;
 }
 
 export async function countUnreadNotifications(db: Queryable, userId: string): Promise<number> {

@@ -7,7 +7,6 @@ import {
   gt,
   inArray,
   isNull,
-  ne,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -27,6 +26,7 @@ import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import type { OwnerBalances, PayoutStatus } from '../domain/payouts.js';
 import { matchHeldPayment } from './heldPayments.js';
 import { buildKeyset } from './keyset.js';
+import { IS_OPEN_DUE } from './payments.js';
 
 export interface PayableOwnerRow extends OwnerBalanceRow {
   ownerName: string;
@@ -78,15 +78,7 @@ export async function countOpenDuesToOwner(db: Queryable, ownerId: string): Prom
     .select({ id: users.id })
     .from(users)
     .where(and(eq(users.id, payments.payerId), isNull(users.deletedAt)));
-  return db.$count(
-    payments,
-    and(
-      eq(payments.payeeId, ownerId),
-      ne(payments.status, 'paid'),
-      isNull(payments.voidedAt),
-      exists(payer)
-    )
-  );
+  return db.$count(payments, and(eq(payments.payeeId, ownerId), IS_OPEN_DUE, exists(payer)));
 }
 
 export async function countPayableOwners(db: Queryable): Promise<number> {

@@ -20,6 +20,7 @@ import { toInstant, type BusinessDate } from '../domain/dates.js';
 import type { BusinessMonth, DateSpan } from '../domain/months.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset, type Keyset } from './keyset.js';
+import { IS_OPEN_DUE } from './payments.js';
 
 export interface IncomingPaymentRow extends PaymentRow {
   tenantName: string;
@@ -61,8 +62,7 @@ function matchReceived(ownerId: string, span?: DateSpan): SQL | undefined {
 function matchUnpaid(ownerId: string, { start, end }: Partial<DateSpan>): SQL | undefined {
   return and(
     eq(payments.payeeId, ownerId),
-    ne(payments.status, 'paid'),
-    isNull(payments.voidedAt),
+    IS_OPEN_DUE,
     ne(payments.type, 'token'),
     start ? gte(payments.dueDate, start) : undefined,
     end ? lt(payments.dueDate, end) : undefined

@@ -1,10 +1,12 @@
-import { and, count, desc, eq, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, isNotNull, isNull, lte, or, type SQL } from 'drizzle-orm';
 import type { Queryable } from '../db/client.js';
 import { bookings, type BookingRow } from '../db/tables/bookings.js';
 import { payments, type PaymentRow } from '../db/tables/payments.js';
+import type { BusinessDate } from '../domain/dates.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import type { PaymentListQuery, RentProgress } from '../schemas/payments.js';
 import { buildKeyset } from './keyset.js';
+import { DUE_ORDER, IS_OPEN_DUE } from './payments.js';
 
 export interface DueWithBooking {
   due: PaymentRow;
@@ -18,7 +20,7 @@ export interface PaymentFilter extends Pick<PaymentListQuery, 'bookingId' | 'typ
 }
 
 const VIEW_CONDITIONS = {
-  upcoming: sql`${payments.status} <> 'paid' AND ${payments.voidedAt} IS NULL`,
+  upcoming: IS_OPEN_DUE,
   history: isNotNull(payments.receivedAt),
 };
 
@@ -48,11 +50,42 @@ export async function findDueWithBooking(
   return row;
 }
 
-/** Returns the token, then the deposit, then the rent dues in date order. */
 export function findDuesWithBooking(db: Queryable, bookingId: string): Promise<DueWithBooking[]> {
   return selectDuesWithBooking(db)
     .where(eq(payments.bookingId, bookingId))
-    .orderBy(payments.type, payments.dueDate, payments.id);
+    .orderBy(...DUE_ORDER);
+}
+
+/** Returns the unpaid rent of the user's ended leases, as tenant or as owner. */
+export function findUserArrears(db: Queryable, userId: string): Promise<DueWithBooking[]> {
+  const isParty = or(eq(payments.payerId, userId), eq(payments.payeeId, userId));
+  return selectDuesWithBooking(db).where(and(isParty, IS_OPEN_DUE, eq(bookings.status, 'ended')));
+}
+
+/**
+ * Returns the first unpaid due of each booking of the tenant, if it is due by `latestDueDate` or the
+ * booking expires without it.
+ */
+export async function findFirstOpenDues(
+  db: Queryable,
+  tenantId: string,
+  latestDueDate: BusinessDate
+): Promise<{ booking: BookingRow; due: PaymentRow }[]> {
+  return db
+    .selectDistinctOn([bookings.id], { booking: bookings, due: payments })
+    .from(bookings)
+    .innerJoin(payments, eq(payments.bookingId, bookings.id))
+    .where(
+      and(
+        eq(bookings.tenantId, tenantId),
+        IS_OPEN_DUE,
+        or(
+          lte(payments.dueDate, latestDueDate),
+          inArray(bookings.status, ['pending_token', 'agreement_signed'])
+        )
+      )
+    )
+    .orderBy(bookings.id, ...DUE_ORDER);
 }
 
 export async function findPaymentPage(

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import {
   paymentAttempts,
@@ -8,6 +8,11 @@ import {
 } from '../db/tables/payments.js';
 
 type PaymentValues = typeof payments.$inferInsert;
+
+export const IS_OPEN_DUE = sql`(${payments.status} <> 'paid' AND ${payments.voidedAt} IS NULL)`;
+
+/** The token, then the deposit, then the rents in date order. */
+export const DUE_ORDER = [payments.type, payments.dueDate, payments.id];
 
 export function insertPayments(db: Queryable, values: PaymentValues[]): Promise<PaymentRow[]> {
   return db.insert(payments).values(values).returning();
@@ -25,13 +30,16 @@ export async function findPaymentByOrderId(
   return payment;
 }
 
-/** Returns the token, then the deposit, then the rent dues in date order. */
-export function findBookingPayments(db: Queryable, bookingId: string): Promise<PaymentRow[]> {
+export function findDuesOfBookings(db: Queryable, bookingIds: string[]): Promise<PaymentRow[]> {
   return db
     .select()
     .from(payments)
-    .where(eq(payments.bookingId, bookingId))
-    .orderBy(payments.type, payments.dueDate, payments.id);
+    .where(inArray(payments.bookingId, bookingIds))
+    .orderBy(...DUE_ORDER);
+}
+
+export function findBookingDues(db: Queryable, bookingId: string): Promise<PaymentRow[]> {
+  return findDuesOfBookings(db, [bookingId]);
 }
 
 export async function lockPayment(tx: Transaction, paymentId: string): Promise<PaymentRow> {
@@ -72,7 +80,7 @@ export async function markPaymentPaid(
 }
 
 /** Returns the dues that this call voided. */
-export function voidBookingPayments(
+export function voidBookingDues(
   tx: Transaction,
   bookingId: string,
   now: Date
@@ -82,6 +90,19 @@ export function voidBookingPayments(
     .set({ voidedAt: now, remindAt: null })
     .where(and(eq(payments.bookingId, bookingId), isNull(payments.voidedAt)))
     .returning();
+}
+
+/** A capture that arrives for a voided due is refunded. */
+export async function voidOpenDues(
+  tx: Transaction,
+  dues: { id: string }[],
+  now: Date
+): Promise<void> {
+  const paymentIds = dues.map(({ id }) => id);
+  await tx
+    .update(payments)
+    .set({ voidedAt: now, remindAt: null })
+    .where(and(inArray(payments.id, paymentIds), IS_OPEN_DUE));
 }
 
 /** Returns false if the attempt already has this outcome, or is already captured. */

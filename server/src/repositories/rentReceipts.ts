@@ -3,11 +3,9 @@ import { alias } from 'drizzle-orm/pg-core';
 import type { Queryable } from '../db/client.js';
 import { agreements, type AgreementRow } from '../db/tables/agreements.js';
 import { bookings } from '../db/tables/bookings.js';
-import { notifications } from '../db/tables/notifications.js';
 import { payments, type PaymentRow } from '../db/tables/payments.js';
 import type { BusinessDate } from '../domain/dates.js';
 import type { DateSpan } from '../domain/months.js';
-import { PAN_REQUEST_KEY } from '../domain/rentTax.js';
 
 export interface PaidPeriod {
   periodStart: BusinessDate;
@@ -81,17 +79,4 @@ export function findPaidRents(
       )
     )
     .orderBy(payments.periodMonth, payments.receiptNumber);
-}
-
-export async function findPanRequestTime(
-  db: Queryable,
-  ownerId: string
-): Promise<Date | undefined> {
-  const [request] = await db
-    .select({ createdAt: notifications.createdAt })
-    .from(notifications)
-    .where(
-      and(eq(notifications.userId, ownerId), eq(notifications.deduplicationKey, PAN_REQUEST_KEY))
-    );
-  return request?.createdAt;
 }

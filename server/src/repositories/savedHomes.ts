@@ -3,7 +3,7 @@ import type { Queryable } from '../db/client.js';
 import { cities } from '../db/tables/cities.js';
 import { properties, type PropertyRow } from '../db/tables/properties.js';
 import { savedHomes, type SavedHomeRow } from '../db/tables/savedHomes.js';
-import type { PageRequest } from '../domain/paging.js';
+import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import { buildKeyset } from './keyset.js';
 
 export interface SavedHomeRecord {
@@ -22,13 +22,13 @@ export async function findSavedPropertyIds(db: Queryable, userId: string): Promi
   return rows.map(({ propertyId }) => propertyId);
 }
 
-export async function findSavedHomes(
+export async function findSavedHomePage(
   db: Queryable,
   userId: string,
   { limit, cursor }: PageRequest
-): Promise<SavedHomeRecord[]> {
+): Promise<Page<SavedHomeRecord>> {
   const keyset = buildKeyset([savedHomes.createdAt, savedHomes.propertyId], 'desc', cursor);
-  return db
+  const records = await db
     .select({ savedHome: savedHomes, property: properties, isCityActive: cities.active })
     .from(savedHomes)
     .innerJoin(properties, eq(properties.id, savedHomes.propertyId))
@@ -36,6 +36,7 @@ export async function findSavedHomes(
     .where(and(eq(savedHomes.userId, userId), keyset.condition))
     .orderBy(...keyset.order)
     .limit(limit + 1);
+  return toPage(records, limit, ({ savedHome }) => [savedHome.createdAt, savedHome.propertyId]);
 }
 
 export async function insertSavedHome(db: Queryable, savedHome: SavedHomeRow): Promise<void> {

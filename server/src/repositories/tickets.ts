@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, sum, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, ne, sql, sum, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { bookings } from '../db/tables/bookings.js';
 import {
@@ -8,6 +8,7 @@ import {
   type TicketRow,
 } from '../db/tables/tickets.js';
 import { users } from '../db/tables/users.js';
+import { MOVE_OUT_CAUSE_PREFIX } from '../domain/depositSettlements.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import type { TicketStatus } from '../domain/tickets.js';
 import { buildKeyset } from './keyset.js';
@@ -80,6 +81,28 @@ export async function findTicketQueuePage(
   const condition = and(eq(tickets.status, status), keyset.condition);
   const rows = await findTicketViews(db, condition, keyset.order, limit + 1);
   return toPage(rows, limit, (row) => [row.statusChangedAt, row.id]);
+}
+
+/** Returns the latest unclosed ticket that the booking's move-out opened for one of `userIds`. */
+export async function findMoveOutTicketId(
+  db: Queryable,
+  bookingId: string,
+  userIds: string[]
+): Promise<string | undefined> {
+  const [ticket] = await db
+    .select({ id: tickets.id })
+    .from(tickets)
+    .where(
+      and(
+        inArray(tickets.userId, userIds),
+        eq(tickets.bookingId, bookingId),
+        ne(tickets.status, 'closed'),
+        sql`starts_with(${tickets.causeKey}, ${MOVE_OUT_CAUSE_PREFIX})`
+      )
+    )
+    .orderBy(desc(tickets.createdAt))
+    .limit(1);
+  return ticket?.id;
 }
 
 export async function lockTicket(

@@ -1,6 +1,11 @@
-import { and, arrayContains, eq, isNull } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, type Queryable, type Transaction } from '../db/client.js';
 import { users, type UserRow } from '../db/tables/users.js';
+import type { Role } from '../domain/users.js';
+
+export function matchRole(role: Role): SQL | undefined {
+  return and(arrayContains(users.roles, [role]), isNull(users.deletedAt));
+}
 
 /** Inserts the user, or updates only `email` if `values.authId` exists. */
 export async function upsertUser(
@@ -26,6 +31,16 @@ export async function lockUser(tx: Transaction, userId: string): Promise<UserRow
   return user;
 }
 
+/** One statement locks the rows in id order, so concurrent callers cannot deadlock. */
+export async function lockUserAndAdmins(tx: Transaction, userId: string): Promise<UserRow[]> {
+  return tx
+    .select()
+    .from(users)
+    .where(or(eq(users.id, userId), matchRole('admin')))
+    .orderBy(users.id)
+    .for('no key update');
+}
+
 export async function updateUser(
   db: Queryable,
   userId: string,
@@ -35,9 +50,18 @@ export async function updateUser(
 }
 
 export async function findAdminIds(db: Queryable): Promise<string[]> {
-  const admins = await db
-    .select({ id: users.id })
-    .from(users)
-    .where(and(arrayContains(users.roles, ['admin']), isNull(users.deletedAt)));
+  const admins = await db.select({ id: users.id }).from(users).where(matchRole('admin'));
   return admins.map(({ id }) => id);
+}
+
+/** Users are keyed by Google's `sub`, so an email that has changed hands can match several. */
+export async function findUsersByEmail(db: Queryable, email: string): Promise<UserRow[]> {
+  return db
+    .select()
+    .from(users)
+    .where(and(sql`lower(${users.email}) = lower(${email})`, isNull(users.deletedAt)));
+}
+
+export async function countUsersWithRole(db: Queryable, role: Role): Promise<number> {
+  return db.$count(users, matchRole(role));
 }

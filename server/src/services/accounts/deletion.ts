@@ -13,15 +13,15 @@ import {
   eraseMeetingPoints,
   redactNotificationsNamingUser,
 } from '../../repositories/accountErasure.js';
-import { countUnarchivedListings, lockUserProperties } from '../../repositories/accountRecords.js';
 import { findNonTerminalBookingsOfUser } from '../../repositories/bookings.js';
+import { countUnarchivedListings } from '../../repositories/ownedProperties.js';
 import { getOwnerBalances } from '../../repositories/ownerBalances.js';
 import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
+import { lockUserProperties } from '../../repositories/properties.js';
 import { NO_PUSH_DEVICE } from '../../repositories/push.js';
 import { deleteSavedHomesOfUser } from '../../repositories/savedHomes.js';
 import { deleteUserSessions } from '../../repositories/sessions.js';
-import { countUsersWithRole, lockUserAndAdmins } from '../../repositories/userRoles.js';
-import { updateUser } from '../../repositories/users.js';
+import { countUsersWithRole, lockUserAndAdmins, updateUser } from '../../repositories/users.js';
 import { findActiveUserVisits } from '../../repositories/visits.js';
 import type { DeletionPreview } from '../../schemas/accountDeletion.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';

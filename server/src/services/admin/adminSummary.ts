@@ -1,6 +1,6 @@
-import { countActiveCities } from '../../repositories/adminCities.js';
-import { countActiveCollections } from '../../repositories/adminCollections.js';
+import { countActiveCities } from '../../repositories/cities.js';
 import { findCityWithoutGuides, findCityWithoutSlots } from '../../repositories/citySetup.js';
+import { countActiveCollections } from '../../repositories/collections.js';
 import { countOpenSettlements } from '../../repositories/depositSettlements.js';
 import { countGuides } from '../../repositories/guides.js';
 import { countPayableOwners } from '../../repositories/ownerBalances.js';

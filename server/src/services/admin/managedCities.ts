@@ -7,12 +7,12 @@ import { getDistanceKm } from '../../domain/geo.js';
 import type { Caller } from '../../domain/users.js';
 import {
   findAllCities,
-  findSubmittedPins,
+  findCity,
   insertCity,
   lockCity,
   updateCity,
-} from '../../repositories/adminCities.js';
-import { findCity } from '../../repositories/cities.js';
+} from '../../repositories/cities.js';
+import { findSubmittedPins } from '../../repositories/properties.js';
 import type { CityInput, ManagedCities, NewCity } from '../../schemas/adminCities.js';
 import type { City } from '../../schemas/cities.js';
 import { lockCaller } from '../accounts/callerLock.js';

@@ -7,15 +7,15 @@ import { MAX_COLLECTIONS_PER_CITY } from '../../domain/collections.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../domain/errors.js';
 import type { Page } from '../../domain/paging.js';
 import type { Caller } from '../../domain/users.js';
-import { lockCity } from '../../repositories/adminCities.js';
+import { lockCity } from '../../repositories/cities.js';
 import {
   deleteCollection,
   findCityCollections,
-  findCityProperties,
   insertCollection,
   lockCollection,
   updateCollection,
-} from '../../repositories/adminCollections.js';
+} from '../../repositories/collections.js';
+import { findCityProperties } from '../../repositories/properties.js';
 import type {
   CollectionInput,
   ManagedCollection,

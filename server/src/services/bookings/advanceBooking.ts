@@ -3,7 +3,7 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { isMoveInDue } from '../../domain/bookingTimeline.js';
 import { getSigningDeadline } from '../../domain/bookings.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues } from '../../repositories/payments.js';
 import { updateProperty } from '../../repositories/properties.js';
 import { draftAgreement } from '../agreements/draftAgreement.js';
 import { openMoveInRecord } from '../moveIn/openRecord.js';
@@ -43,7 +43,7 @@ export async function advanceBookingAfterPayment(
   booking: BookingRow,
   now: Date
 ): Promise<void> {
-  const dues = (await findBookingPayments(tx, booking.id)).filter((due) => due.voidedAt === null);
+  const dues = (await findBookingDues(tx, booking.id)).filter((due) => due.voidedAt === null);
   const tokenDues = dues.filter((due) => due.type === 'token');
   const moveInDues = dues.filter((due) => isMoveInDue(due, booking.moveIn));
 

@@ -6,8 +6,9 @@ import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate } from '../../domain/dates.js';
 import { NotFoundError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
-import { findBookingRecord, findDuesOfBookings } from '../../repositories/bookingRecords.js';
+import { findBookingRecord } from '../../repositories/bookingRecords.js';
 import { getCity } from '../../repositories/cities.js';
+import { findBookingDues } from '../../repositories/payments.js';
 import type { Booking } from '../../schemas/bookings.js';
 import type { ServiceContext } from '../context.js';
 import { getMoveOutState } from '../moveOut/moveOutState.js';
@@ -42,7 +43,7 @@ export async function getBookingDetail(
   const now = clock.now();
   const [city, dues, payments] = await Promise.all([
     getCity(db, booking.cityId),
-    findDuesOfBookings(db, [bookingId]),
+    findBookingDues(db, bookingId),
     listBookingPayments(db, bookingId, caller.id, now),
   ]);
   const summary = toBookingSummary(record, dues, role, now);

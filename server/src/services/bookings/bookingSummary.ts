@@ -15,10 +15,10 @@ import { sumExternalRefunds } from '../../domain/refunds.js';
 import type { Caller } from '../../domain/users.js';
 import {
   findBookingRecordPage,
-  findDuesOfBookings,
   searchBookingRecords,
   type BookingRecord,
 } from '../../repositories/bookingRecords.js';
+import { findDuesOfBookings } from '../../repositories/payments.js';
 import type {
   BookingListQuery,
   BookingSearchQuery,

@@ -2,7 +2,7 @@ import { canCancelBooking } from '../../domain/bookings.js';
 import { ConflictError, NotFoundError, ValidationError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
 import { findBooking, updateBooking } from '../../repositories/bookings.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues } from '../../repositories/payments.js';
 import type { Booking } from '../../schemas/bookings.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
@@ -32,7 +32,7 @@ export async function cancelBooking(
   await context.db.transaction(async (tx) => {
     const booking = await lockBookingAndProperty(tx, bookingId);
     if (booking.status === 'cancelled') return;
-    if (!canCancelBooking(role, booking.status, await findBookingPayments(tx, bookingId))) {
+    if (!canCancelBooking(role, booking.status, await findBookingDues(tx, bookingId))) {
       throw new ConflictError(
         'booking_not_cancellable',
         isAdmin ? RELEASED_MESSAGE : ACTIVATED_MESSAGE

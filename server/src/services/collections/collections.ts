@@ -1,11 +1,11 @@
 import { NotFoundError } from '../../domain/errors.js';
-import { mapPage, toPage, type Page, type PageRequest } from '../../domain/paging.js';
+import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import {
-  findCollectionMembers,
+  findCollectionHomePage,
   findVisibleCollection,
-  findVisibleCollections,
+  findVisibleCollectionPage,
   type VisibleCollection,
-} from '../../repositories/collections.js';
+} from '../../repositories/visibleCollections.js';
 import type {
   Collection,
   CollectionHomesPage,
@@ -22,32 +22,20 @@ function toCollection(collection: VisibleCollection): Collection {
 
 export async function listCollections(
   { db }: ServiceContext,
-  { cityId, ...page }: CollectionsQuery
+  { cityId, ...pageRequest }: CollectionsQuery
 ): Promise<Page<Collection>> {
-  const rows = await findVisibleCollections(db, cityId, page);
-  return mapPage(
-    toPage(rows, page.limit, ({ position, id }) => [position, id]),
-    toCollection
-  );
+  return mapPage(await findVisibleCollectionPage(db, cityId, pageRequest), toCollection);
 }
 
 export async function listCollectionHomes(
   { db }: ServiceContext,
   collectionId: string,
-  page: PageRequest
+  pageRequest: PageRequest
 ): Promise<CollectionHomesPage> {
-  const [collection, members] = await Promise.all([
+  const [collection, page] = await Promise.all([
     findVisibleCollection(db, collectionId),
-    findCollectionMembers(db, collectionId, page),
+    findCollectionHomePage(db, collectionId, pageRequest),
   ]);
   if (!collection) throw new NotFoundError('collection');
-
-  const memberPage = toPage(members, page.limit, ({ position, property }) => [
-    position,
-    property.id,
-  ]);
-  return {
-    ...mapPage(memberPage, ({ property }) => toListingSummary(property)),
-    collection: toCollection(collection),
-  };
+  return { ...mapPage(page, toListingSummary), collection: toCollection(collection) };
 }

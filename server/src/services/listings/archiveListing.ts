@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/client.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
 import { ConflictError } from '../../domain/errors.js';
 import type { Caller } from '../../domain/users.js';
-import { lockUnarchivedProperties } from '../../repositories/listingEdits.js';
+import { lockUnarchivedProperties } from '../../repositories/ownedProperties.js';
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { ServiceContext } from '../context.js';
 import { cancelPropertyVisits } from '../visits/cancellation.js';

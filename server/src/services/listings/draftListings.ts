@@ -4,14 +4,14 @@ import type { PropertyRow } from '../../db/tables/properties.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { clearUnusedPgFields } from '../../domain/listingFields.js';
 import type { Caller } from '../../domain/users.js';
+import { countDrafts } from '../../repositories/ownedProperties.js';
+import { findPhotos, insertPhotos } from '../../repositories/photos.js';
 import {
-  countDrafts,
   deletePropertyWithPhotos,
-  insertPhotos,
+  findProperty,
   insertProperty,
-} from '../../repositories/listingEdits.js';
-import { findPhotos } from '../../repositories/photos.js';
-import { findProperty, lockProperty } from '../../repositories/properties.js';
+  lockProperty,
+} from '../../repositories/properties.js';
 import type { EditableListing, NewListing } from '../../schemas/listingEdits.js';
 import { listingFieldsSchema } from '../../schemas/listingFields.js';
 import { lockCaller } from '../accounts/callerLock.js';

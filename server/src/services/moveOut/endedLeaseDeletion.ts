@@ -2,7 +2,7 @@ import type { Queryable, Transaction } from '../../db/client.js';
 import type { SettlementRow } from '../../db/tables/depositSettlements.js';
 import { sumAmounts } from '../../domain/money.js';
 import { findUserSettlements, updateSettlement } from '../../repositories/depositSettlements.js';
-import { findUserArrears } from '../../repositories/leaseEnds.js';
+import { findUserArrears } from '../../repositories/paymentLists.js';
 import type { DeletionPreview } from '../../schemas/accountDeletion.js';
 import { openDeletionTicket } from './moveOutTickets.js';
 import { toSettlementAmounts } from './settlementAmounts.js';

@@ -1,7 +1,6 @@
 import { toBusinessDate } from '../../domain/dates.js';
 import { isWithinReminderHours } from '../../domain/reminderHours.js';
-import { updateBooking } from '../../repositories/bookings.js';
-import { findLeasesToRemind } from '../../repositories/leaseEnds.js';
+import { findLeasesToRemind, updateBooking } from '../../repositories/bookings.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';

@@ -3,10 +3,8 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import { getPartyId, type BookingParty } from '../../domain/bookings.js';
 import { formatDate } from '../../domain/dates.js';
 import { MOVE_OUT_CAUSE_PREFIX, SETTLEMENT_WINDOW_DAYS } from '../../domain/depositSettlements.js';
-import {
-  findMoveOutTicketId,
-  type SettlementWithBooking,
-} from '../../repositories/depositSettlements.js';
+import type { SettlementWithBooking } from '../../repositories/depositSettlements.js';
+import { findMoveOutTicketId } from '../../repositories/tickets.js';
 import { getUser } from '../../repositories/users.js';
 import { openTicket } from '../support/openTicket.js';
 

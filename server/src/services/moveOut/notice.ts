@@ -8,8 +8,7 @@ import { findNoticeEndDate, splitRentAtEnd } from '../../domain/leaseNotice.js';
 import { sumAmounts } from '../../domain/money.js';
 import type { Caller } from '../../domain/users.js';
 import { findBooking, updateBooking } from '../../repositories/bookings.js';
-import { voidOpenDues } from '../../repositories/leaseEnds.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues, voidOpenDues } from '../../repositories/payments.js';
 import type { Booking } from '../../schemas/bookings.js';
 import type { NoticePreview } from '../../schemas/leaseNotices.js';
 import { requireBookingParty } from '../bookings/bookingAccess.js';
@@ -50,7 +49,7 @@ export async function previewNotice(
 ): Promise<NoticePreview> {
   const { booking } = await getOwnLease(db, caller, bookingId);
   const endDate = getNoticeEndDate(booking, clock.now());
-  const dues = await findBookingPayments(db, bookingId);
+  const dues = await findBookingDues(db, bookingId);
   const rent = splitRentAtEnd(dues, endDate);
 
   return {
@@ -86,7 +85,7 @@ export async function giveNotice(
       );
     }
 
-    const rent = splitRentAtEnd(await findBookingPayments(tx, bookingId), endDate);
+    const rent = splitRentAtEnd(await findBookingDues(tx, bookingId), endDate);
     await voidOpenDues(tx, rent.unpaidAfterEnd, now);
     const changes = { endDate, noticeGivenAt: now, noticeGivenBy: party };
     await sendNotifications(tx, describeNotice(await updateBooking(tx, bookingId, changes)), now);

@@ -6,7 +6,7 @@ import { splitRentAtEnd } from '../../domain/leaseNotice.js';
 import { sumAmounts } from '../../domain/money.js';
 import { sumExternalRefunds } from '../../domain/refunds.js';
 import { findSettlement, updateSettlement } from '../../repositories/depositSettlements.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues } from '../../repositories/payments.js';
 import { toSettlementAmounts } from './settlementAmounts.js';
 
 type ReturnableMoney = Pick<SettlementRow, 'depositPaise' | 'prepaidRentPaise'>;
@@ -35,7 +35,7 @@ export async function refreshSettlementAmounts(
   const previous = await findSettlement(tx, booking.id);
   if (!previous || previous.arrearsPaise !== null) return;
 
-  const dues = await findBookingPayments(tx, booking.id);
+  const dues = await findBookingDues(tx, booking.id);
   const { depositPaise, prepaidRentPaise } = getReturnableMoney(booking, dues);
   if (depositPaise === previous.depositPaise && prepaidRentPaise === previous.prepaidRentPaise) {
     return;

@@ -8,8 +8,7 @@ import {
 import { splitRentAtEnd } from '../../domain/leaseNotice.js';
 import { sumAmounts } from '../../domain/money.js';
 import type { SettlementWithBooking } from '../../repositories/depositSettlements.js';
-import { voidOpenDues } from '../../repositories/leaseEnds.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues, voidOpenDues } from '../../repositories/payments.js';
 import { createDues } from '../payments/dues.js';
 
 /** @param dues May include the dues of other bookings. */
@@ -27,7 +26,7 @@ export async function loadSettlementAmounts(
   db: Queryable,
   record: SettlementWithBooking
 ): Promise<SettlementAmounts> {
-  return toSettlementAmounts(record, await findBookingPayments(db, record.booking.id));
+  return toSettlementAmounts(record, await findBookingDues(db, record.booking.id));
 }
 
 /**
@@ -40,7 +39,7 @@ export async function coverArrears(
   coveredPaise: number,
   now: Date
 ): Promise<void> {
-  const { unpaid } = splitRentAtEnd(await findBookingPayments(tx, booking.id), booking.endDate);
+  const { unpaid } = splitRentAtEnd(await findBookingDues(tx, booking.id), booking.endDate);
   let availablePaise = coveredPaise;
 
   for (const due of unpaid) {

@@ -8,7 +8,7 @@ import {
   insertSettlement,
   updateSettlement,
 } from '../../repositories/depositSettlements.js';
-import { findBookingPayments } from '../../repositories/payments.js';
+import { findBookingDues } from '../../repositories/payments.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
@@ -24,7 +24,7 @@ export async function openSettlement(
   now: Date
 ): Promise<void> {
   const { id: bookingId, endDate } = booking;
-  const dues = await findBookingPayments(tx, bookingId);
+  const dues = await findBookingDues(tx, bookingId);
   const { depositPaise, prepaidRentPaise } = getReturnableMoney(booking, dues);
   if (depositPaise + prepaidRentPaise === 0) return;
 

@@ -11,14 +11,15 @@ import { NotFoundError } from '../../domain/errors.js';
 import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import { canTransition } from '../../domain/transitions.js';
 import type { Caller } from '../../domain/users.js';
-import { findBookingRecord, findDuesOfBookings } from '../../repositories/bookingRecords.js';
+import { findBookingRecord } from '../../repositories/bookingRecords.js';
 import {
-  findMoveOutTicketId,
   findOpenSettlementPage,
   findSettlement,
   type SettlementWithBooking,
 } from '../../repositories/depositSettlements.js';
+import { findDuesOfBookings } from '../../repositories/payments.js';
 import { findProperty } from '../../repositories/properties.js';
+import { findMoveOutTicketId } from '../../repositories/tickets.js';
 import type { Settlement, SettlementSummary } from '../../schemas/depositSettlements.js';
 import { requireBookingRole } from '../bookings/bookingAccess.js';
 import type { ServiceContext } from '../context.js';

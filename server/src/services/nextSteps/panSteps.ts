@@ -1,6 +1,6 @@
 import type { Queryable } from '../../db/client.js';
+import { findPanRequestTime } from '../../repositories/notifications.js';
 import { findPayoutAccount } from '../../repositories/payoutAccounts.js';
-import { findPanRequestTime } from '../../repositories/rentReceipts.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
 import type { NextStepRequest } from './nextStepSource.js';
 

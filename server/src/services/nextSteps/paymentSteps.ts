@@ -13,7 +13,7 @@ import {
 import { isSplittable } from '../../domain/installments.js';
 import { formatRupees } from '../../domain/money.js';
 import { getUnpayableReason } from '../../domain/payments.js';
-import { findFirstOpenDues } from '../../repositories/bookingRecords.js';
+import { findFirstOpenDues } from '../../repositories/paymentLists.js';
 import type { NextStep } from '../../schemas/nextSteps.js';
 import type { NextStepRequest } from './nextStepSource.js';
 

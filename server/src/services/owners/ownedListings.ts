@@ -6,7 +6,7 @@ import {
   countOwnedProperties,
   findOwnedPropertyPage,
   type OwnedPropertyRow,
-} from '../../repositories/owners.js';
+} from '../../repositories/ownedProperties.js';
 import type { OwnedListing, OwnedListingPage, OwnedListingQuery } from '../../schemas/owners.js';
 import type { ServiceContext } from '../context.js';
 import { toListingEntry } from '../listings/listingEntry.js';

@@ -1,14 +1,10 @@
 import { toBusinessDate } from '../../domain/dates.js';
 import { NotFoundError } from '../../domain/errors.js';
 import { getFirstName, type Caller } from '../../domain/users.js';
-import { findNonTerminalBooking } from '../../repositories/bookings.js';
+import { findAgreementsToSign, type AgreementToSignRow } from '../../repositories/agreements.js';
+import { countPropertyBookings, findNonTerminalBooking } from '../../repositories/bookings.js';
+import { countOwnedProperties } from '../../repositories/ownedProperties.js';
 import { sumOverdueToOwner, sumRentOfProperty } from '../../repositories/ownerIncome.js';
-import {
-  countOwnedProperties,
-  countPropertyBookings,
-  findAgreementsToSign,
-  type AgreementToSignRow,
-} from '../../repositories/owners.js';
 import { findProperty } from '../../repositories/properties.js';
 import { countVisits } from '../../repositories/visitRecords.js';
 import type { AgreementToSign, OwnerOverview, PropertyDashboard } from '../../schemas/owners.js';

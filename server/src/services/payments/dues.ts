@@ -4,11 +4,7 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { PaymentRow } from '../../db/tables/payments.js';
 import { getFirstReminderTime } from '../../domain/paymentReminders.js';
 import { getUnrefundedPaise } from '../../domain/refunds.js';
-import {
-  insertPayments,
-  markPaymentPaid,
-  voidBookingPayments,
-} from '../../repositories/payments.js';
+import { insertPayments, markPaymentPaid, voidBookingDues } from '../../repositories/payments.js';
 import { startRefund } from './refunds.js';
 
 export type NewDue = Pick<PaymentRow, 'type' | 'amountPaise' | 'dueDate'> &
@@ -52,7 +48,7 @@ export async function voidAndRefundDues(
   now: Date
 ): Promise<number> {
   let refundedPaise = 0;
-  for (const due of await voidBookingPayments(tx, booking.id, now)) {
+  for (const due of await voidBookingDues(tx, booking.id, now)) {
     const { gatewayPaymentId } = due;
     const amountPaise = getUnrefundedPaise(due);
     if (gatewayPaymentId === null || amountPaise === 0) continue;

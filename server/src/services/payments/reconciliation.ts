@@ -2,7 +2,7 @@ import type { PaymentRow } from '../../db/tables/payments.js';
 import { getNextReconciliationTime, getUnpaidStatus } from '../../domain/payments.js';
 import type { GatewayPayment } from '../../integrations/razorpay/entities.js';
 import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
-import { findBookingPayments, lockPayment, updatePayment } from '../../repositories/payments.js';
+import { findBookingDues, lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
 import { getAttemptStatus, settleAttempt } from './settlement.js';
@@ -39,7 +39,7 @@ export async function reconcileDue(
 
 /** Rejects with a GatewayError if the gateway cannot say whether an open due was paid. */
 export async function reconcileBooking(context: ServiceContext, bookingId: string): Promise<void> {
-  const dues = await findBookingPayments(context.db, bookingId);
+  const dues = await findBookingDues(context.db, bookingId);
   for (const due of dues.filter(({ status }) => status !== 'paid'))
     await reconcileDue(context, due);
 }

@@ -8,10 +8,10 @@ import { MAX_PHOTO_COUNT } from '../../domain/listings.js';
 import type { Caller } from '../../domain/users.js';
 import {
   deletePhoto,
+  findPhotos,
   insertPhotos,
   updatePhotoPositions,
-} from '../../repositories/listingEdits.js';
-import { findPhotos } from '../../repositories/photos.js';
+} from '../../repositories/photos.js';
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { Photo } from '../../schemas/photos.js';
 import type { ServiceContext } from '../context.js';

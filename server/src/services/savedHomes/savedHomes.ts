@@ -1,11 +1,11 @@
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
-import { mapPage, toPage, type Page, type PageRequest } from '../../domain/paging.js';
+import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import { MAX_SAVED_HOME_COUNT } from '../../domain/savedHomes.js';
 import type { Caller } from '../../domain/users.js';
 import { findProperty } from '../../repositories/properties.js';
 import {
   deleteSavedHome,
-  findSavedHomes,
+  findSavedHomePage,
   findSavedPropertyIds,
   insertSavedHome,
   type SavedHomeRecord,
@@ -26,13 +26,9 @@ function toSavedHome({ savedHome, property, isCityActive }: SavedHomeRecord): Sa
 export async function listSavedHomes(
   { db }: ServiceContext,
   caller: Caller,
-  page: PageRequest
+  pageRequest: PageRequest
 ): Promise<Page<SavedHome>> {
-  const records = await findSavedHomes(db, caller.id, page);
-  return mapPage(
-    toPage(records, page.limit, ({ savedHome }) => [savedHome.createdAt, savedHome.propertyId]),
-    toSavedHome
-  );
+  return mapPage(await findSavedHomePage(db, caller.id, pageRequest), toSavedHome);
 }
 
 export async function listSavedHomeIds(

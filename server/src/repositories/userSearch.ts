@@ -1,10 +1,11 @@
-import { and, arrayContains, eq, ilike, isNull, or, sql, type SQL } from 'drizzle-orm';
-import type { Queryable, Transaction } from '../db/client.js';
+import { and, ilike, isNull, or, sql, type SQL } from 'drizzle-orm';
+import type { Queryable } from '../db/client.js';
 import { users, type UserRow } from '../db/tables/users.js';
 import { toPage, type Page, type PageRequest } from '../domain/paging.js';
 import type { Role } from '../domain/users.js';
 import { buildKeyset } from './keyset.js';
 import { hasTrigram, toContainsPattern } from './likePatterns.js';
+import { matchRole } from './users.js';
 
 export interface UserSearch {
   role?: Role;
@@ -12,10 +13,6 @@ export interface UserSearch {
   text?: string;
   /** Part of an E.164 number. */
   phoneDigits?: string;
-}
-
-export function matchRole(role: Role): SQL | undefined {
-  return and(arrayContains(users.roles, [role]), isNull(users.deletedAt));
 }
 
 function matchText(text: string): SQL | undefined {
@@ -29,10 +26,6 @@ export function matchUserSearch({ role, text, phoneDigits }: UserSearch): SQL | 
     text ? matchText(text) : undefined,
     phoneDigits ? ilike(users.phone, toContainsPattern(phoneDigits)) : undefined
   );
-}
-
-export async function countUsersWithRole(db: Queryable, role: Role): Promise<number> {
-  return db.$count(users, matchRole(role));
 }
 
 export async function findUserPage(
@@ -51,22 +44,4 @@ export async function findUserPage(
     .orderBy(...keyset.order)
     .limit(limit + 1);
   return toPage(rows, limit, (row) => [row.name, row.id]);
-}
-
-/** Users are keyed by Google's `sub`, so an email that has changed hands can match several. */
-export async function findUsersByEmail(db: Queryable, email: string): Promise<UserRow[]> {
-  return db
-    .select()
-    .from(users)
-    .where(and(sql`lower(${users.email}) = lower(${email})`, isNull(users.deletedAt)));
-}
-
-/** One statement locks the rows in id order, so concurrent callers cannot deadlock. */
-export async function lockUserAndAdmins(tx: Transaction, userId: string): Promise<UserRow[]> {
-  return tx
-    .select()
-    .from(users)
-    .where(or(eq(users.id, userId), matchRole('admin')))
-    .orderBy(users.id)
-    .for('no key update');
 }
