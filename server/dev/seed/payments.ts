@@ -1,4 +1,4 @@
-import { getPaymentRow } from '../../src/repositories/payments.js';
+import { getPayment } from '../../src/repositories/payments.js';
 import type { ServiceContext } from '../../src/services/context.js';
 import { createPaymentOrder } from '../../src/services/payments/checkout.js';
 import { settleAttempt } from '../../src/services/payments/settlement.js';
@@ -10,7 +10,7 @@ export async function payDueInSeed(
   context: ServiceContext,
   paymentId: string
 ): Promise<void> {
-  const { payerId } = await getPaymentRow(context.db, paymentId);
+  const { payerId } = await getPayment(context.db, paymentId);
   const { orderId } = await createPaymentOrder(context, { id: payerId, roles: [] }, paymentId);
   const capture = await standIns.razorpay.recordAttempt({ orderId, outcome: 'captured' });
   await settleAttempt(context, capture);

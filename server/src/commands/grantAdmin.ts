@@ -21,7 +21,7 @@ await runEntryPoint(async () => {
     );
   }
 
-  await grantRole({ db, clock: systemClock }, { adminId: null, userId: user.id, role: 'admin' });
+  await grantRole({ db, clock: systemClock }, null, { userId: user.id, role: 'admin' });
   await db.close();
   console.log(`${user.email} is an admin.`);
 });

@@ -4,8 +4,6 @@ import { drawBlock, drawFlowingText, drawRule, type PdfBlock } from './pdfBlocks
 import { drawLines, measureLine, wrapText, type Pdf } from './pdfText.js';
 import { COLORS, CONTENT_WIDTH, PAGE, TEXT_STYLES } from './pdfTheme.js';
 
-export type { PdfBlock } from './pdfBlocks.js';
-
 const BANNER_HEIGHT = 72;
 const TITLE_GAP = 16;
 const PAGE_NUMBER_WIDTH = 70;

@@ -17,7 +17,6 @@ export const MOVE_IN_TRANSITIONS: TransitionTable<MoveInStatus> = {
 export const SUBMITTED_STATUSES: MoveInStatus[] = ['submitted', 'accepted', 'commented'];
 
 export const ROOM_CONDITIONS = ['good', 'worn', 'damaged'] as const;
-export type RoomCondition = (typeof ROOM_CONDITIONS)[number];
 
 export const ROOM_TYPES = [
   'Living room',

@@ -7,7 +7,7 @@ export type GrantableRole = (typeof GRANTABLE_ROLES)[number];
 export const LAST_ADMIN_MESSAGE = 'Chaabi needs an admin. Make someone else an admin first.';
 
 /** @param lockedUsers Includes every admin, locked, so that two removals cannot both pass. */
-export function requireAnotherAdmin(
+export function assertNotLastAdmin(
   lockedUsers: { id: string; roles: Role[] }[],
   removedUserId: string
 ): void {

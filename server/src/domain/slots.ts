@@ -9,7 +9,7 @@ import {
 } from './dates.js';
 
 const SLOT_DURATION_HOURS = 1;
-export const BOOKABLE_DAY_COUNT = 14;
+const BOOKABLE_DAY_COUNT = 14;
 
 /** Slots start on the hour, so two slots either coincide or do not overlap. */
 export const FIRST_START_HOUR = 7;

@@ -18,7 +18,7 @@ export async function insertAdminAction(
   await db.insert(adminActions).values(values);
 }
 
-export async function findAdminActions(
+export async function findAdminActionPage(
   db: Queryable,
   { limit, cursor }: PageRequest
 ): Promise<Page<NamedAdminActionRow>> {

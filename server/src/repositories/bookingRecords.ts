@@ -99,7 +99,7 @@ async function buildPartyCondition(db: Queryable, search: UserSearch): Promise<S
 }
 
 /** Returns the bookings whose tenant or owner matches `search`, or all of them without one. */
-export async function searchBookingRecords(
+export async function findBookingSearchPage(
   db: Queryable,
   search: UserSearch | undefined,
   pageRequest: PageRequest

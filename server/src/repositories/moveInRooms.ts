@@ -18,7 +18,7 @@ export function findRooms(db: Queryable, bookingId: string): Promise<MoveInRoomR
 }
 
 /** Returns no rooms unless the record has been submitted. */
-export function listSubmittedRooms(db: Queryable, bookingId: string): Promise<MoveInRoomRow[]> {
+export function findSubmittedRooms(db: Queryable, bookingId: string): Promise<MoveInRoomRow[]> {
   return db
     .select(getTableColumns(moveInRooms))
     .from(moveInRooms)

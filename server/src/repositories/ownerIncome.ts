@@ -69,7 +69,7 @@ function matchUnpaid(ownerId: string, { start, end }: Partial<DateSpan>): SQL | 
   );
 }
 
-function findIncomingRows(
+function selectIncomingRows(
   db: Queryable,
   condition: SQL | undefined,
   keyset: Keyset,
@@ -104,7 +104,7 @@ function sumByMonth(
     .groupBy(month, isRent);
 }
 
-export async function findReceivedByOwner(
+export async function findReceivedPaymentPage(
   db: Queryable,
   ownerId: string,
   { span, propertyId }: { span?: DateSpan; propertyId?: string },
@@ -115,18 +115,18 @@ export async function findReceivedByOwner(
     propertyId ? eq(bookings.propertyId, propertyId) : undefined
   );
   const keyset = buildKeyset([payments.paidAt, payments.id], 'desc', cursor);
-  const rows = await findIncomingRows(db, condition, keyset, limit);
+  const rows = await selectIncomingRows(db, condition, keyset, limit);
   return toPage(rows, limit, (row) => [row.paidAt ?? row.createdAt, row.id]);
 }
 
-export async function findUnpaidToOwner(
+export async function findUnpaidDuePage(
   db: Queryable,
   ownerId: string,
   span: Partial<DateSpan>,
   { limit, cursor }: PageRequest
 ): Promise<Page<IncomingPaymentRow>> {
   const keyset = buildKeyset([payments.dueDate, payments.id], 'asc', cursor);
-  const rows = await findIncomingRows(db, matchUnpaid(ownerId, span), keyset, limit);
+  const rows = await selectIncomingRows(db, matchUnpaid(ownerId, span), keyset, limit);
   return toPage(rows, limit, (row) => [row.dueDate, row.id]);
 }
 

@@ -24,7 +24,7 @@ const VIEW_CONDITIONS = {
   history: isNotNull(payments.receivedAt),
 };
 
-function toCondition({ payerId, partyId, bookingId, type, view }: PaymentFilter): SQL | undefined {
+function matchFilter({ payerId, partyId, bookingId, type, view }: PaymentFilter): SQL | undefined {
   return and(
     payerId ? eq(payments.payerId, payerId) : undefined,
     partyId ? or(eq(payments.payerId, partyId), eq(payments.payeeId, partyId)) : undefined,
@@ -99,7 +99,7 @@ export async function findPaymentPage(
     : buildKeyset([payments.dueDate, payments.id], 'asc', cursor);
 
   const rows = await selectDuesWithBooking(db)
-    .where(and(toCondition(filter), keyset.condition))
+    .where(and(matchFilter(filter), keyset.condition))
     .orderBy(...keyset.order)
     .limit(limit + 1);
   return toPage(rows, limit, ({ due }) => [
@@ -109,7 +109,7 @@ export async function findPaymentPage(
 }
 
 export async function countPayments(db: Queryable, filter: PaymentFilter): Promise<number> {
-  return db.$count(payments, toCondition(filter));
+  return db.$count(payments, matchFilter(filter));
 }
 
 /** The tenant's leases that have rent dues, the latest first. */
@@ -127,7 +127,7 @@ export function findRentProgress(
     })
     .from(payments)
     .innerJoin(bookings, eq(bookings.id, payments.bookingId))
-    .where(and(toCondition({ payerId: tenantId, type: 'rent' }), isNull(payments.voidedAt)))
+    .where(and(matchFilter({ payerId: tenantId, type: 'rent' }), isNull(payments.voidedAt)))
     .groupBy(bookings.id)
     .orderBy(desc(bookings.moveIn), bookings.id)
     .limit(limit);

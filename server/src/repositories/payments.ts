@@ -18,7 +18,7 @@ export function insertPayments(db: Queryable, values: PaymentValues[]): Promise<
   return db.insert(payments).values(values).returning();
 }
 
-export async function getPaymentRow(db: Queryable, paymentId: string): Promise<PaymentRow> {
+export async function getPayment(db: Queryable, paymentId: string): Promise<PaymentRow> {
   return getOnlyRow(await db.select().from(payments).where(eq(payments.id, paymentId)));
 }
 

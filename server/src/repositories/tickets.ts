@@ -29,7 +29,7 @@ const previewColumn = sql<string>`left(coalesce(
   ${tickets.message}
 ), ${PREVIEW_LENGTH})`;
 
-function findTicketViews(
+function selectTicketViews(
   db: Queryable,
   condition: SQL | undefined,
   order: SQL[],
@@ -55,7 +55,7 @@ export async function findTicketView(
   db: Queryable,
   ticketId: string
 ): Promise<TicketViewRow | undefined> {
-  const [ticket] = await findTicketViews(db, eq(tickets.id, ticketId), [], 1);
+  const [ticket] = await selectTicketViews(db, eq(tickets.id, ticketId), [], 1);
   return ticket;
 }
 
@@ -66,7 +66,7 @@ export async function findUserTicketPage(
 ): Promise<Page<TicketViewRow>> {
   const keyset = buildKeyset([tickets.updatedAt, tickets.id], 'desc', cursor);
   const condition = and(eq(tickets.userId, userId), keyset.condition);
-  const rows = await findTicketViews(db, condition, keyset.order, limit + 1);
+  const rows = await selectTicketViews(db, condition, keyset.order, limit + 1);
   return toPage(rows, limit, (row) => [row.updatedAt, row.id]);
 }
 
@@ -79,7 +79,7 @@ export async function findTicketQueuePage(
   const direction = status === 'open' ? 'asc' : 'desc';
   const keyset = buildKeyset([tickets.statusChangedAt, tickets.id], direction, cursor);
   const condition = and(eq(tickets.status, status), keyset.condition);
-  const rows = await findTicketViews(db, condition, keyset.order, limit + 1);
+  const rows = await selectTicketViews(db, condition, keyset.order, limit + 1);
   return toPage(rows, limit, (row) => [row.statusChangedAt, row.id]);
 }
 

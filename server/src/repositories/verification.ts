@@ -17,7 +17,7 @@ function matchQueue(cityId: string | undefined): SQL | undefined {
   return and(eq(properties.status, 'pending'), cityId ? eq(properties.cityId, cityId) : undefined);
 }
 
-export async function findPendingListings(
+export async function findPendingListingPage(
   db: Queryable,
   cityId: string | undefined,
   { limit, cursor }: PageRequest

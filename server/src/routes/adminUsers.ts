@@ -29,7 +29,7 @@ export const adminUserRoutes = [
     params: userRoleParamsSchema,
     response: managedUserSchema,
     handle: ({ context, caller, params }) =>
-      grantRole(context, { adminId: caller.id, userId: params.id, role: params.role }),
+      grantRole(context, caller, { userId: params.id, role: params.role }),
   }),
   defineRoute({
     method: 'delete',
@@ -40,7 +40,7 @@ export const adminUserRoutes = [
     params: userRoleParamsSchema,
     response: managedUserSchema,
     handle: ({ context, caller, params }) =>
-      revokeRole(context, { adminId: caller.id, userId: params.id, role: params.role }),
+      revokeRole(context, caller, { userId: params.id, role: params.role }),
   }),
   defineRoute({
     method: 'put',

@@ -22,7 +22,7 @@ import {
 } from '../services/payments/checkout.js';
 import { listFailedRefunds, retryRefund } from '../services/payments/failedRefunds.js';
 import { splitDeposit } from '../services/payments/installments.js';
-import { getPayment } from '../services/payments/paymentDetail.js';
+import { getPaymentDetail } from '../services/payments/paymentDetail.js';
 import { getPaymentSummary, listPayments } from '../services/payments/paymentLists.js';
 import { getReceiptPdf } from '../services/payments/receipts.js';
 import { getRentReceiptsPdf } from '../services/payments/rentReceipts.js';
@@ -60,7 +60,7 @@ export const paymentRoutes = [
     access: 'user',
     params: idParamsSchema,
     response: paymentDetailSchema,
-    handle: ({ context, caller, params }) => getPayment(context, caller, params.id),
+    handle: ({ context, caller, params }) => getPaymentDetail(context, caller, params.id),
   }),
   defineRoute({
     method: 'get',

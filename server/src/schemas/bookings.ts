@@ -16,7 +16,7 @@ import { userSearchTextSchema } from './adminUsers.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { instantPageQuerySchema } from './paging.js';
 import { paymentSchema, refundSchema } from './payments.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 import { createQueryListSchema, createQueryNumberSchema } from './query.js';
 import { createLineSchema } from './text.js';
 
@@ -58,7 +58,7 @@ export const bookingPreviewSchema = z
     propertyVersion: z.int(),
     title: z.string(),
     locality: z.string(),
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
     leaseMonths: leaseMonthsSchema,
     leaseMonthOptions: z.array(leaseMonthsSchema),
     moveIn: businessDateSchema,
@@ -111,7 +111,7 @@ export const bookingSummarySchema = z
     tenantId: idSchema,
     title: z.string(),
     locality: z.string(),
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
     status: bookingStatusSchema,
     stage: z.enum(BOOKING_STAGES).meta({ id: 'BookingStage' }),
     role: bookingRoleSchema,

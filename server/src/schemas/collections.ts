@@ -2,14 +2,14 @@ import { z } from 'zod';
 import { idSchema } from './common.js';
 import { listingSummarySchema } from './listings.js';
 import { createCursorSchema, createPageSchema, limitSchema } from './paging.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 
 export const collectionSchema = z
   .object({
     id: idSchema,
     title: z.string(),
     homeCount: z.int().describe('The number of its homes that are available'),
-    cover: imageSchema,
+    cover: imageSetSchema,
   })
   .meta({ id: 'Collection' });
 export type Collection = z.infer<typeof collectionSchema>;

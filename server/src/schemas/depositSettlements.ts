@@ -7,7 +7,7 @@ import {
 import { toPaise } from '../domain/money.js';
 import { bookingRoleSchema, settlementProgressSchema } from './bookings.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 import { createLineSchema, createParagraphSchema } from './text.js';
 import { utrSchema } from './utr.js';
 
@@ -53,7 +53,7 @@ export const settlementSchema = z
   .object({
     ...settlementSummarySchema.shape,
     propertyId: idSchema,
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
     role: bookingRoleSchema,
     tenantName: z.string(),
     ownerName: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, paiseSchema } from './common.js';
 import { propertyStatusSchema } from './listings.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 
 /** A row of an owner's or an admin's list. Unlike a summary, it also fits an unfinished draft. */
 export const listingEntrySchema = z
@@ -11,7 +11,7 @@ export const listingEntrySchema = z
     locality: z.string().nullable(),
     rentPaise: paiseSchema.nullable(),
     status: propertyStatusSchema,
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
   })
   .meta({ id: 'ListingEntry' });
 export type ListingEntry = z.infer<typeof listingEntrySchema>;

@@ -7,7 +7,7 @@ import {
   PROPERTY_TYPES,
 } from '../domain/listings.js';
 import { businessDateSchema, idSchema, paiseSchema } from './common.js';
-import { imageSchema, photoSchema } from './photos.js';
+import { imageSetSchema, photoSchema } from './photos.js';
 
 export const propertyTypeSchema = z.enum(PROPERTY_TYPES).meta({ id: 'PropertyType' });
 export const propertyStatusSchema = z.enum(PROPERTY_STATUSES).meta({ id: 'PropertyStatus' });
@@ -35,7 +35,7 @@ export const listingSummarySchema = z
     pgBedsPerRoom: z.int().nullable(),
     availableFrom: businessDateSchema,
     status: propertyStatusSchema,
-    cover: imageSchema,
+    cover: imageSetSchema,
   })
   .meta({ id: 'ListingSummary' });
 export type ListingSummary = z.infer<typeof listingSummarySchema>;

@@ -63,7 +63,7 @@ export const moveInCommentsSchema = z
   .meta({ id: 'MoveInComments' });
 export type MoveInComments = z.infer<typeof moveInCommentsSchema>;
 
-export const moveInRoomSchema = z
+const moveInRoomSchema = z
   .object({
     id: idSchema,
     name: z.string(),

@@ -5,7 +5,7 @@ import { listingEntrySchema } from './listingEntries.js';
 import { propertyStatusSchema } from './listings.js';
 import { incomingPaymentSchema, monthlyIncomeSchema } from './ownerIncome.js';
 import { createPageSchema, instantPageQuerySchema } from './paging.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 
 export const ownedListingQuerySchema = instantPageQuerySchema.extend({
   status: propertyStatusSchema.optional(),
@@ -45,7 +45,7 @@ const agreementToSignSchema = z
     tenantFirstName: z.string(),
     tenantSignedAt: instantSchema.nullable(),
     homeTitle: z.string(),
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
     leaseMonths: z.int(),
   })
   .meta({ id: 'AgreementToSign' });

@@ -5,8 +5,8 @@ import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './comm
 import { createCursorSchema, cursorInstantSchema, limitSchema } from './paging.js';
 import { rentReceiptYearSchema } from './rentReceipts.js';
 
-export const paymentTypeSchema = z.enum(PAYMENT_TYPES).meta({ id: 'PaymentType' });
-export const paymentStatusSchema = z.enum(PAYMENT_STATUSES).meta({ id: 'PaymentStatus' });
+const paymentTypeSchema = z.enum(PAYMENT_TYPES).meta({ id: 'PaymentType' });
+const paymentStatusSchema = z.enum(PAYMENT_STATUSES).meta({ id: 'PaymentStatus' });
 
 export const refundSchema = z
   .object({

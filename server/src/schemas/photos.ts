@@ -2,17 +2,17 @@ import { z } from 'zod';
 import { PHOTO_VARIANTS } from '../domain/photos.js';
 import { idParamsSchema, idSchema } from './common.js';
 
-export const imageSchema = z
+export const imageSetSchema = z
   .object({
     url: z.string().describe('Path of the full-size variant, relative to the API address'),
     thumbnailUrl: z.string().describe('Path of the card variant, relative to the API address'),
     blurhash: z.string(),
   })
   .meta({ id: 'ImageSet' });
-export type ImageSet = z.infer<typeof imageSchema>;
+export type ImageSet = z.infer<typeof imageSetSchema>;
 
 export const photoSchema = z
-  .object({ id: idSchema, position: z.int(), ...imageSchema.shape })
+  .object({ id: idSchema, position: z.int(), ...imageSetSchema.shape })
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photoSchema>;
 

@@ -21,7 +21,7 @@ export const phoneSchema = createLineSchema(MAX_PHONE_INPUT_LENGTH).transform((t
   return z.NEVER;
 });
 
-export const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
+const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 
 export const userSchema = z
   .object({

@@ -9,7 +9,7 @@ import { ROLES } from '../domain/users.js';
 import { VISIT_OUTCOMES, VISIT_STATUSES, VISIT_VIEWS } from '../domain/visits.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
 import { createPageSchema, instantPageQuerySchema } from './paging.js';
-import { imageSchema } from './photos.js';
+import { imageSetSchema } from './photos.js';
 import { createLineSchema } from './text.js';
 
 const MAX_MEETING_POINT_LENGTH = 120;
@@ -21,7 +21,7 @@ const visitPropertySchema = z
     title: z.string(),
     locality: z.string().nullable(),
     rentPaise: paiseSchema.nullable(),
-    cover: imageSchema.nullable(),
+    cover: imageSetSchema.nullable(),
     isAvailable: z.boolean(),
   })
   .meta({ id: 'VisitProperty' });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildReceiptBlocks, type Receipt } from '../../src/documents/receiptDocument.js';
 import { getRentPeriodEnd } from '../../src/domain/rentSchedule.js';
-import { getPayment as getPaymentDetail } from '../../src/services/payments/paymentDetail.js';
+import { getPaymentDetail } from '../../src/services/payments/paymentDetail.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import { attemptPayment, deliverWebhook, getPayment, payDue } from '../support/payments.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';

@@ -4,7 +4,7 @@ import type { FileContent } from '../../domain/files.js';
 import type { Access, CallerByAccess } from '../../middleware/authentication.js';
 import type { ServiceContext } from '../../services/context.js';
 
-export interface FileResponse {
+interface FileResponse {
   contentType: string;
   cacheControl?: string;
 }

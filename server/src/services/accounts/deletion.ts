@@ -2,7 +2,7 @@ import type { Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
 import { ConflictError } from '../../domain/errors.js';
-import { LAST_ADMIN_MESSAGE, requireAnotherAdmin } from '../../domain/roles.js';
+import { assertNotLastAdmin, LAST_ADMIN_MESSAGE } from '../../domain/roles.js';
 import { DELETED_USER_NAME, hasRole, type Caller } from '../../domain/users.js';
 import {
   deleteUserNotifications,
@@ -112,7 +112,7 @@ async function erasePersonalData(tx: Transaction, userId: string): Promise<void>
 
 export async function deleteAccount({ db, clock }: ServiceContext, caller: Caller): Promise<void> {
   await db.transaction(async (tx) => {
-    requireAnotherAdmin(await lockUserAndAdmins(tx, caller.id), caller.id);
+    assertNotLastAdmin(await lockUserAndAdmins(tx, caller.id), caller.id);
     const user = await lockCaller(tx, caller);
     await lockUserProperties(tx, user.id);
     const now = clock.now();

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/client.js';
 import { ADMIN_ACTION_TITLES, type AdminActionKind } from '../../domain/adminActions.js';
 import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
-import { findAdminActions, insertAdminAction } from '../../repositories/adminActions.js';
+import { findAdminActionPage, insertAdminAction } from '../../repositories/adminActions.js';
 import type { AdminAction } from '../../schemas/admin.js';
 import type { ServiceContext } from '../context.js';
 
@@ -30,6 +30,6 @@ export async function listAdminActions(
   { db }: ServiceContext,
   pageRequest: PageRequest
 ): Promise<Page<AdminAction>> {
-  const page = await findAdminActions(db, pageRequest);
+  const page = await findAdminActionPage(db, pageRequest);
   return mapPage(page, (action) => ({ ...action, title: ADMIN_ACTION_TITLES[action.kind] }));
 }

@@ -51,7 +51,7 @@ async function lockReviewedProperty(
   return property;
 }
 
-function requireStatus(
+function assertStatus(
   property: PropertyRow,
   status: 'pending' | 'verified'
 ): asserts property is CompletePropertyRow {
@@ -119,7 +119,7 @@ export async function approveListing(
   await db.transaction(async (tx) => {
     const property = await lockReviewedProperty(tx, caller, propertyId, version);
     if (property.status === 'verified') return;
-    requireStatus(property, 'pending');
+    assertStatus(property, 'pending');
 
     const now = clock.now();
     const content = approvedContentSchema.parse({
@@ -147,7 +147,7 @@ export async function rejectListing(
   await db.transaction(async (tx) => {
     const property = await lockReviewedProperty(tx, caller, propertyId, version);
     if (property.status === 'rejected' && property.rejectReason === reason) return;
-    requireStatus(property, 'pending');
+    assertStatus(property, 'pending');
 
     const now = clock.now();
     const rejected = await markRejected(tx, propertyId, reason, now);
@@ -165,7 +165,7 @@ export async function unpublishListing(
   await db.transaction(async (tx) => {
     const property = await lockReviewedProperty(tx, caller, propertyId, version);
     if (property.status === 'rejected' && property.rejectReason === reason) return;
-    requireStatus(property, 'verified');
+    assertStatus(property, 'verified');
 
     const now = clock.now();
     // A paid token makes a listing rented, so this booking can only be `pending_token`.

@@ -6,7 +6,7 @@ import { getUser } from '../../repositories/users.js';
 import {
   countPendingListings,
   findListingApproval,
-  findPendingListings,
+  findPendingListingPage,
   getQueuedAt,
   getQueuePosition,
 } from '../../repositories/verification.js';
@@ -26,7 +26,7 @@ export async function listVerificationQueue(
   caller: Caller,
   { cityId, ...pageRequest }: VerificationQueueQuery
 ): Promise<VerificationQueue> {
-  const page = await findPendingListings(db, cityId, pageRequest);
+  const page = await findPendingListingPage(db, cityId, pageRequest);
   return {
     ...mapPage(page, (property) => ({
       ...toListingEntry(property),

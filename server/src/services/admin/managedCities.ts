@@ -19,7 +19,7 @@ import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
 import { recordAdminAction } from './adminActions.js';
 
-async function requireUnusedName(tx: Transaction, { id, name, state }: NewCity): Promise<void> {
+async function assertUnusedName(tx: Transaction, { id, name, state }: NewCity): Promise<void> {
   const isUsed = (await findAllCities(tx)).some(
     (city) =>
       city.id !== id && city.state === state && city.name.toLowerCase() === name.toLowerCase()
@@ -27,11 +27,7 @@ async function requireUnusedName(tx: Transaction, { id, name, state }: NewCity):
   if (isUsed) throw new ValidationError({ name: `${state} already has a city with this name.` });
 }
 
-async function requirePinsInRadius(
-  tx: Transaction,
-  city: CityRow,
-  input: CityInput
-): Promise<void> {
+async function assertPinsInRadius(tx: Transaction, city: CityRow, input: CityInput): Promise<void> {
   const coversOldArea =
     input.lat === city.lat && input.lng === city.lng && input.radiusKm >= city.radiusKm;
   if (coversOldArea) return;
@@ -63,7 +59,7 @@ export async function createCity(
     const existingCity = input.id ? await findCity(tx, input.id) : undefined;
     if (existingCity) return existingCity;
 
-    await requireUnusedName(tx, input);
+    await assertUnusedName(tx, input);
     const city = await insertCity(tx, input);
     await recordAdminAction(
       tx,
@@ -85,8 +81,8 @@ export async function editCity(
     if (!storedCity) throw new NotFoundError('city');
     if (isDeepStrictEqual(storedCity, { ...storedCity, ...input })) return storedCity;
 
-    await requireUnusedName(tx, { ...input, id: cityId });
-    await requirePinsInRadius(tx, storedCity, input);
+    await assertUnusedName(tx, { ...input, id: cityId });
+    await assertPinsInRadius(tx, storedCity, input);
     const city = await updateCity(tx, cityId, input);
     await recordAdminAction(
       tx,

@@ -33,7 +33,7 @@ function toManagedCollection(
   return { ...collection, homes: homes.map(toListingEntry) };
 }
 
-function requireVerifiedHomes(
+function assertVerifiedHomes(
   propertyIds: string[],
   propertiesById: Map<string, PropertyRow>
 ): void {
@@ -94,7 +94,7 @@ export async function createCollection(
         `A city can have ${MAX_COLLECTIONS_PER_CITY} collections. Delete one first.`
       );
     }
-    requireVerifiedHomes(input.propertyIds, propertiesById);
+    assertVerifiedHomes(input.propertyIds, propertiesById);
 
     const position = (siblings.at(-1)?.position ?? -1) + 1;
     const collection = await insertCollection(tx, { ...input, position });
@@ -115,7 +115,7 @@ export async function editCollection(
 
     const propertiesById = await findCityProperties(tx, stored.cityId, input.propertyIds);
     const addedIds = input.propertyIds.filter((id) => !stored.propertyIds.includes(id));
-    requireVerifiedHomes(addedIds, propertiesById);
+    assertVerifiedHomes(addedIds, propertiesById);
 
     const collection = { ...stored, ...input };
     if (!isDeepStrictEqual(collection, stored)) {

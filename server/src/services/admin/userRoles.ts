@@ -3,7 +3,7 @@ import type { UserRow } from '../../db/tables/users.js';
 import type { AdminActionKind } from '../../domain/adminActions.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { mapPage, type Page } from '../../domain/paging.js';
-import { requireAnotherAdmin, type GrantableRole } from '../../domain/roles.js';
+import { assertNotLastAdmin, type GrantableRole } from '../../domain/roles.js';
 import { hasRole, isProfileComplete, type Caller } from '../../domain/users.js';
 import { findCity } from '../../repositories/cities.js';
 import { findUserPage, type UserSearch } from '../../repositories/userSearch.js';
@@ -19,8 +19,6 @@ const ROLE_LABELS: Record<GrantableRole, string> = { guide: 'Guide', admin: 'Adm
 const PHONE_SEARCH_PATTERN = /^[\s+(]*\d[\d\s()-]*$/;
 
 interface RoleChange {
-  /** Null for the server command. */
-  adminId: string | null;
   userId: string;
   role: GrantableRole;
 }
@@ -41,10 +39,12 @@ function requireExistingUser(user: UserRow | undefined): UserRow {
 
 function recordRoleChange(
   tx: Transaction,
+  admin: Caller | null,
   kind: AdminActionKind,
-  { adminId, userId, role }: RoleChange,
+  { userId, role }: RoleChange,
   now: Date
 ): Promise<void> {
+  const adminId = admin?.id ?? null;
   return recordAdminAction(
     tx,
     { adminId, kind, targetId: userId, subjectUserId: userId, detail: ROLE_LABELS[role] },
@@ -62,8 +62,10 @@ export async function searchUsers(
   );
 }
 
+/** @param admin Null for the server command. */
 export async function grantRole(
   { db, clock }: Pick<ServiceContext, 'db' | 'clock'>,
+  admin: Caller | null,
   change: RoleChange
 ): Promise<ManagedUser> {
   const { userId, role } = change;
@@ -78,13 +80,14 @@ export async function grantRole(
       );
     }
 
-    await recordRoleChange(tx, 'role_granted', change, clock.now());
+    await recordRoleChange(tx, admin, 'role_granted', change, clock.now());
     return toManagedUser(await updateUser(tx, userId, { roles: [...user.roles, role] }));
   });
 }
 
 export async function revokeRole(
   { db, clock }: ServiceContext,
+  admin: Caller,
   change: RoleChange
 ): Promise<ManagedUser> {
   const { userId, role } = change;
@@ -94,10 +97,10 @@ export async function revokeRole(
     const user = requireExistingUser(lockedUsers.find(({ id }) => id === userId));
     if (!hasRole(user, role)) return toManagedUser(user);
 
-    if (role === 'admin') requireAnotherAdmin(lockedUsers, userId);
+    if (role === 'admin') assertNotLastAdmin(lockedUsers, userId);
     if (role === 'guide') await requeueGuideVisits(tx, userId, clock.now());
 
-    await recordRoleChange(tx, 'role_revoked', change, clock.now());
+    await recordRoleChange(tx, admin, 'role_revoked', change, clock.now());
     const roles = user.roles.filter((heldRole) => heldRole !== role);
     const guideCityId = role === 'guide' ? null : user.guideCityId;
     return toManagedUser(await updateUser(tx, userId, { roles, guideCityId }));

@@ -19,8 +19,8 @@ import { advanceBookingAfterPayment } from '../bookings/advanceBooking.js';
 import { requireBookingParty } from '../bookings/bookingAccess.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import {
-  describeOwnerSignature,
-  describeTenantSignature,
+  buildOwnerSignatureNotifications,
+  buildTenantSignatureNotifications,
 } from '../bookings/bookingNotifications.js';
 import { changeBookingStatus } from '../bookings/statusChanges.js';
 import type { ServiceContext } from '../context.js';
@@ -35,7 +35,7 @@ interface Signing {
   now: Date;
 }
 
-function checkSigner(party: BookingParty, { booking, agreement, now }: Signing): void {
+function assertNextSigner(party: BookingParty, { booking, agreement, now }: Signing): void {
   if (booking.status === 'cancelled') {
     throw new ConflictError('booking_cancelled', 'This booking has been cancelled.');
   }
@@ -58,7 +58,7 @@ async function signAsTenant(
     tenantSignedAt: now,
   });
   await updateBooking(tx, booking.id, { expiresAt: getSigningDeadline(now) });
-  await sendNotifications(tx, describeTenantSignature(booking, agreement), now);
+  await sendNotifications(tx, buildTenantSignatureNotifications(booking, agreement), now);
 }
 
 async function signAsOwner(
@@ -77,7 +77,7 @@ async function signAsOwner(
   });
   await createDues(tx, signedBooking, buildLeaseDues(booking, signingDate), now);
   await enqueueJob(tx, 'storeAgreementPdf', { agreementId: agreement.id });
-  await sendNotifications(tx, describeOwnerSignature(booking, agreement), now);
+  await sendNotifications(tx, buildOwnerSignatureNotifications(booking, agreement), now);
   // With no deposit, a token of one month's rent leaves nothing to pay before move-in.
   await advanceBookingAfterPayment(tx, signedBooking, now);
 }
@@ -101,7 +101,7 @@ export async function signAgreement(
     if (signedAt !== null) return;
 
     const signing = { booking, agreement, signName, now: context.clock.now() };
-    checkSigner(party, signing);
+    assertNextSigner(party, signing);
     if (party === 'tenant') await signAsTenant(tx, signing);
     else await signAsOwner(tx, signing);
   });

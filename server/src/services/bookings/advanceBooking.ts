@@ -9,7 +9,10 @@ import { draftAgreement } from '../agreements/draftAgreement.js';
 import { openMoveInRecord } from '../moveIn/openRecord.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { cancelOtherTenantVisits } from '../visits/cancellation.js';
-import { describeActivation, describeConfirmation } from './bookingNotifications.js';
+import {
+  buildActivationNotifications,
+  buildConfirmationNotifications,
+} from './bookingNotifications.js';
 import { changeBookingStatus } from './statusChanges.js';
 
 async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
@@ -21,13 +24,13 @@ async function confirmBooking(tx: Transaction, booking: BookingRow, now: Date): 
   await updateProperty(tx, booking.propertyId, { status: 'rented' });
   await cancelOtherTenantVisits(tx, booking, now);
   const agreement = await draftAgreement(tx, booking, now);
-  await sendNotifications(tx, describeConfirmation(booking, agreement), now);
+  await sendNotifications(tx, buildConfirmationNotifications(booking, agreement), now);
 }
 
 async function activateBooking(tx: Transaction, booking: BookingRow, now: Date): Promise<void> {
   await changeBookingStatus(tx, booking, { status: 'active', activatedAt: now, expiresAt: null });
   await openMoveInRecord(tx, booking, now);
-  await sendNotifications(tx, describeActivation(booking), now);
+  await sendNotifications(tx, buildActivationNotifications(booking), now);
 }
 
 function areAllPaid(dues: PaymentRow[]): boolean {

@@ -16,7 +16,7 @@ type PartyMessage = Pick<NewNotification, 'kind' | 'title'> & {
   ownerBody: string;
 };
 
-function addressBothParties(
+function buildForBothParties(
   booking: BookingRow,
   { kind, title, targetId = booking.id, tenantBody, ownerBody }: PartyMessage
 ): NewNotification[] {
@@ -26,11 +26,11 @@ function addressBothParties(
   ];
 }
 
-export function describeConfirmation(
+export function buildConfirmationNotifications(
   booking: BookingRow,
   agreement: AgreementRow
 ): NewNotification[] {
-  return addressBothParties(booking, {
+  return buildForBothParties(booking, {
     kind: 'booking_confirmed',
     title: 'Booking confirmed',
     tenantBody: `${booking.title} is reserved for you. Sign the agreement within ${SIGNING_WINDOW_HOURS} hours.`,
@@ -38,7 +38,7 @@ export function describeConfirmation(
   });
 }
 
-export function describeTenantSignature(
+export function buildTenantSignatureNotifications(
   booking: BookingRow,
   agreement: AgreementRow
 ): NewNotification[] {
@@ -53,11 +53,11 @@ export function describeTenantSignature(
   ];
 }
 
-export function describeOwnerSignature(
+export function buildOwnerSignatureNotifications(
   booking: BookingRow,
   agreement: AgreementRow
 ): NewNotification[] {
-  return addressBothParties(booking, {
+  return buildForBothParties(booking, {
     kind: 'agreement_signed',
     title: 'Agreement signed',
     targetId: agreement.id,
@@ -66,9 +66,9 @@ export function describeOwnerSignature(
   });
 }
 
-export function describeActivation(booking: BookingRow): NewNotification[] {
+export function buildActivationNotifications(booking: BookingRow): NewNotification[] {
   const body = `The deposit and first rent for ${booking.title} are paid. The move-in date is ${formatDate(booking.moveIn)}.`;
-  return addressBothParties(booking, {
+  return buildForBothParties(booking, {
     kind: 'booking_activated',
     title: 'Your lease is active',
     tenantBody: body,
@@ -76,7 +76,7 @@ export function describeActivation(booking: BookingRow): NewNotification[] {
   });
 }
 
-export function describeCancellation(
+export function buildCancellationNotifications(
   booking: BookingRow,
   cause: CancelCause,
   refundedPaise: number
@@ -84,7 +84,7 @@ export function describeCancellation(
   const body = `${booking.title}: ${CANCEL_CAUSE_MESSAGES[cause]}`;
   const describeRefund = (recipient: string): string =>
     refundedPaise > 0 ? ` ${formatRupees(refundedPaise)} is being refunded to ${recipient}.` : '';
-  return addressBothParties(booking, {
+  return buildForBothParties(booking, {
     kind: 'booking_cancelled',
     title: 'Booking cancelled',
     tenantBody: body + describeRefund('you'),
@@ -92,9 +92,9 @@ export function describeCancellation(
   });
 }
 
-export function describeLeaseEnd(booking: BookingRow): NewNotification[] {
+export function buildLeaseEndNotifications(booking: BookingRow): NewNotification[] {
   const body = `The lease of ${booking.title} ended on ${formatDate(booking.endDate)}.`;
-  return addressBothParties(booking, {
+  return buildForBothParties(booking, {
     kind: 'lease_ended',
     title: 'Your lease has ended',
     tenantBody: `${body} Your agreement and receipts stay in Chaabi.`,

@@ -15,7 +15,7 @@ import { sumExternalRefunds } from '../../domain/refunds.js';
 import type { Caller } from '../../domain/users.js';
 import {
   findBookingRecordPage,
-  searchBookingRecords,
+  findBookingSearchPage,
   type BookingRecord,
 } from '../../repositories/bookingRecords.js';
 import { findDuesOfBookings } from '../../repositories/payments.js';
@@ -118,6 +118,6 @@ export async function searchBookings(
   { q, ...pageRequest }: BookingSearchQuery
 ): Promise<Page<BookingSummary>> {
   const search = q ? parseUserSearch(q) : undefined;
-  const page = await searchBookingRecords(context.db, search, pageRequest);
+  const page = await findBookingSearchPage(context.db, search, pageRequest);
   return summarizeBookingPage(context, page, 'admin');
 }

@@ -3,7 +3,7 @@ import type { BookingRow } from '../../db/tables/bookings.js';
 import type { CancelCause } from '../../domain/bookings.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { voidAndRefundDues } from '../payments/dues.js';
-import { describeCancellation } from './bookingNotifications.js';
+import { buildCancellationNotifications } from './bookingNotifications.js';
 import { changeBookingStatus, releaseRentedProperty } from './statusChanges.js';
 
 /**
@@ -27,5 +27,5 @@ export async function cancelLockedBooking(
   });
   await releaseRentedProperty(tx, booking.propertyId, 'verified');
   const refundedPaise = await voidAndRefundDues(tx, booking, now);
-  await sendNotifications(tx, describeCancellation(booking, cause, refundedPaise), now);
+  await sendNotifications(tx, buildCancellationNotifications(booking, cause, refundedPaise), now);
 }

@@ -37,7 +37,7 @@ async function findRepeatedBooking(
   return hasSameTerms ? pendingBooking : undefined;
 }
 
-function checkRequestedTerms(
+function assertAvailableTerms(
   property: CompletePropertyRow,
   request: NewBooking,
   today: BusinessDate
@@ -56,7 +56,7 @@ function checkRequestedTerms(
   }
 }
 
-async function checkTenantLimits(
+async function assertWithinTenantLimits(
   tx: Transaction,
   tenantId: string,
   today: BusinessDate
@@ -119,8 +119,8 @@ export async function createBooking(
     const property = await requireBookableProperty(tx, lockedProperty, caller.id);
     const now = context.clock.now();
     const today = toBusinessDate(now);
-    checkRequestedTerms(property, request, today);
-    await checkTenantLimits(tx, caller.id, today);
+    assertAvailableTerms(property, request, today);
+    await assertWithinTenantLimits(tx, caller.id, today);
 
     const booking = await insertPendingBooking(tx, caller.id, property, request, now);
     await createDues(

@@ -7,7 +7,7 @@ import { sendNotifications } from '../notifications/sendNotifications.js';
 import { reconcileBooking } from '../payments/reconciliation.js';
 import { sweepRows } from '../sweep.js';
 import { lockBookingAndProperty } from './bookingLocks.js';
-import { describeLeaseEnd } from './bookingNotifications.js';
+import { buildLeaseEndNotifications } from './bookingNotifications.js';
 import { cancelLockedBooking } from './cancellation.js';
 import { changeBookingStatus, releaseRentedProperty } from './statusChanges.js';
 
@@ -47,7 +47,7 @@ async function endLease({ db, clock }: ServiceContext, bookingId: string): Promi
 
     await changeBookingStatus(tx, booking, { status: 'ended', expiresAt: null });
     await releaseRentedProperty(tx, booking.propertyId, 'draft');
-    await sendNotifications(tx, describeLeaseEnd(booking), now);
+    await sendNotifications(tx, buildLeaseEndNotifications(booking), now);
     await openSettlement(tx, booking, now);
   });
 }

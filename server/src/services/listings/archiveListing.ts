@@ -10,7 +10,7 @@ import { loadEditableListing, loadListingActions, lockOwnProperty } from './edit
 import { saveNextVersion } from './listingWrites.js';
 
 /** The caller has locked `property` and has checked that it has no non-terminal booking. */
-export async function archiveLockedListing(
+async function archiveLockedListing(
   tx: Transaction,
   property: PropertyRow,
   now: Date

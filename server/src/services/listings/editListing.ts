@@ -4,7 +4,7 @@ import type { EditableListing, ListingChanges } from '../../schemas/listingEdits
 import type { ServiceContext } from '../context.js';
 import {
   assertCurrentVersion,
-  assertEditable,
+  assertListingEditable,
   loadEditableListing,
   lockOwnProperty,
 } from './editableListing.js';
@@ -18,7 +18,7 @@ export async function updateListing(
 ): Promise<EditableListing> {
   return db.transaction(async (tx) => {
     const property = await lockOwnProperty(tx, owner, propertyId);
-    await assertEditable(tx, property);
+    await assertListingEditable(tx, property);
 
     const changes = clearUnusedPgFields(fields, fields.type ?? property.type);
     const editedParts = getChangedFieldNames(property, changes);
@@ -47,7 +47,7 @@ export async function submitListing(
     if (isSubmitted) return loadEditableListing(tx, property);
 
     const now = clock.now();
-    await assertEditable(tx, property);
+    await assertListingEditable(tx, property);
     if (version !== undefined) assertCurrentVersion(property, version);
     assertComplete(property);
     await assertValidFields(tx, property, now);

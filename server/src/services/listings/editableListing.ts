@@ -40,7 +40,7 @@ export async function loadListingActions(
   return getListingActions(property, (await findNonTerminalBooking(db, property.id)) !== undefined);
 }
 
-export async function assertEditable(db: Queryable, property: PropertyRow): Promise<void> {
+export async function assertListingEditable(db: Queryable, property: PropertyRow): Promise<void> {
   if ((await loadListingActions(db, property)).canEdit) return;
   throw property.status === 'archived'
     ? new ConflictError('listing_archived', 'This listing is archived. Relist it to edit it.')

@@ -46,7 +46,7 @@ export function canSeeContent({ record, role }: VisibleRecord): boolean {
   return role === 'tenant' || record.submittedAt !== null;
 }
 
-export function assertEditable(row: VisibleRecord, now: Date): void {
+export function assertRecordEditable(row: VisibleRecord, now: Date): void {
   if (row.role !== 'tenant') throw new ForbiddenError('Only the tenant can fill in this record.');
   const reason = getUneditableReason(row, toBusinessDate(now));
   if (reason !== null) throw new ConflictError(`record_${reason}`, UNEDITABLE_MESSAGES[reason]);

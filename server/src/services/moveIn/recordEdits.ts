@@ -6,7 +6,7 @@ import { updateMoveInRecord } from '../../repositories/moveInRecords.js';
 import { deleteRoom, findRooms, insertRooms, updateRoom } from '../../repositories/moveInRooms.js';
 import type { MeterReadings, MoveInRecord, NewRoom, RoomFindings } from '../../schemas/moveIn.js';
 import type { ServiceContext } from '../context.js';
-import { assertEditable, assertRoomsExist, lockVisibleRecord } from './recordAccess.js';
+import { assertRecordEditable, assertRoomsExist, lockVisibleRecord } from './recordAccess.js';
 import { getMoveInRecord } from './recordDetail.js';
 import { enqueueFileDeletions } from './recordErasure.js';
 
@@ -18,7 +18,7 @@ export async function editRecord(
   applyEdit: (tx: Transaction) => Promise<void>
 ): Promise<MoveInRecord> {
   await context.db.transaction(async (tx) => {
-    assertEditable(await lockVisibleRecord(tx, tenant, bookingId), context.clock.now());
+    assertRecordEditable(await lockVisibleRecord(tx, tenant, bookingId), context.clock.now());
     await applyEdit(tx);
   });
   return getMoveInRecord(context, tenant, bookingId);

@@ -6,7 +6,7 @@ import { updateMoveInRecord } from '../../repositories/moveInRecords.js';
 import type { MoveInRecord } from '../../schemas/moveIn.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
-import { assertEditable, lockVisibleRecord } from './recordAccess.js';
+import { assertRecordEditable, lockVisibleRecord } from './recordAccess.js';
 import { getMoveInRecord, hasContent, loadRooms } from './recordDetail.js';
 import { buildSubmissionNotifications } from './recordNotifications.js';
 
@@ -33,7 +33,7 @@ export async function submitMoveInRecord(
     if (row.role === 'tenant' && row.record.submittedAt !== null) return;
 
     const now = context.clock.now();
-    assertEditable(row, now);
+    assertRecordEditable(row, now);
     if (!hasContent(row.record, await loadRooms(tx, bookingId))) {
       throw new ConflictError('record_empty', 'Check at least one room before you send this.');
     }

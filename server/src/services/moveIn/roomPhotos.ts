@@ -15,7 +15,7 @@ import type { MoveInRecord } from '../../schemas/moveIn.js';
 import type { ServiceContext } from '../context.js';
 import { readImage, storeAndAttachImage } from '../photos/images.js';
 import {
-  assertEditable,
+  assertRecordEditable,
   assertRoomsExist,
   canSeeContent,
   getVisibleRecord,
@@ -58,13 +58,13 @@ export async function addRoomPhoto(
 ): Promise<MoveInRecord> {
   const { db, clock } = context;
   // Encoding is too slow to run under the lock. This first check spares a refused upload that work.
-  assertEditable(await getVisibleRecord(db, tenant, bookingId), clock.now());
+  assertRecordEditable(await getVisibleRecord(db, tenant, bookingId), clock.now());
 
   await storeAndAttachImage(
     context,
     content,
     async (tx, image) => {
-      assertEditable(await lockVisibleRecord(tx, tenant, bookingId), clock.now());
+      assertRecordEditable(await lockVisibleRecord(tx, tenant, bookingId), clock.now());
       await appendPhoto(tx, bookingId, { id, roomId, ...image });
     },
     'move-in-photos'

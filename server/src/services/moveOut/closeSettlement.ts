@@ -4,7 +4,7 @@ import type { Settlement, SettlementClosure } from '../../schemas/depositSettlem
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
-import { describeClosure } from './moveOutNotifications.js';
+import { buildClosureNotifications } from './moveOutNotifications.js';
 import { changeSettlementStatus, editSettlement, finalizeAmounts } from './settlementChanges.js';
 
 /** Ends a settlement at any step. It moves no money, and the deposit still covers the arrears. */
@@ -32,6 +32,6 @@ export function closeSettlement(
       { adminId: admin.id, kind: 'settlement_closed', targetId: bookingId, detail },
       now
     );
-    await sendNotifications(tx, describeClosure(record.booking), now);
+    await sendNotifications(tx, buildClosureNotifications(record.booking), now);
   });
 }

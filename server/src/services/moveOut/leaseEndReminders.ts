@@ -5,7 +5,7 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { sweepRows } from '../sweep.js';
-import { describeUpcomingEnd } from './moveOutNotifications.js';
+import { buildUpcomingEndNotifications } from './moveOutNotifications.js';
 
 function remindOfLeaseEnd({ db, clock }: ServiceContext, bookingId: string): Promise<void> {
   return db.transaction(async (tx) => {
@@ -14,7 +14,7 @@ function remindOfLeaseEnd({ db, clock }: ServiceContext, bookingId: string): Pro
 
     const now = clock.now();
     await updateBooking(tx, bookingId, { endRemindedAt: now });
-    await sendNotifications(tx, describeUpcomingEnd(booking), now);
+    await sendNotifications(tx, buildUpcomingEndNotifications(booking), now);
   });
 }
 

@@ -7,7 +7,7 @@ import type { NewNotification } from '../notifications/sendNotifications.js';
 
 type Message = Pick<NewNotification, 'kind' | 'title' | 'body'>;
 
-function addressParties(
+function buildForParties(
   booking: BookingRow,
   parties: readonly BookingParty[],
   message: Message
@@ -19,10 +19,10 @@ function addressParties(
   }));
 }
 
-export function describeNotice(booking: BookingRow): NewNotification[] {
+export function buildNoticeNotifications(booking: BookingRow): NewNotification[] {
   const { noticeGivenBy, title, endDate } = booking;
   return BOOKING_PARTIES.flatMap((party) =>
-    addressParties(booking, [party], {
+    buildForParties(booking, [party], {
       kind: 'notice_given',
       title: party === noticeGivenBy ? 'You gave notice' : `The ${noticeGivenBy} gave notice`,
       body: `The lease of ${title} now ends on ${formatDate(endDate)}. No rent is due for later months.`,
@@ -30,79 +30,91 @@ export function describeNotice(booking: BookingRow): NewNotification[] {
   );
 }
 
-export function describeUpcomingEnd(booking: BookingRow): NewNotification[] {
-  return addressParties(booking, BOOKING_PARTIES, {
+export function buildUpcomingEndNotifications(booking: BookingRow): NewNotification[] {
+  return buildForParties(booking, BOOKING_PARTIES, {
     kind: 'lease_ending',
     title: 'Your lease ends soon',
     body: `The lease of ${booking.title} ends on ${formatDate(booking.endDate)}. Agree on a time to hand over the keys.`,
   });
 }
 
-export function describeOpening({ booking, settlement }: SettlementWithBooking): NewNotification[] {
-  return addressParties(booking, ['owner'], {
+export function buildOpeningNotifications({
+  booking,
+  settlement,
+}: SettlementWithBooking): NewNotification[] {
+  return buildForParties(booking, ['owner'], {
     kind: 'settlement_opened',
     title: 'Settle the deposit',
     body: `Propose a settlement for ${booking.title}, and return the balance by ${formatDate(settlement.dueDate)}.`,
   });
 }
 
-export function describeProposal(
+export function buildProposalNotifications(
   { booking, settlement }: SettlementWithBooking,
   balancePaise: number
 ): NewNotification[] {
-  return addressParties(booking, ['tenant'], {
+  return buildForParties(booking, ['tenant'], {
     kind: 'settlement_proposed',
     title: settlement.version > 1 ? 'Deposit settlement revised' : 'Review your deposit settlement',
     body: `The owner of ${booking.title} proposes to return ${formatRupees(balancePaise)}.`,
   });
 }
 
-export function describeDispute(booking: BookingRow): NewNotification[] {
-  return addressParties(booking, ['owner'], {
+export function buildDisputeNotifications(booking: BookingRow): NewNotification[] {
+  return buildForParties(booking, ['owner'], {
     kind: 'settlement_disputed',
     title: 'Deposit settlement disputed',
     body: `The tenant of ${booking.title} disagrees with your proposal. Read why, and revise it.`,
   });
 }
 
-export function describeAcceptance(booking: BookingRow, balancePaise: number): NewNotification[] {
+export function buildAcceptanceNotifications(
+  booking: BookingRow,
+  balancePaise: number
+): NewNotification[] {
   const nextStep =
     balancePaise > 0
       ? `Send ${formatRupees(balancePaise)} and record its UTR.`
       : 'There is no balance to return.';
-  return addressParties(booking, ['owner'], {
+  return buildForParties(booking, ['owner'], {
     kind: 'settlement_accepted',
     title: 'Deposit settlement accepted',
     body: `The tenant of ${booking.title} accepted. ${nextStep}`,
   });
 }
 
-export function describeReturn(booking: BookingRow, balancePaise: number): NewNotification[] {
-  return addressParties(booking, ['tenant'], {
+export function buildReturnNotifications(
+  booking: BookingRow,
+  balancePaise: number
+): NewNotification[] {
+  return buildForParties(booking, ['tenant'], {
     kind: 'deposit_returned',
     title: 'Your deposit is on its way',
     body: `The owner of ${booking.title} recorded a transfer of ${formatRupees(balancePaise)}. Confirm when it reaches you.`,
   });
 }
 
-export function describeReceipt(booking: BookingRow): NewNotification[] {
-  return addressParties(booking, ['owner'], {
+export function buildReceiptNotifications(booking: BookingRow): NewNotification[] {
+  return buildForParties(booking, ['owner'], {
     kind: 'settlement_finished',
     title: 'Deposit settled',
     body: `The tenant of ${booking.title} has received the balance.`,
   });
 }
 
-export function describeClosure(booking: BookingRow): NewNotification[] {
-  return addressParties(booking, BOOKING_PARTIES, {
+export function buildClosureNotifications(booking: BookingRow): NewNotification[] {
+  return buildForParties(booking, BOOKING_PARTIES, {
     kind: 'settlement_finished',
     title: 'Deposit settlement closed',
     body: `Chaabi support closed the settlement for ${booking.title}. Open it to read why.`,
   });
 }
 
-export function describeDelay({ booking, settlement }: SettlementWithBooking): NewNotification[] {
-  return addressParties(booking, BOOKING_PARTIES, {
+export function buildDelayNotifications({
+  booking,
+  settlement,
+}: SettlementWithBooking): NewNotification[] {
+  return buildForParties(booking, BOOKING_PARTIES, {
     kind: 'settlement_overdue',
     title: 'The deposit is not settled yet',
     body: `The deposit for ${booking.title} was to be settled by ${formatDate(settlement.dueDate)}. Chaabi support is following up.`,

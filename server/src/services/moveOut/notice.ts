@@ -16,7 +16,7 @@ import { getBookingDetail } from '../bookings/bookingDetail.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
-import { describeNotice } from './moveOutNotifications.js';
+import { buildNoticeNotifications } from './moveOutNotifications.js';
 import { getReturnableMoney } from './returnableMoney.js';
 
 async function getOwnLease(
@@ -88,7 +88,11 @@ export async function giveNotice(
     const rent = splitRentAtEnd(await findBookingDues(tx, bookingId), endDate);
     await voidOpenDues(tx, rent.unpaidAfterEnd, now);
     const changes = { endDate, noticeGivenAt: now, noticeGivenBy: party };
-    await sendNotifications(tx, describeNotice(await updateBooking(tx, bookingId, changes)), now);
+    await sendNotifications(
+      tx,
+      buildNoticeNotifications(await updateBooking(tx, bookingId, changes)),
+      now
+    );
   });
   return getBookingDetail(context, caller, bookingId);
 }

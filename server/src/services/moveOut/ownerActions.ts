@@ -4,11 +4,11 @@ import type { Deduction } from '../../domain/depositSettlements.js';
 import { ValidationError } from '../../domain/errors.js';
 import { formatRupees } from '../../domain/money.js';
 import type { Caller } from '../../domain/users.js';
-import { listSubmittedRooms } from '../../repositories/moveInRooms.js';
+import { findSubmittedRooms } from '../../repositories/moveInRooms.js';
 import type { Settlement, SettlementProposal } from '../../schemas/depositSettlements.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
-import { describeProposal, describeReturn } from './moveOutNotifications.js';
+import { buildProposalNotifications, buildReturnNotifications } from './moveOutNotifications.js';
 import { loadSettlementAmounts } from './settlementAmounts.js';
 import {
   changeSettlementStatus,
@@ -21,7 +21,7 @@ async function assertRecordedRooms(
   bookingId: string,
   deductions: Deduction[]
 ): Promise<void> {
-  const roomIds = (await listSubmittedRooms(tx, bookingId)).map(({ id }) => id);
+  const roomIds = (await findSubmittedRooms(tx, bookingId)).map(({ id }) => id);
   if (deductions.some(({ roomId }) => roomId !== null && !roomIds.includes(roomId))) {
     throw new ValidationError({ deductions: 'Choose a room from the move-in record.' });
   }
@@ -55,7 +55,7 @@ export function proposeSettlement(
         deductions: `Deductions can add up to at most ${formatRupees(maxDeductionPaise)}.`,
       });
     }
-    await sendNotifications(tx, describeProposal(record, balancePaise), now);
+    await sendNotifications(tx, buildProposalNotifications(record, balancePaise), now);
   });
 }
 
@@ -72,6 +72,6 @@ export function recordDepositReturn(
 
     await changeSettlementStatus(tx, settlement, { status: 'returned', utr, returnedAt: now });
     const { balancePaise } = await loadSettlementAmounts(tx, { settlement, booking });
-    await sendNotifications(tx, describeReturn(booking, balancePaise), now);
+    await sendNotifications(tx, buildReturnNotifications(booking, balancePaise), now);
   });
 }

@@ -13,7 +13,7 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { sweepRows } from '../sweep.js';
-import { describeDelay, describeOpening } from './moveOutNotifications.js';
+import { buildDelayNotifications, buildOpeningNotifications } from './moveOutNotifications.js';
 import { openDelayTicket } from './moveOutTickets.js';
 import { getReturnableMoney } from './returnableMoney.js';
 
@@ -35,7 +35,7 @@ export async function openSettlement(
     prepaidRentPaise,
     dueDate,
   });
-  await sendNotifications(tx, describeOpening({ booking, settlement }), now);
+  await sendNotifications(tx, buildOpeningNotifications({ booking, settlement }), now);
 }
 
 function escalateSettlement({ db, clock }: ServiceContext, bookingId: string): Promise<void> {
@@ -47,7 +47,7 @@ function escalateSettlement({ db, clock }: ServiceContext, bookingId: string): P
     const now = clock.now();
     await updateSettlement(tx, bookingId, { escalatedAt: now });
     await openDelayTicket(tx, booking, now);
-    await sendNotifications(tx, describeDelay({ booking, settlement }), now);
+    await sendNotifications(tx, buildDelayNotifications({ booking, settlement }), now);
   });
 }
 

@@ -6,7 +6,11 @@ import type {
 } from '../../schemas/depositSettlements.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
-import { describeAcceptance, describeDispute, describeReceipt } from './moveOutNotifications.js';
+import {
+  buildAcceptanceNotifications,
+  buildDisputeNotifications,
+  buildReceiptNotifications,
+} from './moveOutNotifications.js';
 import { openDisputeTicket } from './moveOutTickets.js';
 import {
   changeSettlementStatus,
@@ -40,7 +44,7 @@ export function acceptSettlement(
         finishedAt: now,
       });
     }
-    await sendNotifications(tx, describeAcceptance(booking, balancePaise), now);
+    await sendNotifications(tx, buildAcceptanceNotifications(booking, balancePaise), now);
   });
 }
 
@@ -57,7 +61,7 @@ export function disputeSettlement(
 
     await changeSettlementStatus(tx, settlement, { status: 'disputed', disputeReason: reason });
     await openDisputeTicket(tx, { settlement, booking }, now);
-    await sendNotifications(tx, describeDispute(booking), now);
+    await sendNotifications(tx, buildDisputeNotifications(booking), now);
   });
 }
 
@@ -76,6 +80,6 @@ export function confirmDepositReturn(
       upiId: null,
       finishedAt: now,
     });
-    await sendNotifications(tx, describeReceipt(booking), now);
+    await sendNotifications(tx, buildReceiptNotifications(booking), now);
   });
 }

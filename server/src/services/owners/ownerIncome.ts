@@ -11,8 +11,8 @@ import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import { getPaymentLabel, getUnpaidStatus } from '../../domain/payments.js';
 import type { Caller } from '../../domain/users.js';
 import {
-  findReceivedByOwner,
-  findUnpaidToOwner,
+  findReceivedPaymentPage,
+  findUnpaidDuePage,
   sumReceivedByMonth,
   sumUnpaidByMonth,
   type IncomingPaymentRow,
@@ -105,7 +105,7 @@ export async function listReceivedIncome(
   { month, propertyId, ...pageRequest }: ReceivedPaymentQuery
 ): Promise<Page<IncomingPayment>> {
   const span = month ? getMonthSpan(month) : undefined;
-  const page = await findReceivedByOwner(db, caller.id, { span, propertyId }, pageRequest);
+  const page = await findReceivedPaymentPage(db, caller.id, { span, propertyId }, pageRequest);
   return mapPage(page, (row) => toIncomingPayment(row, clock.now()));
 }
 
@@ -114,7 +114,7 @@ export async function listUnpaidIncome(
   caller: Caller,
   { month, ...pageRequest }: UnpaidPaymentQuery
 ): Promise<Page<IncomingPayment>> {
-  const page = await findUnpaidToOwner(db, caller.id, getMonthSpan(month), pageRequest);
+  const page = await findUnpaidDuePage(db, caller.id, getMonthSpan(month), pageRequest);
   return mapPage(page, (row) => toIncomingPayment(row, clock.now()));
 }
 
@@ -124,6 +124,6 @@ export async function listOverdueIncome(
   pageRequest: PageRequest
 ): Promise<Page<IncomingPayment>> {
   const now = clock.now();
-  const page = await findUnpaidToOwner(db, caller.id, { end: toBusinessDate(now) }, pageRequest);
+  const page = await findUnpaidDuePage(db, caller.id, { end: toBusinessDate(now) }, pageRequest);
   return mapPage(page, (row) => toIncomingPayment(row, now));
 }

@@ -15,7 +15,7 @@ import { lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { CheckoutResult, PaymentDetail, PaymentOrder } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
 import { assertPayable, getOwnDue, type PaymentViewer } from './paymentAccess.js';
-import { getPayment } from './paymentDetail.js';
+import { getPaymentDetail } from './paymentDetail.js';
 import { reconcileDue } from './reconciliation.js';
 import { settleAttempt } from './settlement.js';
 
@@ -107,7 +107,7 @@ export async function confirmPayment(
 
   await markProcessing(context, due.id);
   await settleCheckoutResult(context, due.gatewayOrderId, result);
-  return getPayment(context, payer, due.id);
+  return getPaymentDetail(context, payer, due.id);
 }
 
 /** A checkout can report a failure or a cancellation although the bank has taken the money. */
@@ -120,5 +120,5 @@ export async function reconcilePayment(
   const attempts = await reconcileDue(context, due);
   // The money of an authorized attempt has left the account, and Razorpay accepts no other attempt.
   if (attempts.some(({ status }) => status === 'authorized')) await markProcessing(context, due.id);
-  return getPayment(context, payer, due.id);
+  return getPaymentDetail(context, payer, due.id);
 }

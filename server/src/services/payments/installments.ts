@@ -18,7 +18,7 @@ import type { ServiceContext } from '../context.js';
 import { sendNotifications, type NewNotification } from '../notifications/sendNotifications.js';
 import { createDues, type NewDue } from './dues.js';
 import { assertPayable, getOwnDue, type PaymentViewer } from './paymentAccess.js';
-import { getPayment } from './paymentDetail.js';
+import { getPaymentDetail } from './paymentDetail.js';
 import { reconcileDue } from './reconciliation.js';
 
 function buildSplitNotifications(
@@ -86,5 +86,5 @@ export async function splitDeposit(
     assertPayable(due, booking, now);
     await replaceWithInstallments(tx, { due, booking }, now);
   });
-  return getPayment(context, payer, paymentId);
+  return getPaymentDetail(context, payer, paymentId);
 }

@@ -23,7 +23,7 @@ async function getPartyNames(
   };
 }
 
-export async function getPayment(
+export async function getPaymentDetail(
   { db, clock }: ServiceContext,
   viewer: PaymentViewer,
   paymentId: string

@@ -3,7 +3,7 @@ import { ConflictError } from '../../domain/errors.js';
 import type { FileContent } from '../../domain/files.js';
 import type { ServiceContext } from '../context.js';
 import type { PaymentViewer } from './paymentAccess.js';
-import { getPayment } from './paymentDetail.js';
+import { getPaymentDetail } from './paymentDetail.js';
 
 /** The PDF is rendered for each request, so it shows the current state of a refund. */
 export async function getReceiptPdf(
@@ -11,7 +11,7 @@ export async function getReceiptPdf(
   viewer: PaymentViewer,
   paymentId: string
 ): Promise<FileContent> {
-  const payment = await getPayment(context, viewer, paymentId);
+  const payment = await getPaymentDetail(context, viewer, paymentId);
   const { receiptNumber, paidAt } = payment;
   if (receiptNumber === null || paidAt === null) {
     throw new ConflictError('receipt_unavailable', 'The receipt is ready once this is paid.');

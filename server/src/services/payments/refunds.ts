@@ -6,7 +6,7 @@ import type { RefundRow } from '../../db/tables/refunds.js';
 import { getRefundRetryTime, REFUND_TRANSITIONS } from '../../domain/refunds.js';
 import { canTransition } from '../../domain/transitions.js';
 import type { GatewayRefund } from '../../integrations/razorpay/entities.js';
-import { getPaymentRow } from '../../repositories/payments.js';
+import { getPayment } from '../../repositories/payments.js';
 import { insertRefund, updateRefund } from '../../repositories/refunds.js';
 import { findAdminIds } from '../../repositories/users.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
@@ -43,7 +43,7 @@ export async function completeRefund(tx: Transaction, refund: RefundRow, now: Da
     processedAt: now,
     syncAt: null,
   });
-  const due = await getPaymentRow(tx, refund.paymentId);
+  const due = await getPayment(tx, refund.paymentId);
   await sendNotifications(tx, [buildRefundProcessedNotification(due, refund)], now);
 }
 
@@ -62,7 +62,7 @@ export async function recordRefundFailure(
   await updateRefund(tx, refund.id, { status, failureCount, failureReason, syncAt });
   if (status === 'pending') return;
 
-  const due = await getPaymentRow(tx, refund.paymentId);
+  const due = await getPayment(tx, refund.paymentId);
   const adminIds = await findAdminIds(tx);
   await sendNotifications(tx, buildRefundFailedNotifications(due, refund, adminIds), now);
 }

@@ -52,7 +52,7 @@ async function lockPayout(
   return { owner, payout: await requirePayout(tx, payoutId) };
 }
 
-async function requirePayable(
+async function assertWithinBalance(
   tx: Transaction,
   ownerId: string,
   amountPaise: number
@@ -77,7 +77,7 @@ async function requirePayoutAccount(
   throw new ConflictError(code, PAYOUT_BLOCK_MESSAGES[code]);
 }
 
-function requireTransition(payout: PayoutRow, status: PayoutStatus): void {
+function assertTransition(payout: PayoutRow, status: PayoutStatus): void {
   if (canTransition(PAYOUT_TRANSITIONS, payout.status, status)) return;
   throw new ConflictError('payout_closed', `This payout is already marked as ${payout.status}.`);
 }
@@ -113,7 +113,7 @@ export async function startPayout(
     await lockPayee(tx, admin, ownerId);
     if ((await findPayout(tx, id))?.adminId === admin.id) return;
 
-    await requirePayable(tx, ownerId, amountPaise);
+    await assertWithinBalance(tx, ownerId, amountPaise);
     const { encryptedBankAccount } = await requirePayoutAccount(tx, admin, ownerId);
 
     const now = clock.now();
@@ -147,7 +147,7 @@ export async function completePayout(
   await context.db.transaction(async (tx) => {
     const { owner, payout } = await lockPayout(tx, admin, payoutId);
     if (payout.status === 'paid' && payout.utr === utr) return;
-    requireTransition(payout, 'paid');
+    assertTransition(payout, 'paid');
 
     const now = context.clock.now();
     await updatePayout(tx, payoutId, {
@@ -172,7 +172,7 @@ export async function reversePayout(
   await context.db.transaction(async (tx) => {
     const { owner, payout } = await lockPayout(tx, admin, payoutId);
     if (payout.status === status) return;
-    requireTransition(payout, status);
+    assertTransition(payout, status);
 
     const now = context.clock.now();
     await updatePayout(tx, payoutId, {

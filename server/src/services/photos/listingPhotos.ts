@@ -16,7 +16,7 @@ import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { Photo } from '../../schemas/photos.js';
 import type { ServiceContext } from '../context.js';
 import {
-  assertEditable,
+  assertListingEditable,
   getOwnProperty,
   loadEditableListing,
   lockOwnProperty,
@@ -44,7 +44,7 @@ async function checkUpload(
   const photos = await findPhotos(db, property.id);
   const existingPhoto = photos.find(({ id }) => id === photoId);
   if (!existingPhoto) {
-    await assertEditable(db, property);
+    await assertListingEditable(db, property);
     if (photos.length >= MAX_PHOTO_COUNT) {
       throw new ValidationError({ photo: `Maximum ${MAX_PHOTO_COUNT} photos` });
     }
@@ -87,7 +87,7 @@ export async function removeListingPhoto(
     const photo = photos.find(({ id }) => id === photoId);
     if (!photo) return loadEditableListing(tx, property);
 
-    await assertEditable(tx, property);
+    await assertListingEditable(tx, property);
     if (photos.length === 1 && property.status !== 'draft') {
       throw new ValidationError({ photos: 'Add another photo before you remove the last one.' });
     }
@@ -108,7 +108,7 @@ export async function reorderListingPhotos(
 ): Promise<EditableListing> {
   return db.transaction(async (tx) => {
     const property = await lockOwnProperty(tx, owner, propertyId);
-    await assertEditable(tx, property);
+    await assertListingEditable(tx, property);
 
     const photos = await findPhotos(tx, propertyId);
     if (photos.length !== photoIds.length || photos.some(({ id }) => !photoIds.includes(id))) {
