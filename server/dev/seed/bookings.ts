@@ -8,7 +8,7 @@ import {
   type BusinessDate,
 } from '../../src/domain/dates.js';
 import { cancelBooking } from '../../src/services/bookings/cancelBooking.js';
-import { endLeases } from '../../src/services/bookings/deadlines.js';
+import { endLeases } from '../../src/services/moveOut/leaseEnds.js';
 import { markOverdueDues } from '../../src/services/payments/overdue.js';
 import { sendPaymentReminders } from '../../src/services/payments/reminders.js';
 import { BOOKED_HOMES } from './bookedHomes.js';

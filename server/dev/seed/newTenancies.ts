@@ -4,7 +4,7 @@ import { getFinancialYear } from '../../src/domain/financialYears.js';
 import { findNonTerminalBookingsOfUser } from '../../src/repositories/bookings.js';
 import { commentOnMoveInRecord } from '../../src/services/moveIn/recordReview.js';
 import { closeMoveInDrafts, sendMoveInReminders } from '../../src/services/moveIn/recordSweeps.js';
-import { prepareRentReceipts } from '../../src/services/payments/rentReceipts.js';
+import { prepareRentReceipts } from '../../src/services/receipts/rentReceipts.js';
 import { toCaller } from './accounts.js';
 import { seedBooking, type BookingPlan, type SeededBooking } from './bookingSteps.js';
 import { seedListing } from './listings.js';

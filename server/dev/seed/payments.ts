@@ -1,7 +1,7 @@
 import { getPayment } from '../../src/repositories/payments.js';
 import type { ServiceContext } from '../../src/services/context.js';
+import { settleAttempt } from '../../src/services/payments/attempts.js';
 import { createPaymentOrder } from '../../src/services/payments/checkout.js';
-import { settleAttempt } from '../../src/services/payments/settlement.js';
 import type { DevRuntime } from '../devRuntime.js';
 
 /** @param context Its clock, which may be in the past, gives the time of payment. */

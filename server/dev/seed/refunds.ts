@@ -3,8 +3,8 @@ import { getOnlyRow } from '../../src/db/client.js';
 import type { RefundRow } from '../../src/db/tables/refunds.js';
 import { findPaymentPage } from '../../src/repositories/paymentLists.js';
 import { findPaymentRefunds } from '../../src/repositories/refunds.js';
-import { syncRefund } from '../../src/services/payments/refundSync.js';
-import { settleAttempt } from '../../src/services/payments/settlement.js';
+import { settleAttempt } from '../../src/services/payments/attempts.js';
+import { syncRefund } from '../../src/services/refunds/refundSync.js';
 import { getContextAt, type Seed } from './seed.js';
 
 /** Runs the refund's retries at their scheduled times, while the bank rejects each submission. */

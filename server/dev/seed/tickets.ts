@@ -2,12 +2,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 import type { TicketSide } from '../../src/domain/tickets.js';
 import { findNonTerminalBookingsOfUser } from '../../src/repositories/bookings.js';
 import type { ServiceContext } from '../../src/services/context.js';
-import { createTicket } from '../../src/services/support/openTicket.js';
+import { createTicket } from '../../src/services/tickets/openTicket.js';
 import {
   closeTicket,
   markTicketRead,
   replyToTicket,
-} from '../../src/services/support/ticketThread.js';
+} from '../../src/services/tickets/ticketThread.js';
 import { toCaller } from './accounts.js';
 import { getContextAt, type Seed } from './seed.js';
 

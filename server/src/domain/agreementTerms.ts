@@ -1,22 +1,12 @@
-import { ACTIVATION_WINDOW_DAYS, SIGNING_WINDOW_HOURS } from './bookings.js';
 import { computeBreakdown } from './breakdown.js';
 import { formatDate } from './dates.js';
 import { formatRupees } from './money.js';
-import { HOLD_DAYS_AFTER_MOVE_IN } from './payouts.js';
 import { getLeaseEndDate, type Lease } from './rentSchedule.js';
 
 const LONG_DATE_PATTERN = 'd MMMM yyyy';
 const SHORTEST_MONTH_DAYS = 28;
 const MAX_UNREGISTERED_LEASE_MONTHS = 11;
 const COMPULSORY_REGISTRATION_STATES = ['Maharashtra', 'Tamil Nadu'];
-
-export const REFUND_POLICY = [
-  'You or the owner can cancel until the deposit and the first rent are both paid.',
-  'If the booking is cancelled for any reason, everything you paid is refunded in full to the account you paid from. There is no cancellation fee.',
-  `You and then the owner each have ${SIGNING_WINDOW_HOURS} hours to sign. If either of you does not, the booking is cancelled.`,
-  `The booking is also cancelled if the deposit and the first rent are unpaid ${ACTIVATION_WINDOW_DAYS} days after their due date. A deposit that you split into installments adds a day for each.`,
-  `Chaabi holds your money until ${HOLD_DAYS_AFTER_MOVE_IN} days after the move-in date. If you are refused the keys, contact support at once for a full refund.`,
-];
 
 export interface Clause {
   title: string;
@@ -30,20 +20,6 @@ export interface LeaseTerms extends Lease {
   state: string;
   maintenancePaise: number;
   houseRules: string[];
-}
-
-/** Appends the locality and the city, unless the owner typed them as part of `address`. */
-export function formatFullAddress(address: string, locality: string, cityName: string): string {
-  const addressParts = address
-    .split(/[,\n]/)
-    .map((part) => part.trim())
-    .filter((part) => part !== '');
-  const typedNames = addressParts.map((part) => part.replace(/[\s-]*\d{6}$/, '').toLowerCase());
-  const isTyped = (name: string): boolean => typedNames.includes(name.toLowerCase());
-  if (isTyped(cityName)) return addressParts.join(', ');
-
-  const missingLocalityParts = locality.split(', ').filter((name) => !isTyped(name));
-  return [...addressParts, ...missingLocalityParts, cityName].join(', ');
 }
 
 export function isRegistrationCompulsory(leaseMonths: number, state: string): boolean {

@@ -1,20 +1,20 @@
 import { unlockAbandonedJobs, type JobName, type JobPayloads } from '../db/jobQueue.js';
 import { purgeExpiredSessions } from '../services/accounts/sessions.js';
 import { storeAgreementPdf } from '../services/agreements/agreementPdf.js';
-import { endLeases, expireBookings } from '../services/bookings/deadlines.js';
+import { expireBookings } from '../services/bookings/deadlines.js';
 import type { ServiceContext } from '../services/context.js';
-import { sendLeaseEndReminders } from '../services/moveOut/leaseEndReminders.js';
-import { escalateLateSettlements } from '../services/moveOut/settlementLifecycle.js';
 import { closeMoveInDrafts, sendMoveInReminders } from '../services/moveIn/recordSweeps.js';
+import { endLeases, sendLeaseEndReminders } from '../services/moveOut/leaseEnds.js';
+import { escalateLateSettlements } from '../services/moveOut/settlementLifecycle.js';
 import { pushNotifications } from '../services/notifications/pushDelivery.js';
 import { markOverdueDues } from '../services/payments/overdue.js';
 import { reconcileOpenOrders } from '../services/payments/reconciliation.js';
-import { reconcileRefunds } from '../services/payments/refundEvents.js';
-import { syncPendingRefunds, syncRefund } from '../services/payments/refundSync.js';
 import { sendPaymentReminders } from '../services/payments/reminders.js';
 import { purgeRetainedPayoutAccounts } from '../services/payouts/accountRetention.js';
 import { releaseHeldPayments } from '../services/payouts/credits.js';
 import { deleteUnreferencedImage } from '../services/photos/images.js';
+import { reconcileRefunds } from '../services/refunds/refundEvents.js';
+import { syncPendingRefunds, syncRefund } from '../services/refunds/refundSync.js';
 import { generateSlots } from '../services/visits/slotSchedule.js';
 import {
   alertUnassignedVisits,

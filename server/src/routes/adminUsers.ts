@@ -6,7 +6,8 @@ import {
 } from '../schemas/adminUsers.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { createPageSchema } from '../schemas/paging.js';
-import { grantRole, revokeRole, searchUsers, setGuideCity } from '../services/admin/userRoles.js';
+import { searchUsers } from '../services/admin/managedUsers.js';
+import { grantRole, revokeRole, setGuideCity } from '../services/admin/userRoles.js';
 import { defineRoute } from './framework/defineRoute.js';
 
 export const adminUserRoutes = [

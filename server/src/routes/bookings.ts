@@ -1,8 +1,7 @@
+import { bookingPreviewQuerySchema, bookingPreviewSchema } from '../schemas/bookingPreviews.js';
 import {
   bookingCancellationSchema,
   bookingListQuerySchema,
-  bookingPreviewQuerySchema,
-  bookingPreviewSchema,
   bookingSchema,
   bookingSearchQuerySchema,
   bookingSummarySchema,
@@ -12,8 +11,8 @@ import { idParamsSchema } from '../schemas/common.js';
 import { nextStepQuerySchema, nextStepSchema } from '../schemas/nextSteps.js';
 import { createPageSchema } from '../schemas/paging.js';
 import { getBookingDetail } from '../services/bookings/bookingDetail.js';
+import { listBookings, searchBookings } from '../services/bookings/bookingLists.js';
 import { previewBooking } from '../services/bookings/bookingPreview.js';
-import { listBookings, searchBookings } from '../services/bookings/bookingSummary.js';
 import { cancelBooking } from '../services/bookings/cancelBooking.js';
 import { createBooking } from '../services/bookings/createBooking.js';
 import { listNextSteps } from '../services/nextSteps/nextSteps.js';

@@ -20,13 +20,13 @@ import {
   createPaymentOrder,
   reconcilePayment,
 } from '../services/payments/checkout.js';
-import { listFailedRefunds, retryRefund } from '../services/payments/failedRefunds.js';
 import { splitDeposit } from '../services/payments/installments.js';
 import { getPaymentDetail } from '../services/payments/paymentDetail.js';
 import { getPaymentSummary, listPayments } from '../services/payments/paymentLists.js';
-import { getReceiptPdf } from '../services/payments/receipts.js';
-import { getRentReceiptsPdf } from '../services/payments/rentReceipts.js';
 import { handleWebhook } from '../services/payments/webhook.js';
+import { getReceiptPdf } from '../services/receipts/paymentReceipts.js';
+import { getRentReceiptsPdf } from '../services/receipts/rentReceipts.js';
+import { listFailedRefunds, retryRefund } from '../services/refunds/failedRefunds.js';
 import { defineRoute } from './framework/defineRoute.js';
 
 export const WEBHOOK_PATH = '/webhooks/razorpay';

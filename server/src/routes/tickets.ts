@@ -8,14 +8,14 @@ import {
   ticketSchema,
   ticketSummarySchema,
 } from '../schemas/tickets.js';
-import { createTicket } from '../services/support/openTicket.js';
-import { closeTicket, markTicketRead, replyToTicket } from '../services/support/ticketThread.js';
+import { createTicket } from '../services/tickets/openTicket.js';
+import { closeTicket, markTicketRead, replyToTicket } from '../services/tickets/ticketThread.js';
 import {
   getTicket,
   getUnreadReplyCount,
   listTicketQueue,
   listTickets,
-} from '../services/support/ticketViews.js';
+} from '../services/tickets/ticketViews.js';
 import { defineRoute } from './framework/defineRoute.js';
 
 export const ticketRoutes = [

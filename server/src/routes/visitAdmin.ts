@@ -1,10 +1,9 @@
 import { idParamsSchema } from '../schemas/common.js';
 import { createPageSchema } from '../schemas/paging.js';
+import { slotScheduleSchema, slotTemplatesRequestSchema } from '../schemas/slotTemplates.js';
 import {
   guideAssignmentSchema,
   guideCandidateSchema,
-  slotScheduleSchema,
-  slotTemplatesRequestSchema,
   visitPageSchema,
   visitQueueQuerySchema,
   visitSchema,

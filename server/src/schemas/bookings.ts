@@ -17,10 +17,8 @@ import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './comm
 import { instantPageQuerySchema } from './paging.js';
 import { paymentSchema, refundSchema } from './payments.js';
 import { imageSetSchema } from './photos.js';
-import { createQueryListSchema, createQueryNumberSchema } from './query.js';
+import { createQueryListSchema } from './query.js';
 import { createLineSchema } from './text.js';
-
-const DEFAULT_LEASE_MONTHS = 11;
 
 export const bookingStatusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });
 export const bookingPartySchema = z.enum(BOOKING_PARTIES).meta({ id: 'BookingParty' });
@@ -29,11 +27,11 @@ export const clauseSchema = z
   .object({ title: z.string(), text: z.string() })
   .meta({ id: 'Clause' });
 
-const leaseMonthsSchema = z
+export const leaseMonthsSchema = z
   .literal(LEASE_MONTHS, 'Choose a lease of 6, 11 or 23 months.')
   .meta({ id: 'LeaseMonths' });
 
-const breakdownSchema = z
+export const breakdownSchema = z
   .object({
     rentPaise: paiseSchema,
     depositPaise: paiseSchema,
@@ -43,41 +41,6 @@ const breakdownSchema = z
     totalPaise: paiseSchema.describe('The total before move-in, the token included'),
   })
   .meta({ id: 'Breakdown' });
-
-export const bookingPreviewQuerySchema = z.object({
-  leaseMonths: createQueryNumberSchema(leaseMonthsSchema).default(DEFAULT_LEASE_MONTHS),
-  moveIn: businessDateSchema
-    .optional()
-    .describe('The earliest date applies if this is absent or out of range'),
-});
-export type BookingPreviewQuery = z.infer<typeof bookingPreviewQuerySchema>;
-
-export const bookingPreviewSchema = z
-  .object({
-    propertyId: idSchema,
-    propertyVersion: z.int(),
-    title: z.string(),
-    locality: z.string(),
-    cover: imageSetSchema.nullable(),
-    leaseMonths: leaseMonthsSchema,
-    leaseMonthOptions: z.array(leaseMonthsSchema),
-    moveIn: businessDateSchema,
-    moveInRange: z.object({ earliest: businessDateSchema, latest: businessDateSchema }),
-    endDate: businessDateSchema,
-    breakdown: breakdownSchema,
-    maintenancePaise: paiseSchema,
-    tokenWindowMinutes: z.int(),
-    clauses: z.array(clauseSchema),
-    refundPolicy: z.array(z.string()),
-    legalNotice: z.string(),
-    isRegistrationCompulsory: z.boolean(),
-    tdsNotice: z.string().nullable().describe('Set if the rent gives the tenant TDS duties'),
-    pendingBookingId: idSchema
-      .nullable()
-      .describe("The caller's pending_token booking, of any home"),
-  })
-  .meta({ id: 'BookingPreview' });
-export type BookingPreview = z.infer<typeof bookingPreviewSchema>;
 
 export const newBookingSchema = z
   .object({

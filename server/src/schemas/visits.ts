@@ -1,10 +1,4 @@
 import { z } from 'zod';
-import {
-  FIRST_START_HOUR,
-  LAST_START_HOUR,
-  MAX_SLOT_CAPACITY,
-  type SlotTemplate,
-} from '../domain/slots.js';
 import { ROLES } from '../domain/users.js';
 import { VISIT_OUTCOMES, VISIT_STATUSES, VISIT_VIEWS } from '../domain/visits.js';
 import { businessDateSchema, idSchema, instantSchema, paiseSchema } from './common.js';
@@ -13,7 +7,6 @@ import { imageSetSchema } from './photos.js';
 import { createLineSchema } from './text.js';
 
 const MAX_MEETING_POINT_LENGTH = 120;
-const MAX_TEMPLATE_COUNT = 7 * 24;
 
 const visitPropertySchema = z
   .object({
@@ -134,36 +127,3 @@ export const guideCandidateSchema = z
   })
   .meta({ id: 'GuideCandidate' });
 export type GuideCandidate = z.infer<typeof guideCandidateSchema>;
-
-const HOUR_MESSAGE = `A slot starts from ${FIRST_START_HOUR}:00 to ${LAST_START_HOUR}:00.`;
-const CAPACITY_MESSAGE = `A slot takes from 1 to ${MAX_SLOT_CAPACITY} visits.`;
-
-const slotTemplateSchema = z
-  .object({
-    weekday: z.int('Choose a day of the week.').min(1).max(7).describe('1 is Monday'),
-    startHour: z.int(HOUR_MESSAGE).min(FIRST_START_HOUR).max(LAST_START_HOUR),
-    capacity: z.int(CAPACITY_MESSAGE).min(1).max(MAX_SLOT_CAPACITY),
-  })
-  .meta({ id: 'SlotTemplate' });
-
-function hasDistinctTimes(templates: SlotTemplate[]): boolean {
-  const times = new Set(templates.map(({ weekday, startHour }) => `${weekday}:${startHour}`));
-  return times.size === templates.length;
-}
-
-export const slotTemplatesRequestSchema = z.object({
-  templates: z
-    .array(slotTemplateSchema)
-    .max(MAX_TEMPLATE_COUNT)
-    .refine(hasDistinctTimes, 'Two slots have the same day and time.'),
-});
-
-export const slotScheduleSchema = z
-  .object({
-    templates: z.array(slotTemplateSchema),
-    firstStartHour: z.int(),
-    lastStartHour: z.int(),
-    maxCapacity: z.int(),
-  })
-  .meta({ id: 'SlotSchedule' });
-export type SlotSchedule = z.infer<typeof slotScheduleSchema>;

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
+import { formatFullAddress } from '../../src/domain/addresses.js';
 import {
   buildClauses,
-  formatFullAddress,
   formatTermsText,
   isRegistrationCompulsory,
   type LeaseTerms,

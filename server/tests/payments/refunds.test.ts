@@ -2,7 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
 import { GatewayError } from '../../src/integrations/razorpay/transport.js';
 import type { Refund } from '../../src/schemas/payments.js';
-import { syncPendingRefunds } from '../../src/services/payments/refundSync.js';
+import { syncPendingRefunds } from '../../src/services/refunds/refundSync.js';
 import { readBooking } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import {

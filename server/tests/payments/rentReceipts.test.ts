@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildRentReceiptBlocks } from '../../src/documents/rentReceiptsDocument.js';
 import { updateBooking } from '../../src/repositories/bookings.js';
-import { prepareRentReceipts } from '../../src/services/payments/rentReceipts.js';
+import { prepareRentReceipts } from '../../src/services/receipts/rentReceipts.js';
 import {
   createActiveBooking,
   createSignedBooking,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
-import { prepareRentReceipts } from '../../src/services/payments/rentReceipts.js';
+import { prepareRentReceipts } from '../../src/services/receipts/rentReceipts.js';
 import { listNotificationBodies } from '../support/bookingEffects.js';
 import {
   createActiveBooking,

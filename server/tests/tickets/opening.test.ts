@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { openTicket } from '../../src/services/support/openTicket.js';
+import { openTicket } from '../../src/services/tickets/openTicket.js';
 import { createPendingBooking } from '../support/factories/bookings.js';
 import { createTicket, postTicket } from '../support/factories/tickets.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';

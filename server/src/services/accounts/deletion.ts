@@ -25,7 +25,7 @@ import { countUsersWithRole, lockUserAndAdmins, updateUser } from '../../reposit
 import { findActiveUserVisits } from '../../repositories/visits.js';
 import type { DeletionPreview } from '../../schemas/accountDeletion.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
-import { cancelLockedBooking } from '../bookings/cancellation.js';
+import { cancelLockedBooking } from '../bookings/cancelLockedBooking.js';
 import type { ServiceContext } from '../context.js';
 import { archiveOwnerListings } from '../listings/archiveListing.js';
 import { eraseMoveInContent } from '../moveIn/recordErasure.js';

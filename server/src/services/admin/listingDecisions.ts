@@ -19,7 +19,7 @@ import {
   type ReviewOutcome,
 } from '../../schemas/verification.js';
 import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
-import { cancelLockedBooking } from '../bookings/cancellation.js';
+import { cancelLockedBooking } from '../bookings/cancelLockedBooking.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { cancelPropertyVisits } from '../visits/cancellation.js';

@@ -2,34 +2,21 @@ import type { Transaction } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
 import type { AdminActionKind } from '../../domain/adminActions.js';
 import { ConflictError, NotFoundError } from '../../domain/errors.js';
-import { mapPage, type Page } from '../../domain/paging.js';
 import { assertNotLastAdmin, type GrantableRole } from '../../domain/roles.js';
 import { hasRole, isProfileComplete, type Caller } from '../../domain/users.js';
 import { findCity } from '../../repositories/cities.js';
-import { findUserPage, type UserSearch } from '../../repositories/userSearch.js';
 import { lockUser, lockUserAndAdmins, updateUser } from '../../repositories/users.js';
-import type { ManagedUser, UserSearchQuery } from '../../schemas/adminUsers.js';
-import { phoneSchema } from '../../schemas/users.js';
-import { toUser } from '../accounts/profile.js';
+import type { ManagedUser } from '../../schemas/adminUsers.js';
 import type { ServiceContext } from '../context.js';
 import { requeueGuideVisits } from '../visits/assignment.js';
 import { recordAdminAction } from './adminActions.js';
+import { toManagedUser } from './managedUsers.js';
 
 const ROLE_LABELS: Record<GrantableRole, string> = { guide: 'Guide', admin: 'Admin' };
-const PHONE_SEARCH_PATTERN = /^[\s+(]*\d[\d\s()-]*$/;
 
 interface RoleChange {
   userId: string;
   role: GrantableRole;
-}
-
-export function parseUserSearch(text = ''): UserSearch {
-  if (!PHONE_SEARCH_PATTERN.test(text)) return { text };
-  return { phoneDigits: phoneSchema.safeParse(text).data ?? text.replace(/\D/g, '') };
-}
-
-function toManagedUser(user: UserRow): ManagedUser {
-  return { ...toUser(user), guideCityId: user.guideCityId };
 }
 
 function requireExistingUser(user: UserRow | undefined): UserRow {
@@ -49,16 +36,6 @@ function recordRoleChange(
     tx,
     { adminId, kind, targetId: userId, subjectUserId: userId, detail: ROLE_LABELS[role] },
     now
-  );
-}
-
-export async function searchUsers(
-  { db }: ServiceContext,
-  { q, role, ...pageRequest }: UserSearchQuery
-): Promise<Page<ManagedUser>> {
-  return mapPage(
-    await findUserPage(db, { role, ...parseUserSearch(q) }, pageRequest),
-    toManagedUser
   );
 }
 

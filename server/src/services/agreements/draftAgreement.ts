@@ -1,7 +1,8 @@
 import type { Transaction } from '../../db/client.js';
 import type { AgreementRow } from '../../db/tables/agreements.js';
 import type { BookingRow } from '../../db/tables/bookings.js';
-import { buildClauses, formatFullAddress, formatTermsText } from '../../domain/agreementTerms.js';
+import { formatFullAddress } from '../../domain/addresses.js';
+import { buildClauses, formatTermsText } from '../../domain/agreementTerms.js';
 import { insertAgreement } from '../../repositories/agreements.js';
 import { getCity } from '../../repositories/cities.js';
 import { getUser } from '../../repositories/users.js';

@@ -1,5 +1,5 @@
 import type { BookingRow } from '../../db/tables/bookings.js';
-import { formatFullAddress } from '../../domain/agreementTerms.js';
+import { formatFullAddress } from '../../domain/addresses.js';
 import { buildTimeline } from '../../domain/bookingTimeline.js';
 import { canCancelBooking, CANCEL_CAUSE_MESSAGES, isContactShared } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';

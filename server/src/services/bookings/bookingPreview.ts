@@ -2,11 +2,11 @@ import {
   buildClauses,
   buildLegalNotice,
   isRegistrationCompulsory,
-  REFUND_POLICY,
 } from '../../domain/agreementTerms.js';
 import { LEASE_MONTHS, TOKEN_WINDOW_MINUTES } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { toBusinessDate } from '../../domain/dates.js';
+import { REFUND_POLICY } from '../../domain/refundPolicy.js';
 import { getLeaseEndDate, getMoveInRange, isInMoveInRange } from '../../domain/rentSchedule.js';
 import { findTdsNotice } from '../../domain/rentTax.js';
 import { getFirstName, type Caller } from '../../domain/users.js';
@@ -14,9 +14,9 @@ import { findPendingBooking } from '../../repositories/bookings.js';
 import { getCity } from '../../repositories/cities.js';
 import { findProperty } from '../../repositories/properties.js';
 import { getUser } from '../../repositories/users.js';
-import type { BookingPreview, BookingPreviewQuery } from '../../schemas/bookings.js';
+import type { BookingPreview, BookingPreviewQuery } from '../../schemas/bookingPreviews.js';
 import type { ServiceContext } from '../context.js';
-import { toCover } from '../listings/listingSummary.js';
+import { toCover } from '../photos/images.js';
 import { requireBookableProperty } from './bookableProperty.js';
 
 /** Returns what the caller would agree to. It has neither the address nor the owner's full name. */

@@ -9,24 +9,11 @@ import {
 } from '../../domain/bookings.js';
 import { computeBreakdown } from '../../domain/breakdown.js';
 import { sumAmounts } from '../../domain/money.js';
-import { mapPage, type Page } from '../../domain/paging.js';
 import { getPaymentLabel, getUnpaidStatus } from '../../domain/payments.js';
 import { sumExternalRefunds } from '../../domain/refunds.js';
-import type { Caller } from '../../domain/users.js';
-import {
-  findBookingRecordPage,
-  findBookingSearchPage,
-  type BookingRecord,
-} from '../../repositories/bookingRecords.js';
-import { findDuesOfBookings } from '../../repositories/payments.js';
-import type {
-  BookingListQuery,
-  BookingSearchQuery,
-  BookingSummary,
-} from '../../schemas/bookings.js';
-import { parseUserSearch } from '../admin/userRoles.js';
-import type { ServiceContext } from '../context.js';
-import { toCover } from '../listings/listingSummary.js';
+import type { BookingRecord } from '../../repositories/bookingRecords.js';
+import type { BookingSummary } from '../../schemas/bookings.js';
+import { toCover } from '../photos/images.js';
 
 type BookingBalance = Pick<
   BookingSummary,
@@ -88,36 +75,4 @@ export function toBookingSummary(
     tenantSignedAt: agreement?.tenantSignedAt ?? null,
     canSign: agreement !== null && getNextSigner(booking, agreement.status, now) === role,
   };
-}
-
-async function summarizeBookingPage(
-  { db, clock }: ServiceContext,
-  page: Page<BookingRecord>,
-  role: BookingRole
-): Promise<Page<BookingSummary>> {
-  const bookingIds = page.items.map(({ booking }) => booking.id);
-  const dues = await findDuesOfBookings(db, bookingIds);
-
-  return mapPage(page, (record) => {
-    const bookingDues = dues.filter((due) => due.bookingId === record.booking.id);
-    return toBookingSummary(record, bookingDues, role, clock.now());
-  });
-}
-
-export async function listBookings(
-  context: ServiceContext,
-  caller: Caller,
-  query: BookingListQuery
-): Promise<Page<BookingSummary>> {
-  const page = await findBookingRecordPage(context.db, caller.id, query);
-  return summarizeBookingPage(context, page, query.role);
-}
-
-export async function searchBookings(
-  context: ServiceContext,
-  { q, ...pageRequest }: BookingSearchQuery
-): Promise<Page<BookingSummary>> {
-  const search = q ? parseUserSearch(q) : undefined;
-  const page = await findBookingSearchPage(context.db, search, pageRequest);
-  return summarizeBookingPage(context, page, 'admin');
 }

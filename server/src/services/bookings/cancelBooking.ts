@@ -9,7 +9,7 @@ import type { ServiceContext } from '../context.js';
 import { requireBookingRole } from './bookingAccess.js';
 import { getBookingDetail } from './bookingDetail.js';
 import { lockBookingAndProperty } from './bookingLocks.js';
-import { cancelLockedBooking } from './cancellation.js';
+import { cancelLockedBooking } from './cancelLockedBooking.js';
 
 const ACTIVATED_MESSAGE =
   'A booking cannot be cancelled after its deposit and first rent are paid.';

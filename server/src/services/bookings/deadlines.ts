@@ -1,15 +1,10 @@
 import type { BookingStatus, CancelCause } from '../../domain/bookings.js';
-import { toBusinessDate } from '../../domain/dates.js';
-import { findExpiredBookings, findLeasesPastEndDate } from '../../repositories/bookings.js';
+import { findExpiredBookings } from '../../repositories/bookings.js';
 import type { ServiceContext } from '../context.js';
-import { openSettlement } from '../moveOut/settlementLifecycle.js';
-import { sendNotifications } from '../notifications/sendNotifications.js';
 import { reconcileBooking } from '../payments/reconciliation.js';
 import { sweepRows } from '../sweep.js';
 import { lockBookingAndProperty } from './bookingLocks.js';
-import { buildLeaseEndNotifications } from './bookingNotifications.js';
-import { cancelLockedBooking } from './cancellation.js';
-import { changeBookingStatus, releaseRentedProperty } from './statusChanges.js';
+import { cancelLockedBooking } from './cancelLockedBooking.js';
 
 const TIMEOUT_CAUSES: Partial<Record<BookingStatus, CancelCause>> = {
   pending_token: 'token_timeout',
@@ -35,28 +30,5 @@ export function expireBookings(context: ServiceContext): Promise<void> {
     name: 'expireBookings',
     findRows: () => findExpiredBookings(context.db, context.clock.now()),
     processRow: ({ id }) => expireBooking(context, id),
-  });
-}
-
-/** Unpaid dues are not voided, so arrears stay payable. */
-async function endLease({ db, clock }: ServiceContext, bookingId: string): Promise<void> {
-  await db.transaction(async (tx) => {
-    const booking = await lockBookingAndProperty(tx, bookingId);
-    const now = clock.now();
-    if (booking.status !== 'active' || booking.endDate >= toBusinessDate(now)) return;
-
-    await changeBookingStatus(tx, booking, { status: 'ended', expiresAt: null });
-    await releaseRentedProperty(tx, booking.propertyId, 'draft');
-    await sendNotifications(tx, buildLeaseEndNotifications(booking), now);
-    await openSettlement(tx, booking, now);
-  });
-}
-
-export function endLeases(context: ServiceContext): Promise<void> {
-  const today = toBusinessDate(context.clock.now());
-  return sweepRows(context, {
-    name: 'endLeases',
-    findRows: () => findLeasesPastEndDate(context.db, today),
-    processRow: ({ id }) => endLease(context, id),
   });
 }

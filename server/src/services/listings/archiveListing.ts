@@ -6,8 +6,9 @@ import { lockUnarchivedProperties } from '../../repositories/ownedProperties.js'
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { ServiceContext } from '../context.js';
 import { cancelPropertyVisits } from '../visits/cancellation.js';
-import { loadEditableListing, loadListingActions, lockOwnProperty } from './editableListing.js';
+import { loadEditableListing, loadListingActions } from './editableListing.js';
 import { saveNextVersion } from './listingWrites.js';
+import { lockOwnProperty } from './ownProperty.js';
 
 /** The caller has locked `property` and has checked that it has no non-terminal booking. */
 async function archiveLockedListing(

@@ -1,7 +1,7 @@
 import type { Transaction } from '../../db/client.js';
 import { enqueueJob } from '../../db/jobQueue.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
-import { ConflictError, NotFoundError } from '../../domain/errors.js';
+import { ConflictError } from '../../domain/errors.js';
 import { clearUnusedPgFields } from '../../domain/listingFields.js';
 import type { Caller } from '../../domain/users.js';
 import { countDrafts } from '../../repositories/ownedProperties.js';
@@ -16,8 +16,9 @@ import type { EditableListing, NewListing } from '../../schemas/listingEdits.js'
 import { listingFieldsSchema } from '../../schemas/listingFields.js';
 import { lockCaller } from '../accounts/callerLock.js';
 import type { ServiceContext } from '../context.js';
-import { loadEditableListing, loadListingActions, lockOwnProperty } from './editableListing.js';
+import { loadEditableListing, loadListingActions } from './editableListing.js';
 import { assertValidFields } from './listingWrites.js';
+import { lockOwnProperty, requireOwnProperty } from './ownProperty.js';
 
 const MAX_DRAFT_COUNT = 100;
 
@@ -108,7 +109,7 @@ export async function discardDraft(
     const property = await lockProperty(tx, propertyId);
     // A repeated request finds no row.
     if (!property) return;
-    if (property.ownerId !== owner.id) throw new NotFoundError('listing');
+    requireOwnProperty(owner, property);
     if (!(await loadListingActions(tx, property)).canDiscard) {
       throw new ConflictError(
         'listing_submitted',

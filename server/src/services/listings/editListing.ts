@@ -6,9 +6,9 @@ import {
   assertCurrentVersion,
   assertListingEditable,
   loadEditableListing,
-  lockOwnProperty,
 } from './editableListing.js';
 import { assertComplete, assertValidFields, saveEdit, saveNextVersion } from './listingWrites.js';
+import { lockOwnProperty } from './ownProperty.js';
 
 export async function updateListing(
   { db, clock }: ServiceContext,

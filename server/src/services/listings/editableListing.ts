@@ -1,37 +1,16 @@
-import type { Queryable, Transaction } from '../../db/client.js';
+import type { Queryable } from '../../db/client.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
-import { ConflictError, NotFoundError } from '../../domain/errors.js';
+import { ConflictError } from '../../domain/errors.js';
 import { getListingActions, type ListingActions } from '../../domain/listingActions.js';
 import { REVERIFIED_PARTS } from '../../domain/listingFields.js';
 import { getNextIncompleteStep } from '../../domain/listingSteps.js';
 import type { Caller } from '../../domain/users.js';
 import { findNonTerminalBooking } from '../../repositories/bookings.js';
 import { findPhotos } from '../../repositories/photos.js';
-import { findProperty, lockProperty } from '../../repositories/properties.js';
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { ServiceContext } from '../context.js';
 import { toPhoto } from '../photos/images.js';
-
-function requireOwnProperty(owner: Caller, property: PropertyRow | undefined): PropertyRow {
-  if (property?.ownerId !== owner.id) throw new NotFoundError('listing');
-  return property;
-}
-
-export async function getOwnProperty(
-  db: Queryable,
-  owner: Caller,
-  propertyId: string
-): Promise<PropertyRow> {
-  return requireOwnProperty(owner, await findProperty(db, propertyId));
-}
-
-export async function lockOwnProperty(
-  tx: Transaction,
-  owner: Caller,
-  propertyId: string
-): Promise<PropertyRow> {
-  return requireOwnProperty(owner, await lockProperty(tx, propertyId));
-}
+import { getOwnProperty } from './ownProperty.js';
 
 export async function loadListingActions(
   db: Queryable,

@@ -1,6 +1,6 @@
 import type { PropertyRow } from '../../db/tables/properties.js';
 import type { ListingEntry } from '../../schemas/listingEntries.js';
-import { toCover } from './listingSummary.js';
+import { toCover } from '../photos/images.js';
 
 export function toListingEntry(property: PropertyRow): ListingEntry {
   const { id, title, locality, rentPaise, status } = property;

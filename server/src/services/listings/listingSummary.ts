@@ -1,16 +1,6 @@
-import type { ListingCardRow, PropertyRow } from '../../db/tables/properties.js';
+import type { ListingCardRow } from '../../db/tables/properties.js';
 import type { ListingSummary } from '../../schemas/listings.js';
-import type { ImageSet } from '../../schemas/photos.js';
 import { toImageSet } from '../photos/images.js';
-
-/** Returns null for a draft that has no photo. */
-export function toCover({
-  coverFileKey,
-  coverBlurhash,
-}: Pick<PropertyRow, 'coverFileKey' | 'coverBlurhash'>): ImageSet | null {
-  if (coverFileKey === null || coverBlurhash === null) return null;
-  return toImageSet({ fileKey: coverFileKey, blurhash: coverBlurhash });
-}
 
 export function toListingSummary(property: ListingCardRow): ListingSummary {
   return {

@@ -6,7 +6,7 @@ import { MOVE_OUT_CAUSE_PREFIX, SETTLEMENT_WINDOW_DAYS } from '../../domain/depo
 import type { SettlementWithBooking } from '../../repositories/depositSettlements.js';
 import { findMoveOutTicketId } from '../../repositories/tickets.js';
 import { getUser } from '../../repositories/users.js';
-import { openTicket } from '../support/openTicket.js';
+import { openTicket } from '../tickets/openTicket.js';
 
 interface MoveOutTicket {
   party: BookingParty;

@@ -23,7 +23,7 @@ import { findMoveOutTicketId } from '../../repositories/tickets.js';
 import type { Settlement, SettlementSummary } from '../../schemas/depositSettlements.js';
 import { requireBookingRole } from '../bookings/bookingAccess.js';
 import type { ServiceContext } from '../context.js';
-import { toCover } from '../listings/listingSummary.js';
+import { toCover } from '../photos/images.js';
 import { loadSettlementAmounts, toSettlementAmounts } from './settlementAmounts.js';
 
 type SettlementActions = Pick<

@@ -9,7 +9,7 @@ import { findProperty } from '../../repositories/properties.js';
 import { countVisits } from '../../repositories/visitRecords.js';
 import type { AgreementToSign, OwnerOverview, PropertyDashboard } from '../../schemas/owners.js';
 import type { ServiceContext } from '../context.js';
-import { toCover } from '../listings/listingSummary.js';
+import { toCover } from '../photos/images.js';
 import { toOwnedListing } from './ownedListings.js';
 import { listOverdueIncome, listRecentIncome } from './ownerIncome.js';
 

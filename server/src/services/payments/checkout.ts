@@ -14,10 +14,10 @@ import { GatewayError } from '../../integrations/razorpay/transport.js';
 import { lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { CheckoutResult, PaymentDetail, PaymentOrder } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
+import { settleAttempt } from './attempts.js';
 import { assertPayable, getOwnDue, type PaymentViewer } from './paymentAccess.js';
 import { getPaymentDetail } from './paymentDetail.js';
 import { reconcileDue } from './reconciliation.js';
-import { settleAttempt } from './settlement.js';
 
 const MAX_CHECKOUT_SECONDS = 30 * 60;
 

@@ -5,7 +5,7 @@ import type { PaymentRow } from '../../db/tables/payments.js';
 import { getFirstReminderTime } from '../../domain/paymentReminders.js';
 import { getUnrefundedPaise } from '../../domain/refunds.js';
 import { insertPayments, markPaymentPaid, voidBookingDues } from '../../repositories/payments.js';
-import { startRefund } from './refunds.js';
+import { startRefund } from '../refunds/refunds.js';
 
 export type NewDue = Pick<PaymentRow, 'type' | 'amountPaise' | 'dueDate'> &
   Partial<

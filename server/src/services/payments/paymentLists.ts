@@ -9,8 +9,8 @@ import {
 } from '../../repositories/paymentLists.js';
 import type { Payment, PaymentListQuery, PaymentSummary } from '../../schemas/payments.js';
 import type { ServiceContext } from '../context.js';
+import { listRentReceiptYears } from '../receipts/rentReceipts.js';
 import { loadPayments } from './paymentViews.js';
-import { listRentReceiptYears } from './rentReceipts.js';
 
 const SUMMARY_PAYMENT_COUNT = 5;
 const SUMMARY_LEASE_COUNT = 10;

@@ -5,7 +5,7 @@ import { findDuesToReconcile } from '../../repositories/paymentSweeps.js';
 import { findBookingDues, lockPayment, updatePayment } from '../../repositories/payments.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
-import { getAttemptStatus, settleAttempt } from './settlement.js';
+import { getAttemptStatus, settleAttempt } from './attempts.js';
 
 /** Makes the due payable again if `processing` has timed out, and schedules its next check. */
 function finishReconciliation({ db, clock }: ServiceContext, paymentId: string): Promise<void> {

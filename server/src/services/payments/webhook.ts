@@ -1,8 +1,8 @@
 import { UnauthorizedError } from '../../domain/errors.js';
 import { parseEntity, webhookEventSchema } from '../../integrations/razorpay/entities.js';
 import type { ServiceContext } from '../context.js';
-import { applyRefundEvent } from './refundEvents.js';
-import { settleAttempt } from './settlement.js';
+import { applyRefundEvent } from '../refunds/refundEvents.js';
+import { settleAttempt } from './attempts.js';
 
 const PAYMENT_EVENTS = ['payment.captured', 'payment.failed', 'order.paid'];
 const REFUND_EVENTS = ['refund.processed', 'refund.failed'];

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from '../../db/client.js';
 import type { PhotoRow } from '../../db/tables/photos.js';
+import type { PropertyRow } from '../../db/tables/properties.js';
 import { NotFoundError } from '../../domain/errors.js';
 import type { FileContent } from '../../domain/files.js';
 import {
@@ -22,6 +23,15 @@ export function toImageSet({ fileKey, blurhash }: StoredImage): ImageSet {
     thumbnailUrl: `/${getPhotoPath(fileKey, 'card')}`,
     blurhash,
   };
+}
+
+/** Returns null for a draft that has no photo. */
+export function toCover({
+  coverFileKey,
+  coverBlurhash,
+}: Pick<PropertyRow, 'coverFileKey' | 'coverBlurhash'>): ImageSet | null {
+  if (coverFileKey === null || coverBlurhash === null) return null;
+  return toImageSet({ fileKey: coverFileKey, blurhash: coverBlurhash });
 }
 
 export function toPhoto(photo: PhotoRow): Photo {

@@ -15,13 +15,9 @@ import {
 import type { EditableListing } from '../../schemas/listingEdits.js';
 import type { Photo } from '../../schemas/photos.js';
 import type { ServiceContext } from '../context.js';
-import {
-  assertListingEditable,
-  getOwnProperty,
-  loadEditableListing,
-  lockOwnProperty,
-} from '../listings/editableListing.js';
+import { assertListingEditable, loadEditableListing } from '../listings/editableListing.js';
 import { saveEdit } from '../listings/listingWrites.js';
+import { getOwnProperty, lockOwnProperty } from '../listings/ownProperty.js';
 import { storeAndAttachImage, toPhoto } from './images.js';
 
 /** Records that the photos of the locked `property` have changed, and copies the cover to its row. */

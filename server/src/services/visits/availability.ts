@@ -19,7 +19,7 @@ import { findActiveTenantVisits } from '../../repositories/visits.js';
 import type { VisitAvailability } from '../../schemas/visits.js';
 import type { ServiceContext } from '../context.js';
 import { getListingAccess } from '../listings/listingAccess.js';
-import { toVisit, toVisitProperty } from './visitResponse.js';
+import { toVisit, toVisitProperty } from './visitViews.js';
 
 /** Why the tenant cannot book a new visit to `property` in any slot, if they cannot. */
 export async function findVisitRefusal(

@@ -17,7 +17,7 @@ import {
   lockCitySchedule,
   replaceSlotTemplates,
 } from '../../repositories/slots.js';
-import type { SlotSchedule } from '../../schemas/visits.js';
+import type { SlotSchedule } from '../../schemas/slotTemplates.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';

@@ -18,7 +18,7 @@ import type {
   VisitQueueSummary,
 } from '../../schemas/visits.js';
 import type { ServiceContext } from '../context.js';
-import { toVisit } from './visitResponse.js';
+import { toVisit } from './visitViews.js';
 
 const PARTY_COLUMNS = { tenant: 'tenantId', owner: 'ownerId', guide: 'guideId' } satisfies Record<
   VisitListQuery['role'],

@@ -1,7 +1,7 @@
 import { expect } from 'vitest';
 import type { Deduction } from '../../../src/domain/depositSettlements.js';
 import type { Settlement } from '../../../src/schemas/depositSettlements.js';
-import { endLeases } from '../../../src/services/bookings/deadlines.js';
+import { endLeases } from '../../../src/services/moveOut/leaseEnds.js';
 import { setClock, START_TIME } from '../testClock.js';
 import { testServer } from '../testServer.js';
 import { createActiveBooking, payNextDue, readBooking, type BookingOptions } from './bookings.js';

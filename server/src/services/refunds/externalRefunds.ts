@@ -13,7 +13,7 @@ import { debitExternalRefund } from '../payouts/credits.js';
 import {
   buildRefundDeductedNotifications,
   buildRefundProcessedNotification,
-} from './paymentNotifications.js';
+} from './refundNotifications.js';
 
 async function recordExternalRefund(
   tx: Transaction,

@@ -14,7 +14,7 @@ import {
 import type { FailedRefund, Refund } from '../../schemas/payments.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
-import { toRefund } from './paymentViews.js';
+import { toRefund } from '../payments/paymentViews.js';
 
 export function listFailedRefunds(
   { db }: ServiceContext,

@@ -22,8 +22,8 @@ import { lockBookingAndProperty } from '../bookings/bookingLocks.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { holdOrReleasePayments } from '../payouts/credits.js';
+import { startRefund } from '../refunds/refunds.js';
 import { buildFailedNotification, buildPaidNotifications } from './paymentNotifications.js';
-import { startRefund } from './refunds.js';
 
 /** Returns null for an attempt that has neither failed nor been captured. */
 export function getAttemptStatus({ status, captured }: GatewayPayment): AttemptStatus | null {

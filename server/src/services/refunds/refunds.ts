@@ -14,7 +14,7 @@ import {
   buildRefundFailedNotifications,
   buildRefundProcessedNotification,
   buildRefundStartedNotification,
-} from './paymentNotifications.js';
+} from './refundNotifications.js';
 
 /** Records the refund of a capture. A job submits it to the gateway after `tx` commits. */
 export async function startRefund(

@@ -15,7 +15,7 @@ import {
 } from '../../domain/visits.js';
 import type { VisitRecord } from '../../repositories/visitRecords.js';
 import type { Visit, VisitProperty } from '../../schemas/visits.js';
-import { toCover } from '../listings/listingSummary.js';
+import { toCover } from '../photos/images.js';
 
 type VisitActions = Pick<Visit, keyof Visit & `can${Capitalize<string>}`>;
 

@@ -14,7 +14,7 @@ import { loadTicket } from './ticketViews.js';
 export interface TicketOpening extends NewTicket {
   userId: string;
   /**
-   * Set by a feature that opens the ticket for the user, such as `deposit_dispute:<bookingId>`.
+   * Set by a feature that opens the ticket for the user, such as `move_out:delay:<bookingId>`.
    * `message` then reads as support's. It outlives other users' deletion, so it names nobody.
    */
   causeKey?: string;

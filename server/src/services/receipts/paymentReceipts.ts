@@ -2,8 +2,8 @@ import { renderReceiptPdf } from '../../documents/receiptDocument.js';
 import { ConflictError } from '../../domain/errors.js';
 import type { FileContent } from '../../domain/files.js';
 import type { ServiceContext } from '../context.js';
-import type { PaymentViewer } from './paymentAccess.js';
-import { getPaymentDetail } from './paymentDetail.js';
+import type { PaymentViewer } from '../payments/paymentAccess.js';
+import { getPaymentDetail } from '../payments/paymentDetail.js';
 
 /** The PDF is rendered for each request, so it shows the current state of a refund. */
 export async function getReceiptPdf(
