@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { findNonTerminalBooking } from '../../src/repositories/bookings.js';
 import { findProperty } from '../../src/repositories/properties.js';
 import { createSession } from '../../src/services/accounts/sessions.js';
-import { createApiClient, guest } from '../support/apiClient.js';
+import { createApiClient, guest, listItems } from '../support/apiClient.js';
 import {
   createActiveBooking,
   createConfirmedBooking,
@@ -14,8 +14,7 @@ import { createDraft } from '../support/factories/ownedListings.js';
 import { createProperty } from '../support/factories/properties.js';
 import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
 import { createRequestedVisit, createScheduledVisit } from '../support/factories/visits.js';
-import { setClock } from '../support/testClock.js';
-import { runJobs, runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobsAt, runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -98,7 +97,7 @@ describe('bookings', () => {
     await deleteAccount(lease[party]);
 
     expect((await readBooking(lease[otherParty], lease.booking.id)).status).toBe('cancelled');
-    expect((await lease[otherParty].api.get('/notifications')).body.items).toContainEqual(
+    expect(await listItems(lease[otherParty], '/notifications')).toContainEqual(
       expect.objectContaining({
         kind: 'booking_cancelled',
         body: expect.stringContaining('₹5,000 is being refunded'),
@@ -131,8 +130,7 @@ describe('bookings', () => {
 
   it("keeps the owner's name on the receipts of an ended lease", async () => {
     const { tenant, owner, booking } = await createActiveBooking({ leaseMonths: 6 });
-    setClock('2027-08-02T10:00:00+05:30');
-    await runJobs();
+    await runJobsAt('2027-08-02T10:00:00+05:30');
 
     await deleteAccount(owner);
 

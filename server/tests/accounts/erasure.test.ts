@@ -2,8 +2,8 @@ import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
 import { savedHomes } from '../../src/db/tables/savedHomes.js';
 import { updateBooking } from '../../src/repositories/bookings.js';
-import { runJobsAt } from '../payments/support.js';
 import {
+  cancelBooking,
   createConfirmedBooking,
   createSignedBooking,
   createTenantSignedBooking,
@@ -18,14 +18,16 @@ import {
   PAINTING,
 } from '../support/factories/settlements.js';
 import { createTicket, postReply } from '../support/factories/tickets.js';
-import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
 import {
+  createAdmin,
   createGuide,
-  createRequestedVisit,
-  createScheduledVisit,
-} from '../support/factories/visits.js';
+  createOwner,
+  createUser,
+  type TestUser,
+} from '../support/factories/users.js';
+import { createRequestedVisit, createScheduledVisit } from '../support/factories/visits.js';
 import { countStoredFiles } from '../support/images.js';
-import { runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobsAt, runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -85,7 +87,7 @@ async function createHistory(user: TestUser, role: 'tenant' | 'owner') {
     .expect(200);
 
   const { booking } = await createConfirmedBooking(options);
-  await user.api.post(`/bookings/${booking.id}/cancel`, { reason: typedText }).expect(200);
+  await cancelBooking(user, booking.id, typedText).expect(200);
   await createTenantSignedBooking(options);
   await createSignedBooking(options);
 }

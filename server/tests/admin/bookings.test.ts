@@ -1,31 +1,30 @@
 import { expect, it } from 'vitest';
 import { users } from '../../src/db/tables/users.js';
 import { releaseHeldPayments } from '../../src/services/payouts/credits.js';
-import { listNotificationBodies } from '../support/bookingEffects.js';
+import { listItems } from '../support/apiClient.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createPendingBooking,
   readBooking,
 } from '../support/factories/bookings.js';
 import { createPayableLease, HOLD_END_TIME } from '../support/factories/payouts.js';
-import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
+import { createAdmin, createOwner, createUser } from '../support/factories/users.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-function cancelBooking(user: TestUser, bookingId: string) {
-  return user.api.post(`/bookings/${bookingId}/cancel`, { reason: 'The keys were refused.' });
-}
+const REASON = 'The keys were refused.';
 
 it('refunds everything when an admin cancels an active booking during the hold', async () => {
   const { booking } = await createActiveBooking();
   setClock('2027-02-02T23:59:59+05:30');
 
-  await cancelBooking(await createAdmin(), booking.id).expect(200);
-  setClock(HOLD_END_TIME);
-  await runJobs();
+  await cancelBooking(await createAdmin(), booking.id, REASON).expect(200);
+  await runJobsAt(HOLD_END_TIME);
 
   expect(await expectMoneyConserved()).toMatchObject({
     capturedPaise: 80_000_00,
@@ -36,7 +35,7 @@ it('refunds everything when an admin cancels an active booking during the hold',
 it('tells the tenant that support cancelled the booking', async () => {
   const { booking, tenant } = await createActiveBooking({ propertyFields: { title: 'Lake flat' } });
 
-  await cancelBooking(await createAdmin(), booking.id).expect(200);
+  await cancelBooking(await createAdmin(), booking.id, REASON).expect(200);
 
   expect(await listNotificationBodies(tenant, 'booking_cancelled')).toEqual([
     'Lake flat: Chaabi support cancelled the booking. ₹80,000 is being refunded to you.',
@@ -47,10 +46,10 @@ it('logs a repeated cancellation once', async () => {
   const { booking } = await createActiveBooking();
   const admin = await createAdmin();
 
-  await cancelBooking(admin, booking.id).expect(200);
-  await cancelBooking(admin, booking.id).expect(200);
+  await cancelBooking(admin, booking.id, REASON).expect(200);
+  await cancelBooking(admin, booking.id, REASON).expect(200);
 
-  expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+  expect(await listItems(admin, '/admin/actions')).toMatchObject([
     { kind: 'booking_cancelled', targetId: booking.id },
   ]);
 });
@@ -65,13 +64,17 @@ it('offers the cancellation of an active booking to an admin only', async () => 
 it('refuses the cancellation once the owner has been credited', async () => {
   const { admin, booking } = await createPayableLease();
 
-  expect((await cancelBooking(admin, booking.id)).body.code).toBe('booking_not_cancellable');
+  expect((await cancelBooking(admin, booking.id, REASON)).body.code).toBe(
+    'booking_not_cancellable'
+  );
 });
 
 it('does not let an admin refund their own active booking', async () => {
   const { booking, tenant } = await createActiveBooking({ tenant: await createAdmin() });
 
-  expect((await cancelBooking(tenant, booking.id)).body.code).toBe('booking_not_cancellable');
+  expect((await cancelBooking(tenant, booking.id, REASON)).body.code).toBe(
+    'booking_not_cancellable'
+  );
 });
 
 it('either refunds or credits everything when a cancellation races the end of the hold', async () => {
@@ -79,7 +82,10 @@ it('either refunds or credits everything when a cancellation races the end of th
   const admin = await createAdmin();
   setClock(HOLD_END_TIME);
 
-  await Promise.all([cancelBooking(admin, booking.id), releaseHeldPayments(testServer.context)]);
+  await Promise.all([
+    cancelBooking(admin, booking.id, REASON),
+    releaseHeldPayments(testServer.context),
+  ]);
 
   const { payablePaise, refundedPaise } = await expectMoneyConserved();
   expect([payablePaise, refundedPaise].sort()).toEqual([0, 80_000_00]);

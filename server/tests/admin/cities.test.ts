@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { guest } from '../support/apiClient.js';
+import { guest, listItems } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
 import { createProperty } from '../support/factories/properties.js';
 import { createAdmin, type TestUser } from '../support/factories/users.js';
@@ -37,7 +37,7 @@ it('serves the console on a database with no city', async () => {
 it('offers a new active city to guests', async () => {
   await admin.api.post('/admin/cities', KOCHI);
 
-  expect((await guest.api.get('/cities')).body.items).toMatchObject([KOCHI]);
+  expect(await listItems(guest, '/cities')).toMatchObject([KOCHI]);
 });
 
 it('creates one city when the request is sent twice', async () => {
@@ -48,7 +48,7 @@ it('creates one city when the request is sent twice', async () => {
     admin.api.post('/admin/cities', request).expect(201),
   ]);
 
-  expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+  expect(await listItems(admin, '/admin/actions')).toMatchObject([
     { kind: 'city_created', targetId: request.id },
   ]);
 });
@@ -87,10 +87,8 @@ it('lists a deactivated city for admins only', async () => {
 
   await admin.api.put(`/admin/cities/${city.id}`, { ...KOCHI, active: false });
 
-  expect((await guest.api.get('/cities')).body.items).toEqual([]);
-  expect((await admin.api.get('/admin/cities')).body.items).toMatchObject([
-    { name: 'Kochi', active: false },
-  ]);
+  expect(await listItems(guest, '/cities')).toEqual([]);
+  expect(await listItems(admin, '/admin/cities')).toMatchObject([{ name: 'Kochi', active: false }]);
 });
 
 it('logs an edit once when it is repeated', async () => {
@@ -99,7 +97,7 @@ it('logs an edit once when it is repeated', async () => {
 
   await admin.api.put(`/admin/cities/${city.id}`, { ...KOCHI, radiusKm: 30 }).expect(200);
 
-  expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+  expect(await listItems(admin, '/admin/actions')).toMatchObject([
     { kind: 'city_updated', detail: 'Kochi · 30 km · active' },
   ]);
 });

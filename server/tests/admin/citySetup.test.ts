@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
-import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
-import { createGuide, createRequestedVisit } from '../support/factories/visits.js';
+import { createAdmin, createGuide, createUser, type TestUser } from '../support/factories/users.js';
+import { createRequestedVisit } from '../support/factories/visits.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -22,7 +23,7 @@ describe("a guide's city", () => {
 
   async function listBengaluruCandidates() {
     const { visitId } = await createRequestedVisit();
-    return (await admin.api.get(`/admin/visits/${visitId}/guides`).expect(200)).body.items;
+    return listItems(admin, `/admin/visits/${visitId}/guides`);
   }
 
   it('decides where the guide is local', async () => {
@@ -65,7 +66,7 @@ describe("a guide's city", () => {
 
     await setGuideCity(guide.id, mysuruId).expect(200);
 
-    expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+    expect(await listItems(admin, '/admin/actions')).toMatchObject([
       { kind: 'guide_city_changed', subjectName: 'Suresh Gowda', detail: 'Mysuru' },
     ]);
   });
@@ -86,7 +87,7 @@ describe("a guide's city", () => {
 describe('the console summary', () => {
   const MONDAY_TEMPLATE = { weekday: 1, startHour: 9, capacity: 1 };
 
-  async function getSummary(query: object = {}) {
+  async function readSummary(query: object = {}) {
     return (await admin.api.get('/admin/summary', query).expect(200)).body;
   }
 
@@ -98,20 +99,20 @@ describe('the console summary', () => {
     await createCity({ name: 'Udupi' });
     await saveMysuruTemplates([MONDAY_TEMPLATE]);
 
-    expect((await getSummary()).cityWithoutSlots.name).toBe('Udupi');
+    expect((await readSummary()).cityWithoutSlots.name).toBe('Udupi');
   });
 
   it('names the city that has no guide', async () => {
     await createCity({ name: 'Udupi' });
     await createGuide({ guideCityId: mysuruId });
 
-    expect((await getSummary()).cityWithoutGuides.name).toBe('Udupi');
+    expect((await readSummary()).cityWithoutGuides.name).toBe('Udupi');
   });
 
   it('asks for no setup in an inactive city', async () => {
     const city = await createCity({ name: 'Udupi', active: false });
 
-    expect(await getSummary({ cityId: city.id })).toMatchObject({
+    expect(await readSummary({ cityId: city.id })).toMatchObject({
       cityWithoutSlots: null,
       cityWithoutGuides: null,
     });
@@ -122,7 +123,7 @@ describe('the console summary', () => {
     await createGuide({ guideCityId: null });
     await createGuide({ guideCityId: (await createCity()).id });
 
-    expect((await getSummary({ cityId: mysuruId })).guideCount).toBe(2);
+    expect((await readSummary({ cityId: mysuruId })).guideCount).toBe(2);
   });
 
   it('lists each number of slots a day once', async () => {
@@ -133,6 +134,6 @@ describe('the console summary', () => {
       { ...MONDAY_TEMPLATE, weekday: 3 },
     ]);
 
-    expect((await getSummary()).dailySlotCounts).toEqual([1, 2]);
+    expect((await readSummary()).dailySlotCounts).toEqual([1, 2]);
   });
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { guest } from '../support/apiClient.js';
+import { guest, listItems } from '../support/apiClient.js';
 import { createConfirmedBooking } from '../support/factories/bookings.js';
 import { createCity } from '../support/factories/cities.js';
 import { createProperty } from '../support/factories/properties.js';
@@ -36,8 +36,8 @@ function putCollection(id: string, fields: object) {
   });
 }
 
-async function listCollections() {
-  return (await admin.api.get('/admin/collections', { cityId })).body.items;
+function listCollections() {
+  return listItems(admin, '/admin/collections', { cityId });
 }
 
 it('keeps homes in the chosen order, each once', async () => {
@@ -54,7 +54,7 @@ it('shows a collection to guests once it is activated', async () => {
 
   await putCollection(body.id, { propertyIds, active: true });
 
-  expect((await guest.api.get('/collections', { cityId })).body.items).toMatchObject([
+  expect(await listItems(guest, '/collections', { cityId })).toMatchObject([
     { title: 'Near the metro' },
   ]);
 });

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import { createPendingBooking, readBooking } from '../support/factories/bookings.js';
 import { createProperty } from '../support/factories/properties.js';
 import { createAdmin, createOwner, type TestUser } from '../support/factories/users.js';
@@ -25,7 +26,7 @@ function sendDecision(decision: string, listing: { id: string }, fields: object 
   });
 }
 
-async function getOwnedListing(listing: { id: string }) {
+async function readOwnedListing(listing: { id: string }) {
   return (await owner.api.get(`/owner/properties/${listing.id}`)).body.listing;
 }
 
@@ -54,7 +55,7 @@ describe.each([
 
     await sendDecision(decision, listing);
 
-    expect(await getOwnedListing(listing)).toMatchObject(expected);
+    expect(await readOwnedListing(listing)).toMatchObject(expected);
   });
 
   it('notifies the owner once when it is sent twice', async () => {
@@ -66,7 +67,7 @@ describe.each([
     ]);
 
     expect(responses.map((response) => response.ok)).toEqual([true, true]);
-    expect((await owner.api.get('/notifications')).body.items).toMatchObject([
+    expect(await listItems(owner, '/notifications')).toMatchObject([
       { kind, targetType: 'property', targetId: listing.id },
     ]);
   });
@@ -76,7 +77,7 @@ describe.each([
 
     await sendDecision(decision, listing);
 
-    expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+    expect(await listItems(admin, '/admin/actions')).toMatchObject([
       {
         kind,
         targetId: listing.id,

@@ -1,8 +1,15 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { createAdmin, createOwner, createUser, type TestUser } from '../support/factories/users.js';
-import { createGuide, createScheduledVisit } from '../support/factories/visits.js';
+import { listItems } from '../support/apiClient.js';
+import {
+  createAdmin,
+  createGuide,
+  createOwner,
+  createUser,
+  type TestUser,
+} from '../support/factories/users.js';
+import { createScheduledVisit } from '../support/factories/visits.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -14,8 +21,8 @@ beforeEach(async () => {
 });
 
 async function searchNames(query: object) {
-  const { body } = await admin.api.get('/admin/users', query).expect(200);
-  return body.items.map((user: { name: string }) => user.name);
+  const items = await listItems(admin, '/admin/users', query);
+  return items.map((user: { name: string }) => user.name);
 }
 
 describe('user search', () => {
@@ -81,7 +88,7 @@ describe('granting', () => {
 
     await admin.api.put(`/admin/users/${user.id}/roles/guide`).expect(200);
 
-    expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
+    expect(await listItems(admin, '/admin/actions')).toMatchObject([
       { kind: 'role_granted', subjectName: 'Ananya Rao', detail: 'Guide' },
     ]);
   });

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCity } from '../support/factories/cities.js';
-import { createProperty } from '../support/factories/properties.js';
+import { createProperty, type PropertyFields } from '../support/factories/properties.js';
 import { createAdmin, createOwner, type TestUser } from '../support/factories/users.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -12,10 +12,7 @@ beforeEach(async () => {
   admin = await createAdmin();
 });
 
-function createPendingListing(
-  submittedOn: string,
-  fields: Parameters<typeof createProperty>[0] = {}
-) {
+function createPendingListing(submittedOn: string, fields: PropertyFields = {}) {
   return createProperty({ status: 'pending', submittedAt: new Date(submittedOn), ...fields });
 }
 

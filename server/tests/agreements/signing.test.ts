@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { listNotificationBodies } from '../support/bookingEffects.js';
 import {
+  cancelBooking,
   createConfirmedBooking,
   createSignedBooking,
   createTenantSignedBooking,
@@ -9,6 +9,7 @@ import {
   signAgreement,
 } from '../support/factories/bookings.js';
 import { createAdmin, createUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { runBeforeNextTransaction } from '../support/races.js';
 import { advanceClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -52,7 +53,7 @@ describe('reading', () => {
     'after a cancellation, answers an agreement with %s with %i',
     async (_description, expectedStatus, createBooking) => {
       const { booking, tenant } = await createBooking();
-      await tenant.api.post(`/bookings/${booking.id}/cancel`);
+      await cancelBooking(tenant, booking.id);
 
       const response = await tenant.api.get(`/agreements/${booking.agreementId}`);
 
@@ -170,7 +171,7 @@ describe('refusals', () => {
 
   it('refuses a signature on a cancelled booking', async () => {
     const { booking, tenant, owner } = await createTenantSignedBooking();
-    await tenant.api.post(`/bookings/${booking.id}/cancel`);
+    await cancelBooking(tenant, booking.id);
 
     const response = await signAgreement(owner, booking.agreementId);
 

@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { cancelBooking } from '../payments/support.js';
-import { createConfirmedBooking, createPendingBooking } from '../support/factories/bookings.js';
+import {
+  cancelBooking,
+  createConfirmedBooking,
+  createPendingBooking,
+} from '../support/factories/bookings.js';
 import { createStartedPayout } from '../support/factories/payouts.js';
 import { createAcceptedSettlement, type Lease } from '../support/factories/settlements.js';
 import { createTicket } from '../support/factories/tickets.js';
@@ -42,7 +45,7 @@ async function createCompletedVisitIds(callers: Callers) {
 async function createCancelledBookingIds(callers: Callers) {
   const lease = await createConfirmedBooking(callers);
   const ticket = await createTicket(callers.tenant, { bookingId: lease.booking.id });
-  await cancelBooking(callers.tenant, lease.booking.id);
+  await cancelBooking(callers.tenant, lease.booking.id).expect(200);
   return { ...getLeaseIds(lease), tickets: ticket.id };
 }
 

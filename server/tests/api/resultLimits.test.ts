@@ -6,8 +6,8 @@ import {
   createTenantSignedBooking,
   getNextDueId,
 } from '../support/factories/bookings.js';
-import { createAdmin, createOwner } from '../support/factories/users.js';
-import { createGuide, createRequestedVisit } from '../support/factories/visits.js';
+import { createAdmin, createGuide, createOwner } from '../support/factories/users.js';
+import { createRequestedVisit } from '../support/factories/visits.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
 

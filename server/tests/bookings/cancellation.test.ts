@@ -1,30 +1,27 @@
 import { expect, it } from 'vitest';
-import type { Booking } from '../../src/schemas/bookings.js';
-import { getPropertyStatus, listNotificationBodies } from '../support/bookingEffects.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
   createSignedBooking,
+  getNextDueId,
   payNextDue,
   readBooking,
   requestBooking,
-  getNextDueId,
 } from '../support/factories/bookings.js';
-import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
+import { readPropertyStatus } from '../support/factories/properties.js';
+import { createAdmin, createUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { attemptPayment, deliverWebhook, openOrder } from '../support/payments.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-function cancelBooking(user: TestUser, booking: Booking, reason?: string) {
-  return user.api.post(`/bookings/${booking.id}/cancel`, { reason });
-}
-
 it.each(['tenant', 'owner'] as const)('lets the %s cancel with a reason', async (party) => {
   const lease = await createSignedBooking();
 
-  const response = await cancelBooking(lease[party], lease.booking, ' Plans  changed ');
+  const response = await cancelBooking(lease[party], lease.booking.id, ' Plans  changed ');
 
   expect(response.body).toMatchObject({
     status: 'cancelled',
@@ -37,7 +34,7 @@ it('refunds the token and the deposit in full', async () => {
   const { booking, tenant } = await createSignedBooking();
   await payNextDue(tenant, booking);
 
-  const response = await cancelBooking(tenant, booking);
+  const response = await cancelBooking(tenant, booking.id);
 
   expect(response.body.refunds).toMatchObject([
     { amountPaise: 5_000_00 },
@@ -48,7 +45,7 @@ it('refunds the token and the deposit in full', async () => {
 it('leaves nothing to pay', async () => {
   const { booking, tenant } = await createSignedBooking();
 
-  const response = await cancelBooking(tenant, booking);
+  const response = await cancelBooking(tenant, booking.id);
 
   expect(response.body).toMatchObject({ nextDue: null, outstandingPaise: 0, canPay: false });
 });
@@ -56,14 +53,14 @@ it('leaves nothing to pay', async () => {
 it('returns the listing to verified', async () => {
   const { booking, tenant, owner, property } = await createConfirmedBooking();
 
-  await cancelBooking(tenant, booking);
+  await cancelBooking(tenant, booking.id);
 
-  expect(await getPropertyStatus(owner, property.id)).toBe('verified');
+  expect(await readPropertyStatus(owner, property.id)).toBe('verified');
 });
 
 it('lets another tenant book the home', async () => {
   const { booking, tenant, property } = await createConfirmedBooking();
-  await cancelBooking(tenant, booking);
+  await cancelBooking(tenant, booking.id);
 
   const response = await requestBooking(await createUser(), property);
 
@@ -73,7 +70,7 @@ it('lets another tenant book the home', async () => {
 it('tells both parties about the refund', async () => {
   const { booking, tenant, owner } = await createConfirmedBooking();
 
-  await cancelBooking(owner, booking);
+  await cancelBooking(owner, booking.id);
 
   expect(await listNotificationBodies(tenant, 'booking_cancelled')).toEqual([
     'Sunlit 2 BHK with balcony: The owner cancelled the booking. ₹5,000 is being refunded to you.',
@@ -85,8 +82,8 @@ it('takes effect once when both parties cancel at the same time', async () => {
   const { booking, tenant, owner } = await createConfirmedBooking();
 
   await Promise.all([
-    cancelBooking(tenant, booking).expect(200),
-    cancelBooking(owner, booking).expect(200),
+    cancelBooking(tenant, booking.id).expect(200),
+    cancelBooking(owner, booking.id).expect(200),
   ]);
 
   expect((await readBooking(tenant, booking.id)).refunds).toHaveLength(1);
@@ -95,19 +92,19 @@ it('takes effect once when both parties cancel at the same time', async () => {
 
 it('does not release the home from its next tenant when it is repeated', async () => {
   const { booking, tenant, owner, property } = await createConfirmedBooking();
-  await cancelBooking(tenant, booking);
+  await cancelBooking(tenant, booking.id);
   await createConfirmedBooking({ owner, property });
 
-  await cancelBooking(tenant, booking).expect(200);
+  await cancelBooking(tenant, booking.id).expect(200);
 
-  expect(await getPropertyStatus(owner, property.id)).toBe('rented');
+  expect(await readPropertyStatus(owner, property.id)).toBe('rented');
 });
 
 it('refunds a token that is captured during the cancellation', async () => {
   const { booking, tenant, owner } = await createPendingBooking();
   const capture = await attemptPayment(await openOrder(tenant, getNextDueId(booking)));
 
-  await Promise.all([cancelBooking(owner, booking), deliverWebhook(capture)]);
+  await Promise.all([cancelBooking(owner, booking.id), deliverWebhook(capture)]);
 
   expect(await readBooking(tenant, booking.id)).toMatchObject({
     status: 'cancelled',
@@ -118,7 +115,7 @@ it('refunds a token that is captured during the cancellation', async () => {
 it('refuses an active booking', async () => {
   const { booking, tenant } = await createActiveBooking();
 
-  const response = await cancelBooking(tenant, booking);
+  const response = await cancelBooking(tenant, booking.id);
 
   expect([response.status, response.body.code]).toEqual([409, 'booking_not_cancellable']);
 });
@@ -129,7 +126,7 @@ it.each([
 ])('refuses %s with %i', async (_description, expectedStatus, createCaller) => {
   const { booking } = await createPendingBooking();
 
-  const response = await cancelBooking(await createCaller(), booking);
+  const response = await cancelBooking(await createCaller(), booking.id);
 
   expect(response.status).toBe(expectedStatus);
 });
@@ -140,7 +137,7 @@ it.each([
 ])('answers a reason of %i characters with %i', async (length, expectedStatus) => {
   const { booking, tenant } = await createPendingBooking();
 
-  const response = await cancelBooking(tenant, booking, 'a'.repeat(length));
+  const response = await cancelBooking(tenant, booking.id, 'a'.repeat(length));
 
   expect(response.status).toBe(expectedStatus);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import {
+  cancelBooking,
   createConfirmedBooking,
   createPendingBooking,
   requestBooking,
@@ -134,7 +135,7 @@ describe('daily limit', () => {
   async function abandonBookings(tenant: TestUser, bookingCount: number) {
     for (let index = 0; index < bookingCount; index++) {
       const { booking } = await createPendingBooking({ tenant });
-      await tenant.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+      await cancelBooking(tenant, booking.id).expect(200);
     }
   }
 

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { expireBookings } from '../../src/services/bookings/deadlines.js';
-import { getPropertyStatus, listNotificationBodies } from '../support/bookingEffects.js';
 import {
   createActiveBooking,
   createConfirmedBooking,
@@ -11,22 +10,28 @@ import {
   readBooking,
   signAgreement,
 } from '../support/factories/bookings.js';
+import { readPropertyStatus } from '../support/factories/properties.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { attemptPayment, failGateway, openOrder } from '../support/payments.js';
 import { setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-/** @param indiaTime Such as `2027-01-08T10:30:00`. Each test books at 10:00 on that day. */
-async function runJobsAt(indiaTime: string) {
-  setClock(`${indiaTime}+05:30`);
-  await runJobs();
-}
-
 describe.each([
-  ['token_timeout', createPendingBooking, '2027-01-08T10:29:59', '2027-01-08T10:30:00'],
-  ['signing_timeout', createConfirmedBooking, '2027-01-11T09:59:59', '2027-01-11T10:00:00'],
-  ['activation_timeout', createSignedBooking, '2027-02-08T23:59:00', '2027-02-09T00:00:00'],
+  ['token_timeout', createPendingBooking, '2027-01-08T10:29:59+05:30', '2027-01-08T10:30:00+05:30'],
+  [
+    'signing_timeout',
+    createConfirmedBooking,
+    '2027-01-11T09:59:59+05:30',
+    '2027-01-11T10:00:00+05:30',
+  ],
+  [
+    'activation_timeout',
+    createSignedBooking,
+    '2027-02-08T23:59:00+05:30',
+    '2027-02-09T00:00:00+05:30',
+  ],
 ])('%s', (cause, createBooking, lastOpenTime, expiryTime) => {
   it('keeps the booking before the deadline', async () => {
     const { booking, tenant } = await createBooking();
@@ -58,8 +63,8 @@ describe.each([
 });
 
 it.each([
-  ['2027-01-13T09:59:59', 'confirmed'],
-  ['2027-01-13T10:00:00', 'cancelled'],
+  ['2027-01-13T09:59:59+05:30', 'confirmed'],
+  ['2027-01-13T10:00:00+05:30', 'cancelled'],
 ])(
   "counts the owner's 72 hours from the tenant's signature: at %s it is %s",
   async (time, expectedStatus) => {
@@ -104,8 +109,8 @@ describe('reconciliation before expiry', () => {
 
 describe('end of the term', () => {
   it.each([
-    ['2027-07-31T23:59:59', 'active'],
-    ['2027-08-01T00:00:00', 'ended'],
+    ['2027-07-31T23:59:59+05:30', 'active'],
+    ['2027-08-01T00:00:00+05:30', 'ended'],
   ])('at %s a 6-month lease from 1 February is %s', async (time, expectedStatus) => {
     const { booking, tenant } = await createActiveBooking({ leaseMonths: 6 });
 
@@ -117,14 +122,14 @@ describe('end of the term', () => {
   it('makes the listing a draft', async () => {
     const { owner, property } = await createActiveBooking({ leaseMonths: 6 });
 
-    await runJobsAt('2027-08-01T00:00:00');
+    await runJobsAt('2027-08-01T00:00:00+05:30');
 
-    expect(await getPropertyStatus(owner, property.id)).toBe('draft');
+    expect(await readPropertyStatus(owner, property.id)).toBe('draft');
   });
 
   it('keeps arrears payable', async () => {
     const { booking, tenant } = await createActiveBooking({ leaseMonths: 6 });
-    await runJobsAt('2027-08-01T00:00:00');
+    await runJobsAt('2027-08-01T00:00:00+05:30');
 
     const updatedBooking = await payNextDue(tenant, booking);
 
@@ -138,7 +143,7 @@ describe('end of the term', () => {
   it('notifies each party once when the job runs twice', async () => {
     const { tenant, owner } = await createActiveBooking({ leaseMonths: 6 });
 
-    await runJobsAt('2027-08-01T00:00:00');
+    await runJobsAt('2027-08-01T00:00:00+05:30');
     await runJobs();
 
     expect(await listNotificationBodies(tenant, 'lease_ended')).toHaveLength(1);

@@ -1,5 +1,7 @@
 import { expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
@@ -14,8 +16,8 @@ import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-async function listNextSteps(user: TestUser, query: object = {}) {
-  return (await user.api.get('/me/next-steps', query).expect(200)).body.items;
+function listNextSteps(user: TestUser, query: object = {}) {
+  return listItems(user, '/me/next-steps', query);
 }
 
 it('asks for the token with its deadline', async () => {
@@ -100,7 +102,7 @@ it('puts the earliest deadline first', async () => {
 it('has no step for a cancelled booking', async () => {
   const { booking, tenant } = await createPendingBooking();
 
-  await tenant.api.post(`/bookings/${booking.id}/cancel`);
+  await cancelBooking(tenant, booking.id);
 
   expect(await listNextSteps(tenant)).toEqual([]);
 });

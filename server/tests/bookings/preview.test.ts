@@ -1,17 +1,14 @@
 import { expect, it } from 'vitest';
 import { createPendingBooking } from '../support/factories/bookings.js';
 import { createCity } from '../support/factories/cities.js';
-import { createProperty } from '../support/factories/properties.js';
+import { createProperty, type PropertyFields } from '../support/factories/properties.js';
 import { createUser } from '../support/factories/users.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
-async function requestPreview(
-  query: object = {},
-  propertyFields: Parameters<typeof createProperty>[0] = {}
-) {
+async function requestPreview(query: object = {}, propertyFields: PropertyFields = {}) {
   const property = await createProperty(propertyFields);
   const tenant = await createUser();
   return tenant.api.get(`/properties/${property.id}/booking-preview`, query);

@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { getPropertyStatus, listNotificationBodies } from '../support/bookingEffects.js';
 import {
   createActiveBooking,
   createConfirmedBooking,
@@ -9,6 +8,8 @@ import {
   payNextDue,
   readBooking,
 } from '../support/factories/bookings.js';
+import { readPropertyStatus } from '../support/factories/properties.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { payDue } from '../support/payments.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -44,7 +45,7 @@ describe('confirmation', () => {
   it('marks the listing as rented', async () => {
     const { owner, property } = await createConfirmedBooking();
 
-    expect(await getPropertyStatus(owner, property.id)).toBe('rented');
+    expect(await readPropertyStatus(owner, property.id)).toBe('rented');
   });
 
   it('notifies both parties', async () => {

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { updateProperty } from '../../src/repositories/properties.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
@@ -34,7 +35,7 @@ describe('privacy', () => {
   it('hides the address and phone again after a cancellation', async () => {
     const { booking, tenant } = await createConfirmedBooking();
 
-    const response = await tenant.api.post(`/bookings/${booking.id}/cancel`);
+    const response = await cancelBooking(tenant, booking.id);
 
     expect(response.body).toMatchObject({ ...HIDDEN_CONTACT, agreementId: null });
   });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { guest, type ApiClient } from '../support/apiClient.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
@@ -27,17 +28,17 @@ const EXACT_LOCATION = {
 };
 const FULL_VIEW = { ...EXACT_LOCATION, ownerPhone: '+919876543210' };
 
-async function getListing(viewer: { api: ApiClient }, property: { id: string }) {
+async function readListing(viewer: { api: ApiClient }, property: { id: string }) {
   return (await viewer.api.get(`/properties/${property.id}`).expect(200)).body;
 }
 
 describe("the address, the pin and the owner's phone", () => {
   it('are hidden from a guest', async () => {
-    expect(await getListing(guest, await createProperty())).toMatchObject(PUBLIC_VIEW);
+    expect(await readListing(guest, await createProperty())).toMatchObject(PUBLIC_VIEW);
   });
 
   it('appear in no other field of the response', async () => {
-    const listing = await getListing(guest, await createProperty());
+    const listing = await readListing(guest, await createProperty());
 
     expect(JSON.stringify(listing)).not.toMatch(
       /Kaveri|12\.9116|77\.6474|9876543210|Iyer|@example/
@@ -47,7 +48,7 @@ describe("the address, the pin and the owner's phone", () => {
   it('are hidden from a tenant who has not paid the token', async () => {
     const { tenant, property } = await createPendingBooking();
 
-    expect(await getListing(tenant, property)).toMatchObject(PUBLIC_VIEW);
+    expect(await readListing(tenant, property)).toMatchObject(PUBLIC_VIEW);
   });
 
   it.each([
@@ -57,25 +58,25 @@ describe("the address, the pin and the owner's phone", () => {
   ])('are shown to the tenant of a booking that is %s', async (_status, createBooking) => {
     const { tenant, property } = await createBooking();
 
-    expect(await getListing(tenant, property)).toMatchObject(FULL_VIEW);
+    expect(await readListing(tenant, property)).toMatchObject(FULL_VIEW);
   });
 
   it('are hidden from other users while the home is booked', async () => {
     const { property } = await createConfirmedBooking();
 
-    expect(await getListing(await createUser(), property)).toMatchObject(PUBLIC_VIEW);
+    expect(await readListing(await createUser(), property)).toMatchObject(PUBLIC_VIEW);
   });
 
   it('are hidden again after the booking is cancelled', async () => {
     const { tenant, property, booking } = await createConfirmedBooking();
 
-    await tenant.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+    await cancelBooking(tenant, booking.id).expect(200);
 
-    expect(await getListing(tenant, property)).toMatchObject(PUBLIC_VIEW);
+    expect(await readListing(tenant, property)).toMatchObject(PUBLIC_VIEW);
   });
 
   it('are shown to an admin', async () => {
-    expect(await getListing(await createAdmin(), await createProperty())).toMatchObject(FULL_VIEW);
+    expect(await readListing(await createAdmin(), await createProperty())).toMatchObject(FULL_VIEW);
   });
 });
 
@@ -91,13 +92,13 @@ describe.each(['draft', 'pending', 'rejected', 'archived'] as const)('a %s listi
     const owner = await createOwner();
     const property = await createProperty({ status, ownerId: owner.id });
 
-    expect(await getListing(owner, property)).toMatchObject(EXACT_LOCATION);
+    expect(await readListing(owner, property)).toMatchObject(EXACT_LOCATION);
   });
 });
 
 describe("the viewer's actions", () => {
   it('let a guest book a verified home', async () => {
-    expect(await getListing(guest, await createProperty())).toMatchObject({
+    expect(await readListing(guest, await createProperty())).toMatchObject({
       canBook: true,
       isOwnListing: false,
       bookingId: null,
@@ -108,18 +109,21 @@ describe("the viewer's actions", () => {
     const owner = await createOwner();
     const property = await createProperty({ ownerId: owner.id });
 
-    expect(await getListing(owner, property)).toMatchObject({ canBook: false, isOwnListing: true });
+    expect(await readListing(owner, property)).toMatchObject({
+      canBook: false,
+      isOwnListing: true,
+    });
   });
 
   it("name the viewer's own booking", async () => {
     const { tenant, property, booking } = await createPendingBooking();
 
-    expect((await getListing(tenant, property)).bookingId).toBe(booking.id);
+    expect((await readListing(tenant, property)).bookingId).toBe(booking.id);
   });
 
   it('do not let a guest book a home that another tenant holds', async () => {
     const { property } = await createPendingBooking();
 
-    expect(await getListing(guest, property)).toMatchObject({ canBook: false, bookingId: null });
+    expect(await readListing(guest, property)).toMatchObject({ canBook: false, bookingId: null });
   });
 });

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { updateProperty } from '../../src/repositories/properties.js';
 import { insertSavedHome } from '../../src/repositories/savedHomes.js';
-import { guest } from '../support/apiClient.js';
+import { guest, listItems } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
-import { createProperty } from '../support/factories/properties.js';
+import { createProperty, type PropertyFields } from '../support/factories/properties.js';
 import { createOwner, createUser, type TestUser } from '../support/factories/users.js';
 import { advanceClock } from '../support/testClock.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
@@ -13,7 +13,7 @@ setUpTestServer();
 
 const PRIVATE_STATUSES = ['draft', 'pending', 'rejected', 'archived'] as const;
 
-async function saveNewHome(user: TestUser, fields: Parameters<typeof createProperty>[0] = {}) {
+async function saveNewHome(user: TestUser, fields: PropertyFields = {}) {
   const property = await createProperty(fields);
   await user.api.put(`/saved-homes/${property.id}`).expect(204);
   return property;
@@ -38,8 +38,8 @@ async function createUserWithSavedHomes(count: number) {
   return user;
 }
 
-async function listSavedIds(user: TestUser) {
-  return (await user.api.get('/saved-homes/ids').expect(200)).body.items;
+function listSavedIds(user: TestUser) {
+  return listItems(user, '/saved-homes/ids');
 }
 
 describe('saving a home', () => {
@@ -130,7 +130,7 @@ describe('GET /saved-homes', () => {
       const user = await createUser();
       await saveNewHome(await createUser());
 
-      expect((await user.api.get(path)).body.items).toEqual([]);
+      expect(await listItems(user, path)).toEqual([]);
     }
   );
 

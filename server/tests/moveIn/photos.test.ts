@@ -3,13 +3,9 @@ import { expect, it } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
 import { moveInPhotos } from '../../src/db/tables/moveIn.js';
 import { guest } from '../support/apiClient.js';
-import {
-  createDraftRecord,
-  createSubmittedRecord,
-  uploadRoomPhoto,
-} from '../support/factories/moveIn.js';
+import { createDraftRecord, createSubmittedRecord } from '../support/factories/moveIn.js';
 import { createAdmin, createUser } from '../support/factories/users.js';
-import { countStoredFiles } from '../support/images.js';
+import { countStoredFiles, uploadRoomPhoto } from '../support/images.js';
 import { runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();

@@ -1,21 +1,22 @@
 import { describe, expect, it } from 'vitest';
-import { listNotificationTitles, runJobsAt } from '../payments/support.js';
+import { listItems } from '../support/apiClient.js';
 import {
   createDraftRecord,
   createSubmittedRecord,
   readMoveInRecord,
-  uploadRoomPhoto,
 } from '../support/factories/moveIn.js';
 import { createAdmin, type TestUser } from '../support/factories/users.js';
-import { runJobs, setUpTestServer } from '../support/testServer.js';
+import { uploadRoomPhoto } from '../support/images.js';
+import { listNotificationTitles } from '../support/notifications.js';
+import { runJobs, runJobsAt, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
 const COMMENTS = { comment: 'It was repainted.', rooms: [] };
 
 async function listRecordSteps(user: TestUser) {
-  const { items } = (await user.api.get('/me/next-steps').expect(200)).body;
-  return items.filter((step: { targetType: string }) => step.targetType === 'move_in_record');
+  const steps = await listItems(user, '/me/next-steps');
+  return steps.filter((step: { targetType: string }) => step.targetType === 'move_in_record');
 }
 
 describe('submission', () => {

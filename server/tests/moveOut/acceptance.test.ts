@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { listNotificationBodies } from '../support/bookingEffects.js';
 import { getNextDueId, payNextDue, readBooking } from '../support/factories/bookings.js';
 import {
   acceptSettlement,
@@ -14,7 +13,8 @@ import {
   readSettlement,
   recordReturn,
 } from '../support/factories/settlements.js';
-import { attemptPayment, deliverWebhook, getPayment, openOrder } from '../support/payments.js';
+import { listNotificationBodies } from '../support/notifications.js';
+import { attemptPayment, deliverWebhook, openOrder, readPayment } from '../support/payments.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -162,7 +162,7 @@ describe('arrears', () => {
 
       await deliverWebhook(capture);
 
-      expect((await getPayment(lease.tenant, julyRentId)).refunds).toMatchObject([
+      expect((await readPayment(lease.tenant, julyRentId)).refunds).toMatchObject([
         { amountPaise: 20_000_00 },
       ]);
     }
@@ -179,7 +179,7 @@ describe('arrears', () => {
     ]);
 
     const { amounts } = await readSettlement(lease.tenant, lease);
-    const { refunds } = await getPayment(lease.tenant, julyRentId);
+    const { refunds } = await readPayment(lease.tenant, julyRentId);
     expect([
       { balancePaise: 56_000_00, refundCount: 0 },
       { balancePaise: 36_000_00, refundCount: 1 },

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { listNotificationBodies } from '../support/bookingEffects.js';
+import { listItems } from '../support/apiClient.js';
 import {
   acceptSettlement,
   closeSettlement,
@@ -14,6 +14,7 @@ import {
   readSettlement,
 } from '../support/factories/settlements.js';
 import { createAdmin, type TestUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer } from '../support/testServer.js';
 
@@ -22,8 +23,7 @@ setUpTestServer();
 const DELETION_SUBJECT = 'Money outstanding on an ended lease';
 
 async function listSettlementSteps(user: TestUser) {
-  const steps: { kind: string; targetType: string }[] = (await user.api.get('/me/next-steps')).body
-    .items;
+  const steps: { kind: string; targetType: string }[] = await listItems(user, '/me/next-steps');
   return steps.filter(({ targetType }) => targetType === 'settlement').map(({ kind }) => kind);
 }
 
@@ -97,9 +97,7 @@ describe('an admin', () => {
       closingNote: 'Settled in cash.',
     });
     expect(await listNotificationBodies(lease.owner, 'settlement_finished')).toHaveLength(1);
-    expect((await admin.api.get('/admin/actions')).body.items).toMatchObject([
-      { kind: 'settlement_closed' },
-    ]);
+    expect(await listItems(admin, '/admin/actions')).toMatchObject([{ kind: 'settlement_closed' }]);
   });
 
   it('covers the arrears by closing', async () => {

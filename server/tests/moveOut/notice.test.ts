@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getPropertyStatus, listNotificationBodies } from '../support/bookingEffects.js';
 import { createSignedBooking, getNextDueId, readBooking } from '../support/factories/bookings.js';
+import { readPropertyStatus } from '../support/factories/properties.js';
 import {
   createLease,
   giveNotice,
@@ -9,9 +9,10 @@ import {
   type Lease,
 } from '../support/factories/settlements.js';
 import { createAdmin, createUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { attemptPayment, confirmAttempt, openOrder } from '../support/payments.js';
 import { setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer } from '../support/testServer.js';
+import { runJobs, runJobsAt, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -152,8 +153,7 @@ describe('giving notice', () => {
     setClock(NOTICE_TIME);
     await giveNotice(lease.tenant, lease, '2027-03-31').expect(200);
 
-    setClock('2027-04-01T00:00:00+05:30');
-    await runJobs();
+    await runJobsAt('2027-04-01T00:00:00+05:30');
 
     const { amounts } = await readSettlement(lease.tenant, lease);
     expect(amounts).toMatchObject({ prepaidRentPaise: 20_000_00, balancePaise: 80_000_00 });
@@ -167,10 +167,9 @@ describe('giving notice', () => {
     setClock(NOTICE_TIME);
     await giveNotice(lease.tenant, lease, '2027-03-31').expect(200);
 
-    setClock(now);
-    await runJobs();
+    await runJobsAt(now);
 
-    expect(await getPropertyStatus(lease.owner, lease.property.id)).toBe(status);
+    expect(await readPropertyStatus(lease.owner, lease.property.id)).toBe(status);
   });
 });
 

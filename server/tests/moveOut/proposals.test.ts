@@ -1,5 +1,4 @@
 import { describe, expect, it } from 'vitest';
-import { listNotificationBodies } from '../support/bookingEffects.js';
 import { readBooking } from '../support/factories/bookings.js';
 import { createSubmittedRecord, submitMoveInRecord } from '../support/factories/moveIn.js';
 import {
@@ -15,8 +14,8 @@ import {
   readSettlement,
 } from '../support/factories/settlements.js';
 import { createUser } from '../support/factories/users.js';
-import { setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer } from '../support/testServer.js';
+import { listNotificationBodies } from '../support/notifications.js';
+import { runJobsAt, setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -86,8 +85,7 @@ describe('a proposal', () => {
   it('can name a room of the move-in record', async () => {
     const lease = await createLease({ moveIn: '2027-01-08', paidRentCount: 6 });
     const { roomId } = await submitMoveInRecord(lease);
-    setClock('2027-07-08T10:00:00+05:30');
-    await runJobs();
+    await runJobsAt('2027-07-08T10:00:00+05:30');
 
     const response = await proposeSettlement(lease, [{ ...PAINTING, roomId }]);
 

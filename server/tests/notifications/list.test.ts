@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { guest } from '../support/apiClient.js';
+import { guest, listItems } from '../support/apiClient.js';
 import { createNotification, createNotifications } from '../support/factories/notifications.js';
 import { createUser, type TestUser } from '../support/factories/users.js';
 import { advanceClock } from '../support/testClock.js';
@@ -9,12 +9,12 @@ setUpTestServer();
 
 const BOOKING_ID = '0b8f1f0e-6a52-4c0e-9d57-3f4f7c1d2e10';
 
-async function getUnreadCount(user: TestUser) {
+async function readUnreadCount(user: TestUser) {
   return (await user.api.get('/notifications/unread-count')).body.unreadCount;
 }
 
-async function getLatestNotification(user: TestUser) {
-  return (await user.api.get('/notifications')).body.items[0];
+async function readLatestNotification(user: TestUser) {
+  return (await listItems(user, '/notifications'))[0];
 }
 
 it('returns a notification with its category and target', async () => {
@@ -22,7 +22,7 @@ it('returns a notification with its category and target', async () => {
 
   await createNotification(user, { targetId: BOOKING_ID });
 
-  expect(await getLatestNotification(user)).toEqual({
+  expect(await readLatestNotification(user)).toEqual({
     id: expect.any(String),
     kind: 'booking_confirmed',
     category: 'bookings',
@@ -69,7 +69,7 @@ it('stores one notification per deduplication key', async () => {
 
   await createNotification(user, { deduplicationKey: 'reminder' });
 
-  expect(await getUnreadCount(user)).toBe(1);
+  expect(await readUnreadCount(user)).toBe(1);
 });
 
 it('stores 5,000 notifications from one call', async () => {
@@ -77,31 +77,31 @@ it('stores 5,000 notifications from one call', async () => {
 
   await createNotifications(Array.from({ length: 5000 }, () => ({ userId: user.id })));
 
-  expect(await getUnreadCount(user)).toBe(5000);
+  expect(await readUnreadCount(user)).toBe(5000);
 });
 
 it('marks only the given notification read, also on a repeat', async () => {
   const user = await createUser();
   await createNotifications([{ userId: user.id }, { userId: user.id }]);
-  const { id } = await getLatestNotification(user);
+  const { id } = await readLatestNotification(user);
   await user.api.post(`/notifications/${id}/read`);
 
   const response = await user.api.post(`/notifications/${id}/read`);
 
   expect(response.status).toBe(204);
-  expect(await getUnreadCount(user)).toBe(1);
+  expect(await readUnreadCount(user)).toBe(1);
 });
 
 it("answers 404 for marking another user's notification", async () => {
   const user = await createUser();
   const otherUser = await createUser();
   await createNotification(user);
-  const { id } = await getLatestNotification(user);
+  const { id } = await readLatestNotification(user);
 
   const response = await otherUser.api.post(`/notifications/${id}/read`);
 
   expect(response.status).toBe(404);
-  expect(await getUnreadCount(user)).toBe(1);
+  expect(await readUnreadCount(user)).toBe(1);
 });
 
 it('marks all read for the caller only', async () => {
@@ -111,6 +111,6 @@ it('marks all read for the caller only', async () => {
 
   await user.api.post('/notifications/read');
 
-  expect(await getUnreadCount(user)).toBe(0);
-  expect(await getUnreadCount(otherUser)).toBe(1);
+  expect(await readUnreadCount(user)).toBe(0);
+  expect(await readUnreadCount(otherUser)).toBe(1);
 });

@@ -1,14 +1,11 @@
 import { expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import { createOwnedListing } from '../support/factories/ownedListings.js';
 import { createProperty } from '../support/factories/properties.js';
-import { createAdmin, type TestUser } from '../support/factories/users.js';
+import { createAdmin } from '../support/factories/users.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-async function listNotifications(user: TestUser) {
-  return (await user.api.get('/notifications').expect(200)).body.items;
-}
 
 it('notifies an admin once when a submission is repeated', async () => {
   const admin = await createAdmin();
@@ -17,7 +14,7 @@ it('notifies an admin once when a submission is repeated', async () => {
 
   await owner.api.post(`${path}/submit`, {}).expect(200);
 
-  expect(await listNotifications(admin)).toMatchObject([
+  expect(await listItems(admin, '/notifications')).toMatchObject([
     { kind: 'listing_submitted', targetType: 'listing_review', targetId: id },
   ]);
 });
@@ -28,7 +25,7 @@ it('notifies an admin when an edit returns a listing to the queue', async () => 
 
   await editListing({ rentPaise: 2_100_000 }).expect(200);
 
-  expect(await listNotifications(admin)).toMatchObject([{ kind: 'listing_submitted' }]);
+  expect(await listItems(admin, '/notifications')).toMatchObject([{ kind: 'listing_submitted' }]);
 });
 
 it('does not notify an admin of their own listing', async () => {
@@ -37,5 +34,5 @@ it('does not notify an admin of their own listing', async () => {
 
   await admin.api.post(`/properties/${property.id}/submit`, {}).expect(200);
 
-  expect(await listNotifications(admin)).toEqual([]);
+  expect(await listItems(admin, '/notifications')).toEqual([]);
 });

@@ -3,7 +3,7 @@ import { createPushGateway } from '../../src/integrations/pushGateway.js';
 import { getUser } from '../../src/repositories/users.js';
 import { createSession } from '../../src/services/accounts/sessions.js';
 import { pushNotifications } from '../../src/services/notifications/pushDelivery.js';
-import { createApiClient, type ApiClient } from '../support/apiClient.js';
+import { createApiClient, listItems, type ApiClient } from '../support/apiClient.js';
 import { createNotification, createNotifications } from '../support/factories/notifications.js';
 import { createUser, type TestUser } from '../support/factories/users.js';
 import { advanceClock } from '../support/testClock.js';
@@ -31,7 +31,7 @@ async function createSecondSession(user: TestUser) {
 
 async function createQueuedNotification(user: TestUser) {
   await createNotification(user);
-  return (await user.api.get('/notifications')).body.items[0];
+  return (await listItems(user, '/notifications'))[0];
 }
 
 async function deliverNotification(user: TestUser) {
@@ -229,6 +229,6 @@ describe('settings', () => {
     await runQueuedJobs();
 
     expect(testServer.standIns.gorush.deliveries).toMatchObject([{ title: 'Support has replied' }]);
-    expect((await user.api.get('/notifications')).body.items).toHaveLength(2);
+    expect(await listItems(user, '/notifications')).toHaveLength(2);
   });
 });

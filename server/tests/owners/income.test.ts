@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
@@ -73,7 +74,7 @@ it('does not count an unpaid token as due', async () => {
 
 it('does not count a refunded token as received', async () => {
   const { owner, tenant, booking } = await createConfirmedBooking();
-  await tenant.api.post(`/bookings/${booking.id}/cancel`).expect(200);
+  await cancelBooking(tenant, booking.id).expect(200);
 
   const { body } = await owner.api.get('/owner/income/2027-01');
 

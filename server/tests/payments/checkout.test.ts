@@ -1,23 +1,19 @@
 import { describe, expect, it } from 'vitest';
 import { guest } from '../support/apiClient.js';
-import { createPendingBooking, readBooking } from '../support/factories/bookings.js';
+import { cancelBooking, createPendingBooking, readBooking } from '../support/factories/bookings.js';
 import { createUser } from '../support/factories/users.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   confirmAttempt,
   failGateway,
-  getPayment,
   openOrder,
   payDue,
+  readPayment,
 } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
-import {
-  cancelBooking,
-  createTokenOrder,
-  getNextDueId,
-  listNotificationTitles,
-} from './support.js';
+import { createTokenOrder, readNextDueId } from './support.js';
 
 setUpTestServer();
 
@@ -26,7 +22,7 @@ describe('POST /payments/:id/order', () => {
     const { tenant } = await createPendingBooking();
     advanceClock({ minutes: 10 });
 
-    const response = await tenant.api.post(`/payments/${await getNextDueId(tenant)}/order`);
+    const response = await tenant.api.post(`/payments/${await readNextDueId(tenant)}/order`);
 
     expect(response.body).toEqual({
       orderId: expect.stringMatching(/^order_/),
@@ -54,7 +50,7 @@ describe('POST /payments/:id/order', () => {
 
   it('gives concurrent requests the same order', async () => {
     const { tenant } = await createPendingBooking();
-    const dueId = await getNextDueId(tenant);
+    const dueId = await readNextDueId(tenant);
 
     const orderIds = await Promise.all(Array.from({ length: 8 }, () => openOrder(tenant, dueId)));
 
@@ -81,7 +77,7 @@ describe('POST /payments/:id/order', () => {
 
   it('refuses a voided due', async () => {
     const { tenant, booking, dueId } = await createTokenOrder();
-    await cancelBooking(tenant, booking.id);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     const response = await tenant.api.post(`/payments/${dueId}/order`);
 
@@ -101,7 +97,7 @@ describe('POST /payments/:id/order', () => {
     const { tenant } = await createPendingBooking();
     await failGateway();
 
-    const response = await tenant.api.post(`/payments/${await getNextDueId(tenant)}/order`);
+    const response = await tenant.api.post(`/payments/${await readNextDueId(tenant)}/order`);
 
     expect(response).toMatchObject({ status: 503, body: { code: 'gateway_unavailable' } });
   });
@@ -180,7 +176,7 @@ describe('POST /payments/:id/confirm', () => {
     const { tenant } = await createPendingBooking();
     const otherCapture = await attemptPayment((await createTokenOrder()).orderId);
 
-    const response = await confirmAttempt(tenant, await getNextDueId(tenant), otherCapture);
+    const response = await confirmAttempt(tenant, await readNextDueId(tenant), otherCapture);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'payment_not_started' } });
   });
@@ -209,7 +205,7 @@ describe('POST /dev/payments', () => {
 
     const response = await guest.api.post('/dev/payments', { orderId, outcome: 'captured' });
 
-    expect(await getPayment(tenant, dueId)).toMatchObject({
+    expect(await readPayment(tenant, dueId)).toMatchObject({
       status: 'paid',
       gatewayPaymentId: response.body.razorpay_payment_id,
     });

@@ -1,5 +1,7 @@
 import { afterEach, describe, expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import {
+  cancelBooking,
   createSignedBooking,
   getNextDueId,
   payNextDue,
@@ -7,19 +9,20 @@ import {
 } from '../support/factories/bookings.js';
 import { createUser, type TestUser } from '../support/factories/users.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   confirmAttempt,
   deliverWebhook,
   failGateway,
-  getPayment,
   openOrder,
   payDue,
+  readPayment,
   restoreGateway,
 } from '../support/payments.js';
 import { setClock } from '../support/testClock.js';
-import { setUpTestServer } from '../support/testServer.js';
-import { cancelBooking, listNotificationTitles, listPayments, runJobsAt } from './support.js';
+import { runJobsAt, setUpTestServer } from '../support/testServer.js';
+import { listPayments } from './support.js';
 
 setUpTestServer();
 
@@ -69,7 +72,7 @@ describe('splitting', () => {
     async (depositPaise, count, status) => {
       const { tenant, depositId } = await createDepositDue(depositPaise);
 
-      expect((await getPayment(tenant, depositId)).installmentOffer).toHaveLength(count);
+      expect((await readPayment(tenant, depositId)).installmentOffer).toHaveLength(count);
       expect((await requestSplit(tenant, depositId)).status).toBe(status);
     }
   );
@@ -84,9 +87,9 @@ describe('splitting', () => {
   it('is reached from the next step, which opens the booking instead of the checkout', async () => {
     const { tenant } = await createDepositDue();
 
-    const { items } = (await tenant.api.get('/me/next-steps')).body;
+    const steps = await listItems(tenant, '/me/next-steps');
 
-    expect(items).toMatchObject([{ kind: 'pay_deposit', targetType: 'booking', paymentId: null }]);
+    expect(steps).toMatchObject([{ kind: 'pay_deposit', targetType: 'booking', paymentId: null }]);
   });
 
   it('is open only to the tenant', async () => {
@@ -146,7 +149,7 @@ describe('a deposit with an order', () => {
 
     await deliverWebhook(await attemptPayment(orderId));
 
-    expect((await getPayment(tenant, depositId)).refunds).toMatchObject([
+    expect((await readPayment(tenant, depositId)).refunds).toMatchObject([
       { amountPaise: 2_40_000_00, reason: 'late_payment' },
     ]);
   });
@@ -159,7 +162,7 @@ describe('a deposit with an order', () => {
 
     await runJobsAt('2027-01-08T10:05:00+05:30');
 
-    expect((await getPayment(tenant, depositId)).refunds).toHaveLength(1);
+    expect((await readPayment(tenant, depositId)).refunds).toHaveLength(1);
   });
 
   it('is either paid or split and refunded when a capture races the split', async () => {
@@ -171,7 +174,7 @@ describe('a deposit with an order', () => {
       attemptPayment(orderId).then(deliverWebhook),
     ]);
 
-    const { status, isSplit, refunds } = await getPayment(tenant, depositId);
+    const { status, isSplit, refunds } = await readPayment(tenant, depositId);
     expect({ status, isSplit, refundCount: refunds.length }).toBeOneOf([
       { status: 'paid', isSplit: false, refundCount: 0 },
       { status: 'due', isSplit: true, refundCount: 1 },
@@ -221,7 +224,7 @@ describe('a booking with installments', () => {
     const { tenant, booking } = await createSplitDeposit();
     await payNextDue(tenant, booking);
 
-    const { body } = await cancelBooking(tenant, booking.id);
+    const { body } = await cancelBooking(tenant, booking.id).expect(200);
 
     expect(body.refunds).toMatchObject([{ amountPaise: 5_000_00 }, { amountPaise: 80_000_00 }]);
   });
@@ -242,7 +245,7 @@ describe('a booking with installments', () => {
 
     await payNextDue(tenant, booking);
 
-    const { items } = (await tenant.api.get('/me/next-steps')).body;
-    expect(items).toMatchObject([{ title: 'Installment 2 of 3 due in 25 days' }]);
+    const steps = await listItems(tenant, '/me/next-steps');
+    expect(steps).toMatchObject([{ title: 'Installment 2 of 3 due in 25 days' }]);
   });
 });

@@ -1,18 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { guest } from '../support/apiClient.js';
-import { createActiveBooking, createSignedBooking } from '../support/factories/bookings.js';
+import {
+  cancelBooking,
+  createActiveBooking,
+  createSignedBooking,
+} from '../support/factories/bookings.js';
 import { createUser } from '../support/factories/users.js';
 import { attemptPayment, deliverWebhook, payDue } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
-import { setUpTestServer } from '../support/testServer.js';
-import {
-  cancelBooking,
-  createRentDue,
-  createTokenOrder,
-  getNextDueId,
-  listPayments,
-  runJobsAt,
-} from './support.js';
+import { runJobsAt, setUpTestServer } from '../support/testServer.js';
+import { createRentDue, createTokenOrder, listPayments, readNextDueId } from './support.js';
 
 setUpTestServer();
 
@@ -55,7 +52,7 @@ describe('GET /payments', () => {
   it('pages the history with the latest payment first', async () => {
     const { tenant } = await createSignedBooking();
     advanceClock({ hours: 1 });
-    await payDue(tenant, await getNextDueId(tenant));
+    await payDue(tenant, await readNextDueId(tenant));
 
     const firstPage = (await tenant.api.get('/payments', { view: 'history', limit: 1 })).body;
     const remainder = await listPayments(tenant, { view: 'history', cursor: firstPage.nextCursor });
@@ -68,7 +65,7 @@ describe('GET /payments', () => {
 
   it('shows a late payment in the history with its refund', async () => {
     const { tenant, booking, orderId } = await createTokenOrder();
-    await cancelBooking(tenant, booking.id);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     await deliverWebhook(await attemptPayment(orderId));
 
@@ -80,7 +77,7 @@ describe('GET /payments', () => {
   it('omits voided dues from the upcoming view', async () => {
     const { tenant, booking } = await createSignedBooking();
 
-    await cancelBooking(tenant, booking.id);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     expect(await listPayments(tenant, { view: 'upcoming' })).toEqual([]);
   });

@@ -2,10 +2,11 @@ import { describe, expect, it } from 'vitest';
 import { buildReceiptBlocks, type Receipt } from '../../src/documents/receiptDocument.js';
 import { getRentPeriodEnd } from '../../src/domain/rentSchedule.js';
 import { getPaymentDetail } from '../../src/services/payments/paymentDetail.js';
+import { cancelBooking } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
-import { attemptPayment, deliverWebhook, getPayment, payDue } from '../support/payments.js';
+import { attemptPayment, deliverWebhook, payDue, readPayment } from '../support/payments.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
-import { cancelBooking, createRentDue, createTokenOrder } from './support.js';
+import { createRentDue, createTokenOrder } from './support.js';
 
 setUpTestServer();
 
@@ -43,13 +44,13 @@ it("hides the reason for a tenant's failed payment from the owner", async () => 
 
   await deliverWebhook(await attemptPayment(orderId, 'failed'));
 
-  expect((await getPayment(owner, dueId)).failureReason).toBeNull();
+  expect((await readPayment(owner, dueId)).failureReason).toBeNull();
 });
 
 it("hides the owner's surname from the tenant until the token is paid", async () => {
   const { tenant, dueId } = await createTokenOrder();
 
-  expect((await getPayment(tenant, dueId)).ownerName).toBe('Meera');
+  expect((await readPayment(tenant, dueId)).ownerName).toBe('Meera');
 });
 
 it('serves the receipt as a PDF named after its number', async () => {
@@ -86,13 +87,13 @@ it('keeps the name on a receipt when its user changes theirs', async () => {
 
   await tenant.api.patch('/me', { name: 'Someone Else' }).expect(200);
 
-  expect((await getPayment(tenant, dueId)).tenantName).toBe('Ananya Rao');
+  expect((await readPayment(tenant, dueId)).tenantName).toBe('Ananya Rao');
 });
 
 it('prints the refund on the receipt of a cancelled booking', async () => {
   const { tenant, booking, dueId } = await createPaidToken();
 
-  await cancelBooking(tenant, booking.id);
+  await cancelBooking(tenant, booking.id).expect(200);
 
   expect((await getReceiptRows(tenant, dueId)).Refund).toBe('₹5,000 is being refunded');
 });

@@ -1,25 +1,20 @@
 import { describe, expect, it } from 'vitest';
-import { readBooking } from '../support/factories/bookings.js';
+import { cancelBooking, readBooking } from '../support/factories/bookings.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   confirmAttempt,
   deliverWebhook,
   failGateway,
-  getPayment,
   listGatewayRefunds,
   openOrder,
   payDue,
+  readPayment,
   restoreGateway,
 } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import {
-  cancelBooking,
-  createRentDue,
-  createTokenOrder,
-  listNotificationTitles,
-  runJobsAt,
-} from './support.js';
+import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
+import { createRentDue, createTokenOrder } from './support.js';
 
 setUpTestServer();
 
@@ -31,7 +26,7 @@ it('settles a capture that no webhook or confirmation has reported', async () =>
   await runJobs();
   await runJobs();
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
+  expect(await readPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
 });
 
 it('settles a capture when the app asks after a rejected checkout', async () => {
@@ -97,7 +92,7 @@ it.each([
     advanceClock({ seconds: seconds - 600 });
     await runJobs();
 
-    expect(await getPayment(tenant, dueId)).toMatchObject(expected);
+    expect(await readPayment(tenant, dueId)).toMatchObject(expected);
   }
 );
 
@@ -109,18 +104,18 @@ it('returns a late due to overdue when processing times out', async () => {
 
   await runJobsAt('2027-03-05T10:15:00+05:30');
 
-  expect((await getPayment(tenant, dueId)).status).toBe('overdue');
+  expect((await readPayment(tenant, dueId)).status).toBe('overdue');
 });
 
 it('refunds an unreported capture made two days after cancellation', async () => {
   const { tenant, booking, dueId, orderId } = await createTokenOrder();
-  await cancelBooking(tenant, booking.id);
+  await cancelBooking(tenant, booking.id).expect(200);
   await runJobsAt('2027-01-10T10:00:00+05:30');
   await attemptPayment(orderId);
 
   await runJobsAt('2027-01-11T11:00:00+05:30');
 
-  expect((await getPayment(tenant, dueId)).refunds).toMatchObject([{ reason: 'late_payment' }]);
+  expect((await readPayment(tenant, dueId)).refunds).toMatchObject([{ reason: 'late_payment' }]);
 });
 
 it('refunds an unreported second capture at the last check of a paid order', async () => {
@@ -129,7 +124,7 @@ it('refunds an unreported second capture at the last check of a paid order', asy
 
   await runJobsAt('2027-01-11T11:00:00+05:30');
 
-  expect((await getPayment(tenant, dueId)).refunds).toMatchObject([
+  expect((await readPayment(tenant, dueId)).refunds).toMatchObject([
     { reason: 'duplicate_payment' },
   ]);
 });
@@ -148,7 +143,7 @@ describe('a capture that is refunded in the dashboard before it is reported', ()
 
     await deliverWebhook(capture);
 
-    expect(await getPayment(tenant, dueId)).toMatchObject({
+    expect(await readPayment(tenant, dueId)).toMatchObject({
       status: 'due',
       refunds: [{ amountPaise: 5_000_00, reason: 'refunded_unconfirmed' }],
     });

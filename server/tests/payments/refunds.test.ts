@@ -3,19 +3,21 @@ import { getOnlyRow } from '../../src/db/client.js';
 import { GatewayError } from '../../src/integrations/razorpay/transport.js';
 import type { Refund } from '../../src/schemas/payments.js';
 import { syncPendingRefunds } from '../../src/services/refunds/refundSync.js';
-import { readBooking } from '../support/factories/bookings.js';
+import { listItems } from '../support/apiClient.js';
+import { cancelBooking, readBooking } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   deliverWebhook,
   failGateway,
-  getPayment,
   listGatewayRefunds,
   payDue,
+  readPayment,
   restoreGateway,
 } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
 import { runJobs, runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import { cancelBooking, createTokenOrder, listNotificationTitles } from './support.js';
+import { createTokenOrder } from './support.js';
 
 setUpTestServer();
 
@@ -23,8 +25,8 @@ setUpTestServer();
 async function createRefund() {
   const { tenant, booking, dueId } = await createTokenOrder();
   const capture = await payDue(tenant, dueId);
-  await cancelBooking(tenant, booking.id);
-  const getRefund = async () => (await getPayment(tenant, dueId)).refunds[0];
+  await cancelBooking(tenant, booking.id).expect(200);
+  const getRefund = async () => (await readPayment(tenant, dueId)).refunds[0];
   return { tenant, dueId, capture, getRefund };
 }
 
@@ -53,8 +55,8 @@ async function syncDuringOutage(syncCount: number) {
   }
 }
 
-async function listFailedRefunds(admin: TestUser) {
-  return (await admin.api.get('/admin/refunds').expect(200)).body.items;
+function listFailedRefunds(admin: TestUser) {
+  return listItems(admin, '/admin/refunds');
 }
 
 describe('a refund', () => {
@@ -224,7 +226,7 @@ describe('a refund that keeps failing', () => {
     await testServer.standIns.razorpay.refundFromDashboard(capture.id, 1_000_00);
     await deliverWebhook(await finishGatewayRefund('processed'));
     await failSubmissions(5);
-    const { refunds } = await getPayment(tenant, dueId);
+    const { refunds } = await readPayment(tenant, dueId);
     const { id } = refunds.find((refund: Refund) => refund.reason === 'external');
 
     const response = await admin.api.post(`/admin/refunds/${id}/retry`);

@@ -1,24 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { insertPayments } from '../../src/repositories/payments.js';
 import { sendPaymentReminders } from '../../src/services/payments/reminders.js';
-import { createActiveBooking, createSignedBooking } from '../support/factories/bookings.js';
+import {
+  cancelBooking,
+  createActiveBooking,
+  createSignedBooking,
+} from '../support/factories/bookings.js';
 import type { TestUser } from '../support/factories/users.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   deliverWebhook,
-  getPayment,
   openOrder,
   payDue,
+  readPayment,
 } from '../support/payments.js';
 import { setClock, testClock } from '../support/testClock.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
-import {
-  cancelBooking,
-  createRentDue,
-  createTokenOrder,
-  listNotificationTitles,
-  runJobsAt,
-} from './support.js';
+import { runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
+import { createRentDue, createTokenOrder } from './support.js';
 
 setUpTestServer();
 
@@ -36,7 +35,7 @@ describe('overdue', () => {
 
     await runJobsAt(instant);
 
-    expect(await getPayment(tenant, dueId)).toMatchObject({ status, canPay: true });
+    expect(await readPayment(tenant, dueId)).toMatchObject({ status, canPay: true });
   });
 
   it('follows a failed attempt', async () => {
@@ -45,7 +44,7 @@ describe('overdue', () => {
 
     await runJobsAt('2027-03-02T00:00:00+05:30');
 
-    expect((await getPayment(tenant, dueId)).status).toBe('overdue');
+    expect((await readPayment(tenant, dueId)).status).toBe('overdue');
   });
 
   it('remains after a failed attempt', async () => {
@@ -54,7 +53,7 @@ describe('overdue', () => {
 
     await deliverWebhook(await attemptPayment(await openOrder(tenant, dueId), 'failed'));
 
-    expect((await getPayment(tenant, dueId)).status).toBe('overdue');
+    expect((await readPayment(tenant, dueId)).status).toBe('overdue');
   });
 
   it('does not apply to a token whose 30 minutes span midnight', async () => {
@@ -63,7 +62,7 @@ describe('overdue', () => {
 
     await runJobsAt('2027-01-09T00:05:00+05:30');
 
-    expect((await getPayment(tenant, dueId)).status).toBe('due');
+    expect((await readPayment(tenant, dueId)).status).toBe('due');
   });
 });
 
@@ -116,7 +115,7 @@ describe('reminders', () => {
 
   it('are not sent for a voided due', async () => {
     const { tenant, booking } = await createSignedBooking();
-    await cancelBooking(tenant, booking.id);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     await runJobsAt('2027-01-29T09:00:00+05:30');
 

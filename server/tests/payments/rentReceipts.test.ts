@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 import { buildRentReceiptBlocks } from '../../src/documents/rentReceiptsDocument.js';
 import { updateBooking } from '../../src/repositories/bookings.js';
 import { prepareRentReceipts } from '../../src/services/receipts/rentReceipts.js';
+import { listItems } from '../support/apiClient.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createSignedBooking,
   type BookingOptions,
@@ -10,21 +12,16 @@ import {
 import { savePayoutAccount } from '../support/factories/payouts.js';
 import { createProperty } from '../support/factories/properties.js';
 import { createOwner, createUser, type TestUser } from '../support/factories/users.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   confirmAttempt,
-  getPayment,
   openOrder,
   payDue,
+  readPayment,
 } from '../support/payments.js';
-import { setUpTestServer, testServer } from '../support/testServer.js';
-import {
-  cancelBooking,
-  createRentDue,
-  listNotificationTitles,
-  listPayments,
-  runJobsAt,
-} from './support.js';
+import { runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
+import { createRentDue, listPayments } from './support.js';
 
 setUpTestServer();
 
@@ -54,8 +51,8 @@ function createHighRentLease(options: BookingOptions = {}) {
 }
 
 async function listStepKinds(owner: TestUser) {
-  const { items } = (await owner.api.get('/me/next-steps').expect(200)).body;
-  return items.map((step: { kind: string }) => step.kind);
+  const steps = await listItems(owner, '/me/next-steps');
+  return steps.map((step: { kind: string }) => step.kind);
 }
 
 describe('a receipt', () => {
@@ -65,7 +62,7 @@ describe('a receipt', () => {
     await savePayoutAccount(owner);
     const { booking } = await createHighRentLease({ tenant, owner });
     await payNextRents(tenant, 1);
-    const payment = await getPayment(tenant, String(booking.nextDue?.id));
+    const payment = await readPayment(tenant, String(booking.nextDue?.id));
 
     const [, receipt] = await readReceipts(tenant);
 
@@ -158,7 +155,7 @@ describe("a year's receipts", () => {
     const { tenant, booking } = await createSignedBooking();
     await payNextRents(tenant, 1);
 
-    await cancelBooking(tenant, booking.id);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     expect(await readReceipts(tenant)).toEqual([]);
   });

@@ -1,18 +1,19 @@
 import { createHmac } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { guest } from '../support/apiClient.js';
-import { readBooking } from '../support/factories/bookings.js';
+import { cancelBooking, readBooking } from '../support/factories/bookings.js';
+import { listNotificationTitles } from '../support/notifications.js';
 import {
   attemptPayment,
   confirmAttempt,
   deliverWebhook,
-  getPayment,
   listGatewayRefunds,
   payDue,
+  readPayment,
 } from '../support/payments.js';
 import { advanceClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
-import { cancelBooking, createTokenOrder, listNotificationTitles } from './support.js';
+import { createTokenOrder } from './support.js';
 
 setUpTestServer();
 
@@ -31,7 +32,7 @@ it.each(['payment.captured', 'order.paid'])('settles a due on %s', async (event)
   // The indentation shows that the signature is checked against the raw body.
   await postWebhook(JSON.stringify({ event, payload }, null, 2)).expect(204);
 
-  expect((await getPayment(tenant, dueId)).status).toBe('paid');
+  expect((await readPayment(tenant, dueId)).status).toBe('paid');
 });
 
 it('refuses an event that is signed with the API secret', async () => {
@@ -41,7 +42,7 @@ it('refuses an event that is signed with the API secret', async () => {
 
   await postWebhook(body, testServer.config.razorpay.keySecret).expect(401);
 
-  expect((await getPayment(tenant, dueId)).status).toBe('due');
+  expect((await readPayment(tenant, dueId)).status).toBe('due');
 });
 
 it('refuses a request with no signature and no body', async () => {
@@ -71,7 +72,7 @@ it('credits a capture once when its webhooks and its confirmation arrive togethe
   ]);
 
   expect(new Set(statuses)).toEqual(new Set([204]));
-  expect(await getPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
+  expect(await readPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
   expect(await listNotificationTitles(tenant, 'payment_%')).toEqual(['Booking token paid']);
 });
 
@@ -80,7 +81,7 @@ it('leaves a due payable after a failure', async () => {
 
   await deliverWebhook(await attemptPayment(orderId, 'failed'));
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({
+  expect(await readPayment(tenant, dueId)).toMatchObject({
     status: 'failed',
     canPay: true,
     failureReason: 'Your bank declined the payment.',
@@ -105,7 +106,7 @@ it('credits a capture that follows a failure with the same id', async () => {
 
   await deliverWebhook(await attemptPayment(orderId, 'captured', 'pay_late'));
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({ status: 'paid', failureReason: null });
+  expect(await readPayment(tenant, dueId)).toMatchObject({ status: 'paid', failureReason: null });
 });
 
 it('keeps a due paid when the failure of its capture arrives between two repeats', async () => {
@@ -115,7 +116,7 @@ it('keeps a due paid when the failure of its capture arrives between two repeats
 
   for (const attempt of [capture, failure, capture]) await deliverWebhook(attempt);
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
+  expect(await readPayment(tenant, dueId)).toMatchObject({ status: 'paid', refunds: [] });
 });
 
 it('keeps a due paid when the failure of an earlier attempt arrives late', async () => {
@@ -125,7 +126,7 @@ it('keeps a due paid when the failure of an earlier attempt arrives late', async
 
   await deliverWebhook(failure);
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({ status: 'paid', failureReason: null });
+  expect(await readPayment(tenant, dueId)).toMatchObject({ status: 'paid', failureReason: null });
 });
 
 it('keeps a due processing when the failure of an earlier attempt arrives late', async () => {
@@ -135,7 +136,7 @@ it('keeps a due processing when the failure of an earlier attempt arrives late',
 
   await deliverWebhook(failure);
 
-  expect((await getPayment(tenant, dueId)).status).toBe('processing');
+  expect((await readPayment(tenant, dueId)).status).toBe('processing');
 });
 
 it('does not settle on payment.authorized', async () => {
@@ -143,7 +144,7 @@ it('does not settle on payment.authorized', async () => {
 
   await deliverWebhook(await attemptPayment(orderId, 'authorized'));
 
-  expect((await getPayment(tenant, dueId)).status).toBe('due');
+  expect((await readPayment(tenant, dueId)).status).toBe('due');
 });
 
 it.each([{ amount: 4_999_00 }, { currency: 'USD' }])(
@@ -153,7 +154,7 @@ it.each([{ amount: 4_999_00 }, { currency: 'USD' }])(
 
     await deliverWebhook({ ...(await attemptPayment(orderId)), ...fields });
 
-    expect(await getPayment(tenant, dueId)).toMatchObject({
+    expect(await readPayment(tenant, dueId)).toMatchObject({
       status: 'due',
       refunds: [{ reason: 'amount_mismatch' }],
     });
@@ -169,7 +170,7 @@ it('refunds a second capture once, and keeps the first', async () => {
   await deliverWebhook(secondCapture);
   await runJobs();
 
-  expect(await getPayment(tenant, dueId)).toMatchObject({
+  expect(await readPayment(tenant, dueId)).toMatchObject({
     gatewayPaymentId: firstCapture.id,
     refunds: [{ reason: 'duplicate_payment' }],
   });
@@ -189,7 +190,7 @@ it('refunds once a capture that arrives after the booking has expired', async ()
   await runJobs();
 
   expect((await readBooking(tenant, booking.id)).status).toBe('cancelled');
-  expect(await getPayment(tenant, dueId)).toMatchObject({
+  expect(await readPayment(tenant, dueId)).toMatchObject({
     paidAt: null,
     refunds: [{ reason: 'late_payment', status: 'pending' }],
   });
@@ -199,11 +200,11 @@ it('refunds once a capture that arrives after the booking has expired', async ()
 it('starts no second refund when a credited capture is repeated after cancellation', async () => {
   const { tenant, booking, dueId } = await createTokenOrder();
   const capture = await payDue(tenant, dueId);
-  await cancelBooking(tenant, booking.id);
+  await cancelBooking(tenant, booking.id).expect(200);
 
   await deliverWebhook(capture);
 
-  expect((await getPayment(tenant, dueId)).refunds).toMatchObject([
+  expect((await readPayment(tenant, dueId)).refunds).toMatchObject([
     { reason: 'booking_cancelled' },
   ]);
 });
@@ -214,5 +215,5 @@ it('refunds once when a capture and a cancellation arrive together', async () =>
 
   await Promise.all([deliverWebhook(capture), cancelBooking(tenant, booking.id)]);
 
-  expect((await getPayment(tenant, dueId)).refunds).toMatchObject([{ amountPaise: 5_000_00 }]);
+  expect((await readPayment(tenant, dueId)).refunds).toMatchObject([{ amountPaise: 5_000_00 }]);
 });

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { payoutAccounts, payouts } from '../../src/db/tables/payouts.js';
 import { findOwnerPan } from '../../src/services/payouts/payoutAccounts.js';
-import { listNotificationBodies } from '../support/bookingEffects.js';
+import { listItems } from '../support/apiClient.js';
 import { createActiveBooking, createConfirmedBooking } from '../support/factories/bookings.js';
 import {
   createStartedPayout,
@@ -10,6 +10,7 @@ import {
   savePayoutAccount,
 } from '../support/factories/payouts.js';
 import { createOwner, type TestUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
@@ -17,8 +18,8 @@ setUpTestServer();
 const PLAINTEXT_PATTERN = /50100123456789|HDFC0001234|ABCPI1234F|Meera S Iyer/;
 
 async function listAccountSteps(owner: TestUser) {
-  const { body } = await owner.api.get('/me/next-steps', { role: 'owner' }).expect(200);
-  return body.items.filter((step: { kind: string }) => step.kind === 'add_payout_account');
+  const items = await listItems(owner, '/me/next-steps', { role: 'owner' });
+  return items.filter((step: { kind: string }) => step.kind === 'add_payout_account');
 }
 
 it('returns the account number and the PAN masked', async () => {

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { payoutAccounts } from '../../src/db/tables/payouts.js';
-import { listNotificationBodies } from '../support/bookingEffects.js';
 import { payNextDue, readBooking } from '../support/factories/bookings.js';
 import {
   buildPayoutAccountInput,
@@ -12,6 +11,7 @@ import {
 } from '../support/factories/payouts.js';
 import { createAdmin, createOwner, type TestUser } from '../support/factories/users.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();

@@ -11,8 +11,7 @@ import {
 } from '../support/factories/payouts.js';
 import { createOwner } from '../support/factories/users.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
-import { setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -25,8 +24,7 @@ async function createEndedLease(paidRentCount: number) {
   const lease = await createPayableLease({ leaseMonths: 6 });
   let { booking } = lease;
   while (booking.paidRentCount < paidRentCount) booking = await payNextDue(lease.tenant, booking);
-  setClock('2027-08-01T10:00:00+05:30');
-  await runJobs();
+  await runJobsAt('2027-08-01T10:00:00+05:30');
   return lease;
 }
 

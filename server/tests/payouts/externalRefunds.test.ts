@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { getOnlyRow } from '../../src/db/client.js';
 import { prepareRentReceipts } from '../../src/services/receipts/rentReceipts.js';
-import { listNotificationBodies } from '../support/bookingEffects.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   payNextDue,
@@ -22,9 +22,10 @@ import {
   readSettlement,
 } from '../support/factories/settlements.js';
 import { expectMoneyConserved } from '../support/moneyConservation.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { deliverWebhook, listGatewayRefunds } from '../support/payments.js';
-import { advanceClock, setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { advanceClock } from '../support/testClock.js';
+import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -77,7 +78,7 @@ describe('a cancellation', () => {
     const { tenant, booking } = await createConfirmedBooking();
     await refundInDashboard('token', 4_000_00);
 
-    await tenant.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+    await cancelBooking(tenant, booking.id).expect(200);
     await runJobs();
 
     expect(await listGatewayRefundAmounts()).toEqual([1_000_00, 4_000_00]);
@@ -87,7 +88,7 @@ describe('a cancellation', () => {
   it('refunds only the rest if it happens before the refund is reported', async () => {
     const { tenant, booking } = await createConfirmedBooking();
     const refund = await refundWithoutWebhook('token', 2_500_00);
-    await tenant.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+    await cancelBooking(tenant, booking.id).expect(200);
 
     await Promise.all([deliverWebhook(refund), deliverWebhook(refund)]);
     await runJobs();
@@ -221,8 +222,7 @@ describe('the deposit settlement', () => {
     const lease = await createPayableLease({ leaseMonths: 6 });
     await refundInDashboard('deposit', 10_000_00);
 
-    setClock('2027-08-01T10:00:00+05:30');
-    await runJobs();
+    await runJobsAt('2027-08-01T10:00:00+05:30');
 
     expect(await readSettlement(lease.tenant, lease)).toMatchObject({
       amounts: { depositPaise: 50_000_00 },

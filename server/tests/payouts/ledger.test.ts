@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { releaseHeldPayments } from '../../src/services/payouts/credits.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createConfirmedBooking,
   createPendingBooking,
@@ -25,7 +26,7 @@ import {
   payDue,
 } from '../support/payments.js';
 import { advanceClock, setClock } from '../support/testClock.js';
-import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
+import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
@@ -75,8 +76,7 @@ it.each([
 ])('at %s counts the money of a move-in on 1 February in %s', async (time, totalName) => {
   await createActiveBooking();
 
-  setClock(time);
-  await runJobs();
+  await runJobsAt(time);
 
   await expectTotals({ capturedPaise: 80_000_00, [totalName]: 80_000_00 });
 });
@@ -118,8 +118,7 @@ it('credits rent at once after the hold', async () => {
 
 it('credits arrears that are paid after the lease has ended', async () => {
   const { tenant, booking } = await createPayableLease({ leaseMonths: 6 });
-  setClock('2027-08-05T10:00:00+05:30');
-  await runJobs();
+  await runJobsAt('2027-08-05T10:00:00+05:30');
 
   const { status } = await payNextDue(tenant, booking);
 
@@ -155,15 +154,14 @@ it('refunds the held money of a booking that is never activated', async () => {
   const { tenant, booking } = await createSignedBooking();
   await payNextDue(tenant, booking);
 
-  setClock('2027-02-15T10:00:00+05:30');
-  await runJobs();
+  await runJobsAt('2027-02-15T10:00:00+05:30');
 
   await expectTotals({ capturedPaise: 60_000_00, refundedPaise: 60_000_00 });
 });
 
 it('counts the refund of a cancelled booking while the gateway refuses it', async () => {
   const { tenant, booking } = await createConfirmedBooking();
-  await tenant.api.post(`/bookings/${booking.id}/cancel`, {}).expect(200);
+  await cancelBooking(tenant, booking.id).expect(200);
 
   await failGateway();
   await runJobs();

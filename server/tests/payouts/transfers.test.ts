@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { listNotificationBodies } from '../support/bookingEffects.js';
+import { listItems } from '../support/apiClient.js';
 import { createActiveBooking, payNextDue } from '../support/factories/bookings.js';
 import {
   completePayout,
@@ -13,14 +13,11 @@ import {
   savePayoutAccount,
 } from '../support/factories/payouts.js';
 import { createAdmin, type TestUser } from '../support/factories/users.js';
+import { listNotificationBodies } from '../support/notifications.js';
 import { advanceClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-async function listItems(user: TestUser, path: string, query: object = {}) {
-  return (await user.api.get(path, query).expect(200)).body.items;
-}
 
 async function readPayout(user: TestUser, payoutId: string) {
   return (await user.api.get(`/payouts/${payoutId}`).expect(200)).body;

@@ -2,10 +2,8 @@ import { properties, type CompletePropertyRow } from '../../src/db/tables/proper
 import type { ListingSummary } from '../../src/schemas/listings.js';
 import { guest } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
-import { createProperty } from '../support/factories/properties.js';
+import { createProperty, type PropertyFields } from '../support/factories/properties.js';
 import { testServer } from '../support/testServer.js';
-
-type PropertyFields = Partial<typeof properties.$inferInsert>;
 
 /** Sends a guest's request about Bengaluru. Lists in `query` become comma-separated values. */
 export async function requestSearch(path: string, query: object = {}) {

@@ -20,3 +20,8 @@ export function createApiClient(token?: string) {
 
 /** Sends requests with no session. */
 export const guest = { api: createApiClient() };
+
+/** Returns the first page of the list at `path`. */
+export async function listItems(caller: { api: ApiClient }, path: string, query: object = {}) {
+  return (await caller.api.get(path, query).expect(200)).body.items;
+}

@@ -9,15 +9,24 @@ export function createImage(width = 60, height = 40) {
 
 const SMALL_JPEG = await createImage().jpeg().toBuffer();
 
-export function uploadPhoto(
-  owner: TestUser,
-  propertyId: string,
-  { content = SMALL_JPEG, ...fields }: { content?: Buffer; id?: string } = {}
-) {
-  return owner.api
-    .post(`/properties/${propertyId}/photos`)
+interface PhotoFields {
+  content?: Buffer;
+  id?: string;
+}
+
+function postPhoto(user: TestUser, path: string, { content = SMALL_JPEG, ...fields }: PhotoFields) {
+  return user.api
+    .post(path)
     .field(fields)
     .attach('photo', content, { filename: 'photo.jpg', contentType: 'image/jpeg' });
+}
+
+export function uploadPhoto(owner: TestUser, propertyId: string, fields: PhotoFields = {}) {
+  return postPhoto(owner, `/properties/${propertyId}/photos`, fields);
+}
+
+export function uploadRoomPhoto(tenant: TestUser, roomPath: string, fields: PhotoFields = {}) {
+  return postPhoto(tenant, `${roomPath}/photos`, fields);
 }
 
 /** Each stored image has two files, one per variant. */

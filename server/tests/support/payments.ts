@@ -34,7 +34,7 @@ export async function payDue(tenant: TestUser, paymentId: string) {
   return capture;
 }
 
-export async function getPayment(viewer: TestUser, paymentId: string) {
+export async function readPayment(viewer: TestUser, paymentId: string) {
   return (await viewer.api.get(`/payments/${paymentId}`).expect(200)).body;
 }
 

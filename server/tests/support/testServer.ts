@@ -72,6 +72,11 @@ export function runJobs() {
   return runAllJobs(testServer.context);
 }
 
+export async function runJobsAt(isoInstant: string) {
+  setClock(isoInstant);
+  await runJobs();
+}
+
 /** Runs the queued jobs only, including failed ones that are waiting for their retry. */
 export async function runQueuedJobs() {
   await testServer.context.db.execute(sql`

@@ -1,16 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { openTicket } from '../../src/services/tickets/openTicket.js';
+import { listItems } from '../support/apiClient.js';
 import { createPendingBooking } from '../support/factories/bookings.js';
 import { createTicket, postTicket } from '../support/factories/tickets.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
-
-async function listItems(user: TestUser, path: string) {
-  return (await user.api.get(path)).body.items;
-}
 
 describe('by a user', () => {
   it('starts as open, with no replies', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { ticketReplies } from '../../src/db/tables/tickets.js';
+import { listItems } from '../support/apiClient.js';
 import { createTicket, postReply } from '../support/factories/tickets.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
 import { advanceClock } from '../support/testClock.js';
@@ -16,10 +17,10 @@ async function createThread() {
 }
 
 async function listKinds(user: TestUser, path: '/notifications' | '/admin/actions') {
-  return (await user.api.get(path)).body.items.map(({ kind }: { kind: string }) => kind);
+  return (await listItems(user, path)).map(({ kind }: { kind: string }) => kind);
 }
 
-async function getUnreadReplyCount(user: TestUser) {
+async function readUnreadReplyCount(user: TestUser) {
   return (await user.api.get('/tickets/unread-count')).body.unreadCount;
 }
 
@@ -98,7 +99,7 @@ describe('unread replies', () => {
 
     await admin.api.post(`/tickets/${ticket.id}/read`);
 
-    expect(await getUnreadReplyCount(user)).toBe(2);
+    expect(await readUnreadReplyCount(user)).toBe(2);
   });
 
   it('are cleared, with their notifications, when the user reads the ticket', async () => {
@@ -107,8 +108,8 @@ describe('unread replies', () => {
 
     await user.api.post(`/tickets/${ticket.id}/read`);
 
-    expect(await getUnreadReplyCount(user)).toBe(0);
-    expect((await user.api.get('/notifications')).body.items).toMatchObject([{ read: true }]);
+    expect(await readUnreadReplyCount(user)).toBe(0);
+    expect(await listItems(user, '/notifications')).toMatchObject([{ read: true }]);
   });
 });
 

@@ -1,16 +1,17 @@
 import { describe, expect, it } from 'vitest';
+import { listItems } from '../support/apiClient.js';
 import { createCity } from '../support/factories/cities.js';
-import { createAdmin, createUser } from '../support/factories/users.js';
+import { createAdmin, createGuide, createUser } from '../support/factories/users.js';
 import {
-  createGuide,
   createRequestedVisit,
   createScheduledVisit,
   SLOT_END,
   SLOT_START,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { countNotifications, getVisit, listVisitIds } from './queries.js';
+import { listVisitIds, readVisit } from './support.js';
 
 setUpTestServer();
 
@@ -23,7 +24,7 @@ describe('assigning a guide', () => {
   it("shows the tenant the guide's first name and phone", async () => {
     const { tenant, visitId } = await createScheduledVisit();
 
-    expect(await getVisit(tenant, visitId)).toMatchObject({
+    expect(await readVisit(tenant, visitId)).toMatchObject({
       status: 'scheduled',
       guide: { firstName: 'Suresh', phone: '+919123456790' },
     });
@@ -70,7 +71,7 @@ describe('assigning a guide', () => {
 
     await assignGuide(visitId, (await createGuide()).id);
 
-    expect((await guide.api.get('/notifications')).body.items).toContainEqual(
+    expect(await listItems(guide, '/notifications')).toContainEqual(
       expect.objectContaining({ kind: 'visit_unassigned', targetType: 'guide_tasks' })
     );
   });

@@ -7,9 +7,10 @@ import {
   createSlot,
   SLOT_END,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { countNotifications, getVisit, listFreeSlotIds, listVisitIds } from './queries.js';
+import { listFreeSlotIds, listVisitIds, readVisit } from './support.js';
 
 setUpTestServer();
 
@@ -19,7 +20,7 @@ describe('when a home is rented', () => {
 
     await createConfirmedBooking({ owner, property });
 
-    expect((await getVisit(tenant, visitId)).cancelReason).toBe('This home has been rented out.');
+    expect((await readVisit(tenant, visitId)).cancelReason).toBe('This home has been rented out.');
     expect(await countNotifications([tenant, owner, guide], 'visit_cancelled')).toEqual([1, 1, 1]);
   });
 
@@ -28,7 +29,7 @@ describe('when a home is rented', () => {
 
     await createConfirmedBooking({ tenant, owner, property });
 
-    expect((await getVisit(tenant, visitId)).status).toBe('scheduled');
+    expect((await readVisit(tenant, visitId)).status).toBe('scheduled');
   });
 
   it('keeps an ended visit for its guide to mark', async () => {
@@ -37,7 +38,7 @@ describe('when a home is rented', () => {
 
     await createConfirmedBooking({ owner, property });
 
-    expect((await getVisit(guide, visitId)).canMarkOutcome).toBe(true);
+    expect((await readVisit(guide, visitId)).canMarkOutcome).toBe(true);
   });
 });
 
@@ -47,7 +48,7 @@ describe('when a home is withdrawn', () => {
 
     await owner.api.post(`/properties/${property.id}/archive`).expect(200);
 
-    expect((await getVisit(tenant, visitId)).cancelReason).toBe('This home is no longer listed.');
+    expect((await readVisit(tenant, visitId)).cancelReason).toBe('This home is no longer listed.');
   });
 
   it('cancels its visits on unpublishing', async () => {
@@ -58,7 +59,7 @@ describe('when a home is withdrawn', () => {
       reason: 'The photos show another home.',
     });
 
-    expect((await getVisit(tenant, visitId)).status).toBe('cancelled');
+    expect((await readVisit(tenant, visitId)).status).toBe('cancelled');
   });
 
   it('cancels its visits when an edit is rejected', async () => {
@@ -72,7 +73,7 @@ describe('when a home is withdrawn', () => {
       reason: 'The photos show another home.',
     });
 
-    expect((await getVisit(tenant, visitId)).status).toBe('cancelled');
+    expect((await readVisit(tenant, visitId)).status).toBe('cancelled');
   });
 
   it('leaves no active visit from a concurrent request', async () => {
@@ -113,7 +114,7 @@ describe('when a guide leaves', () => {
 
     await guide.api.delete('/me');
 
-    expect(await getVisit(tenant, visitId)).toMatchObject({ status: 'requested', guide: null });
+    expect(await readVisit(tenant, visitId)).toMatchObject({ status: 'requested', guide: null });
   });
 });
 

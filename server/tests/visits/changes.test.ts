@@ -5,9 +5,10 @@ import {
   createSlot,
   SLOT_END,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { countNotifications, getVisit, listFreeSlotIds } from './queries.js';
+import { listFreeSlotIds, readVisit } from './support.js';
 
 setUpTestServer();
 
@@ -108,7 +109,10 @@ describe('rescheduling', () => {
 
     await rescheduleVisit().expect(409);
 
-    expect(await getVisit(tenant, visitId)).toMatchObject({ status: 'scheduled', slotId: slot.id });
+    expect(await readVisit(tenant, visitId)).toMatchObject({
+      status: 'scheduled',
+      slotId: slot.id,
+    });
   });
 
   it.each(CHANGE_DEADLINE_CASES)('answers at %s with %i', async (now, expectedStatus) => {

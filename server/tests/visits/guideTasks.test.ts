@@ -1,19 +1,19 @@
 import { describe, expect, it } from 'vitest';
-import { createAdmin } from '../support/factories/users.js';
+import { createAdmin, createGuide } from '../support/factories/users.js';
 import {
-  createGuide,
   createRequestedVisit,
   createScheduledVisit,
   SLOT_END,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { countNotifications, getVisit } from './queries.js';
+import { readVisit } from './support.js';
 
 setUpTestServer();
 
 describe('marking the outcome', () => {
-  it.each(['completed', 'no_show'])('records %s and notifies once', async (outcome) => {
+  it.each(['completed', 'no_show'] as const)('records %s and notifies once', async (outcome) => {
     const { tenant, owner, guide, visitId } = await createScheduledVisit();
     setClock(SLOT_END);
 
@@ -33,7 +33,7 @@ describe('marking the outcome', () => {
 
     await guide.api.post(`/visits/${visitId}/outcome`, { outcome });
 
-    expect((await getVisit(tenant, visitId)).canBookProperty).toBe(expected);
+    expect((await readVisit(tenant, visitId)).canBookProperty).toBe(expected);
   });
 
   it('is refused until the slot has ended', async () => {
@@ -80,7 +80,7 @@ describe('the meeting point', () => {
       meetingPoint: ' Agara  Lake gate ',
     });
 
-    expect((await getVisit(records.tenant, records.visitId)).meetingPoint).toBe('Agara Lake gate');
+    expect((await readVisit(records.tenant, records.visitId)).meetingPoint).toBe('Agara Lake gate');
     expect(await countNotifications([records.tenant], 'visit_meeting_point_changed')).toEqual([1]);
   });
 

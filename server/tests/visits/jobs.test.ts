@@ -7,9 +7,10 @@ import {
   SLOT_END,
   SLOT_START,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer } from '../support/testServer.js';
-import { countNotifications, getVisit } from './queries.js';
+import { readVisit } from './support.js';
 
 setUpTestServer();
 
@@ -52,7 +53,7 @@ describe('the cancellation of a visit with no guide', () => {
 
     await runJobsRepeatedly(now);
 
-    expect(await getVisit(tenant, visitId)).toMatchObject({
+    expect(await readVisit(tenant, visitId)).toMatchObject({
       status: 'cancelled',
       cancelReason: 'We could not find a guide in time.',
     });
@@ -64,7 +65,7 @@ describe('the cancellation of a visit with no guide', () => {
 
     await runJobsRepeatedly('2027-01-09T10:59:59+05:30');
 
-    expect((await getVisit(tenant, visitId)).status).toBe('requested');
+    expect((await readVisit(tenant, visitId)).status).toBe('requested');
   });
 
   it('leaves a scheduled visit', async () => {
@@ -72,7 +73,7 @@ describe('the cancellation of a visit with no guide', () => {
 
     await runJobsRepeatedly(SLOT_END);
 
-    expect((await getVisit(tenant, visitId)).status).toBe('scheduled');
+    expect((await readVisit(tenant, visitId)).status).toBe('scheduled');
   });
 });
 

@@ -1,13 +1,13 @@
 import { expect, it } from 'vitest';
+import { createGuide } from '../support/factories/users.js';
 import {
-  createGuide,
   createRequestedVisit,
   createScheduledVisit,
   SLOT_END,
 } from '../support/factories/visits.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { listVisitIds } from './queries.js';
+import { listVisitIds } from './support.js';
 
 setUpTestServer();
 

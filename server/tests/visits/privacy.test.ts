@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { createGuide, createScheduledVisit, SLOT_END } from '../support/factories/visits.js';
+import { createGuide } from '../support/factories/users.js';
+import { createScheduledVisit, SLOT_END } from '../support/factories/visits.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { getVisit } from './queries.js';
+import { readVisit } from './support.js';
 
 setUpTestServer();
 
@@ -26,7 +27,7 @@ describe('a scheduled visit', () => {
   ] as const)('gives the %s the location %j', async (role, location) => {
     const records = await createScheduledVisit();
 
-    expect(await getVisit(records[role], records.visitId)).toMatchObject({ role, location });
+    expect(await readVisit(records[role], records.visitId)).toMatchObject({ role, location });
   });
 
   it("gives the guide the listing's exact address", async () => {
@@ -40,7 +41,7 @@ describe('a scheduled visit', () => {
   it("hides the guide's phone and the tenant's surname from the owner", async () => {
     const { owner, visitId } = await createScheduledVisit();
 
-    expect(await getVisit(owner, visitId)).toMatchObject({
+    expect(await readVisit(owner, visitId)).toMatchObject({
       tenantName: 'Ananya',
       guide: { phone: null },
     });
@@ -60,7 +61,7 @@ describe('a completed visit', () => {
   it("hides the guide's phone from the tenant", async () => {
     const { tenant, visitId } = await createCompletedVisit();
 
-    expect((await getVisit(tenant, visitId)).guide).toMatchObject({
+    expect((await readVisit(tenant, visitId)).guide).toMatchObject({
       firstName: 'Suresh',
       phone: null,
     });
@@ -72,6 +73,6 @@ describe('a completed visit', () => {
     const listingResponse = await guide.api.get(`/properties/${property.id}`);
 
     expect(listingResponse.body.address).toBeNull();
-    expect((await getVisit(guide, visitId)).location).toBeNull();
+    expect((await readVisit(guide, visitId)).location).toBeNull();
   });
 });

@@ -11,9 +11,10 @@ import {
   SLOT_END,
   SLOT_START,
 } from '../support/factories/visits.js';
+import { countNotifications } from '../support/notifications.js';
 import { setClock } from '../support/testClock.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { countNotifications, listFreeSlotIds, listVisitIds } from './queries.js';
+import { listFreeSlotIds, listVisitIds } from './support.js';
 
 setUpTestServer();
 

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createCity } from '../support/factories/cities.js';
 import { createProperty } from '../support/factories/properties.js';
-import { createAdmin } from '../support/factories/users.js';
-import { createGuide, createRequestedVisit } from '../support/factories/visits.js';
+import { createAdmin, createGuide } from '../support/factories/users.js';
+import { createRequestedVisit } from '../support/factories/visits.js';
 import { advanceClock } from '../support/testClock.js';
 import { runJobs, setUpTestServer } from '../support/testServer.js';
-import { listFreeSlots, listVisitIds } from './queries.js';
+import { listFreeSlots, listVisitIds } from './support.js';
 
 setUpTestServer();
 

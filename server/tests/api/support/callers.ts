@@ -1,6 +1,10 @@
 import { guest } from '../../support/apiClient.js';
-import { createAdmin, createOwner, createUser } from '../../support/factories/users.js';
-import { createGuide } from '../../support/factories/visits.js';
+import {
+  createAdmin,
+  createGuide,
+  createOwner,
+  createUser,
+} from '../../support/factories/users.js';
 
 export const CALLER_NAMES = ['guest', 'unrelated', 'tenant', 'owner', 'guide', 'admin'] as const;
 

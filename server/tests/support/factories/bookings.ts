@@ -3,7 +3,7 @@ import type { CompletePropertyRow } from '../../../src/db/tables/properties.js';
 import type { LeaseMonths } from '../../../src/domain/bookings.js';
 import type { Booking } from '../../../src/schemas/bookings.js';
 import { payDue } from '../payments.js';
-import { createProperty } from './properties.js';
+import { createProperty, type PropertyFields } from './properties.js';
 import { createOwner, createUser, type TestUser } from './users.js';
 
 export interface BookingOptions {
@@ -11,7 +11,7 @@ export interface BookingOptions {
   /** Required with `property` for the stages in which the owner signs. */
   owner?: TestUser;
   property?: CompletePropertyRow;
-  propertyFields?: Parameters<typeof createProperty>[0];
+  propertyFields?: PropertyFields;
   leaseMonths?: LeaseMonths;
   moveIn?: string;
 }
@@ -33,6 +33,10 @@ export function requestBooking(
 
 export async function readBooking(user: TestUser, bookingId: string): Promise<Booking> {
   return (await user.api.get(`/bookings/${bookingId}`).expect(200)).body;
+}
+
+export function cancelBooking(user: TestUser, bookingId: string, reason?: string) {
+  return user.api.post(`/bookings/${bookingId}/cancel`, { reason });
 }
 
 export function signAgreement(user: TestUser, agreementId: string | null, fields: object = {}) {

@@ -1,5 +1,5 @@
 import type { MoveInRecord } from '../../../src/schemas/moveIn.js';
-import { createImage } from '../images.js';
+import { uploadRoomPhoto } from '../images.js';
 import { createActiveBooking, type BookingOptions } from './bookings.js';
 import type { TestUser } from './users.js';
 
@@ -8,21 +8,8 @@ interface Lease {
   booking: { id: string };
 }
 
-const ROOM_PHOTO = await createImage().jpeg().toBuffer();
-
 export async function readMoveInRecord(user: TestUser, recordPath: string): Promise<MoveInRecord> {
   return (await user.api.get(recordPath).expect(200)).body;
-}
-
-export function uploadRoomPhoto(
-  tenant: TestUser,
-  roomPath: string,
-  { content = ROOM_PHOTO, ...fields }: { content?: Buffer; id?: string } = {}
-) {
-  return tenant.api
-    .post(`${roomPath}/photos`)
-    .field(fields)
-    .attach('photo', content, { filename: 'photo.jpg', contentType: 'image/jpeg' });
 }
 
 /** `roomId` and `roomPath` are those of the record's first room. */

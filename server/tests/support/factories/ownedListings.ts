@@ -1,6 +1,6 @@
 import type { EditableListing } from '../../../src/schemas/listingEdits.js';
 import { uploadPhoto } from '../images.js';
-import { createProperty } from './properties.js';
+import { createProperty, type PropertyFields } from './properties.js';
 import { createOwner, type TestUser } from './users.js';
 
 export const FIRST_STEP_FIELDS = { type: 'flat', bhk: 2, title: 'Bright 2 BHK near the park' };
@@ -17,7 +17,7 @@ function toOwnedListing(owner: TestUser, id: string) {
 }
 
 /** A complete listing, verified unless `fields` say otherwise, with a client for its owner. */
-export async function createOwnedListing(fields: Parameters<typeof createProperty>[0] = {}) {
+export async function createOwnedListing(fields: PropertyFields = {}) {
   const owner = await createOwner();
   const property = await createProperty({ ownerId: owner.id, ...fields });
   return toOwnedListing(owner, property.id);

@@ -4,12 +4,14 @@ import { photos } from '../../../src/db/tables/photos.js';
 import { properties, type CompletePropertyRow } from '../../../src/db/tables/properties.js';
 import { testServer } from '../testServer.js';
 import { createCity } from './cities.js';
-import { createOwner } from './users.js';
+import { createOwner, type TestUser } from './users.js';
 
 const BLURHASH = 'LEHV6nWB2yk8pyo0adR*.7kCMdnj';
 
+export type PropertyFields = Partial<typeof properties.$inferInsert>;
+
 /** A verified flat with one photo: rent ₹20,000, deposit ₹60,000, token ₹5,000. */
-export async function createProperty(fields: Partial<typeof properties.$inferInsert> = {}) {
+export async function createProperty(fields: PropertyFields = {}) {
   const { db, clock } = testServer.context;
   const fileKey = randomUUID();
   const property = getOnlyRow(
@@ -42,4 +44,8 @@ export async function createProperty(fields: Partial<typeof properties.$inferIns
     .insert(photos)
     .values({ propertyId: property.id, fileKey, blurhash: BLURHASH, position: 0 });
   return property as CompletePropertyRow;
+}
+
+export async function readPropertyStatus(owner: TestUser, propertyId: string): Promise<string> {
+  return (await owner.api.get(`/properties/${propertyId}`).expect(200)).body.status;
 }

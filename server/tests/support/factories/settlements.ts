@@ -2,6 +2,7 @@ import { expect } from 'vitest';
 import type { Deduction } from '../../../src/domain/depositSettlements.js';
 import type { Settlement } from '../../../src/schemas/depositSettlements.js';
 import { endLeases } from '../../../src/services/moveOut/leaseEnds.js';
+import { listItems } from '../apiClient.js';
 import { setClock, START_TIME } from '../testClock.js';
 import { testServer } from '../testServer.js';
 import { createActiveBooking, payNextDue, readBooking, type BookingOptions } from './bookings.js';
@@ -109,6 +110,6 @@ export async function listPayableDues({ tenant, booking }: Lease) {
 }
 
 export async function listTicketSubjects(user: TestUser): Promise<string[]> {
-  const tickets: { subject: string }[] = (await user.api.get('/tickets').expect(200)).body.items;
+  const tickets: { subject: string }[] = await listItems(user, '/tickets');
   return tickets.map(({ subject }) => subject);
 }

@@ -31,6 +31,15 @@ export function createOwner(fields: Partial<UserRow> = {}) {
   return createUser({ name: 'Meera Iyer', phone: '+919876543210', ...fields });
 }
 
+export function createGuide(fields: Partial<UserRow> = {}) {
+  return createUser({
+    name: 'Suresh Gowda',
+    phone: '+919123456790',
+    roles: [...DEFAULT_ROLES, 'guide'],
+    ...fields,
+  });
+}
+
 export function createAdmin(fields: Partial<UserRow> = {}) {
   return createUser({ name: 'Priya Menon', roles: [...DEFAULT_ROLES, 'admin'], ...fields });
 }

@@ -1,25 +1,14 @@
 import { getOnlyRow } from '../../../src/db/client.js';
 import type { CompletePropertyRow } from '../../../src/db/tables/properties.js';
-import type { UserRow } from '../../../src/db/tables/users.js';
 import { slots, type SlotRow } from '../../../src/db/tables/visits.js';
-import { DEFAULT_ROLES } from '../../../src/domain/users.js';
 import { testServer } from '../testServer.js';
 import { createCity } from './cities.js';
 import { createProperty } from './properties.js';
-import { createAdmin, createOwner, createUser, type TestUser } from './users.js';
+import { createAdmin, createGuide, createOwner, createUser, type TestUser } from './users.js';
 
 /** The default slot: Saturday, 9 January 2027, from 11:00 to 12:00 in India. */
 export const SLOT_START = '2027-01-09T11:00:00+05:30';
 export const SLOT_END = '2027-01-09T12:00:00+05:30';
-
-export function createGuide(fields: Partial<UserRow> = {}) {
-  return createUser({
-    name: 'Suresh Gowda',
-    phone: '+919123456790',
-    roles: [...DEFAULT_ROLES, 'guide'],
-    ...fields,
-  });
-}
 
 interface SlotOptions {
   startsAt?: string;

@@ -1,8 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { getOnlyRow } from '../../../../src/db/client.js';
 import { refunds } from '../../../../src/db/tables/refunds.js';
-import { cancelBooking, createTokenOrder } from '../../../payments/support.js';
+import { createTokenOrder } from '../../../payments/support.js';
 import {
+  cancelBooking,
   createActiveBooking,
   createPendingBooking,
   createSignedBooking,
@@ -31,7 +32,7 @@ async function createUnreportedCapture(callers: Callers) {
 async function createFailedRefundRequest(callers: Callers) {
   const { tenant, booking } = await createPendingBooking(callers);
   await payDue(tenant, getNextDueId(booking));
-  await cancelBooking(tenant, booking.id);
+  await cancelBooking(tenant, booking.id).expect(200);
   const rows = await testServer.context.db
     .update(refunds)
     .set({ status: 'failed', syncAt: null, failureCount: 5, failureReason: 'Account closed' })

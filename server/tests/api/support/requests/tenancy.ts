@@ -2,7 +2,6 @@ import {
   createDraftRecord,
   createSubmittedRecord,
   readMoveInRecord,
-  uploadRoomPhoto,
 } from '../../../support/factories/moveIn.js';
 import {
   createAcceptedSettlement,
@@ -13,6 +12,7 @@ import {
   PAINTING,
   RETURN_UTR,
 } from '../../../support/factories/settlements.js';
+import { uploadRoomPhoto } from '../../../support/images.js';
 import { setClock } from '../../../support/testClock.js';
 import type { Callers } from '../callers.js';
 import { withBooking } from './bookings.js';

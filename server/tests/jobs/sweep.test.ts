@@ -1,6 +1,6 @@
 import { expect, it, vi } from 'vitest';
-import { createLogger } from '../src/logger.js';
-import { sweepRows } from '../src/services/sweep.js';
+import { createLogger } from '../../src/logger.js';
+import { sweepRows } from '../../src/services/sweep.js';
 
 const ROWS = [{ id: '1' }, { id: '2' }, { id: '3' }];
 const logger = createLogger('error', { write: () => undefined });

@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { getAgreementPdfPath } from '../src/domain/agreements.js';
-import { createSignedBooking } from './support/factories/bookings.js';
-import { runJobs, setUpTestServer, testServer } from './support/testServer.js';
+import { getAgreementPdfPath } from '../../src/domain/agreements.js';
+import { createSignedBooking } from '../support/factories/bookings.js';
+import { runJobs, setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 

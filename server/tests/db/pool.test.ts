@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { expect, inject, it, vi } from 'vitest';
-import { replaceDatabaseName } from '../dev/databases.js';
-import { openDatabase } from '../src/db/client.js';
-import { createLogger } from '../src/logger.js';
+import { replaceDatabaseName } from '../../dev/databases.js';
+import { openDatabase } from '../../src/db/client.js';
+import { createLogger } from '../../src/logger.js';
 
 it('has closed every connection when close resolves', async () => {
   const url = replaceDatabaseName(inject('templateDatabaseUrl'), 'postgres');

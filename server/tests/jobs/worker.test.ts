@@ -1,9 +1,9 @@
 import type { JobHelpers } from 'graphile-worker';
 import { expect, it, vi } from 'vitest';
-import { createWorkerOptions } from '../src/jobs/worker.js';
-import { createTokenOrder } from './payments/support.js';
-import { advanceClock } from './support/testClock.js';
-import { setUpTestServer, testServer } from './support/testServer.js';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { createTokenOrder } from '../payments/support.js';
+import { advanceClock } from '../support/testClock.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 

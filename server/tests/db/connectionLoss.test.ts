@@ -1,9 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { PoolClient } from 'pg';
 import { expect, it } from 'vitest';
-import { handleUnhandledRejection } from '../src/process.js';
-import { createUser } from './support/factories/users.js';
-import { setUpTestServer, testServer } from './support/testServer.js';
+import { handleUnhandledRejection } from '../../src/process.js';
+import { createUser } from '../support/factories/users.js';
+import { setUpTestServer, testServer } from '../support/testServer.js';
 
 setUpTestServer();
 
