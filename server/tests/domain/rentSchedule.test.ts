@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { buildLeaseDues, getLeaseEndDate, getMoveInRange } from '../../src/domain/rentSchedule.js';
+import {
+  buildLeaseDues,
+  getLeaseEndDate,
+  getMoveInRange,
+  getRentPeriodEnd,
+} from '../../src/domain/rentSchedule.js';
 
 const AMOUNTS = { rentPaise: 20_000_00, depositPaise: 60_000_00, tokenPaise: 5_000_00 };
 
@@ -37,4 +42,11 @@ it('starts the move-in range on a later availability date', () => {
     earliest: '2027-04-01',
     latest: '2027-05-31',
   });
+});
+
+it.each([
+  ['2027-01-31', '2027-02-27'],
+  ['2027-02-28', '2027-03-30'],
+])('ends the period from %s on %s for a move-in on 31 January', (periodStart, expected) => {
+  expect(getRentPeriodEnd('2027-01-31', periodStart)).toBe(expected);
 });

@@ -16,21 +16,23 @@ async function createDraftWithPhoto() {
   return { ...lease, photo: body.rooms[0].photos[0] };
 }
 
-it('serves a submitted photo to both parties and admins, and forbids caching it', async () => {
+it.each(['tenant', 'owner', 'admin'] as const)('serves the %s a submitted photo', async (role) => {
   const { tenant, owner, photoUrl } = await createSubmittedRecord();
+  const users = { tenant, owner, admin: await createAdmin() };
 
-  for (const viewer of [tenant, owner, await createAdmin()]) {
-    const { headers } = await viewer.api.get(photoUrl).expect(200);
-    expect(headers).toMatchObject({ 'content-type': 'image/webp', 'cache-control': 'no-store' });
-  }
+  const { headers } = await users[role].api.get(photoUrl).expect(200);
+
+  expect(headers).toMatchObject({ 'content-type': 'image/webp', 'cache-control': 'no-store' });
 });
 
-it('refuses a photo to a guest and to an unrelated user', async () => {
+it.each([
+  ['a guest', 401, async () => guest],
+  ['an unrelated user', 404, createUser],
+])('refuses a photo to %s with %i', async (_description, expectedStatus, createCaller) => {
   const { photoUrl } = await createSubmittedRecord();
-  const user = await createUser();
+  const caller = await createCaller();
 
-  expect((await guest.api.get(photoUrl)).status).toBe(401);
-  expect((await user.api.get(photoUrl)).status).toBe(404);
+  expect((await caller.api.get(photoUrl)).status).toBe(expectedStatus);
 });
 
 it("hides a draft's photo from the owner", async () => {

@@ -131,27 +131,23 @@ describe('the recording window', () => {
 });
 
 describe('access to a draft', () => {
-  it('hides its content from the owner and admins', async () => {
+  it.each(['owner', 'admin'] as const)('hides its content from the %s', async (role) => {
     const { tenant, owner, recordPath } = await createDraftRecord();
+    const users = { owner, admin: await createAdmin() };
     await tenant.api
       .put(`${recordPath}/meter-readings`, { ...NO_READINGS, gasReading: '7' })
       .expect(200);
 
-    for (const viewer of [owner, await createAdmin()]) {
-      expect(await readMoveInRecord(viewer, recordPath)).toMatchObject({
-        rooms: [],
-        meterReadings: NO_READINGS,
-        canEdit: false,
-      });
-    }
+    const record = await readMoveInRecord(users[role], recordPath);
+
+    expect(record).toMatchObject({ rooms: [], meterReadings: NO_READINGS, canEdit: false });
   });
 
-  it('refuses edits by the owner and admins', async () => {
+  it.each(['owner', 'admin'] as const)('refuses an edit by the %s', async (role) => {
     const { owner, roomPath } = await createDraftRecord();
+    const users = { owner, admin: await createAdmin() };
 
-    for (const editor of [owner, await createAdmin()]) {
-      expect((await editor.api.put(roomPath, FINDINGS)).status).toBe(403);
-    }
+    expect((await users[role].api.put(roomPath, FINDINGS)).status).toBe(403);
   });
 
   it('is 404 for an unrelated user', async () => {

@@ -129,12 +129,11 @@ describe("the owner's answer", () => {
     expect((await owner.api.post(`${recordPath}/accept`)).body.code).toBe('record_not_in_review');
   });
 
-  it('cannot come from the tenant or an admin', async () => {
+  it.each(['tenant', 'admin'] as const)('cannot come from the %s', async (role) => {
     const { tenant, recordPath } = await createSubmittedRecord();
+    const users = { tenant, admin: await createAdmin() };
 
-    for (const user of [tenant, await createAdmin()]) {
-      expect((await user.api.post(`${recordPath}/accept`)).status).toBe(403);
-    }
+    expect((await users[role].api.post(`${recordPath}/accept`)).status).toBe(403);
   });
 });
 

@@ -72,6 +72,12 @@ describe('the preview', () => {
     expect(response.body.message).toBe(
       'This lease ends on 31 Jul 2027, and notice would not end it sooner.'
     );
+  });
+
+  it('is not offered once notice would not shorten the lease', async () => {
+    const lease = await createLease();
+    setClock('2027-06-01T00:00:00+05:30');
+
     expect((await readBooking(lease.tenant, lease.booking.id)).canGiveNotice).toBe(false);
   });
 });
@@ -124,7 +130,7 @@ describe('giving notice', () => {
   });
 
   it.each([
-    { caller: 'a stranger', createCaller: createUser, status: 404 },
+    { caller: 'an unrelated user', createCaller: createUser, status: 404 },
     { caller: 'an admin', createCaller: createAdmin, status: 403 },
   ])('is refused to $caller', async ({ createCaller, status }) => {
     const lease = await createLease();

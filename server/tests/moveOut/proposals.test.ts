@@ -37,7 +37,7 @@ describe('the end of a lease', () => {
     expect((await readBooking(owner, booking.id)).settlement).toBeNull();
   });
 
-  it('keeps the settlement from a stranger', async () => {
+  it('keeps the settlement from an unrelated user', async () => {
     const { booking } = await createEndedLease();
 
     const response = await (await createUser()).api.get(`/bookings/${booking.id}/settlement`);

@@ -92,10 +92,15 @@ describe('splitting', () => {
     expect(steps).toMatchObject([{ kind: 'pay_deposit', targetType: 'booking', paymentId: null }]);
   });
 
-  it('is open only to the tenant', async () => {
+  it('is 403 for the owner', async () => {
     const { owner, depositId } = await createDepositDue();
 
     expect((await requestSplit(owner, depositId)).status).toBe(403);
+  });
+
+  it('is 404 for an unrelated user', async () => {
+    const { depositId } = await createDepositDue();
+
     expect((await requestSplit(await createUser(), depositId)).status).toBe(404);
   });
 

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 import { buildReceiptBlocks, type Receipt } from '../../src/documents/receiptDocument.js';
-import { getRentPeriodEnd } from '../../src/domain/rentSchedule.js';
 import { getPaymentDetail } from '../../src/services/payments/paymentDetail.js';
 import { cancelBooking } from '../support/factories/bookings.js';
 import { createAdmin, createUser, type TestUser } from '../support/factories/users.js';
@@ -23,12 +22,11 @@ async function getReceiptRows(tenant: TestUser, dueId: string) {
 }
 
 describe.each(['', '/receipt'])('GET /payments/:id%s', (suffix) => {
-  it('is open to the tenant, the owner and an admin', async () => {
+  it.each(['tenant', 'owner', 'admin'] as const)('is open to the %s', async (role) => {
     const { tenant, owner, dueId } = await createPaidToken();
+    const users = { tenant, owner, admin: await createAdmin() };
 
-    for (const viewer of [tenant, owner, await createAdmin()]) {
-      expect((await viewer.api.get(`/payments/${dueId}${suffix}`)).status).toBe(200);
-    }
+    expect((await users[role].api.get(`/payments/${dueId}${suffix}`)).status).toBe(200);
   });
 
   it('is 404 for an unrelated user', async () => {
@@ -96,11 +94,4 @@ it('prints the refund on the receipt of a cancelled booking', async () => {
   await cancelBooking(tenant, booking.id).expect(200);
 
   expect((await getReceiptRows(tenant, dueId)).Refund).toBe('₹5,000 is being refunded');
-});
-
-it.each([
-  ['2027-01-31', '2027-02-27'],
-  ['2027-02-28', '2027-03-30'],
-])('ends the period from %s on %s for a move-in on 31 January', (periodStart, expected) => {
-  expect(getRentPeriodEnd('2027-01-31', periodStart)).toBe(expected);
 });

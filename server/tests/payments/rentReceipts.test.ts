@@ -227,10 +227,17 @@ describe("the owner's PAN", () => {
     expect(await listNotificationTitles(owner, 'pan_requested')).toEqual([]);
   });
 
-  it("is the owner's next step until it is added", async () => {
+  it("is the owner's next step after a download", async () => {
+    const { tenant, owner } = await createHighRentLease();
+
+    await readReceipts(tenant);
+
+    expect(await listStepKinds(owner)).toContain('add_pan');
+  });
+
+  it('is no longer a next step once it is added', async () => {
     const { tenant, owner } = await createHighRentLease();
     await readReceipts(tenant);
-    expect(await listStepKinds(owner)).toContain('add_pan');
 
     await savePayoutAccount(owner);
 

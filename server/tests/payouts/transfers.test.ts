@@ -138,6 +138,11 @@ it('hides a payout from other users', async () => {
   const { tenant, payout } = await createStartedPayout();
 
   expect((await tenant.api.get(`/payouts/${payout.id}`)).status).toBe(404);
+});
+
+it("omits a payout from other users' lists", async () => {
+  const { tenant } = await createStartedPayout();
+
   expect(await listItems(tenant, '/payouts')).toEqual([]);
 });
 

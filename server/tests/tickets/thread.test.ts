@@ -25,8 +25,8 @@ async function readUnreadReplyCount(user: TestUser) {
 }
 
 describe('replies', () => {
-  it("marks the ticket answered by an admin's reply, which is logged and notified", async () => {
-    const { user, ticket, admin } = await createThread();
+  it("marks the ticket answered by an admin's reply", async () => {
+    const { ticket, admin } = await createThread();
 
     const response = await postReply(admin, ticket, 'Refund sent.');
 
@@ -34,7 +34,21 @@ describe('replies', () => {
       status: 'answered',
       replies: [{ side: 'support', message: 'Refund sent.' }],
     });
+  });
+
+  it("notifies the user of an admin's reply", async () => {
+    const { user, ticket, admin } = await createThread();
+
+    await postReply(admin, ticket);
+
     expect(await listKinds(user, '/notifications')).toEqual(['ticket_answered']);
+  });
+
+  it("logs an admin's reply", async () => {
+    const { ticket, admin } = await createThread();
+
+    await postReply(admin, ticket);
+
     expect(await listKinds(admin, '/admin/actions')).toEqual(['ticket_answered']);
   });
 
@@ -184,7 +198,7 @@ describe('queue', () => {
     expect(secondPage.body.items).toMatchObject([{ id: laterTicket.id }]);
   });
 
-  it('lists and counts by status', async () => {
+  it('lists by status', async () => {
     const { user, ticket, admin } = await createThread();
     await createTicket(user);
     await postReply(admin, ticket);
@@ -192,6 +206,14 @@ describe('queue', () => {
     const response = await admin.api.get('/admin/tickets', { status: 'answered' });
 
     expect(response.body.items).toMatchObject([{ id: ticket.id }]);
+  });
+
+  it("counts only open tickets in the console's summary", async () => {
+    const { user, ticket, admin } = await createThread();
+    await createTicket(user);
+
+    await postReply(admin, ticket);
+
     expect((await admin.api.get('/admin/summary')).body.openTicketCount).toBe(1);
   });
 });

@@ -106,6 +106,13 @@ describe('when a guide leaves', () => {
     await admin.api.delete(`/admin/users/${guide.id}/roles/guide`);
 
     expect((await guide.api.get(`/visits/${visitId}`)).status).toBe(404);
+  });
+
+  it('refuses them the list of tasks', async () => {
+    const { guide, admin } = await createScheduledVisit();
+
+    await admin.api.delete(`/admin/users/${guide.id}/roles/guide`);
+
     expect((await guide.api.get('/visits', { role: 'guide', view: 'all' })).status).toBe(403);
   });
 
