@@ -21,6 +21,7 @@ export const savedHomes = pgTable(
   (table) => [
     primaryKey({ columns: [table.userId, table.propertyId] }),
     index('saved_homes_user_idx').on(table.userId, table.createdAt, table.propertyId),
+    index('saved_homes_property_idx').on(table.propertyId),
   ]
 );
 

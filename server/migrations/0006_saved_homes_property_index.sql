@@ -1,0 +1,1 @@
+CREATE INDEX "saved_homes_property_idx" ON "saved_homes" USING btree ("property_id");
