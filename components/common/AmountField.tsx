@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { TextInput } from 'react-native-paper';
 import { formatAmountInput, parseAmount } from '../../utils/amounts';
 import { formatRupees } from '../../utils/money';
 import { TextField, type TextFieldProps } from './TextField';
@@ -24,7 +23,7 @@ export function AmountField({ hint, onBlur, ...fieldProps }: AmountFieldProps): 
       autoCapitalize="none"
       autoCorrect={false}
       maxLength={30}
-      left={<TextInput.Affix text="₹" />}
+      prefix="₹"
       hint={amount.isValid && hasUnit ? formatRupees(amount.paise) : hint}
       onBlur={(event) => {
         if (amount.isValid) fieldProps.onChangeText(formatAmountInput(amount.paise));
