@@ -26,28 +26,32 @@ export function SwitchRow({
 }: SwitchRowProps): ReactNode {
   const { colors } = useAppearance();
 
+  function toggleValue(): void {
+    playSelectionHaptic();
+    onChange(!value);
+  }
+
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      accessibilityHint={description}
-      aria-checked={value}
-      disabled={disabled}
-      onPress={() => {
-        playSelectionHaptic();
-        onChange(!value);
-      }}
-      className="min-h-14 flex-row items-center gap-3 py-3">
-      {leading}
-      <View className="flex-1">
-        <AppText weight="extrabold">{label}</AppText>
-        {description !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        )}
-      </View>
-      <View aria-hidden style={{ pointerEvents: 'none' }}>
+    <View className="justify-center">
+      <Touchable
+        role="switch"
+        aria-label={label}
+        accessibilityHint={description}
+        aria-checked={value}
+        disabled={disabled}
+        onPress={toggleValue}
+        className="min-h-14 flex-row items-center gap-3 py-3 pr-16">
+        {leading}
+        <View className="flex-1">
+          <AppText weight="extrabold">{label}</AppText>
+          {description !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {description}
+            </AppText>
+          )}
+        </View>
+      </Touchable>
+      <View aria-hidden className="absolute right-0">
         <Switch
           color={colors.onInverse}
           thumbColor={colors.onInverse}
@@ -57,8 +61,9 @@ export function SwitchRow({
           }}
           value={value}
           disabled={disabled}
+          onValueChange={toggleValue}
         />
       </View>
-    </Touchable>
+    </View>
   );
 }
