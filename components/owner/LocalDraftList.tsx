@@ -26,7 +26,7 @@ function LocalDraftCard({ draft }: LocalDraftCardProps): ReactNode {
             <RemoteImage image={null} className="flex-1" />
           )
         }
-        badge={{ label: 'On this phone', tone: 'muted', icon: 'phone-portrait' }}
+        badge={{ label: 'On this phone', tone: 'muted', icon: 'phone-portrait-outline' }}
         title={draft.title}
         subtitle={
           draft.isSubmitted

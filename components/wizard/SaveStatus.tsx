@@ -41,7 +41,7 @@ export function SaveStatus({ draft, flow }: SaveStatusProps): ReactNode {
     <StatusBadge
       variant="surface"
       tone="success"
-      icon={isOnServer && !isOffline ? 'cloud-done' : 'phone-portrait'}
+      icon={isOnServer && !isOffline ? 'cloud-done' : 'phone-portrait-outline'}
       label={width / fontScale < FULL_LABEL_MIN_WIDTH ? 'Saved' : 'Draft saved'}
     />
   );

@@ -13,7 +13,7 @@ interface WizardActionBarProps {
 export function WizardActionBar({ draft, flow }: WizardActionBarProps): ReactNode {
   const isLastStep = flow.step === LAST_STEP;
   const needsSubmission = draft.serverListing?.canSubmit ?? true;
-  const offlineMessage = `Reconnect to ${needsSubmission ? 'submit' : 'save'}. Your work is kept on this phone.`;
+  const offlineMessage = `Reconnect to ${needsSubmission ? 'submit' : 'save'}. Nothing is lost.`;
 
   return (
     <ActionBar offlineMessage={isLastStep ? offlineMessage : undefined}>

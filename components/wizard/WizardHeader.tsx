@@ -52,7 +52,7 @@ export function WizardHeader({
         {STEP_NUMBERS.map((stepNumber) => (
           <View
             key={stepNumber}
-            className={`h-1.5 flex-1 rounded-full ${stepNumber <= step ? 'bg-on-brand' : 'bg-surface opacity-60'}`}
+            className={`h-1.5 flex-1 rounded-full bg-on-brand ${stepNumber <= step ? '' : 'opacity-25'}`}
           />
         ))}
       </View>

@@ -75,7 +75,7 @@ export function OwnerRentScreen({ navigation, route }: TabScreenProps<'OwnerRent
             <Notice
               tone="danger"
               icon="alert-circle-outline"
-              message={`${formatRupees(overdue.totalPaise)} is overdue in all.`}
+              message={`${formatRupees(overdue.totalPaise)} is overdue in total.`}
             />
           )}
           <PagedRowGroup

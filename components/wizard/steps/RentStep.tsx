@@ -18,7 +18,7 @@ export function RentStep({ form }: RentStepProps): ReactNode {
       <AmountField {...form.getInputProps('rentPaise')} hint="Without maintenance." />
       <AmountField
         {...form.getInputProps('depositPaise')}
-        hint={`Refundable, and at most ${maxDepositMonths} months' rent.`}
+        hint={`Refundable, and at most ${maxDepositMonths} months’ rent.`}
       />
       <AmountField
         {...form.getInputProps('tokenPaise')}
@@ -28,11 +28,7 @@ export function RentStep({ form }: RentStepProps): ReactNode {
         {...form.getInputProps('maintenancePaise')}
         hint="Per month, if any. Paid to you or your society."
       />
-      <Notice
-        tone="success"
-        icon="shield-checkmark"
-        message="Chaabi adds no brokerage or fee to these amounts."
-      />
+      <Notice tone="success" icon="shield-checkmark" message="Chaabi adds no brokerage or fees." />
     </>
   );
 }

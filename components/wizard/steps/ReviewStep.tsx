@@ -57,7 +57,14 @@ export function ReviewStep({ form, onOpenStep, onPreview }: ReviewStepProps): Re
       </View>
       <Section
         title="Your listing"
-        trailing={<TextLink icon="eye-outline" label="Preview as a tenant" onPress={onPreview} />}>
+        trailing={
+          <TextLink
+            icon="eye-outline"
+            label="Preview"
+            accessibilityLabel="Preview as a tenant"
+            onPress={onPreview}
+          />
+        }>
         <StepSummaries form={form} onOpenStep={onOpenStep} />
       </Section>
     </>
