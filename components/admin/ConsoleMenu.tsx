@@ -1,9 +1,22 @@
 import type { ReactNode } from 'react';
+import type { Tone } from '../../constants/theme';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { AdminSummary } from '../../types/api';
+import { formatCount } from '../../utils/money';
 import { formatDailySlotCounts } from '../../utils/slotTemplates';
 import { formatQuantity } from '../../utils/text';
-import { MenuRow, RowGroup, Section } from '../common';
+import { MenuRow, RowGroup, Section, StatusBadge } from '../common';
+
+interface BacklogBadgeProps {
+  count: number;
+  /** Follows the count, such as "pending". */
+  status: string;
+  tone: Tone;
+}
+
+function BacklogBadge({ count, status, tone }: BacklogBadgeProps): ReactNode {
+  return count > 0 && <StatusBadge label={`${formatCount(count)} ${status}`} tone={tone} />;
+}
 
 interface ConsoleMenuProps {
   cityId: string | undefined;
@@ -16,6 +29,35 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
 
   return (
     <>
+      <Section title="Bookings and money">
+        <RowGroup>
+          <MenuRow
+            icon="document-text-outline"
+            label="All bookings"
+            onPress={() => navigation.navigate('BookingSearch')}
+          />
+          <MenuRow
+            icon="wallet-outline"
+            label="Owner payouts"
+            badge={<BacklogBadge count={pendingPayoutCount} status="pending" tone="warning" />}
+            onPress={() => navigation.navigate('PayoutQueue')}
+          />
+          <MenuRow
+            icon="exit-outline"
+            label="Settlements"
+            badge={<BacklogBadge count={summary.openSettlementCount} status="open" tone="info" />}
+            onPress={() => navigation.navigate('SettlementQueue')}
+          />
+          <MenuRow
+            icon="arrow-undo-outline"
+            label="Failed refunds"
+            badge={
+              <BacklogBadge count={summary.failedRefundCount} status="to retry" tone="danger" />
+            }
+            onPress={() => navigation.navigate('FailedRefunds')}
+          />
+        </RowGroup>
+      </Section>
       <Section title="Manage">
         <RowGroup>
           <MenuRow
@@ -51,33 +93,6 @@ export function ConsoleMenu({ cityId, summary }: ConsoleMenuProps): ReactNode {
             icon="reader-outline"
             label="Action log"
             onPress={() => navigation.navigate('AdminActionLog')}
-          />
-        </RowGroup>
-      </Section>
-      <Section title="Bookings and money">
-        <RowGroup>
-          <MenuRow
-            icon="document-text-outline"
-            label="All bookings"
-            onPress={() => navigation.navigate('BookingSearch')}
-          />
-          <MenuRow
-            icon="wallet-outline"
-            label="Owner payouts"
-            value={pendingPayoutCount > 0 ? `${pendingPayoutCount} pending` : 'None'}
-            onPress={() => navigation.navigate('PayoutQueue')}
-          />
-          <MenuRow
-            icon="exit-outline"
-            label="Settlements"
-            value={`${summary.openSettlementCount} open`}
-            onPress={() => navigation.navigate('SettlementQueue')}
-          />
-          <MenuRow
-            icon="arrow-undo-outline"
-            label="Failed refunds"
-            value={summary.failedRefundCount > 0 ? `${summary.failedRefundCount} to retry` : 'None'}
-            onPress={() => navigation.navigate('FailedRefunds')}
           />
         </RowGroup>
       </Section>

@@ -24,7 +24,7 @@ export function QueueTile({
   onPress,
 }: QueueTileProps): ReactNode {
   return (
-    <Card onPress={onPress} className="flex-1 p-3">
+    <Card onPress={onPress} className="flex-1 py-3 pl-3 pr-1">
       <IconTile icon={icon} tone={tone} />
       <AppText variant="display" numberOfLines={1} adjustsFontSizeToFit className="mt-2">
         {formatCount(count)}

@@ -9,7 +9,7 @@ interface FigureRowProps {
 /** Labelled values side by side, such as rent, deposit and token. They wrap when they do not fit. */
 export function FigureRow({ figures }: FigureRowProps): ReactNode {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
+    <View className="flex-row flex-wrap justify-between gap-x-2 gap-y-2">
       {figures.map(({ label, value, unit }) => (
         <View key={label} accessible>
           <AppText variant="caption" color="textSecondary">

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../../common';
+import { AppText, IconButton, Touchable } from '../../common';
 
 interface OrderButtonsProps {
   /** Names the item for screen readers. */
@@ -19,16 +19,17 @@ export function OrderButtons({
   onMove,
 }: OrderButtonsProps): ReactNode {
   return (
-    <View className="flex-row">
+    <View className="flex-row items-center">
       {index > 1 && (
-        <IconButton
-          variant="plain"
-          color="primary"
-          icon="push-outline"
-          label={`Move ${title} to the top`}
+        <Touchable
+          aria-label={`Move ${title} to the top`}
           disabled={disabled}
           onPress={() => onMove(0)}
-        />
+          className="min-h-11 justify-center px-3">
+          <AppText variant="label" color={disabled ? 'muted' : 'primary'}>
+            To top
+          </AppText>
+        </Touchable>
       )}
       <IconButton
         variant="plain"

@@ -55,7 +55,7 @@ export function DecisionForm({ review, cityId }: DecisionFormProps): ReactNode {
             isAlert
             tone="warning"
             icon="alert-circle"
-            message="The owner edited this listing after you opened it. Check it again before you decide."
+            message="The owner edited this listing after you opened it. Check it again."
           />
         </View>
       )}

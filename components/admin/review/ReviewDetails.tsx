@@ -52,7 +52,12 @@ export function ReviewDetails({ review: { listing, ownerName } }: ReviewDetailsP
         />
       </RowGroup>
       <Sheet isOpen={openSheet === 'pin'} onClose={() => setOpenSheet(null)} title="Exact pin">
-        <LocationMap isExact point={listing} placeholderText={fullAddress} className="h-72" />
+        <LocationMap
+          isExact
+          point={listing}
+          placeholderText={fullAddress}
+          className="h-72 rounded-card"
+        />
         <AppText selectable weight="bold">
           {fullAddress}
         </AppText>
