@@ -29,14 +29,14 @@ export function fromLocalDate(localDate: Date): string {
   return format(localDate, 'yyyy-MM-dd');
 }
 
-/** @param pattern A date-fns pattern. */
+/** `pattern` is a date-fns pattern. A no-break space keeps the day and the month on one line. */
 export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
-  return format(toLocalDate(date), pattern);
+  return format(toLocalDate(date), pattern.replace('d M', 'd\u00A0M'));
 }
 
-/** `16:30` becomes `4:30 PM`. */
+/** `16:30` becomes `4:30 PM`, with a no-break space. */
 export function formatTimeOfDay(time: string): string {
-  return format(parseISO(`2000-01-01T${time}`), 'h:mm a');
+  return format(parseISO(`2000-01-01T${time}`), 'h:mm\u00A0a');
 }
 
 /** The India time of `instant`, such as `4:32 PM`. */

@@ -5,9 +5,9 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** `+919876543210` becomes `+91 98765 43210`. */
+/** `+919876543210` becomes `+91 98765 43210`, with no-break spaces. */
 export function formatPhone(phone: string): string {
-  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91 $1 $2');
+  return phone.replace(/^\+91(\d{5})(\d{5})$/, '+91\u00A0$1\u00A0$2');
 }
 
 /** The first letters of the first and the last word of `name`. */

@@ -17,7 +17,7 @@ export function SettlementHomeCard({ settlement }: SettlementHomeCardProps): Rea
       <HomeRow
         cover={settlement.cover}
         title={settlement.title}
-        location={`${names.join(' and ')} · Ended\u00A0${formatDate(settlement.endDate, 'd\u00A0MMM')}`}
+        location={`${names.join(' and ')} · Ended\u00A0${formatDate(settlement.endDate, 'd MMM')}`}
       />
     </Card>
   );

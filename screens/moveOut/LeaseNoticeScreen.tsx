@@ -39,7 +39,7 @@ function NoticeActionBar({ bookingId, endDate, onGiven }: NoticeActionBarProps):
       </ActionBar>
       <ConfirmDialog
         isOpen={isConfirming}
-        title={`End the lease on ${formatDate(endDate, 'd\u00A0MMM')}?`}
+        title={`End the lease on ${formatDate(endDate, 'd MMM')}?`}
         message="We tell the other party at once. Notice cannot be taken back."
         confirmButton={{
           label: 'Yes, give notice',

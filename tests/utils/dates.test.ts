@@ -5,9 +5,9 @@ it('starts a business date at midnight in India', () => {
 });
 
 it('formats an instant in India time', () => {
-  expect(formatDateTime('2027-01-09T11:02:00.000Z')).toBe('9 Jan, 4:32 PM');
+  expect(formatDateTime('2027-01-09T11:02:00.000Z')).toBe('9\u00A0Jan, 4:32\u00A0PM');
 });
 
 it('formats a date without shifting it', () => {
-  expect(formatDate('2027-02-01', 'EEE, d MMM yyyy')).toBe('Mon, 1 Feb 2027');
+  expect(formatDate('2027-02-01', 'EEE, d MMM yyyy')).toBe('Mon, 1\u00A0Feb 2027');
 });

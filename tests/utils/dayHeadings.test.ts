@@ -5,8 +5,8 @@ const TODAY = '2027-01-08';
 it.each([
   ['2027-01-08', 'Today'],
   ['2027-01-07', 'Yesterday'],
-  ['2027-01-06', 'Wed, 6 Jan'],
-  ['2026-12-30', '30 Dec 2026'],
+  ['2027-01-06', 'Wed, 6\u00A0Jan'],
+  ['2026-12-30', '30\u00A0Dec 2026'],
 ])('formats %s as %s', (date, expectedText) => {
   expect(formatPastDay(date, TODAY)).toBe(expectedText);
 });

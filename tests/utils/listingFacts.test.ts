@@ -15,7 +15,7 @@ it.each([
 
 it.each([
   ['2027-01-08', 'Now'],
-  ['2027-01-09', '9 Jan'],
+  ['2027-01-09', '9\u00A0Jan'],
 ])('on 8 January, formats availability from %s as %s', (availableFrom, expected) => {
   expect(formatAvailability({ status: 'verified', availableFrom }, '2027-01-08')).toBe(expected);
 });

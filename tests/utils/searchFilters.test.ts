@@ -48,7 +48,7 @@ it.each([
   [{ rentMin: 15_000_00, rentMax: 25_000_00 }, '₹15,000 – ₹25,000'],
   [{ bhk: [0] }, 'Studio'],
   [{ pgBedsPerRoom: [1] }, 'Private room'],
-  [{ availableFrom: '2027-02-01' }, 'Available by 1 Feb'],
+  [{ availableFrom: '2027-02-01' }, 'Available by 1\u00A0Feb'],
 ])('labels %j as %s', (filters, label) => {
   expect(listFilterChips(filters)).toMatchObject([{ label }]);
 });

@@ -1,11 +1,11 @@
 import { formatVisitStart, groupSlotsByPeriod } from '../../utils/visits';
 
 it.each([
-  ['2027-01-07T05:30:00Z', 'Yesterday · 11:00 AM'],
-  ['2027-01-08T01:30:00Z', 'Today · 7:00 AM'],
-  ['2027-01-09T05:30:00Z', 'Tomorrow · 11:00 AM'],
-  ['2027-01-12T11:30:00Z', 'Tue, 12 Jan · 5:00 PM'],
-  ['2026-12-30T11:30:00Z', '30 Dec 2026 · 5:00 PM'],
+  ['2027-01-07T05:30:00Z', 'Yesterday · 11:00\u00A0AM'],
+  ['2027-01-08T01:30:00Z', 'Today · 7:00\u00A0AM'],
+  ['2027-01-09T05:30:00Z', 'Tomorrow · 11:00\u00A0AM'],
+  ['2027-01-12T11:30:00Z', 'Tue, 12\u00A0Jan · 5:00\u00A0PM'],
+  ['2026-12-30T11:30:00Z', '30\u00A0Dec 2026 · 5:00\u00A0PM'],
 ])('formats %s as %s', (startsAt, expected) => {
   expect(formatVisitStart(startsAt, '2027-01-08')).toBe(expected);
 });
