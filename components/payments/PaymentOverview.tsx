@@ -4,7 +4,7 @@ import { PAYMENT_TYPE_OPTIONS } from '../../constants/payments';
 import { usePaymentSummary } from '../../hooks/usePayments';
 import type { PaymentSummary, PaymentType } from '../../types/api';
 import { hasSeveralBookings } from '../../utils/payments';
-import { ChipTabs, ListSkeleton, QueryView } from '../common';
+import { ChipTabs, QueryView, RowGroupSkeleton } from '../common';
 import { InstallmentOffer } from './InstallmentOffer';
 import { NextDueCard } from './NextDueCard';
 import { OfflinePaymentNotice } from './OfflinePaymentNotice';
@@ -49,8 +49,9 @@ function PaymentSections({ summary, type }: PaymentSectionsProps): ReactNode {
 function FilteredSections({ type }: { type: PaymentType }): ReactNode {
   return (
     <QueryView
+      isSection
       query={usePaymentSummary(type)}
-      skeleton={<ListSkeleton rowCount={3} className="" />}>
+      skeleton={<RowGroupSkeleton rowCount={3} className="" />}>
       {(summary) => <PaymentSections summary={summary} type={type} />}
     </QueryView>
   );

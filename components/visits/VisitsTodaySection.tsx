@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useVisitList } from '../../hooks/useVisits';
-import { IconTile, ListRow, ListSkeleton, QueryView, RowGroup, Section, TextLink } from '../common';
+import {
+  IconTile,
+  ListRow,
+  QueryView,
+  RowGroup,
+  RowGroupSkeleton,
+  Section,
+  TextLink,
+} from '../common';
 import { VisitRow } from './VisitRow';
 
 const MAX_ROW_COUNT = 10;
@@ -21,7 +29,10 @@ export function VisitsTodaySection(): ReactNode {
           onPress={() => navigation.navigate('OwnerVisits')}
         />
       }>
-      <QueryView query={visitsQuery} skeleton={<ListSkeleton rowCount={1} className="" />}>
+      <QueryView
+        isSection
+        query={visitsQuery}
+        skeleton={<RowGroupSkeleton rowCount={1} className="" />}>
         {({ items }) =>
           items.length > 0 ? (
             <RowGroup>

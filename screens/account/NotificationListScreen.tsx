@@ -4,6 +4,7 @@ import {
   AppText,
   EmptyView,
   IconButton,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -83,6 +84,7 @@ export function NotificationListScreen({ navigation }: AppScreenProps<'Notificat
       />
       <PagedList
         query={listQuery}
+        skeleton={<ListSkeleton leading="icon" />}
         renderItem={renderNotification}
         emptyView={
           <EmptyView

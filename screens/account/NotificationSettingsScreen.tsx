@@ -3,6 +3,7 @@ import {
   Notice,
   QueryView,
   RowGroup,
+  RowGroupSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -22,7 +23,7 @@ export function NotificationSettingsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Notification settings" />
-      <QueryView query={settingsQuery}>
+      <QueryView query={settingsQuery} skeleton={<RowGroupSkeleton />}>
         {(settings) => (
           <ScrollContent onRefresh={settingsQuery.refetch}>
             {isOffline && <Notice tone="warning" message="Reconnect to change these settings." />}

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { EmptyView, Notice, PagedList, Screen, ScreenHeader } from '../../components/common';
+import {
+  EmptyView,
+  ListSkeleton,
+  Notice,
+  PagedList,
+  Screen,
+  ScreenHeader,
+} from '../../components/common';
 import { FailedRefundCard } from '../../components/payments/FailedRefundCard';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useFailedRefunds } from '../../hooks/useFailedRefunds';
@@ -14,6 +21,7 @@ export function FailedRefundsScreen(): ReactNode {
       <ScreenHeader title="Failed refunds" />
       <PagedList
         query={refundsQuery}
+        skeleton={<ListSkeleton leading="none" />}
         header={
           <View className="pb-3">
             {isOffline ? (

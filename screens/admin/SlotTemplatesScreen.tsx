@@ -4,6 +4,7 @@ import {
   MenuRow,
   QueryView,
   RowGroup,
+  RowGroupSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -21,7 +22,7 @@ interface CityScheduleProps {
 function CitySchedule({ cityId }: CityScheduleProps): ReactNode {
   const scheduleQuery = useSlotSchedule(cityId);
   return (
-    <QueryView query={scheduleQuery}>
+    <QueryView query={scheduleQuery} skeleton={<RowGroupSkeleton />}>
       {(schedule) => <SlotScheduleForm cityId={cityId} schedule={schedule} />}
     </QueryView>
   );
@@ -70,7 +71,9 @@ export function SlotTemplatesScreen({
       {cityId ? (
         <CitySchedule key={cityId} cityId={cityId} />
       ) : (
-        <QueryView query={citiesQuery}>{renderCities}</QueryView>
+        <QueryView query={citiesQuery} skeleton={<RowGroupSkeleton />}>
+          {renderCities}
+        </QueryView>
       )}
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   EmptyView,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -50,6 +51,7 @@ export function TicketQueueScreen(): ReactNode {
       <PagedList
         key={status}
         query={queueQuery}
+        skeleton={<ListSkeleton leading="none" />}
         renderItem={(ticket) => <TicketCard ticket={ticket} viewerSide="support" />}
         emptyView={<EmptyView {...EMPTY_VIEWS[status]} />}
       />

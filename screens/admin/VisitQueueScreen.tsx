@@ -36,7 +36,7 @@ export function VisitQueueScreen({ route }: AppScreenProps<'VisitQueue'>): React
   return (
     <Screen>
       <ScreenHeader title="Guide assignment" />
-      <View className="px-gutter pb-3">
+      <View className="px-gutter pb-3 pt-1">
         <SegmentedControl
           options={[
             { value: 'unassigned', label: 'To assign', count: unassignedCount },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AgreementRecord } from '../../components/agreement/AgreementRecord';
+import { AgreementSkeleton } from '../../components/agreement/AgreementSkeleton';
 import { SigningForm } from '../../components/agreement/SigningForm';
-import { BookingSkeleton } from '../../components/booking/BookingSkeleton';
 import { EmptyView, QueryView, Screen, ScreenHeader, StatusBadge } from '../../components/common';
 import { useAgreement } from '../../hooks/useAgreement';
 import { getErrorMessage, hasErrorCode } from '../../services/errors';
@@ -22,7 +22,7 @@ export function AgreementScreen({ route, navigation }: AppScreenProps<'Agreement
   return (
     <Screen>
       <ScreenHeader
-        title="Rental agreement"
+        title="Agreement"
         trailing={
           query.data && !isWithdrawn && <StatusBadge {...STATUS_APPEARANCES[query.data.status]} />
         }
@@ -35,7 +35,7 @@ export function AgreementScreen({ route, navigation }: AppScreenProps<'Agreement
           action={{ label: 'Back', onPress: navigation.goBack }}
         />
       ) : (
-        <QueryView query={query} skeleton={<BookingSkeleton />}>
+        <QueryView query={query} skeleton={<AgreementSkeleton />}>
           {(agreement) =>
             agreement.canSign ? (
               <SigningForm agreement={agreement} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   AppText,
   EmptyView,
+  ListSkeleton,
   PagedList,
   RowGroup,
   Screen,
@@ -41,7 +42,7 @@ export function OwnerVisitsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Visits to your homes" />
-      <View className="px-gutter pb-3">
+      <View className="px-gutter pb-3 pt-1">
         <SegmentedControl
           options={[
             { value: 'upcoming', label: 'Upcoming' },
@@ -54,6 +55,7 @@ export function OwnerVisitsScreen(): ReactNode {
       <PagedList
         key={view}
         query={visitsQuery}
+        skeleton={<ListSkeleton leading="icon" />}
         renderItem={renderVisit}
         emptyView={
           <EmptyView

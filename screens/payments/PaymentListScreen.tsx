@@ -4,6 +4,7 @@ import {
   Card,
   ChipTabs,
   EmptyView,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -60,6 +61,7 @@ export function PaymentListScreen({ route, navigation }: AppScreenProps<'Payment
       </View>
       <PagedList
         query={paymentsQuery}
+        skeleton={<ListSkeleton leading="icon" />}
         emptyView={emptyView}
         renderItem={(payment) => (
           <Card className="px-4">

@@ -4,8 +4,8 @@ import { InstallmentOffer } from '../../components/payments/InstallmentOffer';
 import { PaymentActionBar } from '../../components/payments/PaymentActionBar';
 import { PaymentLinks } from '../../components/payments/PaymentLinks';
 import { PaymentStateNotice } from '../../components/payments/PaymentStateNotice';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { ReceiptCard } from '../../components/payments/ReceiptCard';
+import { ReceiptSkeleton } from '../../components/payments/ReceiptSkeleton';
 import { RefundStatusCard } from '../../components/payments/RefundStatusCard';
 import { usePayment } from '../../hooks/usePayments';
 import type { AppScreenProps } from '../../types/navigation';
@@ -17,7 +17,7 @@ export function PaymentReceiptScreen({ route }: AppScreenProps<'PaymentReceipt'>
   return (
     <Screen>
       <ScreenHeader title={paymentQuery.data?.hasReceipt ? 'Receipt' : 'Payment'} />
-      <QueryView query={paymentQuery} skeleton={<PaymentsSkeleton />}>
+      <QueryView query={paymentQuery} skeleton={<ReceiptSkeleton />}>
         {(payment) => (
           <>
             <ScrollContent onRefresh={paymentQuery.refetch}>

@@ -3,6 +3,7 @@ import {
   ActionBar,
   Button,
   EmptyView,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -19,6 +20,7 @@ export function TicketListScreen({ navigation }: AppScreenProps<'Support'>): Rea
       <ScreenHeader title="Support" />
       <PagedList
         query={ticketsQuery}
+        skeleton={<ListSkeleton leading="none" />}
         renderItem={(ticket) => <TicketCard ticket={ticket} viewerSide="user" />}
         emptyView={
           <EmptyView

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { QueryView, Screen, ScreenHeader } from '../../components/common';
 import { CloseTicketButton } from '../../components/support/CloseTicketButton';
+import { ConversationSkeleton } from '../../components/support/ConversationSkeleton';
 import { TicketConversation } from '../../components/support/TicketConversation';
 import { useTicket } from '../../hooks/useTickets';
 import type { AppScreenProps } from '../../types/navigation';
@@ -15,7 +16,7 @@ export function TicketThreadScreen({ route }: AppScreenProps<'TicketThread'>): R
         title="Ticket"
         trailing={ticketQuery.data?.canClose && <CloseTicketButton ticketId={ticketId} />}
       />
-      <QueryView query={ticketQuery}>
+      <QueryView query={ticketQuery} skeleton={<ConversationSkeleton />}>
         {(ticket) => <TicketConversation ticket={ticket} onRefresh={ticketQuery.refetch} />}
       </QueryView>
     </Screen>
