@@ -29,6 +29,8 @@ const LIGHT_COLORS = {
   inversePrimary: '#5CC2FF',
   /** Behind text on a photo. */
   scrim: '#0F172AC2',
+  /** Behind a sheet or a dialog. */
+  backdrop: '#020617A3',
 
   mapLand: '#E9EEF3',
   mapRoad: '#FFFFFF',

@@ -20,9 +20,16 @@ export function AccountIdentity({ user }: AccountIdentityProps): ReactNode {
       <AppText role="heading" variant="title" className="text-center">
         {user.name}
       </AppText>
-      <AppText variant="caption" color="textSecondary" className="text-center">
-        {user.phone ? `${formatPhone(user.phone)} · ${user.email}` : user.email}
-      </AppText>
+      <View className="flex-row flex-wrap justify-center gap-x-3">
+        {user.phone !== null && (
+          <AppText variant="caption" color="textSecondary">
+            {formatPhone(user.phone)}
+          </AppText>
+        )}
+        <AppText variant="caption" color="textSecondary" className="shrink text-center">
+          {user.email}
+        </AppText>
+      </View>
     </View>
   );
 }

@@ -26,7 +26,7 @@ function toPaperTheme({ isDark, colors }: Theme): MD3Theme {
       onSurfaceVariant: colors.textSecondary,
       outline: colors.borderStrong,
       error: colors.danger,
-      backdrop: colors.scrim,
+      backdrop: colors.backdrop,
     },
   };
 }

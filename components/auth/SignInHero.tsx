@@ -26,7 +26,7 @@ export function SignInHero(): ReactNode {
         <View style={{ boxShadow: shadows.overlay }} className="rounded-sheet bg-on-inverse p-2">
           <Image source={logoMark} style={{ width: 60, height: 60 }} />
         </View>
-        <AppText variant="display" color="onBrand">
+        <AppText variant="display" color="onBrand" allowFontScaling={false}>
           Chaabi
         </AppText>
       </View>

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { NewBookingFlow } from '../../hooks/useNewBooking';
 import type { BookingPreview } from '../../types/api';
@@ -47,9 +47,6 @@ interface BookingFormProps {
 export function BookingForm({ preview, flow }: BookingFormProps): ReactNode {
   const navigation = useAppNavigation();
   const [initialVersion] = useState(preview.propertyVersion);
-  // Enlarged text leaves no room for the end date beside the move-in date.
-  const isTextEnlarged = useWindowDimensions().fontScale > 1;
-  const endDateText = `Ends ${formatDate(preview.endDate)}`;
   // During a submission, the pending booking is the one that this form has just made.
   const blockingBookingId = flow.isSubmitting ? null : preview.pendingBookingId;
 
@@ -92,8 +89,7 @@ export function BookingForm({ preview, flow }: BookingFormProps): ReactNode {
             value={preview.moveIn}
             minimumDate={preview.moveInRange.earliest}
             maximumDate={preview.moveInRange.latest}
-            note={isTextEnlarged ? undefined : endDateText}
-            hint={isTextEnlarged ? endDateText : undefined}
+            note={`Ends ${formatDate(preview.endDate)}`}
             onChange={(moveIn) => flow.changeChoice({ moveIn })}
           />
         </View>

@@ -22,7 +22,7 @@ export function BookingSummaryCard({ booking }: BookingSummaryCardProps): ReactN
       onPress={() => navigation.navigate('BookingProgress', { bookingId: booking.id })}
       className="gap-2.5 p-2.5">
       <View className="flex-row items-center gap-3">
-        <RemoteImage image={booking.cover} className="h-[88px] w-[76px] rounded-input" />
+        <RemoteImage image={booking.cover} className="h-[88px] w-[76px] self-start rounded-input" />
         <View className="flex-1">
           <View className="mb-1 flex-row items-center justify-between">
             <StatusBadge {...appearance} />

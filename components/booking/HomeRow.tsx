@@ -12,7 +12,7 @@ interface HomeRowProps {
 export function HomeRow({ cover, title, location }: HomeRowProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
-      <RemoteImage image={cover} className="h-14 w-16 rounded-input" />
+      <RemoteImage image={cover} className="h-14 w-16 self-start rounded-input" />
       <View className="flex-1">
         <AppText weight="extrabold" numberOfLines={2}>
           {title}

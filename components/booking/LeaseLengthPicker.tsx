@@ -21,7 +21,7 @@ export function LeaseLengthPicker({ options, value, onChange }: LeaseLengthPicke
               label={`${leaseMonths} months`}
               isSelected={isSelected}
               onPress={() => onChange(leaseMonths)}
-              className="flex-1">
+              className="flex-1 py-1">
               <AppText
                 variant="label"
                 color={isSelected ? 'onAction' : 'textSecondary'}

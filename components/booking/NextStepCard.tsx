@@ -41,6 +41,7 @@ function NextStepRow({ step }: NextStepRowProps): ReactNode {
       action={
         <Button
           size="small"
+          variant={step.category === 'visit' ? 'tonal' : 'primary'}
           label={step.actionLabel}
           accessibilityLabel={`${step.actionLabel}: ${step.title}`}
           requiresConnection={paymentId !== null}

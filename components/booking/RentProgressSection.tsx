@@ -1,18 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import type { Booking, Payment } from '../../types/api';
+import type { Booking } from '../../types/api';
 import { describePendingStep } from '../../utils/bookings';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { AppText, Card, FigureRow, Notice, Section } from '../common';
-
-const SEGMENT_CLASS_NAMES: Record<Payment['status'], string> = {
-  paid: 'bg-success',
-  overdue: 'bg-danger',
-  processing: 'bg-primary-soft',
-  failed: 'bg-border',
-  due: 'bg-border',
-};
+import { RentProgressBar } from '../payments/RentProgressBar';
 
 interface RentProgressSectionProps {
   booking: Booking;
@@ -31,14 +23,7 @@ export function RentProgressSection({ booking }: RentProgressSectionProps): Reac
           color="textSecondary">{`${booking.paidRentCount} of ${rentDues.length} paid`}</AppText>
       }>
       <Card className="gap-3.5 p-4">
-        <View aria-hidden className="h-1.5 flex-row gap-[3px]">
-          {rentDues.map((due) => (
-            <View
-              key={due.id}
-              className={`flex-1 rounded-full ${SEGMENT_CLASS_NAMES[due.status]}`}
-            />
-          ))}
-        </View>
+        <RentProgressBar dues={rentDues} />
         <FigureRow
           figures={[
             { label: 'Monthly rent', value: formatRupees(booking.rentPaise) },

@@ -10,7 +10,7 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
-/** One line of a breakdown or a receipt. */
+/** One line of a breakdown or a receipt. A value that does not fit moves below its label. */
 export function DetailRow({
   label,
   value,
@@ -21,7 +21,7 @@ export function DetailRow({
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className="flex-row items-center justify-between gap-4">
+      className="flex-row flex-wrap items-center gap-x-4">
       <AppText
         weight={isTotal ? 'extrabold' : 'semibold'}
         color={isTotal ? 'textPrimary' : 'textSecondary'}
@@ -32,7 +32,7 @@ export function DetailRow({
         variant={isTotal ? 'heading' : 'body'}
         weight="extrabold"
         color={valueColor}
-        className="flex-1 text-right">
+        className="shrink grow text-right">
         {value}
       </AppText>
     </View>

@@ -8,6 +8,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   leading?: ReactNode;
+  /** Beside the title, or below it if both do not fit. The subtitle keeps the full width. */
+  badge?: ReactNode;
   /** Defaults to a chevron on a row that has `onPress`. */
   trailing?: ReactNode;
   /** A control of its own at the end of the row, outside the area that `onPress` covers. */
@@ -20,6 +22,7 @@ export function ListRow({
   title,
   subtitle,
   leading,
+  badge,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />,
   action,
@@ -29,9 +32,12 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <AppText weight="extrabold" numberOfLines={2}>
-          {title}
-        </AppText>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <AppText weight="extrabold" numberOfLines={3} className="shrink">
+            {title}
+          </AppText>
+          {badge}
+        </View>
         {subtitle !== undefined && (
           <AppText variant="caption" color="textSecondary" numberOfLines={3}>
             {subtitle}

@@ -38,7 +38,7 @@ export function OptionTile({
         onPress();
       }}
       style={{ boxShadow: isSelected ? shadows.action : undefined }}
-      className={`min-h-11 items-center justify-center rounded-card px-2 ${isSelected ? '' : idleClassName} ${className}`}>
+      className={`min-h-11 items-center justify-center rounded-card px-1 ${isSelected ? '' : idleClassName} ${className}`}>
       {isSelected && <SelectionFill borderRadius={RADII.card} />}
       {children ?? (
         <AppText variant="label" color={isSelected ? 'onAction' : 'textPrimary'}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import type { IconName } from '../../types/display';
 import { AppText } from './AppText';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -39,18 +39,20 @@ export function PickerField({
           onPress();
         }}
         className={`min-h-12 flex-row items-center gap-2 rounded-input bg-surface px-3.5 ${borderClassName}`}>
-        <AppText
-          weight="bold"
-          color={text ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={1}
-          className="flex-1">
-          {text ?? placeholder}
-        </AppText>
-        {note !== undefined && (
-          <AppText variant="caption" color="textSecondary">
-            {note}
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 py-1.5">
+          <AppText
+            weight="bold"
+            color={text ? 'textPrimary' : 'textSecondary'}
+            numberOfLines={1}
+            className="shrink">
+            {text ?? placeholder}
           </AppText>
-        )}
+          {note !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {note}
+            </AppText>
+          )}
+        </View>
         <Icon name={icon} size={18} color="textSecondary" />
       </Touchable>
     </FieldFrame>

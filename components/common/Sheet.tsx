@@ -11,6 +11,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { TRANSITION_DURATION_MS } from '../../constants/theme';
+import { useAppearance } from '../../contexts/AppearanceContext';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
@@ -34,13 +35,16 @@ export interface SheetProps {
 }
 
 function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useAppearance();
+
   return (
     <BottomSheetBackdrop
       {...props}
       accessible={false}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.6}
+      opacity={1}
+      style={[props.style, { backgroundColor: colors.backdrop }]}
     />
   );
 }

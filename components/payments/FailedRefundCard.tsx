@@ -20,7 +20,7 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
 
   return (
     <Card className="gap-3 p-4">
-      <View>
+      <View className="gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <AppText variant="heading">{amount}</AppText>
           <StatusBadge
@@ -41,13 +41,13 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
         </AppText>
       </View>
       {refund.failureReason !== null && <Notice tone="muted" message={refund.failureReason} />}
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="neutral"
           size="small"
           label="View payment"
           onPress={() => navigation.navigate('PaymentReceipt', { paymentId: refund.paymentId })}
-          className="flex-1"
+          className="min-w-[48%] grow"
         />
         <Button
           requiresConnection
@@ -57,7 +57,7 @@ export function FailedRefundCard({ refund }: FailedRefundCardProps): ReactNode {
           accessibilityLabel={`Retry the refund of ${amount} to ${refund.tenantName}`}
           isLoading={retry.isPending}
           onPress={() => retry.mutate(refund.id)}
-          className="flex-1"
+          className="min-w-[48%] grow"
         />
       </View>
     </Card>

@@ -11,7 +11,7 @@ function getStateMessage(payment: PaymentDetail): string | null {
   const { status, isPayer, failureReason } = payment;
   if (payment.isSplit) return 'This deposit was split. Its installments are on the booking.';
   if (payment.voidedAt !== null) {
-    return payment.refunds.length === 0 ? 'There is nothing to pay on this any more.' : null;
+    return payment.refunds.length === 0 ? 'This no longer needs to be paid.' : null;
   }
   if (status === 'processing') {
     return isPayer
@@ -19,7 +19,7 @@ function getStateMessage(payment: PaymentDetail): string | null {
       : 'The tenant has made a payment, and the bank is confirming it.';
   }
   if (failureReason !== null) {
-    return `${failureReason}\nIf money left your account, we will count it or refund it.`;
+    return `${failureReason}\nIf money left your account, we will mark this paid or refund you.`;
   }
   if (status === 'overdue') {
     return isPayer

@@ -4,16 +4,11 @@ import type { Payment } from '../../types/api';
 import { formatRupees } from '../../utils/money';
 import { isOpenDue, sumPayments } from '../../utils/payments';
 import { AppText, Card, FigureRow } from '../common';
+import { RentProgressBar } from './RentProgressBar';
 
 interface RentProgressCardProps {
   /** Every rent due of one lease. */
   dues: Payment[];
-}
-
-function getSegmentClassName({ status, voidedAt }: Payment): string {
-  if (voidedAt !== null) return 'bg-border';
-  if (status === 'paid') return 'bg-primary';
-  return status === 'overdue' ? 'bg-danger' : 'bg-primary-soft';
 }
 
 export function RentProgressCard({ dues }: RentProgressCardProps): ReactNode {
@@ -30,11 +25,7 @@ export function RentProgressCard({ dues }: RentProgressCardProps): ReactNode {
             : `${paidDues.length} of ${applicableDues.length} months paid`}
         </AppText>
       </View>
-      <View aria-hidden className="flex-row gap-[3px]">
-        {dues.map((due) => (
-          <View key={due.id} className={`h-2 flex-1 rounded-full ${getSegmentClassName(due)}`} />
-        ))}
-      </View>
+      <RentProgressBar dues={applicableDues} />
       <FigureRow
         figures={[
           { label: 'Paid', value: formatRupees(sumPayments(paidDues)) },

@@ -52,7 +52,7 @@ export function DayPicker({ days, selectedDate, onSelect }: DayPickerProps): Rea
                 color={hasSlots && !isSelected ? 'textPrimary' : captionColor}>
                 {formatDate(day.date, 'd')}
               </AppText>
-              <AppText variant="micro" weight="semibold" color={captionColor}>
+              <AppText variant="micro" weight="semibold" color={captionColor} className="px-1">
                 {slotCount}
               </AppText>
             </OptionTile>

@@ -11,10 +11,10 @@ interface GuideCandidateListProps {
   onAssigned: () => void;
 }
 
-function describeCandidate({ cityName, upcomingVisitCount }: GuideCandidate): string {
-  return [cityName, formatQuantity(upcomingVisitCount, 'upcoming visit')]
+function describeCandidate({ isLocal, cityName, upcomingVisitCount }: GuideCandidate): string {
+  return [!isLocal && cityName, formatQuantity(upcomingVisitCount, 'upcoming visit')]
     .filter(Boolean)
-    .join(' · ');
+    .join('\n');
 }
 
 export function GuideCandidateList({ visit, onAssigned }: GuideCandidateListProps): ReactNode {
@@ -81,7 +81,10 @@ export function GuideCandidateList({ visit, onAssigned }: GuideCandidateListProp
   }
 
   return (
-    <QueryView query={candidatesQuery} skeleton={<ListSkeleton rowCount={3} className="" />}>
+    <QueryView
+      isSection
+      query={candidatesQuery}
+      skeleton={<ListSkeleton leading="icon" rowCount={3} className="" />}>
       {renderGuides}
     </QueryView>
   );

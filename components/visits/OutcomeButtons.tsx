@@ -22,7 +22,7 @@ export function OutcomeButtons({ visit }: OutcomeButtonsProps): ReactNode {
     requiresConnection: true,
     size: 'small',
     disabled: !visit.canMarkOutcome,
-    className: 'flex-1',
+    className: 'min-w-[48%] grow',
   } as const;
 
   function markOutcome(outcome: VisitOutcome): void {
@@ -46,7 +46,7 @@ export function OutcomeButtons({ visit }: OutcomeButtonsProps): ReactNode {
             color="textSecondary">{`Mark after ${formatTime(visit.endsAt)}`}</AppText>
         )}
       </View>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           {...buttonProps}
           variant="neutral"

@@ -51,14 +51,18 @@ export function SlotScheduleForm({ cityId, schedule }: SlotScheduleFormProps): R
 
   return (
     <>
-      <View role="radiogroup" aria-label="Day" className="flex-row gap-1 px-gutter pb-3">
+      {/* On a narrow phone, seven 44-point tiles extend into both gutters. */}
+      <View
+        role="radiogroup"
+        aria-label="Day"
+        className="flex-row justify-center gap-1 px-gutter pb-3 pt-1">
         {WEEKDAYS.map(({ label, value }) => (
           <OptionTile
             key={value}
             label={label}
             isSelected={value === weekday}
             onPress={() => setWeekday(value)}
-            className="flex-1">
+            className="min-w-11 flex-1">
             <AppText
               variant="label"
               color={value === weekday ? 'onAction' : 'textPrimary'}

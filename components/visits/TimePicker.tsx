@@ -25,7 +25,7 @@ export function TimePicker({ slots, selectedSlotId, onSelect }: TimePickerProps)
             </View>
             <View className="-m-1 flex-row flex-wrap">
               {period.slots.map((slot) => (
-                <View key={slot.id} className="w-[33.3%] p-1">
+                <View key={slot.id} className="min-w-[33.3%] p-1">
                   <OptionTile
                     label={formatTime(slot.startsAt)}
                     isSelected={slot.id === selectedSlotId}

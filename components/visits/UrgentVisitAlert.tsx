@@ -20,7 +20,7 @@ export function UrgentVisitAlert({ visit }: UrgentVisitAlertProps): ReactNode {
       <ListRow
         leading={<IconTile icon="alert-circle-outline" tone="danger" />}
         title="Visit has no guide"
-        subtitle={`${formatTime(visit.startsAt)} · starts in ${minuteCount} min`}
+        subtitle={`${formatTime(visit.startsAt)} · starts in ${minuteCount}\u00A0min`}
         action={
           <Button
             size="small"

@@ -16,8 +16,8 @@ export function VisitHeading({
   title = formatVisitStart(visit.startsAt, getToday()),
 }: VisitHeadingProps): ReactNode {
   return (
-    <View className="flex-row items-center gap-2">
-      <AppText variant="subheading" className="flex-1">
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+      <AppText variant="subheading" className="shrink">
         {title}
       </AppText>
       <StatusBadge {...getVisitBadge(visit)} />

@@ -18,7 +18,7 @@ export function VisitPropertySummary({ property, address }: VisitPropertySummary
     <View className="flex-row items-center gap-3">
       <RemoteImage
         image={cover}
-        className={`rounded-input ${address ? 'h-16 w-16' : 'h-20 w-24'}`}
+        className={`self-start rounded-input ${address ? 'h-16 w-16' : 'h-20 w-24'}`}
       />
       <View className="flex-1 gap-0.5">
         <AppText weight="extrabold" numberOfLines={2}>

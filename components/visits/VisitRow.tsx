@@ -15,7 +15,7 @@ interface VisitRowProps {
 /** A visit in a `RowGroup`, for its owner or its guide. */
 export function VisitRow({ visit, subtitle = visit.property.title }: VisitRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const [time, meridiem] = formatTime(visit.startsAt).split(' ');
+  const [time, meridiem] = formatTime(visit.startsAt).split(/\s/);
 
   return (
     <ListRow
@@ -29,7 +29,7 @@ export function VisitRow({ visit, subtitle = visit.property.title }: VisitRowPro
       }
       title={visit.tenantName}
       subtitle={subtitle}
-      trailing={<StatusBadge {...getVisitBadge(visit)} />}
+      badge={<StatusBadge {...getVisitBadge(visit)} />}
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
     />
   );
