@@ -6,6 +6,7 @@ import {
   Card,
   EmptyView,
   IconTile,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
@@ -16,14 +17,14 @@ import { formatDateTime } from '../../utils/dates';
 
 function AdminActionCard({ action }: { action: AdminAction }): ReactNode {
   const description = [action.subjectName, action.detail].filter(Boolean).join(' · ');
-  const author = action.adminName ?? 'Server command';
+  const author = action.adminName ?? 'a server command';
 
   return (
     <Card className="flex-row gap-3 p-4">
       {action.adminName === null ? (
         <IconTile icon="terminal-outline" tone="muted" />
       ) : (
-        <Avatar name={author} />
+        <Avatar name={action.adminName} />
       )}
       <View className="flex-1 gap-0.5">
         <AppText weight="extrabold">{action.title}</AppText>
@@ -33,7 +34,7 @@ function AdminActionCard({ action }: { action: AdminAction }): ReactNode {
           </AppText>
         )}
         <AppText variant="caption" color="textSecondary">
-          {`${author} · ${formatDateTime(action.createdAt, 'd MMM yyyy')}`}
+          {`By ${author} · ${formatDateTime(action.createdAt, 'd MMM yyyy')}`}
         </AppText>
       </View>
     </Card>
@@ -48,6 +49,7 @@ export function AdminActionLogScreen(): ReactNode {
       <ScreenHeader title="Action log" />
       <PagedList
         query={actionsQuery}
+        skeleton={<ListSkeleton leading="icon" />}
         renderItem={(action) => <AdminActionCard action={action} />}
         emptyView={
           <EmptyView

@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { ConsoleHero } from '../../components/admin/ConsoleHero';
 import { ConsoleMenu } from '../../components/admin/ConsoleMenu';
 import { ConsoleQueues } from '../../components/admin/ConsoleQueues';
+import { ConsoleSkeleton } from '../../components/admin/ConsoleSkeleton';
 import { NextToVerifySection } from '../../components/admin/NextToVerifySection';
 import { SetupNotices } from '../../components/admin/SetupNotices';
-import { ListSkeleton, QueryView, Screen, ScrollContent } from '../../components/common';
+import { QueryView, Screen, ScrollContent } from '../../components/common';
 import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
 import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
@@ -20,7 +21,7 @@ export function AdminConsoleScreen({ navigation }: AppScreenProps<'AdminConsole'
       <ScrollContent
         hero={<ConsoleHero cityId={cityId} onCityChange={setCityId} />}
         onRefresh={refreshQueries}>
-        <QueryView query={summaryQuery} skeleton={<ListSkeleton className="" />}>
+        <QueryView query={summaryQuery} skeleton={<ConsoleSkeleton />}>
           {(summary) => (
             <>
               {summary.urgentVisit && <UrgentVisitAlert visit={summary.urgentVisit} />}

@@ -9,6 +9,7 @@ import {
   Notice,
   QueryView,
   RowGroup,
+  RowGroupSkeleton,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -38,7 +39,7 @@ export function ManagedCitiesScreen({ navigation }: AppScreenProps<'ManagedCitie
               key={city.id}
               leading={<IconTile icon="business-outline" tone={city.active ? 'info' : 'muted'} />}
               title={city.name}
-              subtitle={`${city.state} · ${city.radiusKm} km`}
+              subtitle={`${city.state} · ${city.radiusKm}\u00A0km`}
               trailing={<ActiveBadge isActive={city.active} />}
               onPress={() => navigation.navigate('CityEditor', { cityId: city.id })}
             />
@@ -55,7 +56,9 @@ export function ManagedCitiesScreen({ navigation }: AppScreenProps<'ManagedCitie
   return (
     <Screen>
       <ScreenHeader title="Cities" />
-      <QueryView query={citiesQuery}>{renderCities}</QueryView>
+      <QueryView query={citiesQuery} skeleton={<RowGroupSkeleton />}>
+        {renderCities}
+      </QueryView>
       <ActionBar>
         <Button
           icon="add"

@@ -1,41 +1,27 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ManagedUserCard } from '../../components/admin/ManagedUserCard';
 import { UserRolesSheet } from '../../components/admin/UserRolesSheet';
 import {
-  Avatar,
-  Card,
   EmptyView,
-  ListRow,
+  ListSkeleton,
   PagedList,
   Screen,
   ScreenHeader,
   SearchField,
   SegmentedControl,
-  StatusBadge,
 } from '../../components/common';
 import { useManagedCities } from '../../hooks/useManagedCities';
 import { useUserSearch } from '../../hooks/useUserRoles';
 import type { GrantableRole } from '../../services/userRoles';
 import type { ManagedUser } from '../../types/api';
 import type { Option } from '../../types/display';
-import { formatPhone } from '../../utils/text';
 
 const ROLE_FILTERS: Option<GrantableRole | undefined>[] = [
   { value: undefined, label: 'Everyone' },
   { value: 'guide', label: 'Guides' },
   { value: 'admin', label: 'Admins' },
 ];
-
-function RoleBadges({ user }: { user: ManagedUser }): ReactNode {
-  return (
-    <View className="items-end gap-1">
-      {user.roles.includes('admin') && (
-        <StatusBadge label="Admin" tone="success" icon="shield-checkmark" />
-      )}
-      {user.roles.includes('guide') && <StatusBadge label="Guide" tone="info" icon="walk" />}
-    </View>
-  );
-}
 
 export function UserRolesScreen(): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -44,11 +30,6 @@ export function UserRolesScreen(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const usersQuery = useUserSearch(searchText, role);
   const cities = useManagedCities().data?.items;
-
-  function describeUser({ phone, email, guideCityId }: ManagedUser): string {
-    const guideCity = cities?.find(({ id }) => id === guideCityId);
-    return [phone ? formatPhone(phone) : email, guideCity?.name].filter(Boolean).join('\n');
-  }
 
   function openUser(user: ManagedUser): void {
     setSelectedUser(user);
@@ -60,7 +41,7 @@ export function UserRolesScreen(): ReactNode {
       <ScreenHeader title="Guides and roles" />
       <View className="gap-3 px-gutter pb-2">
         <SearchField
-          placeholder="Search by name, email or phone"
+          placeholder="Name, email or phone"
           value={searchText}
           onChangeText={setSearchText}
         />
@@ -68,16 +49,13 @@ export function UserRolesScreen(): ReactNode {
       </View>
       <PagedList
         query={usersQuery}
+        skeleton={<ListSkeleton leading="icon" />}
         renderItem={(user) => (
-          <Card className="px-4">
-            <ListRow
-              leading={<Avatar name={user.name || user.email} />}
-              title={user.name || 'No name yet'}
-              subtitle={describeUser(user)}
-              trailing={<RoleBadges user={user} />}
-              onPress={() => openUser(user)}
-            />
-          </Card>
+          <ManagedUserCard
+            user={user}
+            guideCityName={cities?.find(({ id }) => id === user.guideCityId)?.name}
+            onPress={() => openUser(user)}
+          />
         )}
         emptyView={
           <EmptyView

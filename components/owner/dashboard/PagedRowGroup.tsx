@@ -1,7 +1,7 @@
 import { Fragment, type ReactNode } from 'react';
 import type { PagedQuery } from '../../../hooks/usePagedQuery';
 import type { IconName } from '../../../types/display';
-import { Button, IconTile, ListRow, ListSkeleton, QueryView, RowGroup } from '../../common';
+import { Button, IconTile, ListRow, QueryView, RowGroup, RowGroupSkeleton } from '../../common';
 
 interface PagedRowGroupProps<Item> {
   query: PagedQuery<Item>;
@@ -16,7 +16,7 @@ export function PagedRowGroup<Item extends { id: string }>({
   emptyState,
 }: PagedRowGroupProps<Item>): ReactNode {
   return (
-    <QueryView query={query} skeleton={<ListSkeleton rowCount={1} className="" />}>
+    <QueryView isSection query={query} skeleton={<RowGroupSkeleton rowCount={2} className="" />}>
       {({ items }) => (
         <RowGroup>
           {items.length === 0 && (
