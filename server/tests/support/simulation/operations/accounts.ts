@@ -1,6 +1,5 @@
 import { createProperty } from '../../factories/properties.js';
-import { createUser } from '../../factories/users.js';
-import { createGuide } from '../../factories/visits.js';
+import { createGuide, createUser } from '../../factories/users.js';
 import { listNonTerminalBookings } from '../invariants.js';
 import { findById, type State, type StateRow } from '../state.js';
 import { defineOperation } from './operation.js';
