@@ -1,4 +1,5 @@
 import type { RequestListener } from 'node:http';
+import express from 'express';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { startHttpServer } from '../src/httpServer.js';
 import { createFileStorage } from '../src/integrations/fileStorage.js';
@@ -7,7 +8,7 @@ import { createFileStorage } from '../src/integrations/fileStorage.js';
 vi.stubEnv('AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED', 'true');
 
 async function createS3Storage(listener: RequestListener, timeoutMs = 4000) {
-  const server = await startHttpServer(listener, 0, '127.0.0.1');
+  const server = await startHttpServer(express().use(listener), 0, '127.0.0.1');
   onTestFinished(server.close);
   return createFileStorage({
     driver: 's3',

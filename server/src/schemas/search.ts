@@ -79,7 +79,7 @@ const VIEWPORT_ISSUE = {
   message: 'Pass all four edges, with south up to north and west up to east.',
 };
 
-export const searchQuerySchema = z
+const uncompiledSearchQuerySchema = z
   .object({
     ...filterQuerySchema.shape,
     ...viewportSchema.partial().shape,
@@ -105,15 +105,21 @@ export const searchQuerySchema = z
       message: 'Pass the nextCursor of a page with the same sort.',
     }
   );
+
+// Search is the most frequent request, so its query and its page have compiled parsers.
+export const searchQuerySchema = z.compile(uncompiledSearchQuerySchema);
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 export const searchPageSchema = z
-  .object({
-    ...createPageSchema(listingSummarySchema).shape,
-    totalCount: z.int().nullable().describe('The number of matches. Null after the first page'),
-    isCountCapped: z.boolean().describe('True when there are more matches than totalCount'),
-  })
-  .meta({ id: 'SearchPage' });
+  .compile(
+    z.object({
+      ...createPageSchema(listingSummarySchema).shape,
+      totalCount: z.int().nullable().describe('The number of matches. Null after the first page'),
+      isCountCapped: z.boolean().describe('True when there are more matches than totalCount'),
+    })
+  )
+  // `meta` would return an uncompiled copy.
+  .register(z.globalRegistry, { id: 'SearchPage' });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 
 export const clusterQuerySchema = z

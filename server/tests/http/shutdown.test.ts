@@ -1,11 +1,12 @@
 import { EventEmitter, once } from 'node:events';
+import express from 'express';
 import { expect, it } from 'vitest';
 import { startHttpServer } from '../../src/httpServer.js';
 
 it('finishes a request that is in progress when the server closes', async () => {
   const requests = new EventEmitter();
   const server = await startHttpServer(
-    (_request, response) => requests.emit('request', response),
+    express().use((_request, response) => requests.emit('request', response)),
     0,
     '127.0.0.1'
   );

@@ -1,3 +1,4 @@
+import express from 'express';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { readConfig } from '../../src/config.js';
 import { startHttpServer } from '../../src/httpServer.js';
@@ -82,7 +83,7 @@ describe('requests', () => {
 
   it('fail on a response that does not match its schema', async () => {
     const server = await startHttpServer(
-      (_request, response) => response.end('{}'),
+      express().use((_request, response) => response.end('{}')),
       0,
       '127.0.0.1'
     );
