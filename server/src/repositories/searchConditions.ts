@@ -51,6 +51,7 @@ export function buildSearchCondition(criteria: SearchCriteria): SQL | undefined 
   return and(
     IS_VERIFIED,
     eq(properties.cityId, criteria.cityId),
+    sql`(SELECT active FROM cities WHERE cities.id = ${criteria.cityId})`,
     type && inArray(properties.type, type),
     bhk && inArray(properties.bhk, bhk),
     rentMin === undefined ? undefined : gte(properties.rentPaise, rentMin),

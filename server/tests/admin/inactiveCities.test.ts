@@ -54,6 +54,25 @@ describe('a home in an inactive city', () => {
     expect(response.status).toBe(200);
   });
 
+  it('is absent from search', async () => {
+    const { cityId } = await createProperty();
+    await deactivateCity();
+
+    const response = await guest.api.get('/properties', { cityId });
+
+    expect(response.body).toMatchObject({ items: [], totalCount: 0 });
+  });
+
+  it('cannot be saved', async () => {
+    const user = await createUser();
+    const { id } = await createProperty();
+    await deactivateCity();
+
+    const response = await user.api.put(`/saved-homes/${id}`);
+
+    expect(response.status).toBe(404);
+  });
+
   it('is unlisted among saved homes', async () => {
     const user = await createUser();
     const { id } = await createProperty();

@@ -86,7 +86,7 @@ function hasWordRun(words: string[], text: string): boolean {
 }
 
 /** "HSR Layout" contains itself and "H.S.R. Layout, Sector 2". */
-export function containsLocality(outer: Locality, inner: Locality): boolean {
+function containsLocality(outer: Locality, inner: Locality): boolean {
   if (!outer.qualifiers.every((qualifier) => inner.qualifiers.includes(qualifier))) return false;
   if (outer.words.length === 0) return outer.qualifiers.length > 0;
   return inner.key.includes(outer.key) && hasWordRun(inner.words, outer.key);

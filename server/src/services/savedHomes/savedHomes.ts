@@ -2,7 +2,7 @@ import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { mapPage, type Page, type PageRequest } from '../../domain/paging.js';
 import { MAX_SAVED_HOME_COUNT } from '../../domain/savedHomes.js';
 import type { Caller } from '../../domain/users.js';
-import { findProperty } from '../../repositories/properties.js';
+import { findPropertiesInActiveCities } from '../../repositories/properties.js';
 import {
   deleteSavedHome,
   findSavedHomePage,
@@ -48,7 +48,7 @@ export async function saveHome(
     const savedIds = await findSavedPropertyIds(tx, caller.id);
     if (savedIds.includes(propertyId)) return;
 
-    const property = await findProperty(tx, propertyId);
+    const [property] = await findPropertiesInActiveCities(tx, [propertyId]);
     if (!property || !isPublicListing(property)) throw new NotFoundError('home');
     if (savedIds.length >= MAX_SAVED_HOME_COUNT) {
       throw new ConflictError(
