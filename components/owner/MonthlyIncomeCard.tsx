@@ -15,7 +15,7 @@ function formatLoadedAmount(amountPaise: number | undefined): string {
 }
 
 export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardProps): ReactNode {
-  const income = useMonthlyIncome(month).data;
+  const { data: income, isFetching } = useMonthlyIncome(month);
 
   function changeMonth(monthOffset: number): void {
     const newMonth = shiftMonth(month, monthOffset);
@@ -24,7 +24,7 @@ export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardPro
   }
 
   return (
-    <Card className="px-4 pb-3">
+    <Card className="px-4">
       <View className="-mx-3 flex-row items-center justify-between">
         <IconButton
           variant="plain"
@@ -44,16 +44,18 @@ export function MonthlyIncomeCard({ month, onMonthChange }: MonthlyIncomeCardPro
           onPress={() => changeMonth(1)}
         />
       </View>
-      <View className="gap-3">
-        <Divider />
-        <FigureRow
-          figures={[
-            { label: 'Rent received', value: formatLoadedAmount(income?.rentReceivedPaise) },
-            { label: 'Deposits', value: formatLoadedAmount(income?.depositsReceivedPaise) },
-            { label: 'Still due', value: formatLoadedAmount(income?.unpaidPaise) },
-          ]}
-        />
-      </View>
+      {(income || isFetching) && (
+        <View className="gap-3 pb-3">
+          <Divider />
+          <FigureRow
+            figures={[
+              { label: 'Rent received', value: formatLoadedAmount(income?.rentReceivedPaise) },
+              { label: 'Deposits', value: formatLoadedAmount(income?.depositsReceivedPaise) },
+              { label: 'Still due', value: formatLoadedAmount(income?.unpaidPaise) },
+            ]}
+          />
+        </View>
+      )}
     </Card>
   );
 }

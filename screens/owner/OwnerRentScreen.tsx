@@ -80,6 +80,8 @@ export function OwnerRentScreen({ navigation, route }: TabScreenProps<'OwnerRent
           )}
           <PagedRowGroup
             query={paymentsQuery}
+            // A retry also loads the totals, which have no error state of their own.
+            onRetry={refreshQueries}
             renderItem={(payment) => <IncomingPaymentRow payment={payment} />}
             emptyState={EMPTY_STATES[state]}
           />

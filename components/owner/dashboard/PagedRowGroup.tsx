@@ -7,6 +7,8 @@ interface PagedRowGroupProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
   emptyState: { icon: IconName; title: string; message: string };
+  /** Replaces `query.refetch` for the error state's button. */
+  onRetry?: () => unknown;
 }
 
 /** A short paged list inside a scrolling screen, where `PagedList` cannot be nested. */
@@ -14,9 +16,13 @@ export function PagedRowGroup<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  onRetry = query.refetch,
 }: PagedRowGroupProps<Item>): ReactNode {
   return (
-    <QueryView isSection query={query} skeleton={<RowGroupSkeleton rowCount={2} className="" />}>
+    <QueryView
+      isSection
+      query={{ ...query, refetch: onRetry }}
+      skeleton={<RowGroupSkeleton rowCount={2} className="" />}>
       {({ items }) => (
         <RowGroup>
           {items.length === 0 && (
