@@ -23,11 +23,11 @@ export function CompleteProfileScreen({
           <View className="pb-5">
             <HeroHeader>
               <BackButton />
-              <View className="gap-1 pr-24">
+              <View className="gap-1">
                 <AppText role="heading" variant="title" color="onBrand">
                   Welcome to Chaabi
                 </AppText>
-                <AppText variant="label" color="onBrand">
+                <AppText variant="label" color="onBrand" className="pr-24">
                   Add your name and number to book visits and homes.
                 </AppText>
               </View>
