@@ -50,7 +50,7 @@ export function PhotoActionsSheet({
           <MenuRow
             variant="action"
             icon="arrow-back"
-            label="Move earlier"
+            label={`Move to position ${index}`}
             onPress={() => movePhoto(index - 1)}
           />
         )}
@@ -58,7 +58,7 @@ export function PhotoActionsSheet({
           <MenuRow
             variant="action"
             icon="arrow-forward"
-            label="Move later"
+            label={`Move to position ${index + 2}`}
             onPress={() => movePhoto(index + 1)}
           />
         )}

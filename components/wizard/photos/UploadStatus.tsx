@@ -31,7 +31,7 @@ export function UploadStatus({ form, photo, photoName }: UploadStatusProps): Rea
       <Touchable
         aria-label={`Upload failed. Retry ${photoName}`}
         onPress={retryUpload}
-        className="absolute inset-0 items-center justify-center rounded-card border-2 border-danger bg-scrim">
+        className="absolute inset-0 items-center justify-center rounded-card border-2 border-danger bg-scrim pt-4">
         <Icon name="refresh" size={24} color="onInverse" />
         <AppText variant="label" weight="extrabold" color="onInverse">
           Retry

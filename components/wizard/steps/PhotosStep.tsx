@@ -6,6 +6,7 @@ import { usePhotoPicker } from '../../../hooks/usePhotoPicker';
 import type { WizardForm } from '../../../hooks/useWizardForm';
 import { addDraftPhoto } from '../../../services/drafts/draftEdits';
 import { createDraftPhoto } from '../../../services/drafts/draftState';
+import { formatQuantity } from '../../../utils/text';
 import { Notice } from '../../common';
 import { PhotoSourceSheet } from '../../photos/PhotoSourceSheet';
 import { AddPhotosButton } from '../photos/AddPhotosButton';
@@ -17,14 +18,20 @@ interface PhotosStepProps {
   form: WizardForm;
 }
 
+function describeUploadError({ draft, errors }: WizardForm): string | undefined {
+  const failedCount = draft.photos.filter((photo) => photo.uploadError).length;
+  if (errors.photos || failedCount === 0) return errors.photos;
+  return `${formatQuantity(failedCount, 'photo')} did not upload. Tap Retry.`;
+}
+
 export function PhotosStep({ form }: PhotosStepProps): ReactNode {
   const { photoFiles } = useAdapters();
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [areActionsOpen, setAreActionsOpen] = useState(false);
   const photoCount = form.draft.photos.length;
   const { maxPhotoCount } = LISTING_LIMITS;
-  // A refused upload is shown at once. The lack of photos is shown only when the owner moves on.
-  const error = photoCount > 0 ? form.errors.photos : form.getFrameProps('photos').error;
+  // A failed upload is shown at once. The lack of photos is shown only when the owner moves on.
+  const error = photoCount > 0 ? describeUploadError(form) : form.getFrameProps('photos').error;
 
   const picker = usePhotoPicker({
     photoCount,
