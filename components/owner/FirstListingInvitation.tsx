@@ -34,7 +34,7 @@ export function FirstListingInvitation(): ReactNode {
         <EmptyView
           illustration="noListings"
           title="Rent out your home"
-          message="List it in six short steps, and pay no brokerage."
+          message="Six short steps, and no brokerage."
           action={{
             label: 'Add property',
             icon: 'add',

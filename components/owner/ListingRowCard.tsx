@@ -26,7 +26,7 @@ export function ListingRowCard({
     <Card testID="owned-listing" className="gap-2.5 p-2.5">
       <Touchable onPress={() => onPress()} className="flex-row items-center">
         <View className="h-[76px] w-[26%] overflow-hidden rounded-input">{photo}</View>
-        <View className="ml-3 flex-1 items-start gap-0.5">
+        <View className="ml-3 mr-1 flex-1 items-start gap-0.5">
           <StatusBadge {...badge} />
           <AppText weight="extrabold" numberOfLines={2}>
             {title}

@@ -33,7 +33,7 @@ export function ToSignSection({ overview: { agreementsToSign } }: OverviewSectio
             key={agreement.agreementId}
             leading={<RemoteImage image={agreement.cover} className="h-14 w-14 rounded-input" />}
             title={`${agreement.tenantFirstName} has signed`}
-            subtitle={`${agreement.homeTitle} · ${agreement.leaseMonths}\u00A0months`}
+            subtitle={`${agreement.leaseMonths} months · ${agreement.homeTitle}`}
             action={<SignButton agreement={agreement} />}
           />
         ))}

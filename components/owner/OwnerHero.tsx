@@ -18,7 +18,7 @@ export function OwnerHero({ firstName }: OwnerHeroProps): ReactNode {
           <AppText
             variant="label"
             color="onBrand">{`Owner · ${formatDate(getToday(), 'EEEE, d MMM')}`}</AppText>
-          <AppText role="heading" variant="title" color="onBrand" numberOfLines={1}>
+          <AppText role="heading" variant="title" color="onBrand" numberOfLines={2}>
             {firstName ? `Namaste, ${firstName}` : 'Namaste'}
           </AppText>
         </View>

@@ -9,9 +9,8 @@ import { QueryView, Screen, ScrollContent } from '../../components/common';
 import { UrgentVisitAlert } from '../../components/visits/UrgentVisitAlert';
 import { useAdminSummary } from '../../hooks/useAdminConsole';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
-import type { AppScreenProps } from '../../types/navigation';
 
-export function AdminConsoleScreen({ navigation }: AppScreenProps<'AdminConsole'>): ReactNode {
+export function AdminConsoleScreen(): ReactNode {
   const [cityId, setCityId] = useState<string>();
   const summaryQuery = useAdminSummary(cityId);
   const refreshQueries = useRefreshPrivateQueries();

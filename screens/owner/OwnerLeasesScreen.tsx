@@ -55,7 +55,7 @@ export function OwnerLeasesScreen(): ReactNode {
         renderItem={(booking) => <BookingSummaryCard booking={booking} />}
         emptyView={
           <EmptyView
-            illustration="noListings"
+            illustration="noPayments"
             title={group.emptyTitle}
             message={group.emptyMessage}
           />

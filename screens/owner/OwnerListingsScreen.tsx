@@ -42,6 +42,7 @@ export function OwnerListingsScreen({
     .filter((draft) => !listings?.some(({ id }) => id === draft.id));
   const hasUnlistedDrafts = unlistedDrafts.length > 0;
   const hasOnlyLocalDrafts = hasUnlistedDrafts && (isListUnavailable || listings?.length === 0);
+  const hasNoListings = status === undefined && listings?.length === 0 && !hasUnlistedDrafts;
 
   function openWizard(): void {
     openPrivateRoute({ name: 'ListingWizard', params: {} });
@@ -82,15 +83,17 @@ export function OwnerListingsScreen({
           />
         }
       />
-      <View className="px-gutter pb-2">
-        <ListingStatusTabs
-          status={status}
-          listingCounts={
-            hasUnlistedDrafts ? undefined : listingsQuery.data?.firstPage?.listingCounts
-          }
-          onChange={selectStatus}
-        />
-      </View>
+      {!hasNoListings && (
+        <View className="px-gutter pb-2">
+          <ListingStatusTabs
+            status={status}
+            listingCounts={
+              hasUnlistedDrafts ? undefined : listingsQuery.data?.firstPage?.listingCounts
+            }
+            onChange={selectStatus}
+          />
+        </View>
+      )}
       {hasOnlyLocalDrafts ? (
         <ScrollContent onRefresh={listingsQuery.refetch}>
           <LocalDraftList drafts={unlistedDrafts} />

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card, QueryView, Screen, ScrollContent, Skeleton } from '../../components/common';
+import {
+  Card,
+  QueryView,
+  RowGroupSkeleton,
+  Screen,
+  ScrollContent,
+  Skeleton,
+} from '../../components/common';
 import { FirstListingInvitation } from '../../components/owner/FirstListingInvitation';
 import {
   ListingCountsSection,
@@ -15,12 +22,21 @@ import { useOwnerOverview } from '../../hooks/useOwner';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
 import type { OwnerOverview } from '../../types/api';
 
-function OverviewSkeleton(): ReactNode {
+function ChartSkeleton(): ReactNode {
   return (
     <View className="gap-3 p-4">
       <Skeleton className="h-4 w-1/2 rounded-full" />
       <Skeleton className="h-8 w-2/5 rounded-full" />
       <Skeleton className="h-32 rounded-input" />
+    </View>
+  );
+}
+
+function SectionSkeleton(): ReactNode {
+  return (
+    <View className="gap-3">
+      <Skeleton className="h-5 w-28 rounded-full" />
+      <RowGroupSkeleton rowCount={4} className="" />
     </View>
   );
 }
@@ -36,8 +52,8 @@ function renderOverview(overview: OwnerOverview): ReactNode {
       <RentChartCard months={overview.months} />
       <ToSignSection overview={overview} />
       <OwnerStepsSection />
-      <VisitsTodaySection />
       <OverdueSection overview={overview} />
+      <VisitsTodaySection />
       <ListingCountsSection overview={overview} />
     </>
   );
@@ -47,7 +63,7 @@ export function OwnerOverviewScreen(): ReactNode {
   const overviewQuery = useOwnerOverview();
   const refreshQueries = useRefreshPrivateQueries();
   const content = (
-    <QueryView query={overviewQuery} skeleton={<OverviewSkeleton />}>
+    <QueryView query={overviewQuery} skeleton={<ChartSkeleton />}>
       {renderOverview}
     </QueryView>
   );
@@ -65,6 +81,7 @@ export function OwnerOverviewScreen(): ReactNode {
             {content}
           </Card>
         )}
+        {overviewQuery.isLoading && <SectionSkeleton />}
       </ScrollContent>
     </Screen>
   );

@@ -16,6 +16,7 @@ import { PropertyActivity } from '../../components/owner/dashboard/PropertyActiv
 import { useLocalDrafts } from '../../hooks/useLocalDrafts';
 import { usePropertyDashboard } from '../../hooks/useOwner';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
+import type { PropertyDashboard } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';
 
 export function PropertyDashboardScreen({
@@ -26,6 +27,23 @@ export function PropertyDashboardScreen({
   const dashboardQuery = usePropertyDashboard(propertyId);
   const refreshQueries = useRefreshPrivateQueries();
   const localDraft = useLocalDrafts().find(({ id }) => id === propertyId);
+
+  function renderDashboard(dashboard: PropertyDashboard): ReactNode {
+    // A draft that was never submitted has no visits, bookings or rent.
+    const hasActivity = !dashboard.listing.canDiscard;
+
+    return (
+      <ScrollContent onRefresh={refreshQueries}>
+        <View className="gap-3">
+          <DashboardSummaryCard dashboard={dashboard} hasActivity={hasActivity} />
+          {localDraft && <LocalChangesNotice draft={localDraft} />}
+          <ListingTaskCard dashboard={dashboard} />
+          {hasActivity && <PropertyActivity propertyId={propertyId} />}
+        </View>
+        <ListingMenu listing={dashboard.listing} />
+      </ScrollContent>
+    );
+  }
 
   return (
     <Screen>
@@ -42,18 +60,7 @@ export function PropertyDashboardScreen({
         }
       />
       <QueryView query={dashboardQuery} skeleton={<CoverSkeleton />}>
-        {(dashboard) => (
-          <ScrollContent onRefresh={refreshQueries}>
-            <View className="gap-3">
-              <DashboardSummaryCard dashboard={dashboard} />
-              {localDraft && <LocalChangesNotice draft={localDraft} />}
-              <ListingTaskCard dashboard={dashboard} />
-              {/* A draft that was never submitted has no visits, bookings or rent. */}
-              {!dashboard.listing.canDiscard && <PropertyActivity propertyId={propertyId} />}
-            </View>
-            <ListingMenu listing={dashboard.listing} />
-          </ScrollContent>
-        )}
+        {renderDashboard}
       </QueryView>
     </Screen>
   );

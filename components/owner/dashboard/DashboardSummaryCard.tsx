@@ -8,9 +8,13 @@ import { AppText, Card, Divider, FigureRow, Icon, RemoteImage, StatusBadge } fro
 
 interface DashboardSummaryCardProps {
   dashboard: PropertyDashboard;
+  hasActivity: boolean;
 }
 
-export function DashboardSummaryCard({ dashboard }: DashboardSummaryCardProps): ReactNode {
+export function DashboardSummaryCard({
+  dashboard,
+  hasActivity,
+}: DashboardSummaryCardProps): ReactNode {
   const { listing } = dashboard;
 
   return (
@@ -33,15 +37,19 @@ export function DashboardSummaryCard({ dashboard }: DashboardSummaryCardProps): 
             </AppText>
           </View>
         </View>
-        <Divider />
-        <FigureRow
-          figures={[
-            { label: 'Rent received', value: formatRupees(dashboard.rentReceivedPaise) },
-            { label: 'Visits', value: formatCount(dashboard.visitCount) },
-            { label: 'Bookings', value: formatCount(dashboard.bookingCount) },
-            { label: 'To sign', value: dashboard.agreementToSign ? '1' : '0' },
-          ]}
-        />
+        {hasActivity && (
+          <>
+            <Divider />
+            <FigureRow
+              figures={[
+                { label: 'Rent received', value: formatRupees(dashboard.rentReceivedPaise) },
+                { label: 'Visits', value: formatCount(dashboard.visitCount) },
+                { label: 'Bookings', value: formatCount(dashboard.bookingCount) },
+                { label: 'To sign', value: dashboard.agreementToSign ? '1' : '0' },
+              ]}
+            />
+          </>
+        )}
       </View>
     </Card>
   );

@@ -84,7 +84,7 @@ export function ListingTaskCard({
           icon="time-outline"
           tone="warning"
           title="We are verifying it"
-          message="We will notify you as soon as it has been checked."
+          message="We notify you once it is checked."
         />
       );
     case 'rejected':

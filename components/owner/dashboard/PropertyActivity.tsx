@@ -49,7 +49,7 @@ function PropertyBookings({ propertyId }: PropertyActivityProps): ReactNode {
       emptyState={{
         icon: 'document-text-outline',
         title: 'No bookings yet',
-        message: 'We notify you when a tenant books this home.',
+        message: 'We notify you when a tenant books it.',
       }}
     />
   );

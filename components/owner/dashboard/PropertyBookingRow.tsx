@@ -49,7 +49,7 @@ export function PropertyBookingRow({ booking }: PropertyBookingRowProps): ReactN
         leading={<Avatar name={booking.tenantName} tone={isPast ? 'muted' : 'info'} />}
         title={booking.tenantName}
         subtitle={term}
-        trailing={<StatusBadge {...getBookingAppearance(booking)} icon={undefined} />}
+        badge={<StatusBadge {...getBookingAppearance(booking)} icon={undefined} />}
       />
       {!isPast && <PaymentProgress {...booking} />}
     </Touchable>
