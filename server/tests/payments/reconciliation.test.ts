@@ -12,6 +12,7 @@ import {
   readPayment,
   restoreGateway,
 } from '../support/payments.js';
+import { runBeforeNextTransaction } from '../support/races.js';
 import { advanceClock } from '../support/testClock.js';
 import { runJobs, runJobsAt, setUpTestServer, testServer } from '../support/testServer.js';
 import { createRentDue, createTokenOrder } from './support.js';
@@ -127,6 +128,34 @@ it('refunds an unreported second capture at the last check of a paid order', asy
   expect((await readPayment(tenant, dueId)).refunds).toMatchObject([
     { reason: 'duplicate_payment' },
   ]);
+});
+
+it('refunds an unreported second capture if the first is reported after 73 hours of downtime', async () => {
+  const { tenant, dueId } = await createRentDue();
+  const capture = await attemptPayment(await openOrder(tenant, dueId));
+  await attemptPayment(capture.order_id);
+  advanceClock({ hours: 73 });
+  await deliverWebhook(capture);
+
+  await runJobs();
+
+  expect((await readPayment(tenant, dueId)).refunds).toMatchObject([
+    { reason: 'duplicate_payment' },
+  ]);
+});
+
+it('checks an order again if its 73 hours end during a reconciliation', async () => {
+  const { tenant, dueId } = await createRentDue();
+  const orderId = await openOrder(tenant, dueId);
+  runBeforeNextTransaction(async () => {
+    await attemptPayment(orderId);
+    advanceClock({ hours: 73 });
+  });
+  await tenant.api.post(`/payments/${dueId}/reconcile`).expect(200);
+
+  await runJobs();
+
+  expect((await readPayment(tenant, dueId)).status).toBe('paid');
 });
 
 describe('a capture that is refunded in the dashboard before it is reported', () => {

@@ -50,7 +50,8 @@ async function creditCapture(
     gatewayPaymentId: capture.id,
     method: capture.method,
     paidAt: now,
-    reconcileAt: getNextReconciliationTime({ ...due, status: 'paid' }, now),
+    // A last check that an outage has delayed stays due, because it can find a second capture.
+    reconcileAt: getNextReconciliationTime({ ...due, status: 'paid' }, now) ?? due.reconcileAt,
   });
   await sendNotifications(tx, buildPaidNotifications({ due, booking }), now);
   await holdOrReleasePayments(tx, booking, now);

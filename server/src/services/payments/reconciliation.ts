@@ -7,16 +7,22 @@ import type { ServiceContext } from '../context.js';
 import { sweepRows } from '../sweep.js';
 import { getAttemptStatus, settleAttempt } from './attempts.js';
 
-/** Makes the due payable again if `processing` has timed out, and schedules its next check. */
-function finishReconciliation({ db, clock }: ServiceContext, paymentId: string): Promise<void> {
+/**
+ * Makes the due payable again if `processing` has timed out, and schedules its next check.
+ * @param checkedAt When the gateway was asked. Its answer says nothing of a later capture.
+ */
+function finishReconciliation(
+  { db }: ServiceContext,
+  paymentId: string,
+  checkedAt: Date
+): Promise<void> {
   return db.transaction(async (tx) => {
     let due = await lockPayment(tx, paymentId);
-    const now = clock.now();
-    if (due.processingUntil !== null && due.processingUntil <= now) {
-      const status = getUnpaidStatus(due, now);
+    if (due.processingUntil !== null && due.processingUntil <= checkedAt) {
+      const status = getUnpaidStatus(due, checkedAt);
       due = await updatePayment(tx, due.id, { status, processingUntil: null });
     }
-    await updatePayment(tx, due.id, { reconcileAt: getNextReconciliationTime(due, now) });
+    await updatePayment(tx, due.id, { reconcileAt: getNextReconciliationTime(due, checkedAt) });
   });
 }
 
@@ -27,13 +33,14 @@ export async function reconcileDue(
 ): Promise<GatewayPayment[]> {
   if (due.gatewayOrderId === null) return [];
 
+  const checkedAt = context.clock.now();
   const attempts = await context.paymentGateway.fetchOrderPayments(due.gatewayOrderId);
   // Captures go first, so that the tenant is not told of a failure that a retry has made good.
   const captures = attempts.filter((attempt) => getAttemptStatus(attempt) === 'captured');
   const failures = attempts.filter(({ status }) => status === 'failed');
   for (const attempt of [...captures, ...failures]) await settleAttempt(context, attempt);
 
-  await finishReconciliation(context, due.id);
+  await finishReconciliation(context, due.id, checkedAt);
   return attempts;
 }
 
