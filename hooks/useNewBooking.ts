@@ -1,9 +1,9 @@
 import { keepPreviousData, useMutation, type UseQueryResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { createBooking, previewBooking, type LeaseChoice } from '../services/bookings';
 import type { BookingPreview } from '../types/api';
 import { useAppNavigation } from './useAppNavigation';
+import { useIdempotentId } from './useIdempotentId';
 import { usePayDue } from './usePayDue';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -20,7 +20,7 @@ export function useNewBooking(propertyId: string): NewBookingFlow {
   const navigation = useAppNavigation();
   const { payDue } = usePayDue();
   const [choice, setChoice] = useState<LeaseChoice>({});
-  const [bookingId, setBookingId] = useState(() => randomUUID());
+  const getBookingId = useIdempotentId();
 
   const previewQuery = useScreenQuery({
     queryKey: ['bookingPreview', propertyId, choice],
@@ -42,13 +42,11 @@ export function useNewBooking(propertyId: string): NewBookingFlow {
   return {
     previewQuery,
     choice,
-    changeChoice(changes) {
-      setChoice({ ...choice, ...changes });
-      // With the old id, a request that timed out would come back with its old terms.
-      setBookingId(randomUUID());
+    changeChoice: (changes) => setChoice({ ...choice, ...changes }),
+    bookAndPay({ propertyVersion, leaseMonths, moveIn }) {
+      const terms = { propertyId, propertyVersion, leaseMonths, moveIn };
+      submission.mutate({ ...terms, id: getBookingId(terms) });
     },
-    bookAndPay: ({ propertyVersion, leaseMonths, moveIn }) =>
-      submission.mutate({ id: bookingId, propertyId, propertyVersion, leaseMonths, moveIn }),
     isSubmitting: submission.isPending || submission.isSuccess,
   };
 }

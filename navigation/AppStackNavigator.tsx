@@ -101,12 +101,7 @@ export function AppStackNavigator(): ReactNode {
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="Support" component={TicketListScreen} />
         <Stack.Screen name="NewTicket" component={NewTicketScreen} />
-        <Stack.Screen
-          name="TicketThread"
-          component={TicketThreadScreen}
-          // A push message about another ticket opens a second screen, so a typed reply stays.
-          getId={({ params }) => params.ticketId}
-        />
+        <Stack.Screen name="TicketThread" component={TicketThreadScreen} />
       </Stack.Group>
 
       <Stack.Group

@@ -1,7 +1,7 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { useIdempotentId } from '../../hooks/useIdempotentId';
 import { useSaveCity } from '../../hooks/useManagedCities';
 import { showFieldErrors } from '../../services/formErrors';
 import type { City } from '../../types/api';
@@ -25,14 +25,14 @@ interface CityFormProps {
 }
 
 export function CityForm({ city, states, onSaved }: CityFormProps): ReactNode {
-  const [id] = useState(() => city?.id ?? randomUUID());
+  const getNewId = useIdempotentId();
   const saving = useSaveCity(city === undefined);
   const form = useForm({ defaultValues: toCityFormValues(city) });
   const { control } = form;
 
   const submitForm = form.handleSubmit((values) =>
     saving.mutate(
-      { id, ...toCityInput(values) },
+      { id: city?.id ?? getNewId(values), ...toCityInput(values) },
       { onSuccess: onSaved, onError: (error) => showFieldErrors(form, error) }
     )
   );

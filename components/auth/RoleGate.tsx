@@ -20,7 +20,7 @@ export function RoleGate({ requiredRole, children }: RoleGateProps): ReactNode {
       <EmptyView
         illustration="noResults"
         title={`For ${requiredRole}s only`}
-        message="Ask a Chaabi admin if you need access to this page."
+        message={`Your account does not have the ${requiredRole} role. Ask a Chaabi admin if you need it.`}
       />
     </Screen>
   );

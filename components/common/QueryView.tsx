@@ -12,6 +12,8 @@ interface QueryViewProps<Data> {
   skeleton?: ReactNode;
   /** For content low on its screen, where an illustration would push the error out of view. */
   isSection?: boolean;
+  /** Says why the user can no longer see the record. */
+  accessLostMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -20,6 +22,7 @@ export function QueryView<Data>({
   query,
   skeleton = <ListSkeleton />,
   isSection = false,
+  accessLostMessage,
   children,
 }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined && !isAccessLost(query.error)) return children(query.data);
@@ -27,7 +30,12 @@ export function QueryView<Data>({
   if (query.isPaused || (query.error && !query.isFetching)) {
     return (
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
-        <ErrorView error={query.error} onRetry={query.refetch} hasIllustration={!isSection} />
+        <ErrorView
+          error={query.error}
+          onRetry={query.refetch}
+          hasIllustration={!isSection}
+          accessLostMessage={accessLostMessage}
+        />
       </ScrollView>
     );
   }

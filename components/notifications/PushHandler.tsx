@@ -1,4 +1,3 @@
-import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useAdapters } from '../../contexts/AdaptersContext';
@@ -13,15 +12,13 @@ import { getTargetRoute } from '../../utils/notificationTargets';
 export function PushHandler(): ReactNode {
   const { push } = useAdapters();
   const queryClient = useQueryClient();
-  const openPrivateRoute = useOpenPrivateRoute();
+  // The current screen can hold unsaved input for another record of the same type.
+  const openPrivateRoute = useOpenPrivateRoute('push');
   const markRead = useMarkNotificationRead();
-  const { dismissAll: dismissSheets } = useBottomSheetModal();
   usePushRegistration();
 
   const openMessage = useEffectEvent((message: PushMessage) => {
     markRead.mutate(message.notificationId);
-    // A sheet is drawn above every screen, so an open one would cover the record.
-    dismissSheets();
     openPrivateRoute(getTargetRoute(message));
   });
 

@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import {
   ActionBar,
@@ -12,12 +11,13 @@ import {
   UnsavedInputGuard,
 } from '../../components/common';
 import { BookingSelectField } from '../../components/support/BookingSelectField';
+import { useIdempotentId } from '../../hooks/useIdempotentId';
 import { useCreateTicket } from '../../hooks/useTickets';
 import { showFieldErrors } from '../../services/formErrors';
 import type { AppScreenProps } from '../../types/navigation';
 
 export function NewTicketScreen({ navigation, route }: AppScreenProps<'NewTicket'>): ReactNode {
-  const [ticketId] = useState(randomUUID);
+  const getTicketId = useIdempotentId();
   const createTicket = useCreateTicket();
   const form = useForm({
     defaultValues: { subject: '', message: '', bookingId: route.params?.bookingId ?? null },
@@ -25,7 +25,7 @@ export function NewTicketScreen({ navigation, route }: AppScreenProps<'NewTicket
 
   const submitForm = form.handleSubmit((values) =>
     createTicket.mutate(
-      { ...values, id: ticketId },
+      { ...values, id: getTicketId(values) },
       {
         onSuccess: (ticket) => navigation.replace('TicketThread', { ticketId: ticket.id }),
         onError: (error) => showFieldErrors(form, error),

@@ -43,7 +43,10 @@ export function VisitDetailScreen({ navigation, route }: AppScreenProps<'VisitDe
   return (
     <Screen>
       <ScreenHeader title="Visit" />
-      <QueryView query={visitQuery} skeleton={<VisitListSkeleton />}>
+      <QueryView
+        query={visitQuery}
+        skeleton={<VisitListSkeleton />}
+        accessLostMessage="This visit is no longer yours. It may have gone to another guide.">
         {(visit) => (
           <ScrollContent key={visit.id} onRefresh={visitQuery.refetch}>
             <Card size="large" className="gap-3 p-4">

@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { useIdempotentId } from '../../../hooks/useIdempotentId';
 import { useSaveCollection } from '../../../hooks/useManagedCollections';
 import { showFieldErrors } from '../../../services/formErrors';
 import type { ManagedCollection } from '../../../types/api';
@@ -32,7 +32,7 @@ export function CollectionForm({
   onPickingChange,
   onSaved,
 }: CollectionFormProps): ReactNode {
-  const [id] = useState(() => collection?.id ?? randomUUID());
+  const getNewId = useIdempotentId();
   const saving = useSaveCollection(collection === undefined);
   const form = useForm({
     defaultValues: {
@@ -44,12 +44,13 @@ export function CollectionForm({
   const activeField = useController({ control: form.control, name: 'active' }).field;
   const homesField = useController({ control: form.control, name: 'homes' }).field;
 
-  const submitForm = form.handleSubmit(({ homes, ...values }) =>
+  const submitForm = form.handleSubmit(({ homes, ...values }) => {
+    const input = { ...values, cityId, propertyIds: homes.map((home) => home.id) };
     saving.mutate(
-      { ...values, id, cityId, propertyIds: homes.map((home) => home.id) },
+      { ...input, id: collection?.id ?? getNewId(input) },
       { onSuccess: onSaved, onError: (error) => showFieldErrors(form, error) }
-    )
-  );
+    );
+  });
 
   if (isPickingHomes) {
     return (

@@ -65,3 +65,25 @@ it('disables sending while offline and says why', async () => {
   expect(screen.getByRole('button', { name: 'Send reply' })).toBeDisabled();
   expect(screen.getByText('Reconnect to send your reply.')).toBeOnTheScreen();
 });
+
+it.each([
+  ['reuses the id of a failed ticket that is sent again unchanged', 'Keys', 1],
+  ['gives a failed ticket a new id after an edit', 'Keys and parking', 2],
+])('%s', async (_name, subject, idCount) => {
+  fakeApi.setError('post', '/tickets', 504, { code: 'gateway_timeout', message: 'Try again.' });
+  await renderApp({ path: 'support/new', user: buildUser() });
+  await userEvent.paste(await screen.findByLabelText('Subject'), 'Keys');
+  await pressButton('Send ticket');
+  await screen.findByText('Try again.');
+  fakeApi.setResponse('post', '/tickets', buildTicket());
+  fakeApi.setResponse('get', '/tickets/{id}', buildTicket());
+
+  await userEvent.paste(screen.getByLabelText('Subject'), subject);
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Send ticket', disabled: false })
+  );
+
+  await screen.findByLabelText('Your reply');
+  const sentIds = fakeApi.getRequests('post', '/tickets').map(({ body }) => body.id);
+  expect(new Set(sentIds).size).toBe(idCount);
+});
