@@ -1,6 +1,6 @@
-import { readFile } from 'node:fs/promises';
 import { ACCOUNTS } from '../support/accounts';
 import { createConfirmedBooking, submitSignature } from '../support/bookings';
+import { downloadWithButton } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
 import { findSunlitFlat } from '../support/listings';
 import { completeCheckout } from '../support/payments';
@@ -60,12 +60,9 @@ test('check 11: after both signatures, Download PDF saves a file', async ({
   await page.goto(`/agreements/${booking.agreementId}`);
   await submitSignature(page, 'Meera Iyer');
   await expect(page.getByText('Fully signed')).toBeVisible();
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download PDF' }).click();
-
-  const download = await downloadEvent;
-  expect(download.suggestedFilename()).toMatch(/^Chaabi-rental-agreement-\w{8}\.pdf$/);
-  expect((await readFile(await download.path())).toString('latin1', 0, 5)).toBe('%PDF-');
+  const file = await downloadWithButton(page.getByRole('button', { name: 'Download PDF' }));
+  expect(file.fileName).toMatch(/^Chaabi-rental-agreement-\w{8}\.pdf$/);
+  expect(file.content).toMatch(/^%PDF-/);
 });
 
 test('a tenant who cancels a confirmed booking sees the refund of the token', async ({

@@ -1,4 +1,5 @@
 import { ACCOUNTS } from '../support/accounts';
+import { downloadWithButton } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
 import { completeCheckout } from '../support/payments';
 
@@ -22,8 +23,9 @@ test("one tap on Payments saves a financial year's rent receipts", async ({ page
   await signInAs(ACCOUNTS.hraTenant);
   await page.goto('/payments');
 
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: /Download PDF of rent receipts/ }).click();
+  const file = await downloadWithButton(
+    page.getByRole('button', { name: /Download PDF of rent receipts/ })
+  );
 
-  expect((await download).suggestedFilename()).toMatch(/^chaabi-rent-receipts-\d{4}-\d{2}\.pdf$/);
+  expect(file.fileName).toMatch(/^chaabi-rent-receipts-\d{4}-\d{2}\.pdf$/);
 });

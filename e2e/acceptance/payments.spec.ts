@@ -1,6 +1,7 @@
 import { addDaysToDate, toBusinessDate } from '../../utils/dates';
 import { ACCOUNTS } from '../support/accounts';
 import { createActiveBooking } from '../support/bookings';
+import { downloadWithButton } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
 import { findSunlitFlat } from '../support/listings';
 import { completeCheckout } from '../support/payments';
@@ -23,10 +24,9 @@ test('check 9: paying the token confirms the booking, hides the home and gives a
 
   await page.goto('/payments');
   await page.getByRole('button', { name: /Booking token.*₹5,000.*Receipt/ }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Download PDF' }).click();
+  const file = await downloadWithButton(page.getByRole('button', { name: 'Download PDF' }));
 
-  expect((await download).suggestedFilename()).toMatch(/^chaabi-receipt-CH-\d{6}\.pdf$/);
+  expect(file.fileName).toMatch(/^chaabi-receipt-CH-\d{6}\.pdf$/);
 });
 
 test('check 12: a 6-month lease lists 6 rent dues, with a reminder 3 days before the first', async ({

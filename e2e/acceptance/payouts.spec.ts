@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import { ACCOUNTS } from '../support/accounts';
+import { downloadWithButton } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
 
 test('an owner adds a bank account, is paid, and downloads the statement', async ({
@@ -31,14 +31,11 @@ test('an owner adds a bank account, is paid, and downloads the statement', async
   await page.goto('/payouts');
   await expect(page.getByLabel('Paid out: ₹80,000')).toBeVisible();
   await page.getByRole('button', { name: 'Yearly statements' }).click();
-  const download = page.waitForEvent('download');
-  await page
-    .getByRole('button', { name: /Download the CSV/ })
-    .first()
-    .click();
+  const file = await downloadWithButton(
+    page.getByRole('button', { name: /Download the CSV/ }).first()
+  );
 
-  const statement = await readFile(await (await download).path(), 'utf8');
-  expect(statement).toContain('UTR 700812345678,,80000.00,0.00');
+  expect(file.content).toContain('UTR 700812345678,,80000.00,0.00');
 });
 
 test('an admin refunds a tenant who was refused the keys', async ({ page, api, signInAs }) => {

@@ -1,10 +1,10 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Booking } from '../../types/api';
 import { addDaysToDate } from '../../utils/dates';
 import { ACCOUNTS } from '../support/accounts';
 import type { SignedInApiClient, TestApi } from '../support/apiClient';
 import { submitSignature } from '../support/bookings';
+import { downloadWithButton } from '../support/downloads';
 import { expect, test } from '../support/fixtures';
 import { SUNLIT_FLAT_TITLE } from '../support/listings';
 import { completeCheckout } from '../support/payments';
@@ -12,7 +12,6 @@ import { getResultCards, openResults, submitSearch } from '../support/search';
 import { advanceToVisit } from '../support/visits';
 
 const TENANT_EMAIL = ACCOUNTS.newTenant;
-const GUIDE_EMAIL = 'divya.hegde@example.com';
 const TENANCY_TIMEOUT_MS = 300_000;
 
 interface Journey {
@@ -64,7 +63,7 @@ async function visitHome(journey: Journey) {
 
   const { items } = await (await api.signIn(TENANT_EMAIL)).get('/visits');
   await advanceToVisit(api, items[0], 61);
-  await openAppAs(journey, GUIDE_EMAIL, '/guide');
+  await openAppAs(journey, ACCOUNTS.unassignedGuide, '/guide');
   await visitCard.getByRole('button', { name: 'Completed' }).click();
   await expect(page.getByRole('heading', { name: 'Done today' })).toBeVisible();
 }
@@ -144,12 +143,10 @@ async function payMonthlyRent(journey: Journey, booking: Booking) {
 
 async function downloadRentReceipts({ page }: Journey) {
   await page.goto('/payments');
-  const download = page.waitForEvent('download');
-  await page
-    .getByRole('button', { name: /Download PDF of rent receipts/ })
-    .first()
-    .click();
-  expect(await readFile(await (await download).path(), 'latin1')).toMatch(/^%PDF-/);
+  const file = await downloadWithButton(
+    page.getByRole('button', { name: /Download PDF of rent receipts/ }).first()
+  );
+  expect(file.content).toMatch(/^%PDF-/);
 }
 
 async function reachEndOfTerm(journey: Journey, booking: Booking) {

@@ -3,9 +3,6 @@ import { expect, test } from '../support/fixtures';
 import { findSunlitFlat, SUNLIT_FLAT_TITLE } from '../support/listings';
 import { advanceToVisit, scheduleVisit } from '../support/visits';
 
-/** A seeded guide in Bengaluru who has no visits. */
-const GUIDE_EMAIL = 'divya.hegde@example.com';
-
 test("check 7: a booked visit is Requested, then Scheduled with the guide's name", async ({
   page,
   api,
@@ -42,8 +39,8 @@ test('a guide sets a meeting point and completes a visit, and the tenant goes on
   signInAs,
 }) => {
   const visitCard = page.getByTestId('visit-card').filter({ hasText: SUNLIT_FLAT_TITLE });
-  const visit = await scheduleVisit(api, GUIDE_EMAIL);
-  await signInAs(GUIDE_EMAIL);
+  const visit = await scheduleVisit(api, ACCOUNTS.unassignedGuide);
+  await signInAs(ACCOUNTS.unassignedGuide);
   await page.goto('/profile');
 
   await page.getByRole('button', { name: 'Guide tasks' }).click();
@@ -72,7 +69,7 @@ test('a rescheduled visit has its new time and waits for a guide again', async (
   api,
   signInAs,
 }) => {
-  await scheduleVisit(api, GUIDE_EMAIL);
+  await scheduleVisit(api, ACCOUNTS.unassignedGuide);
   await signInAs(ACCOUNTS.newTenant);
   await page.goto('/visits');
 

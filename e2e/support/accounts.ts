@@ -1,4 +1,4 @@
-/** The emails of the test logins in server/dev/seed/accounts.ts. */
+/** The emails of the users that server/dev/seed creates. */
 export const ACCOUNTS = {
   newTenant: 'rohit@example.com',
   activeTenant: 'ananya@example.com',
@@ -17,5 +17,6 @@ export const ACCOUNTS = {
   leavingTenant: 'aditya@example.com',
   settlingOwner: 'rajesh@example.com',
   guide: 'suresh@example.com',
+  unassignedGuide: 'divya.hegde@example.com',
   admin: 'priya@example.com',
 };

@@ -37,8 +37,8 @@ export function startServerProcess(): ServerProcess {
   const { input, output, exit } = spawnCommand('serveDatabaseClones');
   let onListening: ((url: string) => void) | undefined;
   output.on('line', (line) => {
-    const match = LISTENING_PATTERN.exec(line);
-    if (match) onListening?.(match[1]);
+    const url = LISTENING_PATTERN.exec(line)?.[1];
+    if (url) onListening?.(url);
     else console.log(line);
   });
 

@@ -9,7 +9,7 @@ const PHOTO_DIRECTORY = path.resolve(__dirname, '../../server/dev/seed/photos');
 export const NEW_LISTING_TITLE = 'Quiet 2 BHK by Agara Lake';
 
 /** Every second seed photo, so that neighbours show different rooms. */
-export function getPhotoPaths(photoCount: number) {
+function getPhotoPaths(photoCount: number) {
   return readdirSync(PHOTO_DIRECTORY)
     .filter((fileName) => fileName.endsWith('.jpg'))
     .filter((_fileName, index) => index % 2 === 0)

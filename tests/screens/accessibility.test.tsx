@@ -1,16 +1,8 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AccessibilityInfo, BackHandler, Linking } from 'react-native';
-import { pressButton } from '../support/interactions';
+import { AccessibilityInfo, Linking } from 'react-native';
+import { pressBackButton, pressButton } from '../support/interactions';
 import { buildUser } from '../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../support/renderApp';
-
-const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
-
-async function pressBackButton() {
-  await act(async () =>
-    addBackListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 })
-  );
-}
 
 async function openLink(url: string) {
   await act(async () => jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url }));

@@ -3,6 +3,7 @@ import { httpClient } from '../../services/httpClient';
 import { pressButton } from '../support/interactions';
 import { buildUser } from '../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../support/renderApp';
+import { stallResponse } from '../support/responses';
 
 const defaultTimeout = httpClient.defaults.timeout;
 
@@ -34,7 +35,7 @@ it('shows the field errors of a 422', async () => {
 
 it('completes a write that timed out when the user presses Retry', async () => {
   httpClient.defaults.timeout = 50;
-  fakeApi.setResponse('patch', '/me', () => new Promise(() => undefined));
+  fakeApi.setResponse('patch', '/me', stallResponse);
   await pressButton('Save');
   await screen.findByText('This is taking too long.');
   httpClient.defaults.timeout = defaultTimeout;

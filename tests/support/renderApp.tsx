@@ -10,6 +10,7 @@ import { SESSION_STORAGE_KEY } from '../../services/sessionStore';
 import type { DeviceAdapters } from '../../types/adapters';
 import type { User } from '../../types/api';
 import { buildCity } from './records/cities';
+import { buildPage, buildSearchPage } from './responses';
 import { createTestAdapters } from './testAdapters';
 
 /** The API of the running test. Set its responses before `renderApp`. */
@@ -34,14 +35,13 @@ beforeEach(async () => {
   await AsyncStorage.clear();
 
   // By default the app has been opened in Bengaluru before.
-  fakeApi.setResponse('get', '/cities', { items: [buildCity()], nextCursor: null });
+  fakeApi.setResponse('get', '/cities', buildPage([buildCity()]));
   await storeCityPreference({ city: buildCity(), isManual: false, position: null });
 
   // Home mounts under every linked screen.
-  const emptyPage = { items: [], nextCursor: null };
-  fakeApi.setResponse('get', '/collections', emptyPage);
-  fakeApi.setResponse('get', '/saved-homes/ids', emptyPage);
-  fakeApi.setResponse('get', '/properties', { ...emptyPage, totalCount: 0, isCountCapped: false });
+  fakeApi.setResponse('get', '/collections', buildPage([]));
+  fakeApi.setResponse('get', '/saved-homes/ids', buildPage([]));
+  fakeApi.setResponse('get', '/properties', buildSearchPage([]));
 });
 
 afterEach(() => fakeApi.close());

@@ -21,7 +21,7 @@ it('marks the lowest amount', () => {
 it('marks no amount when all are equal', () => {
   const [rentRow] = listCostRows([buildComparedHome(), buildComparedHome()]);
 
-  expect(rentRow.cells).toMatchObject([{ isBest: false }, { isBest: false }]);
+  expect(rentRow?.cells).toMatchObject([{ isBest: false }, { isBest: false }]);
 });
 
 it('lists only the amenities that at least one home has', () => {

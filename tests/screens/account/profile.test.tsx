@@ -77,23 +77,6 @@ it('turns a category on again when saving it fails', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says why the account cannot be deleted', async () => {
-  fakeApi.setResponse('get', '/me/deletion', {
-    blockedReason: 'You have an active lease.',
-    bookingCount: 1,
-    visitCount: 0,
-    listingCount: 0,
-    payoutDuePaise: 0,
-    hasPayoutAccount: false,
-  });
-  await renderApp({ path: 'profile', user: buildUser() });
-
-  await pressButton('Delete my account');
-
-  expect(await screen.findByText('You have an active lease.')).toBeOnTheScreen();
-  expect(screen.queryByText('This cannot be undone.')).not.toBeOnTheScreen();
-});
-
 it('lets a guest read the privacy policy from sign-in', async () => {
   await renderApp({ path: 'sign-in' });
 

@@ -9,6 +9,7 @@ import { buildCity } from '../../support/records/cities';
 import { buildListing, buildListingSummary } from '../../support/records/listings';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, renderApp } from '../../support/renderApp';
+import { buildPage, buildSearchPage } from '../../support/responses';
 
 const JAIPUR_POSITION = { lat: 26.9124, lng: 75.7873 };
 const pune = buildCity({
@@ -20,13 +21,8 @@ const pune = buildCity({
 });
 
 beforeEach(() => {
-  fakeApi.setResponse('get', '/cities', { items: [buildCity(), pune], nextCursor: null });
-  fakeApi.setResponse('get', '/properties', {
-    items: [buildListingSummary()],
-    nextCursor: null,
-    totalCount: 1,
-    isCountCapped: false,
-  });
+  fakeApi.setResponse('get', '/cities', buildPage([buildCity(), pune]));
+  fakeApi.setResponse('get', '/properties', buildSearchPage([buildListingSummary()]));
 });
 
 describe('on a fresh install', () => {

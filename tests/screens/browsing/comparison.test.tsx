@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildListingSummary } from '../../support/records/listings';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, renderApp } from '../../support/renderApp';
+import { buildPage } from '../../support/responses';
 
 it('says how many of the chosen homes are no longer listed', async () => {
   const home = {
@@ -12,7 +13,7 @@ it('says how many of the chosen homes are no longer listed', async () => {
     amenities: [],
     moveInTotalPaise: 80_000_00,
   };
-  fakeApi.setResponse('get', '/comparison', { items: [home], nextCursor: null });
+  fakeApi.setResponse('get', '/comparison', buildPage([home]));
 
   await renderApp({ path: 'compare/first,second,third', user: buildUser() });
 

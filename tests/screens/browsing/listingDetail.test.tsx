@@ -5,6 +5,7 @@ import type { Listing } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildListing, buildListingSummary } from '../../support/records/listings';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
+import { buildSearchPage, stallResponse } from '../../support/responses';
 
 async function renderListing(fields: Partial<Listing> = {}) {
   fakeApi.setResponse('get', '/properties/{id}', buildListing(fields));
@@ -13,13 +14,8 @@ async function renderListing(fields: Partial<Listing> = {}) {
 }
 
 it("shows the card's data before the listing has loaded", async () => {
-  fakeApi.setResponse('get', '/properties', {
-    items: [buildListingSummary()],
-    nextCursor: null,
-    totalCount: 1,
-    isCountCapped: false,
-  });
-  fakeApi.setResponse('get', '/properties/{id}', () => new Promise(() => undefined));
+  fakeApi.setResponse('get', '/properties', buildSearchPage([buildListingSummary()]));
+  fakeApi.setResponse('get', '/properties/{id}', stallResponse);
   await renderApp();
 
   await pressButton(/Sunlit 2 BHK/);
@@ -69,7 +65,7 @@ it("shares the home's deep link", async () => {
 
   await pressButton('Share this home');
 
-  expect(share.mock.calls[0][0].message).toMatch(/\nchaabi:\/\/homes\/property-1$/);
+  expect(share.mock.lastCall?.[0].message).toMatch(/\nchaabi:\/\/homes\/property-1$/);
 });
 
 it('moves to a photo by its thumbnail in the full-screen gallery', async () => {

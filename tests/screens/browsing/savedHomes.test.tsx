@@ -6,6 +6,7 @@ import { pressButton } from '../../support/interactions';
 import { buildListingSummary } from '../../support/records/listings';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, renderApp } from '../../support/renderApp';
+import { buildPage, buildSearchPage, stallResponse } from '../../support/responses';
 
 const user = buildUser();
 
@@ -20,20 +21,12 @@ function toSavedHome(listing: ListingSummary): SavedHome {
 }
 
 function setSuggestedHomes(items: ListingSummary[]) {
-  fakeApi.setResponse('get', '/properties', {
-    items,
-    nextCursor: null,
-    totalCount: items.length,
-    isCountCapped: false,
-  });
+  fakeApi.setResponse('get', '/properties', buildSearchPage(items));
 }
 
 function setSavedHomes(items: SavedHome[]) {
-  fakeApi.setResponse('get', '/saved-homes', { items, nextCursor: null });
-  fakeApi.setResponse('get', '/saved-homes/ids', {
-    items: items.map((home) => home.id),
-    nextCursor: null,
-  });
+  fakeApi.setResponse('get', '/saved-homes', buildPage(items));
+  fakeApi.setResponse('get', '/saved-homes/ids', buildPage(items.map((home) => home.id)));
 }
 
 function waitForSaveRequest() {
@@ -53,7 +46,7 @@ beforeEach(() => {
 });
 
 it('fills the heart before the server answers', async () => {
-  fakeApi.setResponse('put', '/saved-homes/{id}', () => new Promise(() => undefined));
+  fakeApi.setResponse('put', '/saved-homes/{id}', stallResponse);
   await renderApp({ user });
 
   await pressButton('Save this home');
@@ -82,7 +75,7 @@ it('re-renders only the heart of the saved card', async () => {
   const cardRenders = jest.spyOn(openListingHook, 'useOpenListing');
   const heartRenders = jest.spyOn(savedHomeHooks, 'useIsHomeSaved');
 
-  await userEvent.press(firstHeart);
+  await userEvent.press(firstHeart!);
   await waitFor(() => expect(fakeApi.getRequests('get', '/saved-homes/ids')).toHaveLength(2));
 
   expect(cardRenders).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import type { Settlement } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildBooking } from '../../support/records/bookings';
 import { buildNoticePreview, buildSettlement } from '../../support/records/settlements';
-import { buildDeletionPreview, buildUser } from '../../support/records/users';
+import { buildUser } from '../../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
 
 const SETTLEMENT_PATH = 'bookings/booking-1/settlement';
@@ -121,21 +121,6 @@ it('disables accepting while offline', async () => {
   goOffline();
 
   expect(screen.getByRole('button', { name: 'Accept' })).toBeDisabled();
-});
-
-it('names the outstanding money before an account is deleted', async () => {
-  fakeApi.setResponse(
-    'get',
-    '/me/deletion',
-    buildDeletionPreview({ unsettledDepositPaise: 60_000_00, unpaidRentPaise: 20_000_00 })
-  );
-  await renderApp({ path: 'profile', user: buildUser() });
-
-  await pressButton('Delete my account');
-
-  expect(
-    await screen.findByText(/^₹60,000 of deposit is not settled, and ₹20,000 of rent is unpaid/)
-  ).toBeOnTheScreen();
 });
 
 it('does not present a closed, unaccepted proposal as the final balance', async () => {

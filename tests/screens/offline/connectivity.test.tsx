@@ -5,6 +5,7 @@ import { pressButton, pressTab } from '../../support/interactions';
 import { buildUser } from '../../support/records/users';
 import { buildVisit, buildVisitPage } from '../../support/records/visits';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
+import { buildPage } from '../../support/responses';
 
 /** Freezes the phone's clock. Timers keep running. */
 function setDeviceTime(instant: string) {
@@ -23,7 +24,7 @@ afterEach(() => jest.mocked(Date.now).mockRestore());
 
 describe('the banner', () => {
   it('gives the time of the visible data when another screen has newer data', async () => {
-    fakeApi.setResponse('get', '/saved-homes', { items: [], nextCursor: null });
+    fakeApi.setResponse('get', '/saved-homes', buildPage([]));
     setDeviceTime('2027-01-08T11:00:00+05:30');
     await pressTab('Saved');
     await screen.findByText('No saved homes yet');

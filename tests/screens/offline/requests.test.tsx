@@ -7,6 +7,7 @@ import { buildListingSummary } from '../../support/records/listings';
 import { buildUser } from '../../support/records/users';
 import { buildVisit, buildVisitPage } from '../../support/records/visits';
 import { fakeApi, renderApp } from '../../support/renderApp';
+import { stallResponse } from '../../support/responses';
 
 describe('Home', () => {
   const SECTION_PATHS = [
@@ -17,7 +18,7 @@ describe('Home', () => {
   ] as const;
 
   function stallResponses(paths: readonly ((typeof SECTION_PATHS)[number] | '/cities')[]) {
-    for (const path of paths) fakeApi.setResponse('get', path, () => new Promise(() => undefined));
+    for (const path of paths) fakeApi.setResponse('get', path, stallResponse);
   }
 
   function countSectionRequests() {

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
-import { pressButton } from '../../support/interactions';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressBackButton, pressButton } from '../../support/interactions';
 import {
   buildListingCounts,
   buildMonthlyIncome,
@@ -41,13 +40,10 @@ it("shows a guest the tenant's tabs although owner mode is stored", async () => 
 });
 
 it("returns to Overview on Android's back button in owner mode", async () => {
-  const addListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderApp({ path: 'owner', user: buildUser() });
   await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
 
-  await act(async () =>
-    addListener.mock.lastCall?.[1]({ type: 'hardwareBackPress', timeStamp: 0 })
-  );
+  await pressBackButton();
 
   expect(screen.getByRole('tab', { name: 'Overview' })).toBeSelected();
 });

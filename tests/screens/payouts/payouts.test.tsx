@@ -1,23 +1,22 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import type { PayableOwner, PayoutSummary } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
+import { buildAdmin } from '../../support/records/admin';
 import { buildPayableOwner, buildPayout, buildPayoutSummary } from '../../support/records/payouts';
 import { buildUser } from '../../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
+import { buildPage } from '../../support/responses';
 
-const admin = buildUser({ roles: ['tenant', 'owner', 'admin'] });
+const admin = buildAdmin();
 
 async function renderAsOwner(path: string, fields: Partial<PayoutSummary> = {}) {
-  fakeApi.setResponse('get', '/payouts', { items: [], nextCursor: null });
+  fakeApi.setResponse('get', '/payouts', buildPage([]));
   fakeApi.setResponse('get', '/payouts/summary', buildPayoutSummary(fields));
   await renderApp({ path, user: buildUser() });
 }
 
 async function renderQueue(fields: Partial<PayableOwner> = {}) {
-  fakeApi.setResponse('get', '/admin/payable-owners', {
-    items: [buildPayableOwner(fields)],
-    nextCursor: null,
-  });
+  fakeApi.setResponse('get', '/admin/payable-owners', buildPage([buildPayableOwner(fields)]));
   await renderApp({ path: 'admin/payouts', user: admin });
 }
 
@@ -95,27 +94,3 @@ it('tells a second admin who is making the transfer', async () => {
 
   expect(await screen.findByText(/Priya Menon is making this transfer/)).toBeOnTheScreen();
 });
-
-it.each([
-  [true, /We still owe you ₹20,000. We keep your payout details/],
-  [false, /We still owe you ₹20,000. Add a bank account/],
-])(
-  'names the unpaid balance before deletion when hasPayoutAccount is %s',
-  async (hasPayoutAccount, expectedText) => {
-    fakeApi.setResponse('get', '/me/deletion', {
-      blockedReason: null,
-      bookingCount: 0,
-      visitCount: 0,
-      listingCount: 0,
-      unsettledDepositPaise: 0,
-      unpaidRentPaise: 0,
-      payoutDuePaise: 20_000_00,
-      hasPayoutAccount,
-    });
-    await renderAsOwner('profile');
-
-    await pressButton('Delete my account');
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  }
-);

@@ -1,23 +1,20 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeMaps } from '../../../dev/maps.fake';
-import type { ListingSummary, SearchPage } from '../../../types/api';
+import type { SearchPage } from '../../../types/api';
 import { pressButton } from '../../support/interactions';
 import { buildListingSummary } from '../../support/records/listings';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
+import { buildSearchPage, stallResponse } from '../../support/responses';
 
 const FLAT = buildListingSummary({ id: 'flat', title: 'Sunlit flat' });
 const HOUSE = buildListingSummary({ id: 'house', title: 'Garden house', lat: 12.92, lng: 77.65 });
-
-function buildPage(items: ListingSummary[], nextCursor: string | null = null): SearchPage {
-  return { items, nextCursor, totalCount: items.length, isCountCapped: false };
-}
 
 /** Answers a search for flats at once, and any other search when the returned function is called. */
 function delayUnfilteredSearch() {
   let sendResponse: (page: SearchPage) => void;
   const delayedPage = new Promise<SearchPage>((resolve) => (sendResponse = resolve));
   fakeApi.setResponse('get', '/properties', ({ query }) =>
-    query.type ? buildPage([FLAT]) : delayedPage
+    query.type ? buildSearchPage([FLAT]) : delayedPage
   );
   return (page: SearchPage) => act(async () => sendResponse(page));
 }
@@ -38,7 +35,7 @@ async function showMap() {
 function setTwoHomesOnOnePoint() {
   const neighbour = { ...HOUSE, id: 'neighbour', title: 'Corner house', rentPaise: 27_000_00 };
   fakeApi.setResponse('get', '/properties', ({ query }) =>
-    buildPage(query.south === '12.92' ? [HOUSE, neighbour] : [FLAT])
+    buildSearchPage(query.south === '12.92' ? [HOUSE, neighbour] : [FLAT])
   );
   fakeApi.setResponse('get', '/search/clusters', {
     items: [
@@ -54,7 +51,7 @@ function setTwoHomesOnOnePoint() {
 }
 
 beforeEach(() => {
-  fakeApi.setResponse('get', '/properties', buildPage([FLAT]));
+  fakeApi.setResponse('get', '/properties', buildSearchPage([FLAT]));
   fakeApi.setResponse('get', '/search/suggestions', ({ query }) => ({
     filters: query.text ? { bhk: [2], localities: ['HSR Layout, Sector 2'] } : {},
     localities: [{ name: 'Hebbal', homeCount: 7 }],
@@ -64,7 +61,7 @@ beforeEach(() => {
 describe('list', () => {
   it('appends the next page', async () => {
     fakeApi.setResponse('get', '/properties', ({ query }) =>
-      query.cursor ? buildPage([HOUSE]) : buildPage([FLAT], 'page-2')
+      query.cursor ? buildSearchPage([HOUSE]) : buildSearchPage([FLAT], 'page-2')
     );
 
     await renderApp({ path: 'search' });
@@ -89,14 +86,16 @@ describe('list', () => {
     await userEvent.press(await screen.findByRole('checkbox', { name: 'Flat' }));
     await screen.findByRole('button', { name: 'Show 1 home' });
 
-    await sendStaleResponse(buildPage([HOUSE, FLAT]));
+    await sendStaleResponse(buildSearchPage([HOUSE, FLAT]));
     await pressButton('Show 1 home');
 
     expect(await screen.findByRole('heading', { name: '1 home' })).toBeOnTheScreen();
   });
 
   it('shows all homes after Reset on an empty result', async () => {
-    fakeApi.setResponse('get', '/properties', ({ query }) => buildPage(query.type ? [] : [FLAT]));
+    fakeApi.setResponse('get', '/properties', ({ query }) =>
+      buildSearchPage(query.type ? [] : [FLAT])
+    );
     await renderApp({ path: 'search?type=house' });
     await screen.findByText('No homes match these filters');
 
@@ -128,7 +127,7 @@ describe('list', () => {
 
   it('queries again in the chosen order', async () => {
     fakeApi.setResponse('get', '/properties', ({ query }) =>
-      buildPage(query.sort === 'rent_asc' ? [HOUSE] : [FLAT])
+      buildSearchPage(query.sort === 'rent_asc' ? [HOUSE] : [FLAT])
     );
     await renderApp({ path: 'search' });
     await pressButton('Sort: Newest first');
@@ -245,7 +244,7 @@ describe('map', () => {
   });
 
   it('marks the List button as busy while the markers load', async () => {
-    fakeApi.setResponse('get', '/search/clusters', () => new Promise(() => undefined));
+    fakeApi.setResponse('get', '/search/clusters', stallResponse);
     await renderApp({ path: 'search' });
 
     await showMap();

@@ -5,11 +5,7 @@ import { pressButton } from '../../support/interactions';
 import { buildUser } from '../../support/records/users';
 import { buildVisit, buildVisitAvailability } from '../../support/records/visits';
 import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
-
-/** The Playwright journeys cover what follows the response. */
-function stallResponse() {
-  return new Promise<never>(() => undefined);
-}
+import { stallResponse } from '../../support/responses';
 
 async function openBooking(fields: Partial<VisitAvailability> = {}, query = '') {
   fakeApi.setResponse('get', '/properties/{id}/slots', buildVisitAvailability(fields));

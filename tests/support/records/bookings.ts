@@ -68,6 +68,7 @@ export function buildBooking(fields: Partial<Booking> = {}): Booking {
       amountPaise: 5_000_00,
       dueDate: '2027-01-08',
       status: 'due',
+      installmentNumber: null,
     },
     createdAt: '2027-01-08T04:30:00.000Z',
     expiresAt: '2027-01-08T05:00:00.000Z',

@@ -1,6 +1,6 @@
 import type { ImageSet, Listing, ListingSummary, Photo } from '../../../types/api';
 
-export function buildImageSet(fileKey = 'file-1'): ImageSet {
+function buildImageSet(fileKey = 'file-1'): ImageSet {
   return {
     url: `/photos/${fileKey}/full.webp`,
     thumbnailUrl: `/photos/${fileKey}/card.webp`,

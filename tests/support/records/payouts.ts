@@ -5,7 +5,7 @@ import type {
   PayoutSummary,
 } from '../../../types/api';
 
-export function buildPayoutAccount(): MaskedPayoutAccount {
+function buildPayoutAccount(): MaskedPayoutAccount {
   return {
     holderName: 'Meera Iyer',
     maskedAccountNumber: '•••• 6789',

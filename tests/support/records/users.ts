@@ -22,6 +22,7 @@ export function buildDeletionPreview(fields: Partial<DeletionPreview> = {}): Del
     listingCount: 0,
     unsettledDepositPaise: 0,
     unpaidRentPaise: 0,
+    payoutDuePaise: 0,
     hasPayoutAccount: false,
     ...fields,
   };
