@@ -5,7 +5,7 @@ interface LegalSection {
   paragraphs: string[];
 }
 
-export interface LegalDocument {
+interface LegalDocument {
   title: string;
   icon: IconName;
   summary: string;

@@ -1,5 +1,6 @@
 import type { Amenity, Furnishing, PgOccupants, PropertyStatus, PropertyType } from '../types/api';
 import type { LabelledIcon, StatusAppearance } from '../types/display';
+import { getKeys } from '../utils/arrays';
 
 export const PROPERTY_TYPES: Record<PropertyType, LabelledIcon> = {
   flat: { label: 'Flat', icon: 'business-outline' },
@@ -12,6 +13,11 @@ export const FURNISHINGS: Record<Furnishing, { label: string; shortLabel: string
   semi: { label: 'Semi-furnished', shortLabel: 'Semi' },
   full: { label: 'Fully furnished', shortLabel: 'Full' },
 };
+
+export const FURNISHING_OPTIONS = getKeys(FURNISHINGS).map((value) => ({
+  value,
+  label: FURNISHINGS[value].shortLabel,
+}));
 
 export const PG_OCCUPANTS: Record<PgOccupants, LabelledIcon> = {
   women: { label: 'For women', icon: 'woman-outline' },
@@ -43,7 +49,7 @@ export const AMENITIES: Record<Amenity, LabelledIcon> = {
   housekeeping: { label: 'Housekeeping', icon: 'sparkles-outline' },
 };
 
-export const PROPERTY_STATUSES: Record<PropertyStatus, StatusAppearance> = {
+export const PROPERTY_STATUS_APPEARANCES: Record<PropertyStatus, StatusAppearance> = {
   draft: { label: 'Draft', tone: 'muted', icon: 'create' },
   pending: { label: 'Pending', tone: 'warning', icon: 'time' },
   verified: { label: 'Verified', tone: 'success', icon: 'shield-checkmark' },
@@ -51,3 +57,6 @@ export const PROPERTY_STATUSES: Record<PropertyStatus, StatusAppearance> = {
   rented: { label: 'Rented', tone: 'info', icon: 'key' },
   archived: { label: 'Archived', tone: 'muted', icon: 'archive' },
 };
+
+/** Stands for an optional field that the owner left empty. */
+export const NOT_GIVEN = 'Not given';

@@ -4,7 +4,7 @@ import { PAISE_PER_RUPEE } from '../utils/money';
 
 export const DEFAULT_SORT: SearchSort = 'newest';
 
-export const SORT_OPTIONS: Option<SearchSort>[] = [
+export const SEARCH_SORT_OPTIONS: Option<SearchSort>[] = [
   { value: 'newest', label: 'Newest first', icon: 'sparkles-outline' },
   { value: 'rent_asc', label: 'Lowest rent', icon: 'arrow-down-outline' },
   { value: 'rent_desc', label: 'Highest rent', icon: 'arrow-up-outline' },

@@ -1,12 +1,11 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import type { DeviceAdapters } from '../types/adapters';
+import { useRequiredContext } from './useRequiredContext';
 
 const AdaptersContext = createContext<DeviceAdapters | null>(null);
 
 export const AdaptersProvider = AdaptersContext.Provider;
 
 export function useAdapters(): DeviceAdapters {
-  const adapters = useContext(AdaptersContext);
-  if (!adapters) throw new Error('useAdapters requires an AdaptersProvider ancestor');
-  return adapters;
+  return useRequiredContext(AdaptersContext, 'AdaptersProvider');
 }

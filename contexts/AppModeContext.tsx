@@ -1,13 +1,7 @@
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import type { AppMode } from '../types/navigation';
 import { useSession } from './SessionContext';
+import { useRequiredContext } from './useRequiredContext';
 import { useStoredChoice } from './useStoredChoice';
 
 const STORAGE_KEY = 'chaabi.mode';
@@ -38,7 +32,5 @@ export function AppModeProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useAppMode(): AppModeValue {
-  const value = useContext(AppModeContext);
-  if (!value) throw new Error('useAppMode requires an AppModeProvider ancestor');
-  return value;
+  return useRequiredContext(AppModeContext, 'AppModeProvider');
 }

@@ -1,14 +1,8 @@
 import { colorScheme, vars } from 'nativewind';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useMemo,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
+import { createContext, useEffect, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { DARK_THEME, LIGHT_THEME, type Theme } from '../constants/theme';
+import { useRequiredContext } from './useRequiredContext';
 import { useStoredChoice } from './useStoredChoice';
 
 const STORAGE_KEY = 'chaabi.appearance';
@@ -58,7 +52,5 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useAppearance(): AppearanceValue {
-  const value = useContext(AppearanceContext);
-  if (!value) throw new Error('useAppearance requires an AppearanceProvider ancestor');
-  return value;
+  return useRequiredContext(AppearanceContext, 'AppearanceProvider');
 }

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query';
 import {
   createContext,
   useCallback,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -15,6 +14,7 @@ import { readPositionIfPermitted } from '../services/deviceLocation';
 import type { City, GeoPoint } from '../types/api';
 import { resolveCityChoice, type CityChoice } from '../utils/cities';
 import { useProfileCitySync } from './useProfileCitySync';
+import { useRequiredContext } from './useRequiredContext';
 
 interface CityValue {
   /** Null until a city has been detected or picked. */
@@ -90,7 +90,5 @@ export function CityProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useCity(): CityValue {
-  const value = useContext(CityContext);
-  if (!value) throw new Error('useCity requires a CityProvider ancestor');
-  return value;
+  return useRequiredContext(CityContext, 'CityProvider');
 }

@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
-  useContext,
   useEffect,
   useMemo,
   useState,
@@ -12,6 +11,7 @@ import {
 import { createSessionStore, type SessionStore } from '../services/sessionStore';
 import type { User } from '../types/api';
 import { useAdapters } from './AdaptersContext';
+import { useRequiredContext } from './useRequiredContext';
 
 interface SessionValue extends Pick<SessionStore, 'startSession' | 'endSession' | 'setUser'> {
   /** Null for a guest. */
@@ -50,9 +50,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 }
 
 export function useSession(): SessionValue {
-  const value = useContext(SessionContext);
-  if (!value) throw new Error('useSession requires a SessionProvider ancestor');
-  return value;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
 /** For components below a `SessionGate`, which renders them only while a user is signed in. */

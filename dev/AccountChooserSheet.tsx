@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Avatar, IconTile, ListRow, ListSkeleton, QueryView, Sheet } from '../components/common';
 import { httpClient } from '../services/httpClient';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { PUBLIC_SCOPE } from '../services/queryFilters';
 import { accountPrompt, type GoogleAccount } from './googleIdentity.fake';
 
 type TestAccount = GoogleAccount & { description: string };

@@ -4,9 +4,9 @@ import express, { Router, type Request } from 'express';
 import type { ApiPath, ApiResult, ErrorResponse, HttpMethod } from '../types/api';
 
 /** Friday, 8 January 2027, 10:00 in India. */
-export const FAKE_SERVER_TIME = '2027-01-08T04:30:00.000Z';
+const FAKE_SERVER_TIME = '2027-01-08T04:30:00.000Z';
 
-export type RecordedRequest = Pick<Request, 'method' | 'path' | 'query' | 'body' | 'headers'>;
+type RecordedRequest = Pick<Request, 'method' | 'path' | 'query' | 'body' | 'headers'>;
 
 type Responder<Result> = Result | ((request: Request) => Result | Promise<Result>);
 

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useConnectivity } from '../hooks/useConnectivity';
 import type { MapAdapter, MapSurfaceProps } from '../types/map';
 import { METERS_PER_DEGREE } from '../utils/mapRegions';
-import { PlaceLabels } from './map/PlaceLabels';
+import { LocalityLabels } from './map/LocalityLabels';
 import { StreetTiles } from './map/StreetTiles';
 import {
   fitRegion,
@@ -105,7 +105,7 @@ function FakeMapSurface({
           {size !== UNMEASURED_SIZE && (
             <>
               <StreetTiles camera={camera} frame={frame} height={size.height} />
-              <PlaceLabels camera={camera} frame={frame} pins={pins} />
+              <LocalityLabels camera={camera} frame={frame} pins={pins} />
             </>
           )}
           {circle && (

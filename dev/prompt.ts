@@ -5,7 +5,7 @@ interface OpenPrompt<Input, Result> {
   resolve: (result: Result) => void;
 }
 
-export interface Prompt<Input, Result> {
+interface Prompt<Input, Result> {
   /** Opens the prompt and resolves with the user's choice. */
   requestResult: (input: Input) => Promise<Result>;
   /** The prompt to display, or null while none is open. */

@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PushListener, PushMessage, PushPermission, PushService } from '../types/adapters';
 
-export const FAKE_PUSH_ID = 'development-push-token';
+const FAKE_PUSH_ID = 'development-push-token';
 
 /** Stored, so that the answer survives a restart as the phone's own does. */
 const PERMISSION_STORAGE_KEY = 'chaabi.dev.pushPermission';
 
 /** Grants permission when asked, unless it is `denied`, and emits the messages that a test scripts. */
-export interface FakePushService extends PushService {
+interface FakePushService extends PushService {
   setPermission(permission: PushPermission): Promise<void>;
   /** A message arrives while the app is in the foreground. */
   emitMessage(message: PushMessage): void;

@@ -14,10 +14,14 @@ import { useScreenQuery } from './useScreenQuery';
 
 const AGREEMENT_POLL_INTERVAL_MS = 15_000;
 
+function getAgreementKey(agreementId: string): string[] {
+  return ['agreements', agreementId];
+}
+
 /** Polls until both parties have signed. */
 export function useAgreement(agreementId: string): UseQueryResult<Agreement> {
   return useScreenQuery({
-    queryKey: ['agreements', agreementId],
+    queryKey: getAgreementKey(agreementId),
     queryFn: () => getAgreement(agreementId),
     refetchInterval: ({ state }) => (state.data?.signBy ? AGREEMENT_POLL_INTERVAL_MS : false),
   });
@@ -32,7 +36,7 @@ export function useSignAgreement(
     mutationFn: (signature) => signAgreement(agreementId, signature),
     onSuccess(agreement) {
       playSuccessHaptic();
-      queryClient.setQueryData(['agreements', agreementId], agreement);
+      queryClient.setQueryData(getAgreementKey(agreementId), agreement);
     },
   });
 }

@@ -22,6 +22,10 @@ import { useScreenQuery } from './useScreenQuery';
 const BOOKING_POLL_INTERVAL_MS = 10_000;
 const NEXT_STEPS_POLL_INTERVAL_MS = 60_000;
 
+export function getBookingKey(bookingId: string): string[] {
+  return ['bookings', bookingId];
+}
+
 export function useBookingList(
   filter: Omit<BookingListQuery, 'cursor'>
 ): PagedQuery<BookingSummary> {
@@ -43,7 +47,7 @@ export function useBookingSearch(searchText: string): PagedQuery<BookingSummary>
 /** Polls while a deadline runs, because the other party, a webhook or the deadline can change the booking. */
 export function useBooking(bookingId: string): UseQueryResult<Booking> {
   return useScreenQuery({
-    queryKey: ['bookings', bookingId],
+    queryKey: getBookingKey(bookingId),
     queryFn: () => getBooking(bookingId),
     refetchInterval: ({ state }) => (state.data?.expiresAt ? BOOKING_POLL_INTERVAL_MS : false),
   });
@@ -54,7 +58,7 @@ export function useCancelBooking(bookingId: string): UseMutationResult<Booking, 
   return useMutation({
     meta: FORM_MUTATION_META,
     mutationFn: (reason) => cancelBooking(bookingId, reason),
-    onSuccess: (booking) => queryClient.setQueryData(['bookings', bookingId], booking),
+    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(bookingId), booking),
   });
 }
 

@@ -1,6 +1,6 @@
 import { notifyManager, useQueryClient, type QueryCache } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore } from 'react';
-import { isScreenQuery } from '../services/queryClient';
+import { isScreenQuery } from '../services/queryFilters';
 import { toServerTime } from '../services/serverClock';
 
 function getOldestFetchTime(queryCache: QueryCache): number | null {

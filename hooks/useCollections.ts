@@ -1,5 +1,5 @@
 import { listCollectionHomes, listCollections } from '../services/collections';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { PUBLIC_SCOPE } from '../services/queryFilters';
 import type { Collection, CollectionHomesPage, ListingSummary } from '../types/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 

@@ -5,7 +5,7 @@ import { showToast } from '../utils/toast';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 
 export function useFailedRefunds(): PagedQuery<FailedRefund> {
-  return usePagedQuery({ queryKey: ['failedRefunds'], fetchPage: listFailedRefunds });
+  return usePagedQuery({ queryKey: ['admin', 'failedRefunds'], fetchPage: listFailedRefunds });
 }
 
 export function useRetryRefund(): UseMutationResult<Refund, Error, string> {

@@ -1,7 +1,7 @@
 import { useQueryClient, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { getListing } from '../services/listings';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { PUBLIC_SCOPE } from '../services/queryFilters';
 import type { Listing, ListingSummary } from '../types/api';
 import { useScreenQuery } from './useScreenQuery';
 

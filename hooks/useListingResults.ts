@@ -5,7 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { RENT_STOPS_PAISE } from '../constants/search';
-import { findLatestQuery, PUBLIC_SCOPE } from '../services/queryClient';
+import { findLatestQuery, PUBLIC_SCOPE } from '../services/queryFilters';
 import {
   getRentHistogram,
   listMapClusters,

@@ -8,7 +8,7 @@ import { FORM_MUTATION_META } from '../services/formErrors';
 import {
   createCollection,
   deleteCollection,
-  editCollection,
+  updateCollection,
   listManagedCollections,
   reorderCollections,
   type CollectionSave,
@@ -32,7 +32,7 @@ export function useSaveCollection(
 ): UseMutationResult<ManagedCollection, Error, CollectionSave> {
   return useMutation({
     meta: FORM_MUTATION_META,
-    mutationFn: isNew ? createCollection : editCollection,
+    mutationFn: isNew ? createCollection : updateCollection,
   });
 }
 

@@ -5,11 +5,29 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { FORM_MUTATION_META } from '../services/formErrors';
-import { getSettlement, giveNotice, listOpenSettlements, previewNotice } from '../services/moveOut';
-import type { Booking, NoticePreview, Settlement, SettlementSummary } from '../types/api';
+import {
+  confirmDepositReturn,
+  getSettlement,
+  giveNotice,
+  listOpenSettlements,
+  previewNotice,
+  proposeSettlement,
+} from '../services/moveOut';
+import type {
+  Booking,
+  NoticePreview,
+  Settlement,
+  SettlementProposal,
+  SettlementSummary,
+} from '../types/api';
 import { playSuccessHaptic } from '../utils/haptics';
+import { getBookingKey } from './useBookings';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
+
+function getSettlementKey(bookingId: string): string[] {
+  return ['settlements', bookingId];
+}
 
 export function useNoticePreview(bookingId: string): UseQueryResult<NoticePreview> {
   return useScreenQuery({
@@ -22,33 +40,44 @@ export function useGiveNotice(bookingId: string): UseMutationResult<Booking, Err
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (endDate) => giveNotice(bookingId, endDate),
-    onSuccess: (booking) => queryClient.setQueryData(['bookings', bookingId], booking),
+    onSuccess: (booking) => queryClient.setQueryData(getBookingKey(bookingId), booking),
   });
 }
 
 export function useSettlement(bookingId: string): UseQueryResult<Settlement> {
   return useScreenQuery({
-    queryKey: ['settlements', bookingId],
+    queryKey: getSettlementKey(bookingId),
     queryFn: () => getSettlement(bookingId),
   });
 }
 
 /** The caller displays validation errors. */
-export function useSettlementWrite<Input = void>(
-  bookingId: string,
-  sendWrite: (bookingId: string, input: Input) => Promise<Settlement>
+export function useSettlementMutation<Input = void>(
+  mutationFn: (input: Input) => Promise<Settlement>
 ): UseMutationResult<Settlement, Error, Input> {
   const queryClient = useQueryClient();
   return useMutation({
     meta: FORM_MUTATION_META,
-    mutationFn: (input) => sendWrite(bookingId, input),
+    mutationFn,
     onSuccess(settlement) {
-      queryClient.setQueryData(['settlements', bookingId], settlement);
+      queryClient.setQueryData(getSettlementKey(settlement.bookingId), settlement);
       playSuccessHaptic();
     },
   });
 }
 
+export function useProposeSettlement(
+  bookingId: string
+): UseMutationResult<Settlement, Error, SettlementProposal> {
+  return useSettlementMutation((proposal) => proposeSettlement(bookingId, proposal));
+}
+
+export function useConfirmDepositReturn(
+  bookingId: string
+): UseMutationResult<Settlement, Error, void> {
+  return useSettlementMutation(() => confirmDepositReturn(bookingId));
+}
+
 export function useOpenSettlements(): PagedQuery<SettlementSummary> {
-  return usePagedQuery({ queryKey: ['openSettlements'], fetchPage: listOpenSettlements });
+  return usePagedQuery({ queryKey: ['admin', 'openSettlements'], fetchPage: listOpenSettlements });
 }

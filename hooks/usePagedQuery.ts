@@ -8,7 +8,7 @@ import {
 import type { Page } from '../types/api';
 import { useScreenQueryOptions } from './useScreenQuery';
 
-export interface PagedData<ResultPage extends Page<unknown>> {
+interface PagedData<ResultPage extends Page<unknown>> {
   /** The items of all loaded pages. */
   items: ResultPage['items'];
   /** For the fields that a list returns beside its items, such as a count. */
@@ -52,4 +52,9 @@ export function usePagedQuery<ResultPage extends Page<unknown>>({
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
     select: flattenPages<ResultPage>,
   });
+}
+
+/** For a list's `onEndReached`. `fetchNextPage` alone would cancel a refetch in progress. */
+export function loadNextPage(query: PagedQuery<unknown>): void {
+  if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
 }

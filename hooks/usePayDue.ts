@@ -9,7 +9,7 @@ import { usePushPermissionRequests } from './usePushPermission';
 
 const MUTATION_KEY = ['payDue'];
 
-export type PaymentOutcome = 'paid' | 'processing' | 'failed' | 'cancelled';
+type PaymentOutcome = 'paid' | 'processing' | 'failed' | 'cancelled';
 
 interface DuePayment {
   /** Shows its own toasts, and never rejects. */

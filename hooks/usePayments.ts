@@ -1,5 +1,5 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { getPayment, getPaymentSummary, listPayments } from '../services/payments';
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import { getPayment, getPaymentSummary, listPayments, splitDeposit } from '../services/payments';
 import type {
   Payment,
   PaymentDetail,
@@ -7,6 +7,7 @@ import type {
   PaymentType,
   PaymentView,
 } from '../types/api';
+import { showToast } from '../utils/toast';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 
@@ -53,5 +54,12 @@ export function useRentSchedule(bookingId: string): UseQueryResult<Payment[]> {
     queryFn: async () =>
       (await listPayments({ bookingId, type: 'rent', limit: RENT_SCHEDULE_LIMIT })).items,
     refetchInterval: ({ state }) => getPollInterval(state.data),
+  });
+}
+
+export function useSplitDeposit(): UseMutationResult<PaymentDetail, Error, string> {
+  return useMutation({
+    mutationFn: splitDeposit,
+    onSuccess: () => showToast('success', 'Your deposit is now in installments.'),
   });
 }

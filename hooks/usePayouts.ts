@@ -37,6 +37,10 @@ export type PayoutAccountUpdate = UseMutationResult<MaskedPayoutAccount, Error, 
 
 type PayoutMutation<Input> = UseMutationResult<PayoutDetail, Error, Input>;
 
+function getPayoutKey(payoutId: string): string[] {
+  return ['payouts', 'detail', payoutId];
+}
+
 export function usePayoutSummary(): UseQueryResult<PayoutSummary> {
   return useScreenQuery({ queryKey: SUMMARY_QUERY_KEY, queryFn: getPayoutSummary });
 }
@@ -67,7 +71,7 @@ export function useOwnPayouts(): PagedQuery<Payout> {
 
 export function usePayout(payoutId: string): UseQueryResult<PayoutDetail> {
   return useScreenQuery({
-    queryKey: ['payouts', 'detail', payoutId],
+    queryKey: getPayoutKey(payoutId),
     queryFn: () => getPayout(payoutId),
   });
 }
@@ -90,7 +94,7 @@ function usePayoutMutation<Input>(
   return useMutation({
     meta: FORM_MUTATION_META,
     mutationFn,
-    onSuccess: (payout) => queryClient.setQueryData(['payouts', 'detail', payout.id], payout),
+    onSuccess: (payout) => queryClient.setQueryData(getPayoutKey(payout.id), payout),
   });
 }
 

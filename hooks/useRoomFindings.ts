@@ -4,7 +4,7 @@ import { reportStorageFailure } from '../services/userStorage';
 import type { MoveInRoom, RoomFindings } from '../types/api';
 import { useConnectivity } from './useConnectivity';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useRecordWrite } from './useMoveInRecord';
+import { useRecordMutation } from './useMoveInRecord';
 import { useRoomDraftStore } from './useRoomDrafts';
 
 const AUTOSAVE_DELAY_MS = 1000;
@@ -32,7 +32,7 @@ export function useRoomFindings(
   const [findings, setFindings] = useState(storedFindings ?? serverFindings);
   const latestFindings = useRef(findings);
   const debouncedFindings = useDebouncedValue(findings, AUTOSAVE_DELAY_MS);
-  const write = useRecordWrite(bookingId, async (input: RoomFindings) => {
+  const write = useRecordMutation(bookingId, async (input: RoomFindings) => {
     const record = await saveRoomFindings(bookingId, room.id, input);
     if (input === latestFindings.current) store.deleteFindings(room.id).catch(reportStorageFailure);
     return record;

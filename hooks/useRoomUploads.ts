@@ -6,7 +6,7 @@ import { uploadRoomPhoto } from '../services/moveIn';
 import { reportStorageFailure } from '../services/userStorage';
 import type { MoveInRoom } from '../types/api';
 import { useConnectivity } from './useConnectivity';
-import { useRecordWrite } from './useMoveInRecord';
+import { useRecordMutation } from './useMoveInRecord';
 import { useRoomDraftStore } from './useRoomDrafts';
 
 export interface PendingPhoto extends LocalPhoto {
@@ -36,7 +36,7 @@ export function useRoomUploads(
   const [photos, setPhotos] = useState(
     storedPhotos.map((photo) => ({ ...photo, hasFailed: true }))
   );
-  const upload = useRecordWrite(bookingId, async ({ id, uri }: LocalPhoto) =>
+  const upload = useRecordMutation(bookingId, async ({ id, uri }: LocalPhoto) =>
     uploadRoomPhoto(bookingId, room.id, { id, formPart: await photoFiles.createFormPart(uri) })
   );
   const isUploaded = ({ id }: LocalPhoto): boolean => room.photos.some((photo) => photo.id === id);

@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '../contexts/SessionContext';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { PUBLIC_SCOPE } from '../services/queryFilters';
 import {
   compareHomes,
   listSavedHomeIds,

@@ -1,5 +1,5 @@
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { findLatestQuery, PUBLIC_SCOPE } from '../services/queryClient';
+import { findLatestQuery, PUBLIC_SCOPE } from '../services/queryFilters';
 import { searchListings } from '../services/search';
 import type { GeoPoint, ListingSummary } from '../types/api';
 import { useScreenQuery } from './useScreenQuery';

@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { PUBLIC_SCOPE } from '../services/queryClient';
+import { PUBLIC_SCOPE } from '../services/queryFilters';
 import { getSearchSuggestions } from '../services/search';
 import type { SearchSuggestions } from '../types/api';
 import { useDebouncedValue } from './useDebouncedValue';

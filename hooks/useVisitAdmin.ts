@@ -17,9 +17,13 @@ import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useScreenQuery } from './useScreenQuery';
 import { VISIT_POLL_INTERVAL_MS } from './useVisits';
 
+function getSlotScheduleKey(cityId: string): string[] {
+  return ['admin', 'slotSchedule', cityId];
+}
+
 export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPage> {
   return usePagedQuery({
-    queryKey: ['visitQueue', query],
+    queryKey: ['admin', 'visitQueue', query],
     fetchPage: (cursor) => listVisitQueue({ ...query, cursor }),
     refetchInterval: VISIT_POLL_INTERVAL_MS,
   });
@@ -27,7 +31,7 @@ export function useVisitQueue(query: VisitQueueQuery): PagedQuery<Visit, VisitPa
 
 export function useGuideCandidates(visitId: string): UseQueryResult<GuideCandidate[]> {
   return useScreenQuery({
-    queryKey: ['guideCandidates', visitId],
+    queryKey: ['admin', 'guideCandidates', visitId],
     queryFn: () => listGuideCandidates(visitId),
   });
 }
@@ -39,7 +43,7 @@ export function useAssignGuide(visitId: string): UseMutationResult<Visit, Error,
 
 export function useSlotSchedule(cityId: string): UseQueryResult<SlotSchedule> {
   return useScreenQuery({
-    queryKey: ['slotSchedule', cityId],
+    queryKey: getSlotScheduleKey(cityId),
     queryFn: () => getSlotSchedule(cityId),
   });
 }
@@ -50,6 +54,6 @@ export function useSaveSlotSchedule(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (templates) => saveSlotSchedule(cityId, templates),
-    onSuccess: (schedule) => queryClient.setQueryData(['slotSchedule', cityId], schedule),
+    onSuccess: (schedule) => queryClient.setQueryData(getSlotScheduleKey(cityId), schedule),
   });
 }

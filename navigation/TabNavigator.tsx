@@ -12,7 +12,7 @@ import { OwnerRentScreen } from '../screens/owner/OwnerRentScreen';
 import { PaymentsScreen } from '../screens/payments/PaymentsScreen';
 import { SavedHomesScreen } from '../screens/saved/SavedHomesScreen';
 import { VisitsScreen } from '../screens/visits/VisitsScreen';
-import { isPrivateQuery, isScreenQuery } from '../services/queryClient';
+import { isPrivateQuery, isScreenQuery } from '../services/queryFilters';
 import type { TabParamList } from '../types/navigation';
 import { FIRST_TABS, getTabMode } from '../utils/tabs';
 import { HomeStackNavigator } from './HomeStackNavigator';

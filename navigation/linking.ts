@@ -2,7 +2,7 @@ import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { STEP_NUMBERS } from '../constants/listingWizard';
 import { PROPERTY_TYPES } from '../constants/listings';
-import { SORT_OPTIONS } from '../constants/search';
+import { SEARCH_SORT_OPTIONS } from '../constants/search';
 import type { AppStackParamList } from '../types/navigation';
 import { getKeys } from '../utils/arrays';
 
@@ -22,7 +22,7 @@ export const linking: LinkingOptions<AppStackParamList> = {
                 path: 'search',
                 parse: {
                   type: (text) => getKeys(PROPERTY_TYPES).find((type) => type === text),
-                  sort: (text) => SORT_OPTIONS.find(({ value }) => value === text)?.value,
+                  sort: (text) => SEARCH_SORT_OPTIONS.find(({ value }) => value === text)?.value,
                 },
               },
               Collections: 'cities/:cityId/collections',

@@ -1,4 +1,5 @@
 import type { Agreement, Signature } from '../types/api';
+import type { DownloadRequest } from './downloads';
 import { callApi } from './httpClient';
 
 export function getAgreement(agreementId: string): Promise<Agreement> {
@@ -7,4 +8,11 @@ export function getAgreement(agreementId: string): Promise<Agreement> {
 
 export function signAgreement(agreementId: string, signature: Signature): Promise<Agreement> {
   return callApi('post', '/agreements/{id}/sign', { params: { id: agreementId }, body: signature });
+}
+
+/** Null until both parties have signed. */
+export function getAgreementDownload({ pdfUrl, pdfFileName }: Agreement): DownloadRequest | null {
+  return pdfUrl === null
+    ? null
+    : { path: pdfUrl, fileName: pdfFileName, mimeType: 'application/pdf' };
 }

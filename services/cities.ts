@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { City } from '../types/api';
 import { callApi } from './httpClient';
-import { PUBLIC_SCOPE } from './queryClient';
+import { PUBLIC_SCOPE } from './queryFilters';
 
 async function listCities(): Promise<City[]> {
   return (await callApi('get', '/cities')).items;

@@ -5,7 +5,7 @@ import type { CityChoice } from '../utils/cities';
 const STORAGE_KEY = 'chaabi.city';
 
 /** It holds the city's whole record, so that Home loads without waiting for the list of cities. */
-export interface CityPreference extends CityChoice {
+interface CityPreference extends CityChoice {
   position: GeoPoint | null;
 }
 

@@ -12,7 +12,7 @@ const LOCATION_TIMEOUT_MS = 10_000;
 const MAX_CACHED_POSITION_AGE_MS = 5 * 60_000;
 
 /** `unavailable` means that location services are off, or that no fix arrived before the timeout. */
-export type PositionResult =
+type PositionResult =
   { status: 'found'; position: GeoPoint } | { status: 'denied' | 'unavailable' };
 
 function waitForFix(fix: Promise<LocationObject>): Promise<PositionResult> {

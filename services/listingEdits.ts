@@ -1,7 +1,6 @@
 import type { EditableListing, ListingChanges, NewListing, Photo } from '../types/api';
 import { callApi } from './httpClient';
-
-export const UPLOAD_TIMEOUT_MS = 120_000;
+import { toUploadRequest, type PhotoUpload } from './photoUploads';
 
 export function getEditableListingKey(id: string): string[] {
   return ['editableListing', id];
@@ -42,16 +41,12 @@ export function deleteListing(id: string): Promise<void> {
 /** @param onProgress Receives the sent fraction, from 0 to 1. */
 export function uploadListingPhoto(
   id: string,
-  photo: { id: string; formPart: Blob },
+  photo: PhotoUpload,
   onProgress: (fraction: number) => void
 ): Promise<Photo> {
-  const body = new FormData();
-  body.append('id', photo.id);
-  body.append('photo', photo.formPart);
   return callApi('post', '/properties/{id}/photos', {
     params: { id },
-    body,
-    timeout: UPLOAD_TIMEOUT_MS,
+    ...toUploadRequest(photo),
     onUploadProgress: ({ progress = 0 }) => onProgress(Math.min(progress, 1)),
   });
 }

@@ -13,6 +13,6 @@ export function createCity(body: CitySave): Promise<City> {
   return callApi('post', '/admin/cities', { body });
 }
 
-export function editCity({ id, ...body }: CitySave): Promise<City> {
+export function updateCity({ id, ...body }: CitySave): Promise<City> {
   return callApi('put', '/admin/cities/{id}', { params: { id }, body });
 }

@@ -14,7 +14,7 @@ export function createCollection(body: CollectionSave): Promise<ManagedCollectio
   return callApi('post', '/admin/collections', { body });
 }
 
-export function editCollection({ id, ...body }: CollectionSave): Promise<ManagedCollection> {
+export function updateCollection({ id, ...body }: CollectionSave): Promise<ManagedCollection> {
   return callApi('put', '/admin/collections/{id}', { params: { id }, body });
 }
 

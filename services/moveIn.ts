@@ -6,7 +6,7 @@ import type {
   RoomFindings,
 } from '../types/api';
 import { callApi } from './httpClient';
-import { UPLOAD_TIMEOUT_MS } from './listingEdits';
+import { toUploadRequest, type PhotoUpload } from './photoUploads';
 
 export function getMoveInRecord(bookingId: string): Promise<MoveInRecord> {
   return callApi('get', '/bookings/{id}/move-in-record', { params: { id: bookingId } });
@@ -39,15 +39,11 @@ export function removeRoom(bookingId: string, roomId: string): Promise<MoveInRec
 export function uploadRoomPhoto(
   bookingId: string,
   roomId: string,
-  photo: { id: string; formPart: Blob }
+  photo: PhotoUpload
 ): Promise<MoveInRecord> {
-  const body = new FormData();
-  body.append('id', photo.id);
-  body.append('photo', photo.formPart);
   return callApi('post', '/bookings/{id}/move-in-record/rooms/{roomId}/photos', {
     params: { id: bookingId, roomId },
-    body,
-    timeout: UPLOAD_TIMEOUT_MS,
+    ...toUploadRequest(photo),
   });
 }
 

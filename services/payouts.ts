@@ -34,7 +34,7 @@ export function getPayout(id: string): Promise<PayoutDetail> {
   return callApi('get', '/payouts/{id}', { params: { id } });
 }
 
-export function buildStatementRequest({ year, label }: StatementYear): DownloadRequest {
+export function getStatementDownload({ year, label }: StatementYear): DownloadRequest {
   return {
     path: `/payouts/statement?year=${year}`,
     fileName: `chaabi-statement-${label}.csv`,

@@ -1,14 +1,8 @@
-import {
-  MutationCache,
-  QueryCache,
-  QueryClient,
-  partialMatchKey,
-  type Query,
-  type QueryKey,
-} from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { showToast } from '../utils/toast';
 import { recheckConnectivity } from './connectivity';
 import { ApiError, getErrorMessage, hasErrorCode } from './errors';
+import { PUBLIC_SCOPE } from './queryFilters';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -26,35 +20,6 @@ const STALE_TIME_MS = 30_000;
 
 /** A refetch reloads every loaded page, which must not follow each return from a home's page. */
 const SEARCH_STALE_TIME_MS = 5 * 60_000;
-
-/** Starts the key of a query whose data is the same for every viewer. Any other query is private. */
-export const PUBLIC_SCOPE = 'public';
-
-export function isPrivateQuery(query: Pick<Query, 'queryKey'>): boolean {
-  return query.queryKey[0] !== PUBLIC_SCOPE;
-}
-
-/** The query runs only while its screen is visible. See `useScreenQuery`. */
-export function isScreenQuery(query: Pick<Query, 'meta'>): boolean {
-  return query.meta?.isScreenQuery === true;
-}
-
-/** The queries whose key starts with `keyPrefix`, most recently fetched first. */
-export function listGroupQueries<Item extends Pick<Query, 'queryKey' | 'state'>>(
-  queries: Item[],
-  keyPrefix: QueryKey
-): Item[] {
-  return queries
-    .filter((query) => partialMatchKey(query.queryKey, keyPrefix))
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-}
-
-/** The most recently fetched query whose key starts with `keyPrefix`. */
-export function findLatestQuery(queryClient: QueryClient, keyPrefix: QueryKey): Query | undefined {
-  return listGroupQueries(queryClient.getQueryCache().getAll(), keyPrefix).find(
-    (query) => query.state.data !== undefined
-  );
-}
 
 function isServerFailure(error: Error): boolean {
   return error instanceof ApiError && error.status !== null && error.status >= 500;

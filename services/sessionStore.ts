@@ -6,7 +6,7 @@ import { showToast } from '../utils/toast';
 import { getProfile } from './account';
 import { setSessionHandlers } from './httpClient';
 import { createOfflineCache } from './offlineCache/offlineCache';
-import { isPrivateQuery } from './queryClient';
+import { isPrivateQuery } from './queryFilters';
 import { restoreServerClock } from './serverClock';
 
 export const SESSION_STORAGE_KEY = 'chaabi.session';

@@ -7,7 +7,7 @@ export type ListingFieldName = keyof ListingFields;
 export type ListingPart = ListingFieldName | 'photos';
 export type ListingErrors = Partial<Record<ListingPart, string>>;
 
-export type AmountFieldName = 'rentPaise' | 'depositPaise' | 'tokenPaise' | 'maintenancePaise';
+type AmountFieldName = 'rentPaise' | 'depositPaise' | 'tokenPaise' | 'maintenancePaise';
 
 export type TextFieldName =
   | AmountFieldName

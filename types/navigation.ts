@@ -40,7 +40,7 @@ export type TabParamList = {
 };
 
 /** Screens that only an admin can open. An undefined `cityId` means all cities. */
-export type AdminParamList = {
+type AdminParamList = {
   AdminConsole: undefined;
   AdminActionLog: undefined;
   ListingReview: { propertyId: string; cityId?: string };
@@ -62,7 +62,7 @@ export type AdminParamList = {
 };
 
 /** Screens that need a session. Sign-in can continue to any of them. */
-export type PrivateParamList = AdminParamList & {
+type PrivateParamList = AdminParamList & {
   PersonalDetails: undefined;
   PropertyDashboard: { propertyId: string };
   /** Without `propertyId` it adds a listing. Without `step` it opens the first incomplete one. */
@@ -118,5 +118,10 @@ export type AppScreenProps<Name extends keyof AppStackParamList> = StackScreenPr
 
 export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<
   TabParamList,
+  Name
+>;
+
+export type HomeStackScreenProps<Name extends keyof HomeStackParamList> = StackScreenProps<
+  HomeStackParamList,
   Name
 >;

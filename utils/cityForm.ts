@@ -5,7 +5,7 @@ const DEFAULT_RADIUS_KM = 30;
 /** A decimal number, optionally with the unit that a map or a search result shows after it. */
 const MEASUREMENT_PATTERN = /^(\d+(?:[.,]\d+)?)\s*(?:°?\s*[NE]?|km)$/i;
 
-export interface CityFormValues {
+interface CityFormValues {
   name: string;
   formerNames: string;
   state: string;

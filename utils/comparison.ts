@@ -1,13 +1,17 @@
-import { AMENITIES, FURNISHINGS, PG_OCCUPANTS, PROPERTY_TYPES } from '../constants/listings';
+import {
+  AMENITIES,
+  FURNISHINGS,
+  NOT_GIVEN,
+  PG_OCCUPANTS,
+  PROPERTY_TYPES,
+} from '../constants/listings';
 import type { ComparedHome } from '../types/api';
 import { getKeys } from './arrays';
 import { formatAvailability, formatFloor } from './listingFacts';
-import { formatBhk, formatSharing } from './listings';
-import { formatCount, formatRupees } from './money';
+import { formatArea, formatBhk, formatSharing } from './listings';
+import { formatRupees } from './money';
 
-const NOT_GIVEN = 'Not given';
-
-export interface ComparisonCell {
+interface ComparisonCell {
   text: string;
   /** The lowest of differing costs, or an amenity that the home has. */
   isBest?: boolean;
@@ -54,9 +58,7 @@ export function listFactRows(homes: ComparedHome[], today: string): ComparisonRo
     createRow('Type', describeLayout),
     createRow('Locality', (home) => home.locality),
     createRow('Furnishing', (home) => FURNISHINGS[home.furnishing].shortLabel),
-    createRow('Area', ({ areaSqft }) =>
-      areaSqft === null ? NOT_GIVEN : `${formatCount(areaSqft)} sq ft`
-    ),
+    createRow('Area', ({ areaSqft }) => (areaSqft === null ? NOT_GIVEN : formatArea(areaSqft))),
     createRow('Bathrooms', (home) => String(home.bathroomCount ?? NOT_GIVEN)),
     createRow('Floor', ({ floor }) => (floor === null ? NOT_GIVEN : formatFloor(floor))),
     createRow('Available', (home) => formatAvailability(home, today)),

@@ -34,6 +34,11 @@ export function formatDate(date: string, pattern = 'd MMM yyyy'): string {
   return format(toLocalDate(date), pattern.replace('d M', 'd\u00A0M'));
 }
 
+/** The India date of `instant`, formatted as by `formatDate`. */
+export function formatBusinessDate(instant: string | Date, pattern?: string): string {
+  return formatDate(toBusinessDate(instant), pattern);
+}
+
 /** `16:30` becomes `4:30 PM`, with a no-break space. */
 export function formatTimeOfDay(time: string): string {
   return format(parseISO(`2000-01-01T${time}`), 'h:mm\u00A0a');
@@ -46,7 +51,7 @@ export function formatTime(instant: string | Date): string {
 
 /** The India date and time of `instant`, such as `9 Jan, 4:32 PM`. */
 export function formatDateTime(instant: string | Date, datePattern = 'd MMM'): string {
-  return `${formatDate(toBusinessDate(instant), datePattern)}, ${formatTime(instant)}`;
+  return `${formatBusinessDate(instant, datePattern)}, ${formatTime(instant)}`;
 }
 
 export function addDaysToDate(date: string, dayCount: number): string {
@@ -56,4 +61,8 @@ export function addDaysToDate(date: string, dayCount: number): string {
 /** Negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+export function isSameYear(firstDate: string, secondDate: string): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
 }

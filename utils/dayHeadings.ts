@@ -1,4 +1,4 @@
-import { countDaysBetween, formatDate, toBusinessDate } from './dates';
+import { countDaysBetween, formatDate, isSameYear, toBusinessDate } from './dates';
 
 interface TimedRecord {
   createdAt: string;
@@ -9,7 +9,7 @@ export function formatPastDay(date: string, today: string): string {
   const dayCount = countDaysBetween(date, today);
   if (dayCount <= 0) return 'Today';
   if (dayCount === 1) return 'Yesterday';
-  return date.slice(0, 4) === today.slice(0, 4) ? formatDate(date, 'EEE, d MMM') : formatDate(date);
+  return isSameYear(date, today) ? formatDate(date, 'EEE, d MMM') : formatDate(date);
 }
 
 /** The heading above `record` in a list sorted by time, or null if `previous` is from the same day. */

@@ -1,13 +1,17 @@
-import { AMENITIES, FURNISHINGS, PG_OCCUPANTS, PROPERTY_TYPES } from '../constants/listings';
+import {
+  AMENITIES,
+  FURNISHINGS,
+  NOT_GIVEN,
+  PG_OCCUPANTS,
+  PROPERTY_TYPES,
+} from '../constants/listings';
 import type { ApprovedContent } from '../types/api';
 import { formatDate } from './dates';
-import { formatBhk } from './listings';
-import { formatCount, formatRupees } from './money';
+import { formatArea, formatBhk } from './listings';
+import { formatRupees } from './money';
 import { formatQuantity } from './text';
 
-const NOT_GIVEN = 'Not given';
-
-export interface ListingChange {
+interface ListingChange {
   label: string;
   before: string;
   after: string;
@@ -22,7 +26,7 @@ export function describeListingFields(content: ApprovedContent): Record<string, 
     Type: PROPERTY_TYPES[content.type].label,
     Size: formatBhk(content.bhk),
     Furnishing: FURNISHINGS[content.furnishing].label,
-    Area: content.areaSqft === null ? null : `${formatCount(content.areaSqft)} sq ft`,
+    Area: content.areaSqft === null ? null : formatArea(content.areaSqft),
     Bathrooms: content.bathroomCount?.toString() ?? null,
     Floor: content.floor?.toString() ?? null,
     Occupants: content.pgOccupants && PG_OCCUPANTS[content.pgOccupants].label,

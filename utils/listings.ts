@@ -1,7 +1,28 @@
+import type { ListingEntry, PropertyStatus } from '../types/api';
+import { formatCount } from './money';
+
 export function formatBhk(bhk: number): string {
   return bhk === 0 ? 'Studio' : `${bhk} BHK`;
 }
 
 export function formatSharing(bedsPerRoom: number): string {
   return bedsPerRoom === 1 ? 'Private room' : `${bedsPerRoom} sharing`;
+}
+
+export function formatArea(areaSqft: number): string {
+  return `${formatCount(areaSqft)} sq ft`;
+}
+
+/** `HSR Layout · ₹20,000 /month`, without the parts that a draft does not have yet. */
+export function formatLocalityAndRent({
+  locality,
+  rentPaise,
+}: Pick<ListingEntry, 'locality' | 'rentPaise'>): string {
+  const rent = rentPaise !== null && formatMonthlyRent(rentPaise);
+  return [locality?.split(',')[0], rent].filter(Boolean).join(' · ');
+}
+
+/** Anyone can open the page of a listing with this status. */
+export function isPublicStatus(status: PropertyStatus): boolean {
+  return status === 'verified' || status === 'rented';
 }

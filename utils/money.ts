@@ -32,3 +32,7 @@ export function formatCompactRupees(amountPaise: number): string {
   if (!unit) return formatRupees(amountPaise);
   return `₹${Number((rupees / unit.rupees).toFixed(1))}${unit.suffix}`;
 }
+
+export function sumAmounts(items: { amountPaise: number }[]): number {
+  return items.reduce((totalPaise, { amountPaise }) => totalPaise + amountPaise, 0);
+}

@@ -6,14 +6,10 @@ import {
 } from '../constants/payments';
 import type { Payment } from '../types/api';
 import type { StatusAppearance } from '../types/display';
-import { countDaysBetween, formatDate } from './dates';
+import { countDaysBetween, formatDate, isSameYear } from './dates';
 import { formatQuantity } from './text';
 
 const DUE_SOON_DAY_COUNT = 3;
-
-function isSameYear(date: string, today: string): boolean {
-  return date.slice(0, 4) === today.slice(0, 4);
-}
 
 /** Adds the year to `pattern` unless it is the current one. */
 export function formatPaymentDate(date: string, today: string, pattern = 'd MMM'): string {
@@ -32,10 +28,6 @@ export function isOpenDue({ status, voidedAt }: Payment): boolean {
 
 export function hasSeveralBookings(payments: Payment[]): boolean {
   return new Set(payments.map(({ bookingId }) => bookingId)).size > 1;
-}
-
-export function sumPayments(payments: Payment[]): number {
-  return payments.reduce((totalPaise, { amountPaise }) => totalPaise + amountPaise, 0);
 }
 
 export function getPaymentAppearance({

@@ -1,4 +1,4 @@
-import { PAYOUT_STATUSES } from '../constants/payouts';
+import { PAYOUT_STATUS_APPEARANCES } from '../constants/payouts';
 import type { PayoutDetail, PayoutStatus } from '../types/api';
 import type { StatusAppearance } from '../types/display';
 
@@ -9,5 +9,5 @@ export function getPayoutAppearance(
 ): StatusAppearance {
   if (status === 'started' && viewerRole === 'admin')
     return { label: 'To transfer', tone: 'warning', icon: 'time' };
-  return PAYOUT_STATUSES[status];
+  return PAYOUT_STATUS_APPEARANCES[status];
 }

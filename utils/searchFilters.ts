@@ -17,7 +17,7 @@ const FILTER_GROUPS: (keyof SearchFilters)[][] = [
   ['sort'],
 ];
 
-export interface FilterChip {
+interface FilterChip {
   label: string;
   /** The change to the filters that removes this chip. */
   removal: SearchFilters;

@@ -7,6 +7,7 @@ import type {
   SettlementStatus,
 } from '../types/api';
 import type { StatusAppearance } from '../types/display';
+import { sumAmounts } from './money';
 
 const STATUS_APPEARANCES: Record<SettlementStatus, Required<StatusAppearance>> = {
   awaiting_proposal: { label: 'Pending', tone: 'warning', icon: 'time' },
@@ -66,9 +67,6 @@ export function applyDeductions(
   amounts: SettlementAmounts,
   deductions: Deduction[]
 ): SettlementAmounts {
-  const deductionPaise = deductions.reduce(
-    (totalPaise, { amountPaise }) => totalPaise + amountPaise,
-    0
-  );
+  const deductionPaise = sumAmounts(deductions);
   return { ...amounts, deductionPaise, balancePaise: amounts.maxDeductionPaise - deductionPaise };
 }

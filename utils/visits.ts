@@ -3,7 +3,7 @@ import type { LabelledIcon, StatusAppearance } from '../types/display';
 import { countDaysBetween, formatDate, formatTime, getIndiaHour, toBusinessDate } from './dates';
 import { formatPastDay } from './dayHeadings';
 
-const VISIT_STATUSES: Record<VisitStatus, StatusAppearance> = {
+const STATUS_APPEARANCES: Record<VisitStatus, StatusAppearance> = {
   requested: { label: 'Requested', tone: 'warning', icon: 'time' },
   scheduled: { label: 'Scheduled', tone: 'info', icon: 'calendar-clear' },
   completed: { label: 'Completed', tone: 'success', icon: 'checkmark-circle' },
@@ -11,7 +11,11 @@ const VISIT_STATUSES: Record<VisitStatus, StatusAppearance> = {
   no_show: { label: 'No-show', tone: 'danger', icon: 'alert-circle' },
 };
 
-const SLOT_ENDED: StatusAppearance = { label: 'Slot ended', tone: 'warning', icon: 'time' };
+const SLOT_ENDED_APPEARANCE: StatusAppearance = {
+  label: 'Slot ended',
+  tone: 'warning',
+  icon: 'time',
+};
 
 const DAY_PERIODS = [
   { label: 'Morning', icon: 'partly-sunny-outline', startHour: 0, endHour: 12 },
@@ -19,8 +23,8 @@ const DAY_PERIODS = [
   { label: 'Evening', icon: 'moon-outline', startHour: 16, endHour: 24 },
 ] as const;
 
-export function getVisitBadge({ status, isActive }: Visit): StatusAppearance {
-  return status === 'scheduled' && !isActive ? SLOT_ENDED : VISIT_STATUSES[status];
+export function getVisitAppearance({ status, isActive }: Visit): StatusAppearance {
+  return status === 'scheduled' && !isActive ? SLOT_ENDED_APPEARANCE : STATUS_APPEARANCES[status];
 }
 
 /** `Yesterday`, `Today`, `Tomorrow`, `Tue, 12 Jan`, or `30 Dec 2026` for an earlier year. */

@@ -7,14 +7,12 @@ import { showFieldErrors } from '../../services/formErrors';
 import type { City } from '../../types/api';
 import { toCityFormValues, toCityInput } from '../../utils/cityForm';
 import {
-  ActionBar,
-  Button,
   FormTextField,
   RowGroup,
   ScrollContent,
   SelectField,
+  SubmitBar,
   SwitchRow,
-  UnsavedInputGuard,
 } from '../common';
 
 interface CityFormProps {
@@ -101,16 +99,13 @@ export function CityForm({ city, states, onSaved }: CityFormProps): ReactNode {
           )}
         />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save this city.">
-        <Button
-          requiresConnection
-          label="Save city"
-          isLoading={saving.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Save city"
+        isLoading={saving.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to save this city."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

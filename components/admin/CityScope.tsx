@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCities } from '../../hooks/useCities';
 import type { City } from '../../types/api';
+import { toCityOptions } from '../../utils/options';
 import { ChipTabs, EmptyView, QueryView } from '../common';
 
 interface CityScopeProps {
@@ -32,11 +33,7 @@ export function CityScope({ initialCityId, children }: CityScopeProps): ReactNod
     return (
       <>
         <View className="px-gutter pb-2">
-          <ChipTabs
-            options={cities.map(({ id, name }) => ({ value: id, label: name }))}
-            value={city.id}
-            onChange={setSelectedId}
-          />
+          <ChipTabs options={toCityOptions(cities)} value={city.id} onChange={setSelectedId} />
         </View>
         <Fragment key={city.id}>{children(city.id)}</Fragment>
       </>

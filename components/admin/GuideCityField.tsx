@@ -3,6 +3,7 @@ import { useConnectivity } from '../../hooks/useConnectivity';
 import { useManagedCities } from '../../hooks/useManagedCities';
 import { useSetGuideCity } from '../../hooks/useUserRoles';
 import type { ManagedUser } from '../../types/api';
+import { toCityOptions } from '../../utils/options';
 import { showToast } from '../../utils/toast';
 import { SelectField } from '../common';
 
@@ -26,10 +27,7 @@ export function GuideCityField({ guide, onChanged }: GuideCityFieldProps): React
     <SelectField
       label="Shows homes in"
       hint="They are offered first for visits in this city."
-      options={[
-        { value: null, label: 'Any city' },
-        ...cities.map(({ id, name }) => ({ value: id, label: name })),
-      ]}
+      options={[{ value: null, label: 'Any city' }, ...toCityOptions(cities)]}
       value={update.isPending ? update.variables : guide.guideCityId}
       onChange={saveCity}
     />

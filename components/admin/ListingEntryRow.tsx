@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import type { ListingEntry } from '../../types/api';
-import { formatLocalityAndRent } from '../../utils/listingEntries';
+import { formatLocalityAndRent } from '../../utils/listings';
 import { ListRow, RemoteImage } from '../common';
 
 interface ListingEntryRowProps extends Pick<

@@ -1,13 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useChangeRole } from '../../hooks/useUserRoles';
 import type { GrantableRole } from '../../services/userRoles';
 import type { ManagedUser } from '../../types/api';
 import type { LabelledIcon } from '../../types/display';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import { formatPhone } from '../../utils/text';
-import { ConfirmDialog, DetailRow, Divider, IconTile, Notice, Sheet, SwitchRow } from '../common';
+import {
+  ConfirmDialog,
+  DetailRow,
+  Divider,
+  IconTile,
+  OfflineNotice,
+  Sheet,
+  SwitchRow,
+} from '../common';
 import type { SheetProps } from '../common/Sheet';
 import { GuideCityField } from './GuideCityField';
 
@@ -91,14 +98,12 @@ interface UserRolesSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
 }
 
 export function UserRolesSheet({ user, onChanged, ...sheetProps }: UserRolesSheetProps): ReactNode {
-  const { isOffline } = useConnectivity();
-
   return (
     <Sheet {...sheetProps} title={user.name || user.email}>
       <View className="gap-2 rounded-card bg-surface-muted p-4">
         <DetailRow label="Email" value={user.email} />
         <DetailRow label="Phone" value={user.phone ? formatPhone(user.phone) : 'Not added yet'} />
-        <DetailRow label="Joined" value={formatDate(toBusinessDate(user.createdAt))} />
+        <DetailRow label="Joined" value={formatBusinessDate(user.createdAt)} />
       </View>
       <View>
         <RoleSwitch user={user} grantableRole="guide" onChanged={onChanged} />
@@ -110,7 +115,7 @@ export function UserRolesSheet({ user, onChanged, ...sheetProps }: UserRolesShee
         <Divider />
         <RoleSwitch user={user} grantableRole="admin" onChanged={onChanged} />
       </View>
-      {isOffline && <Notice tone="warning" message="Reconnect to change roles." />}
+      <OfflineNotice message="Reconnect to change roles." />
     </Sheet>
   );
 }

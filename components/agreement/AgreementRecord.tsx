@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { getAgreementDownload } from '../../services/agreements';
 import type { Agreement, BookingParty } from '../../types/api';
 import { PARTY_LABELS } from '../../utils/bookings';
 import { formatDateTime } from '../../utils/dates';
 import {
   ActionBar,
+  DownloadButton,
   IconTile,
   ListRow,
   MenuRow,
@@ -14,7 +16,6 @@ import {
   Section,
 } from '../common';
 import { AgreementSummaryCard } from './AgreementSummaryCard';
-import { DownloadAgreementButton } from './DownloadAgreementButton';
 
 interface SignatureRowProps {
   agreement: Agreement;
@@ -86,7 +87,11 @@ export function AgreementRecord({ agreement, onRefresh }: AgreementRecordProps):
         </RowGroup>
       </ScrollContent>
       <ActionBar offlineMessage="Reconnect to download the PDF.">
-        <DownloadAgreementButton agreement={agreement} />
+        <DownloadButton
+          label="Download PDF"
+          request={getAgreementDownload(agreement)}
+          className="flex-1"
+        />
       </ActionBar>
     </>
   );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { useSignAgreement } from '../../hooks/useAgreement';
+import { getAgreementDownload } from '../../services/agreements';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Agreement } from '../../types/api';
 import { formatDateTime } from '../../utils/dates';
@@ -10,6 +11,7 @@ import {
   AppText,
   Button,
   Checkbox,
+  DownloadButton,
   FormTextField,
   Notice,
   ScrollContent,
@@ -17,7 +19,6 @@ import {
   UnsavedInputGuard,
 } from '../common';
 import { AgreementSummaryCard } from './AgreementSummaryCard';
-import { DownloadAgreementButton } from './DownloadAgreementButton';
 
 interface SigningFormProps {
   agreement: Agreement;
@@ -82,7 +83,11 @@ export function SigningForm({ agreement }: SigningFormProps): ReactNode {
         </Section>
       </ScrollContent>
       <ActionBar offlineMessage="Reconnect to sign.">
-        <DownloadAgreementButton agreement={agreement} />
+        <DownloadButton
+          label="Download PDF"
+          request={getAgreementDownload(agreement)}
+          className="flex-1"
+        />
         <Button
           requiresConnection
           icon="create-outline"

@@ -44,7 +44,7 @@ function ToastCard({
   );
 }
 
-const TOAST_CONFIG: ToastConfig = {
+const TOAST_RENDERERS: ToastConfig = {
   success: (params) => <ToastCard {...params} />,
   error: (params) => <ToastCard {...params} />,
 };
@@ -53,7 +53,7 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <Toast
-      config={TOAST_CONFIG}
+      config={TOAST_RENDERERS}
       position="bottom"
       // The library avoids the keyboard on iOS only. `ToastCard` does it on both platforms.
       avoidKeyboard={false}

@@ -4,14 +4,7 @@ import { useCurrentUser } from '../../contexts/SessionContext';
 import { useUpdateProfile } from '../../hooks/useAccount';
 import { showFieldErrors } from '../../services/formErrors';
 import { formatPhone } from '../../utils/text';
-import {
-  ActionBar,
-  Button,
-  FormTextField,
-  Notice,
-  ScrollContent,
-  UnsavedInputGuard,
-} from '../common';
+import { FormTextField, Notice, ScrollContent, SubmitBar } from '../common';
 
 interface ProfileFormProps {
   hero?: ReactNode;
@@ -44,9 +37,7 @@ export function ProfileForm({ hero, submitLabel, onSaved }: ProfileFormProps): R
           hint="As it should appear on a rental agreement."
           autoCapitalize="words"
           autoComplete="name"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('phone')}
+          onNextField={() => form.setFocus('phone')}
         />
         <FormTextField
           control={form.control}
@@ -58,16 +49,13 @@ export function ProfileForm({ hero, submitLabel, onSaved }: ProfileFormProps): R
         />
         <Notice icon="lock-closed-outline" message="Your number is never shown publicly." />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save your details.">
-        <Button
-          requiresConnection
-          label={submitLabel}
-          isLoading={profileUpdate.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label={submitLabel}
+        isLoading={profileUpdate.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to save your details."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

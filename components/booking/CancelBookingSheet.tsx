@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useCancelBooking } from '../../hooks/useBookings';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Booking, BookingRole } from '../../types/api';
 import { formatRupees } from '../../utils/money';
-import { AppText, Button, FormTextField, Notice, Sheet } from '../common';
+import { AppText, Button, FormTextField, Notice, OfflineNotice, Sheet } from '../common';
 
 const REASON_HINTS: Record<BookingRole, string> = {
   tenant: 'The owner will see this.',
@@ -35,7 +34,6 @@ export function CancelBookingSheet({
   isOpen,
   onClose,
 }: CancelBookingSheetProps): ReactNode {
-  const { isOffline } = useConnectivity();
   const cancellation = useCancelBooking(booking.id);
   const form = useForm({ defaultValues: { reason: '' } });
 
@@ -74,7 +72,7 @@ export function CancelBookingSheet({
         label={booking.role === 'admin' ? 'Reason' : 'Reason (optional)'}
         hint={REASON_HINTS[booking.role]}
       />
-      {isOffline && <Notice tone="warning" message="Reconnect to cancel." />}
+      <OfflineNotice message="Reconnect to cancel." />
     </Sheet>
   );
 }

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
-import { Notice } from './Notice';
+import { OfflineNotice } from './OfflineNotice';
 
 const KEYBOARD_GAP = 12;
 
@@ -19,16 +18,13 @@ interface ActionBarProps {
 /** The sticky bar at the bottom of a screen. It rises with the keyboard. */
 export function ActionBar({ offlineMessage, footnote, children }: ActionBarProps): ReactNode {
   const insets = useScreenInsets();
-  const { isOffline } = useConnectivity();
 
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom - KEYBOARD_GAP }}>
       <View
         style={{ paddingBottom: insets.bottom }}
         className="gap-2.5 border-t border-border bg-surface px-gutter pt-3">
-        {isOffline && offlineMessage !== undefined && (
-          <Notice tone="warning" message={offlineMessage} />
-        )}
+        {offlineMessage !== undefined && <OfflineNotice message={offlineMessage} />}
         <View className="flex-row items-center gap-3">{children}</View>
         {footnote}
       </View>

@@ -3,10 +3,9 @@ import { useEffect, type ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { GUTTER, RADII } from '../../constants/theme';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
-import { Notice } from './Notice';
+import { OfflineNotice } from './OfflineNotice';
 import { ScreenReaderLayer } from './ScreenReaderLayer';
 
 const CONTAINER_STYLE = { margin: GUTTER, borderRadius: RADII.sheet, maxHeight: '90%' } as const;
@@ -34,7 +33,6 @@ export function ConfirmDialog({
   onCancel,
   children,
 }: ConfirmDialogProps): ReactNode {
-  const { isOffline } = useConnectivity();
   const isVisible = useIsFocused() && isOpen;
 
   useEffect(() => {
@@ -57,9 +55,7 @@ export function ConfirmDialog({
             {children}
           </ScrollView>
           <View className="gap-2.5">
-            {isOffline && confirmButton.requiresConnection && (
-              <Notice tone="warning" message={offlineMessage} />
-            )}
+            {confirmButton.requiresConnection && <OfflineNotice message={offlineMessage} />}
             <Button {...confirmButton} />
             <Button variant="neutral" label={cancelLabel} onPress={onCancel} />
           </View>

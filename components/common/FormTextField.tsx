@@ -8,12 +8,15 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Turns the keyboard's return key into Next, which keeps the keyboard open. */
+  onNextField?: () => void;
 }
 
 /** A `TextField` bound to a react-hook-form field. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  onNextField,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   return (
@@ -27,6 +30,11 @@ export function FormTextField<Values extends FieldValues, Output>({
           onChangeText={field.onChange}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
+          {...(onNextField && {
+            enterKeyHint: 'next',
+            submitBehavior: 'submit',
+            onSubmitEditing: onNextField,
+          })}
           {...textFieldProps}
         />
       )}

@@ -4,6 +4,7 @@ import type { Option } from '../../types/display';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { SelectionMark } from './SelectionMark';
 import { Sheet, type SheetProps } from './Sheet';
 import { Touchable } from './Touchable';
 
@@ -41,11 +42,7 @@ export function OptionSheet<Value>({
               <AppText weight="bold" color={color} className="flex-1">
                 {option.label}
               </AppText>
-              <Icon
-                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                size={24}
-                color={isSelected ? 'primary' : 'borderStrong'}
-              />
+              <SelectionMark isSelected={isSelected} />
             </Touchable>
           );
         })}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { GUTTER } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
-import type { PagedQuery } from '../../hooks/usePagedQuery';
+import { loadNextPage, type PagedQuery } from '../../hooks/usePagedQuery';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import { Button } from './Button';
@@ -25,8 +25,6 @@ interface PagedListProps<Item> {
   /** Follows the last item. */
   footer?: ReactNode;
   skeleton?: ReactNode;
-  /** Replaces `query.refetch` for pull to refresh, on a screen that shows other queries too. */
-  onRefresh?: () => Promise<unknown>;
   /** Extra space after the last item, for a button that floats over the list. */
   bottomClearance?: number;
 }
@@ -65,14 +63,9 @@ export function PagedList<Item extends { id: string }>({
   footer,
   skeleton,
   bottomClearance = 0,
-  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactNode {
   const insets = useScreenInsets();
-  const refreshControl = useRefreshControl(onRefresh);
-
-  function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-  }
+  const refreshControl = useRefreshControl(query.refetch);
 
   return (
     <QueryView query={query} skeleton={skeleton}>
@@ -103,7 +96,7 @@ export function PagedList<Item extends { id: string }>({
                 {footer}
               </>
             }
-            onEndReached={loadNextPage}
+            onEndReached={() => loadNextPage(query)}
             onEndReachedThreshold={1}
             refreshControl={refreshControl}
             // An item that a refresh adds at the top must come into view.

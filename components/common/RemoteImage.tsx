@@ -1,4 +1,3 @@
-import type { ImageContentFit } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { resolveApiUrl } from '../../services/httpClient';
@@ -11,30 +10,20 @@ const FADE_DURATION_MS = 150;
 interface RemoteImageProps {
   /** Null shows a placeholder icon. */
   image: ImageSet | null;
-  variant?: 'thumbnail' | 'full';
-  contentFit?: ImageContentFit;
   /** Sets the size and the corner radius. */
   className: string;
 }
 
-export function RemoteImage({
-  image,
-  variant = 'thumbnail',
-  contentFit = 'cover',
-  className,
-}: RemoteImageProps): ReactNode {
-  const backgroundClassName = contentFit === 'cover' ? 'bg-surface-muted' : '';
-
+export function RemoteImage({ image, className }: RemoteImageProps): ReactNode {
   return (
     <View
       aria-hidden
-      className={`items-center justify-center overflow-hidden ${backgroundClassName} ${className}`}>
+      className={`items-center justify-center overflow-hidden bg-surface-muted ${className}`}>
       {image ? (
         <NetworkImage
-          source={resolveApiUrl(variant === 'full' ? image.url : image.thumbnailUrl)}
+          source={resolveApiUrl(image.thumbnailUrl)}
           placeholder={{ blurhash: image.blurhash }}
-          placeholderContentFit={contentFit}
-          contentFit={contentFit}
+          placeholderContentFit="cover"
           recyclingKey={image.url}
           transition={FADE_DURATION_MS}
           style={StyleSheet.absoluteFill}

@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useId,
   useState,
@@ -10,6 +9,7 @@ import {
   type SetStateAction,
 } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { useRequiredContext } from '../../contexts/useRequiredContext';
 
 type LayerStack = [layerIds: string[], setLayerIds: Dispatch<SetStateAction<string[]>>];
 
@@ -17,12 +17,6 @@ const LayerStackContext = createContext<LayerStack | null>(null);
 
 export function ScreenReaderLayerProvider({ children }: PropsWithChildren): ReactNode {
   return <LayerStackContext value={useState<string[]>([])}>{children}</LayerStackContext>;
-}
-
-function useLayerStack(): LayerStack {
-  const layerStack = useContext(LayerStackContext);
-  if (!layerStack) throw new Error('useLayerStack requires a ScreenReaderLayerProvider ancestor');
-  return layerStack;
 }
 
 interface ScreenReaderLayerProps extends ViewProps {
@@ -35,7 +29,10 @@ interface ScreenReaderLayerProps extends ViewProps {
  */
 export function ScreenReaderLayer({ isOpen, ...viewProps }: ScreenReaderLayerProps): ReactNode {
   const layerId = useId();
-  const [layerIds, setLayerIds] = useLayerStack();
+  const [layerIds, setLayerIds] = useRequiredContext(
+    LayerStackContext,
+    'ScreenReaderLayerProvider'
+  );
   const isCovered = layerIds.slice(0, -1).includes(layerId);
 
   useEffect(() => {

@@ -8,14 +8,12 @@ interface SelectFieldProps<Value> extends FieldFrameProps {
   options: Option<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
-  placeholder?: string;
 }
 
 export function SelectField<Value>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
   ...frameProps
 }: SelectFieldProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
@@ -26,7 +24,7 @@ export function SelectField<Value>({
         {...frameProps}
         icon="chevron-down"
         text={options.find((option) => option.value === value)?.label}
-        placeholder={placeholder}
+        placeholder="Choose"
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useOpenListing } from '../../hooks/useOpenListing';
 import { AppText, Card, Icon, RemoteImage, Skeleton } from '../common';
 import type { ListingCardProps } from './ListingCard';
-import { getAvailabilityBadge, LocalityLine, MonthlyRent } from './ListingCardParts';
+import { getAvailabilityAppearance, LocalityLine, MonthlyRent } from './ListingCardParts';
 
 export const CompactListingCard = memo(function CompactListingCard({
   listing,
@@ -11,7 +11,7 @@ export const CompactListingCard = memo(function CompactListingCard({
   accessory,
 }: ListingCardProps): ReactNode {
   const openListing = useOpenListing();
-  const badge = getAvailabilityBadge(listing);
+  const badge = getAvailabilityAppearance(listing);
 
   return (
     <View testID="listing-card">

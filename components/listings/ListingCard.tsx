@@ -9,7 +9,7 @@ import { formatDate } from '../../utils/dates';
 import { formatBhk, formatSharing } from '../../utils/listings';
 import { formatRupees } from '../../utils/money';
 import { AppText, Card, Icon, RemoteImage, Skeleton, StatusBadge } from '../common';
-import { getAvailabilityBadge, LocalityLine, MonthlyRent } from './ListingCardParts';
+import { getAvailabilityAppearance, LocalityLine, MonthlyRent } from './ListingCardParts';
 
 export interface ListingCardProps {
   listing: ListingSummary;
@@ -55,7 +55,7 @@ export const ListingCard = memo(function ListingCard({
           className={`h-52 rounded-t-sheet ${listing.status === 'verified' ? '' : 'opacity-50'}`}
         />
         <StatusBadge
-          {...getAvailabilityBadge(listing)}
+          {...getAvailabilityAppearance(listing)}
           variant="surface"
           className="absolute left-4 top-4"
         />

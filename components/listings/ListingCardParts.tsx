@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import type { ListingSummary } from '../../types/api';
 import type { StatusAppearance } from '../../types/display';
 import { formatRupees } from '../../utils/money';
@@ -13,8 +13,8 @@ const UNAVAILABLE: StatusAppearance = {
 };
 
 /** A tenant sees only whether a home is on offer, not the reason that it is not. */
-export function getAvailabilityBadge({ status }: ListingSummary): StatusAppearance {
-  return status === 'verified' ? PROPERTY_STATUSES.verified : UNAVAILABLE;
+export function getAvailabilityAppearance({ status }: ListingSummary): StatusAppearance {
+  return status === 'verified' ? PROPERTY_STATUS_APPEARANCES.verified : UNAVAILABLE;
 }
 
 interface MonthlyRentProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import { getToday } from '../../services/serverClock';
 import type { Listing, ListingSummary } from '../../types/api';
 import { listKeyFacts } from '../../utils/listingFacts';
@@ -53,7 +53,7 @@ export function ListingOverview({ listing }: ListingOverviewProps): ReactNode {
     <View className="gap-3">
       <View className="gap-1.5 pb-1">
         <View className="flex-row flex-wrap items-center gap-1.5 pb-0.5">
-          <StatusBadge {...PROPERTY_STATUSES[status]} />
+          <StatusBadge {...PROPERTY_STATUS_APPEARANCES[status]} />
           <StatusBadge label="No brokerage" tone="info" className="mr-auto" />
           {ownerFirstName !== undefined && (
             <AppText variant="caption" color="textSecondary">

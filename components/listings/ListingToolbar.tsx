@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { ListingSummary } from '../../types/api';
+import { isPublicStatus } from '../../utils/listings';
 import { shareListing } from '../../utils/shareListing';
 import { AppText, BackButton, IconButton } from '../common';
 import { SaveButton } from '../saved/SaveButton';
@@ -17,7 +18,7 @@ interface ListingToolbarProps {
 export function ListingToolbar({ listing, isOpaque }: ListingToolbarProps): ReactNode {
   const { background } = useAppearance().colors;
   const insets = useScreenInsets();
-  const isPublic = listing.status === 'verified' || listing.status === 'rented';
+  const isPublic = isPublicStatus(listing.status);
 
   return (
     <View

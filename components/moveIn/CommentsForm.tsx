@@ -1,19 +1,10 @@
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
-import { FORM_MUTATION_META, showFieldErrors } from '../../services/formErrors';
-import { commentOnMoveInRecord } from '../../services/moveIn';
-import type { MoveInComments, MoveInRecord } from '../../types/api';
-import {
-  ActionBar,
-  Button,
-  Card,
-  FormTextField,
-  Notice,
-  ScrollContent,
-  UnsavedInputGuard,
-} from '../common';
+import { useCommentOnMoveInRecord } from '../../hooks/useMoveInRecord';
+import { showFieldErrors } from '../../services/formErrors';
+import type { MoveInRecord } from '../../types/api';
+import { Card, FormTextField, Notice, ScrollContent, SubmitBar } from '../common';
 import { RoomRecord } from './RoomRecord';
 
 interface CommentsFormProps {
@@ -26,17 +17,12 @@ export function CommentsForm({ record }: CommentsFormProps): ReactNode {
   const form = useForm({
     defaultValues: { comment: '', roomComments: rooms.map(({ id }) => ({ id, comment: '' })) },
   });
-  const write = useRecordWrite(bookingId, sendComments, FORM_MUTATION_META);
-
-  /** Navigates before the cache update, which unmounts this form. */
-  async function sendComments(comments: MoveInComments): Promise<MoveInRecord> {
-    const finalRecord = await commentOnMoveInRecord(bookingId, comments);
-    navigation.popTo('MoveInRecord', { bookingId });
-    return finalRecord;
-  }
+  const commenting = useCommentOnMoveInRecord(bookingId, () =>
+    navigation.popTo('MoveInRecord', { bookingId })
+  );
 
   const submitForm = form.handleSubmit(({ comment, roomComments }) =>
-    write.mutate(
+    commenting.mutate(
       { comment, rooms: roomComments },
       { onError: (error) => showFieldErrors(form, error) }
     )
@@ -72,16 +58,13 @@ export function CommentsForm({ record }: CommentsFormProps): ReactNode {
           </Card>
         ))}
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to send your comments.">
-        <Button
-          requiresConnection
-          label="Send comments"
-          isLoading={write.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Send comments"
+        isLoading={commenting.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to send your comments."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

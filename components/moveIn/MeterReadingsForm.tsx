@@ -2,19 +2,11 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { METERS } from '../../constants/moveIn';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
-import { FORM_MUTATION_META, showFieldErrors } from '../../services/formErrors';
-import { saveMeterReadings } from '../../services/moveIn';
-import type { MeterReadings, MoveInRecord } from '../../types/api';
+import { useSaveMeterReadings } from '../../hooks/useMoveInRecord';
+import { showFieldErrors } from '../../services/formErrors';
+import type { MoveInRecord } from '../../types/api';
 import { getKeys } from '../../utils/arrays';
-import {
-  ActionBar,
-  AppText,
-  Button,
-  FormTextField,
-  ScrollContent,
-  UnsavedInputGuard,
-} from '../common';
+import { AppText, FormTextField, ScrollContent, SubmitBar } from '../common';
 
 interface MeterReadingsFormProps {
   record: MoveInRecord;
@@ -24,14 +16,10 @@ export function MeterReadingsForm({ record }: MeterReadingsFormProps): ReactNode
   const { bookingId } = record;
   const navigation = useAppNavigation();
   const form = useForm({ defaultValues: record.meterReadings });
-  const write = useRecordWrite(
-    bookingId,
-    (readings: MeterReadings) => saveMeterReadings(bookingId, readings),
-    FORM_MUTATION_META
-  );
+  const saving = useSaveMeterReadings(bookingId);
 
   const submitForm = form.handleSubmit((readings) =>
-    write.mutate(readings, {
+    saving.mutate(readings, {
       onSuccess: () => navigation.popTo('MoveInRecord', { bookingId }),
       onError: (error) => showFieldErrors(form, error),
     })
@@ -53,16 +41,13 @@ export function MeterReadingsForm({ record }: MeterReadingsFormProps): ReactNode
           />
         ))}
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save the readings.">
-        <Button
-          requiresConnection
-          label="Save readings"
-          isLoading={write.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Save readings"
+        isLoading={saving.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to save the readings."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

@@ -2,10 +2,9 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
+import { useAddRoom } from '../../hooks/useMoveInRecord';
 import { useUnsavedRooms } from '../../hooks/useRoomDrafts';
-import { addRoom } from '../../services/moveIn';
-import type { MoveInRecord, NewRoom, RoomType } from '../../types/api';
+import type { MoveInRecord, RoomType } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { countCheckedRooms, getRoomAppearance, summarizeRoom } from '../../utils/moveIn';
 import {
@@ -55,7 +54,7 @@ function RoomsSection({ record }: RecordDraftProps): ReactNode {
   const navigation = useAppNavigation();
   const unsavedRooms = useUnsavedRooms(rooms);
   const [isChoosingType, setIsChoosingType] = useState(false);
-  const addition = useRecordWrite(bookingId, (room: NewRoom) => addRoom(bookingId, room));
+  const addition = useAddRoom(bookingId);
   const openRoom = (roomId: string): void =>
     navigation.navigate('MoveInRoom', { bookingId, roomId });
 

@@ -1,9 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
-import { useRoomDraftStore } from '../../hooks/useRoomDrafts';
-import { removeRoom } from '../../services/moveIn';
-import { reportStorageFailure } from '../../services/userStorage';
+import { useRemoveRoom } from '../../hooks/useMoveInRecord';
 import type { MoveInRoom } from '../../types/api';
 import { ConfirmDialog, IconButton } from '../common';
 
@@ -14,15 +11,10 @@ interface RemoveRoomButtonProps {
 
 export function RemoveRoomButton({ bookingId, room }: RemoveRoomButtonProps): ReactNode {
   const navigation = useAppNavigation();
-  const store = useRoomDraftStore();
   const [isConfirming, setIsConfirming] = useState(false);
-  // Navigates before the cache update, which unmounts this button along with the room's form.
-  const removal = useRecordWrite(bookingId, async () => {
-    const record = await removeRoom(bookingId, room.id);
-    store.deleteDraft(room.id).catch(reportStorageFailure);
-    navigation.popTo('MoveInRecord', { bookingId });
-    return record;
-  });
+  const removal = useRemoveRoom(bookingId, room.id, () =>
+    navigation.popTo('MoveInRecord', { bookingId })
+  );
 
   return (
     <>

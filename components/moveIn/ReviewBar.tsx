@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
-import { acceptMoveInRecord } from '../../services/moveIn';
+import { useAcceptMoveInRecord } from '../../hooks/useMoveInRecord';
 import { ActionBar, Button, ConfirmDialog } from '../common';
 
 interface ReviewBarProps {
@@ -11,7 +10,7 @@ interface ReviewBarProps {
 export function ReviewBar({ bookingId }: ReviewBarProps): ReactNode {
   const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
-  const acceptance = useRecordWrite(bookingId, () => acceptMoveInRecord(bookingId));
+  const acceptance = useAcceptMoveInRecord(bookingId);
 
   return (
     <>

@@ -8,15 +8,19 @@ import { useRoomUploads } from '../../hooks/useRoomUploads';
 import type { RoomDraft } from '../../services/RoomDraftStore';
 import { reportStorageFailure } from '../../services/userStorage';
 import type { MoveInRecord, MoveInRoom } from '../../types/api';
-import { getKeys } from '../../utils/arrays';
-import { ActionBar, AppText, Button, ScrollContent, TextField, UnsavedInputGuard } from '../common';
-import { ChoiceField } from '../wizard/ChoiceField';
+import { toOptions } from '../../utils/options';
+import {
+  ActionBar,
+  AppText,
+  Button,
+  ChoiceField,
+  ScrollContent,
+  TextField,
+  UnsavedInputGuard,
+} from '../common';
 import { RoomPhotoEditor } from './RoomPhotoEditor';
 
-const CONDITION_OPTIONS = getKeys(ROOM_CONDITIONS).map((value) => ({
-  value,
-  label: ROOM_CONDITIONS[value].label,
-}));
+const CONDITION_OPTIONS = toOptions(ROOM_CONDITIONS);
 
 const SAVE_STATE_HINTS = {
   saved: 'Saved as you type.',

@@ -2,14 +2,13 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useAppearance } from '../../contexts/AppearanceContext';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
+import { useRemoveRoomPhoto } from '../../hooks/useMoveInRecord';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker';
 import type { PendingPhoto, RoomUploads } from '../../hooks/useRoomUploads';
-import { removeRoomPhoto } from '../../services/moveIn';
 import type { MoveInRecord, MoveInRoom } from '../../types/api';
 import { AppText, ConfirmDialog, Icon, Notice, Section, Touchable } from '../common';
+import { AddPhotosButton } from '../photos/AddPhotosButton';
 import { PhotoSourceSheet } from '../photos/PhotoSourceSheet';
-import { AddPhotosButton } from '../wizard/photos/AddPhotosButton';
 import { PhotoCell, RemovePhotoButton, RoomPhotos } from './RoomPhotos';
 
 interface PendingPhotoCellProps {
@@ -56,7 +55,7 @@ export function RoomPhotoEditor({ record, room, uploads }: RoomPhotoEditorProps)
   const [photoIdToRemove, setPhotoIdToRemove] = useState<string | null>(null);
   const photoCount = room.photos.length + uploads.pendingPhotos.length;
   const picker = usePhotoPicker({ photoCount, maxPhotoCount, onPhoto: uploads.addPhoto });
-  const removal = useRecordWrite(bookingId, (id: string) => removeRoomPhoto(bookingId, id));
+  const removal = useRemoveRoomPhoto(bookingId);
   const closeDialog = (): void => setPhotoIdToRemove(null);
 
   function confirmRemoval(): void {

@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { useRecordWrite } from '../../hooks/useMoveInRecord';
+import { useSubmitMoveInRecord } from '../../hooks/useMoveInRecord';
 import { useUnsavedRooms } from '../../hooks/useRoomDrafts';
-import { submitMoveInRecord } from '../../services/moveIn';
 import type { MoveInRecord } from '../../types/api';
 import { countCheckedRooms } from '../../utils/moveIn';
 import { formatQuantity } from '../../utils/text';
@@ -14,7 +13,7 @@ interface SubmissionBarProps {
 export function SubmissionBar({ record }: SubmissionBarProps): ReactNode {
   const { bookingId, rooms, canSubmit } = record;
   const [isConfirming, setIsConfirming] = useState(false);
-  const submission = useRecordWrite(bookingId, () => submitMoveInRecord(bookingId));
+  const submission = useSubmitMoveInRecord(bookingId);
   const uncheckedCount = rooms.length - countCheckedRooms(rooms);
   const [unsavedRoom] = useUnsavedRooms(rooms);
   const isBlocked = !canSubmit || unsavedRoom !== undefined;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { MoveInRecord } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import { AppText, Card, DetailRow, Notice, Section } from '../common';
 import { MeterReadingsSection } from './MeterReadingsSection';
 import { OwnerComment } from './OwnerComment';
@@ -11,7 +11,7 @@ interface SubmittedRecordProps {
 }
 
 function formatEventDate(instant: string | null): string {
-  return instant === null ? 'Not yet' : formatDate(toBusinessDate(instant), 'd MMM yyyy');
+  return instant === null ? 'Not yet' : formatBusinessDate(instant, 'd MMM yyyy');
 }
 
 function describeState({ reviewedAt, canReview }: MoveInRecord): string {

@@ -77,9 +77,7 @@ export function DeductionSheet({
         label="Reason"
         placeholder="Such as a broken tap or an unpaid bill"
         maxLength={MAX_REASON_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('amount')}
+        onNextField={() => setFocus('amount')}
       />
       <Controller
         control={control}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Booking } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate, formatDate } from '../../utils/dates';
 import { describeSettlementStep, getSettlementAppearance } from '../../utils/settlements';
 import { IconTile, ListRow, RowGroup } from '../common';
 
@@ -37,7 +37,7 @@ export function MoveOutCard({ booking }: MoveOutCardProps): ReactNode {
       <ListRow
         leading={<IconTile icon="exit-outline" tone="warning" />}
         title={`Lease ends on ${formatDate(booking.endDate)}`}
-        subtitle={`${giver} gave notice on ${formatDate(toBusinessDate(notice.givenAt), 'd MMM')}`}
+        subtitle={`${giver} gave notice on ${formatBusinessDate(notice.givenAt, 'd MMM')}`}
       />
     </RowGroup>
   );

@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { useSettlementWrite } from '../../hooks/useMoveOut';
+import { useProposeSettlement } from '../../hooks/useMoveOut';
 import { getErrorMessage, hasErrorCode } from '../../services/errors';
-import { proposeSettlement } from '../../services/moveOut';
 import type { Deduction, Settlement } from '../../types/api';
 import { formatRupees } from '../../utils/money';
 import { applyDeductions } from '../../utils/settlements';
@@ -19,7 +18,7 @@ interface ProposalFormProps {
 export function ProposalForm({ settlement }: ProposalFormProps): ReactNode {
   const { bookingId, version } = settlement;
   const navigation = useAppNavigation();
-  const proposal = useSettlementWrite(bookingId, proposeSettlement);
+  const proposal = useProposeSettlement(bookingId);
   const [editedDeductions, setEditedDeductions] = useState<Deduction[]>();
   const deductions = editedDeductions ?? settlement.deductions;
   const amounts = applyDeductions(settlement.amounts, deductions);

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useSettlementWrite } from '../../hooks/useMoveOut';
+import { useConfirmDepositReturn } from '../../hooks/useMoveOut';
 import {
   acceptSettlement,
   closeSettlement,
-  confirmDepositReturn,
   disputeSettlement,
   recordDepositReturn,
 } from '../../services/moveOut';
@@ -103,7 +102,7 @@ export function ConfirmReturnButton({
   settlement: { bookingId, amounts, utr },
 }: SettlementButtonProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const confirmation = useSettlementWrite(bookingId, confirmDepositReturn);
+  const confirmation = useConfirmDepositReturn(bookingId);
 
   return (
     <>

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useConnectivity } from '../../hooks/useConnectivity';
-import { useSettlementWrite } from '../../hooks/useMoveOut';
+import { useSettlementMutation } from '../../hooks/useMoveOut';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Settlement } from '../../types/api';
-import { AppText, Button, Notice, Sheet } from '../common';
+import { AppText, Button, OfflineNotice, Sheet } from '../common';
 import type { ButtonProps } from '../common/Button';
 
 interface SettlementFormButtonProps<Values extends FieldValues> extends Pick<
@@ -32,13 +31,12 @@ export function SettlementFormButton<Values extends FieldValues>({
   children,
   ...buttonProps
 }: SettlementFormButtonProps<Values>): ReactNode {
-  const { isOffline } = useConnectivity();
   const [isOpen, setIsOpen] = useState(false);
-  const write = useSettlementWrite(bookingId, (_bookingId, values: Values) => sendValues(values));
+  const submission = useSettlementMutation(sendValues);
   const closeSheet = (): void => setIsOpen(false);
 
   const submitForm = form.handleSubmit((values) =>
-    write.mutate(values, {
+    submission.mutate(values, {
       onSuccess: closeSheet,
       onError: (error) => showFieldErrors(form, error),
     })
@@ -60,14 +58,14 @@ export function SettlementFormButton<Values extends FieldValues>({
           <Button
             requiresConnection
             label={submitLabel}
-            isLoading={write.isPending}
+            isLoading={submission.isPending}
             onPress={submitForm}
             className="flex-1"
           />
         }>
         <AppText color="textSecondary">{message}</AppText>
         {children}
-        {isOffline && <Notice tone="warning" message="Reconnect to continue." />}
+        <OfflineNotice message="Reconnect to continue." />
       </Sheet>
     </>
   );

@@ -4,7 +4,7 @@ import { useAdapters } from '../../contexts/AdaptersContext';
 import { useMarkNotificationRead } from '../../hooks/useNotificationList';
 import { useOpenPrivateRoute } from '../../hooks/useOpenPrivateRoute';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
-import { isPrivateQuery } from '../../services/queryClient';
+import { isPrivateQuery } from '../../services/queryFilters';
 import type { PushMessage } from '../../types/adapters';
 import { getTargetRoute } from '../../utils/notificationTargets';
 

@@ -4,14 +4,13 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getToday } from '../../services/serverClock';
 import type { IncomingPayment } from '../../types/api';
 import type { StatusAppearance } from '../../types/display';
-import { countDaysBetween, formatDate, toBusinessDate } from '../../utils/dates';
+import { countDaysBetween, formatBusinessDate, formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { formatQuantity } from '../../utils/text';
 import { AppText, ListRow, StatusBadge } from '../common';
 
-function getDateBadge({ paidAt, dueDate, isOverdue }: IncomingPayment): StatusAppearance {
-  if (paidAt)
-    return { label: `Paid ${formatDate(toBusinessDate(paidAt), 'd MMM')}`, tone: 'success' };
+function getDateAppearance({ paidAt, dueDate, isOverdue }: IncomingPayment): StatusAppearance {
+  if (paidAt) return { label: `Paid ${formatBusinessDate(paidAt, 'd MMM')}`, tone: 'success' };
   if (!isOverdue) return { label: `Due ${formatDate(dueDate, 'd MMM')}`, tone: 'warning' };
   return {
     label: `${formatQuantity(countDaysBetween(dueDate, getToday()), 'day')} late`,
@@ -39,7 +38,7 @@ export function IncomingPaymentRow({ payment }: IncomingPaymentRowProps): ReactN
       trailing={
         <View className="items-end gap-1">
           <AppText variant="subheading">{formatRupees(payment.amountPaise)}</AppText>
-          <StatusBadge {...getDateBadge(payment)} />
+          <StatusBadge {...getDateAppearance(payment)} />
         </View>
       }
       onPress={openPayment}

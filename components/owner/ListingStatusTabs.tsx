@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import type { ListingCounts, PropertyStatus } from '../../types/api';
 import type { Option } from '../../types/display';
 import { formatCount } from '../../utils/money';
@@ -29,7 +29,7 @@ export function ListingStatusTabs({
   onChange,
 }: ListingStatusTabsProps): ReactNode {
   function toOption(value: PropertyStatus | undefined): Option<PropertyStatus | undefined> {
-    const label = value ? PROPERTY_STATUSES[value].label : 'All';
+    const label = value ? PROPERTY_STATUS_APPEARANCES[value].label : 'All';
     if (value !== status || !listingCounts) return { value, label };
 
     const matchCount = value

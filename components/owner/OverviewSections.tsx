@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { OwnerOverview, PropertyStatus } from '../../types/api';
 import { formatCount } from '../../utils/money';
@@ -92,11 +92,11 @@ export function ListingCountsSection({
       <View className="flex-row gap-2">
         {COUNTED_STATUSES.map((status) => (
           <Card key={status} onPress={() => openListings(status)} className="flex-1 p-3">
-            <AppText variant="title" color={PROPERTY_STATUSES[status].tone}>
+            <AppText variant="title" color={PROPERTY_STATUS_APPEARANCES[status].tone}>
               {formatCount(listingCounts[status])}
             </AppText>
             <AppText variant="caption" color="textSecondary">
-              {PROPERTY_STATUSES[status].label}
+              {PROPERTY_STATUS_APPEARANCES[status].label}
             </AppText>
           </Card>
         ))}

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { LAST_STEP } from '../../constants/listingWizard';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { LocalDraft } from '../../hooks/useLocalDrafts';
 import type { OwnedListing } from '../../types/api';
-import { formatLocalityAndRent } from '../../utils/listingEntries';
+import { formatLocalityAndRent } from '../../utils/listings';
 import { Notice, RemoteImage } from '../common';
 import { ListingRowCard } from './ListingRowCard';
 import { LocalChangesNotice } from './LocalChangesNotice';
@@ -27,7 +27,7 @@ export function OwnedListingCard({ listing, localDraft }: OwnedListingCardProps)
   return (
     <ListingRowCard
       photo={<RemoteImage image={listing.cover} className="flex-1" />}
-      badge={PROPERTY_STATUSES[listing.status]}
+      badge={PROPERTY_STATUS_APPEARANCES[listing.status]}
       title={listing.title}
       subtitle={formatLocalityAndRent(listing) || 'No address yet'}
       onPress={() => navigation.navigate('PropertyDashboard', params)}>

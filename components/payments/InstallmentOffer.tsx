@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConnectivity } from '../../hooks/useConnectivity';
-import { useSplitDeposit } from '../../hooks/useSplitDeposit';
+import { useSplitDeposit } from '../../hooks/usePayments';
 import type { Payment } from '../../types/api';
 import { formatDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
@@ -13,6 +12,7 @@ import {
   IconTile,
   ListRow,
   Notice,
+  OfflineNotice,
   RowGroup,
   Sheet,
 } from '../common';
@@ -23,7 +23,6 @@ interface InstallmentOfferProps {
 
 /** Renders nothing unless one of `payments` is a deposit that the viewer can split. */
 export function InstallmentOffer({ payments }: InstallmentOfferProps): ReactNode {
-  const { isOffline } = useConnectivity();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const split = useSplitDeposit();
   const deposit = payments.find(({ installmentOffer }) => installmentOffer.length > 0);
@@ -71,7 +70,7 @@ export function InstallmentOffer({ payments }: InstallmentOfferProps): ReactNode
           <DetailRow isTotal label="Deposit due" value={formatRupees(deposit.amountPaise)} />
         </View>
         <Notice message="You can move in once all of them and the first rent are paid, so start early to keep your date. A split cannot be undone." />
-        {isOffline && <Notice tone="warning" message="Reconnect to split the deposit." />}
+        <OfflineNotice message="Reconnect to split the deposit." />
       </Sheet>
     </>
   );

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { usePayDue } from '../../hooks/usePayDue';
-import { useSaveDownload } from '../../hooks/useSaveDownload';
 import { getReceiptDownload } from '../../services/payments';
 import type { PaymentDetail } from '../../types/api';
 import { formatRupees } from '../../utils/money';
-import { ActionBar, Button } from '../common';
+import { ActionBar, Button, DownloadButton } from '../common';
 import { SecurePaymentNote } from './SecurePaymentNote';
 
 interface PaymentActionBarProps {
@@ -13,7 +12,6 @@ interface PaymentActionBarProps {
 
 export function PaymentActionBar({ payment }: PaymentActionBarProps): ReactNode {
   const { payDue, payingId } = usePayDue();
-  const saveDownload = useSaveDownload();
 
   if (payment.canPay) {
     return (
@@ -32,12 +30,9 @@ export function PaymentActionBar({ payment }: PaymentActionBarProps): ReactNode 
 
   return (
     <ActionBar offlineMessage="Reconnect to download the receipt.">
-      <Button
-        requiresConnection
-        icon="download-outline"
+      <DownloadButton
         label="Download PDF"
-        isLoading={saveDownload.isPending}
-        onPress={() => saveDownload.mutate(getReceiptDownload(payment))}
+        request={getReceiptDownload(payment)}
         className="flex-1"
       />
     </ActionBar>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { REFUND_REASON_LABELS, REFUND_STATUS_APPEARANCES } from '../../constants/payments';
 import type { Refund } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { AppText, Card, StatusBadge } from '../common';
 
@@ -11,7 +11,7 @@ interface RefundStatusCardProps {
 }
 
 function describeProgress({ status, createdAt, processedAt }: Refund): string {
-  const date = formatDate(toBusinessDate(processedAt ?? createdAt));
+  const date = formatBusinessDate(processedAt ?? createdAt);
   switch (status) {
     case 'pending':
       return `Started on ${date}. Banks take 5 to 7 working days to return the money.`;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Payment } from '../../types/api';
-import { formatRupees } from '../../utils/money';
-import { isOpenDue, sumPayments } from '../../utils/payments';
+import { formatRupees, sumAmounts } from '../../utils/money';
+import { isOpenDue } from '../../utils/payments';
 import { AppText, Card, FigureRow } from '../common';
 import { RentProgressBar } from './RentProgressBar';
 
@@ -28,9 +28,9 @@ export function RentProgressCard({ dues }: RentProgressCardProps): ReactNode {
       <RentProgressBar dues={applicableDues} />
       <FigureRow
         figures={[
-          { label: 'Paid', value: formatRupees(sumPayments(paidDues)) },
-          { label: 'Remaining', value: formatRupees(sumPayments(dues.filter(isOpenDue))) },
-          { label: 'Total rent', value: formatRupees(sumPayments(applicableDues)) },
+          { label: 'Paid', value: formatRupees(sumAmounts(paidDues)) },
+          { label: 'Remaining', value: formatRupees(sumAmounts(dues.filter(isOpenDue))) },
+          { label: 'Total rent', value: formatRupees(sumAmounts(applicableDues)) },
         ]}
       />
     </Card>

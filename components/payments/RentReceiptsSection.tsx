@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useConnectivity } from '../../hooks/useConnectivity';
-import { useSaveDownload } from '../../hooks/useSaveDownload';
 import { getRentReceiptsDownload } from '../../services/payments';
 import type { RentReceiptYear } from '../../types/api';
 import { formatRupees } from '../../utils/money';
 import { formatQuantity } from '../../utils/text';
-import { Button, IconTile, ListRow, RowGroup, Section } from '../common';
+import { DownloadButton, IconTile, ListRow, RowGroup, Section } from '../common';
 
 interface ReceiptYearRowProps {
   receiptYear: RentReceiptYear;
@@ -13,7 +12,6 @@ interface ReceiptYearRowProps {
 
 function ReceiptYearRow({ receiptYear }: ReceiptYearRowProps): ReactNode {
   const { isOffline } = useConnectivity();
-  const saveDownload = useSaveDownload();
   const { label, receiptCount, totalPaise } = receiptYear;
   const summary = `${formatQuantity(receiptCount, 'month')} · ${formatRupees(totalPaise)}`;
 
@@ -23,15 +21,12 @@ function ReceiptYearRow({ receiptYear }: ReceiptYearRowProps): ReactNode {
       title={`FY ${label}`}
       subtitle={isOffline ? `${summary}\nReconnect to download` : summary}
       action={
-        <Button
-          requiresConnection
+        <DownloadButton
           variant="tonal"
           size="small"
-          icon="download-outline"
           label="PDF"
           accessibilityLabel={`Download PDF of rent receipts for ${label}`}
-          isLoading={saveDownload.isPending}
-          onPress={() => saveDownload.mutate(getRentReceiptsDownload(receiptYear))}
+          request={getRentReceiptsDownload(receiptYear)}
         />
       }
     />

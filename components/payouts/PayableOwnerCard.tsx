@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { PayableOwner } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { AppText, Avatar, Button, Card, ListRow, Notice } from '../common';
 
@@ -42,7 +42,7 @@ interface PayableOwnerCardProps {
 }
 
 export function PayableOwnerCard({ owner, onStartPayout }: PayableOwnerCardProps): ReactNode {
-  const waitText = `Since ${formatDate(toBusinessDate(owner.payableSince))}`;
+  const waitText = `Since ${formatBusinessDate(owner.payableSince)}`;
 
   return (
     <Card className="px-4 pb-4 pt-1">

@@ -3,15 +3,7 @@ import { useForm } from 'react-hook-form';
 import type { PayoutAccountUpdate } from '../../hooks/usePayouts';
 import { showFieldErrors } from '../../services/formErrors';
 import type { PayoutAccountInput } from '../../types/api';
-import {
-  ActionBar,
-  Button,
-  FormTextField,
-  Notice,
-  ScrollContent,
-  UnsavedInputGuard,
-} from '../common';
-import type { TextFieldProps } from '../common/TextField';
+import { FormTextField, Notice, ScrollContent, SubmitBar } from '../common';
 
 /** Keeps the keyboard from correcting, suggesting or learning a code. */
 const CODE_INPUT_PROPS = {
@@ -51,16 +43,6 @@ export function PayoutAccountForm({
     })
   );
 
-  function buildNextKeyProps(
-    nextField: keyof PayoutAccountInput
-  ): Pick<TextFieldProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
-    return {
-      enterKeyHint: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(nextField),
-    };
-  }
-
   return (
     <>
       <ScrollContent>
@@ -72,7 +54,7 @@ export function PayoutAccountForm({
           hint="As in the passbook or on a cheque."
           autoCapitalize="words"
           autoComplete="name"
-          {...buildNextKeyProps('accountNumber')}
+          onNextField={() => form.setFocus('accountNumber')}
         />
         <FormTextField
           control={form.control}
@@ -80,7 +62,7 @@ export function PayoutAccountForm({
           label="Account number"
           inputMode="numeric"
           {...CODE_INPUT_PROPS}
-          {...buildNextKeyProps('accountNumberConfirmation')}
+          onNextField={() => form.setFocus('accountNumberConfirmation')}
         />
         <FormTextField
           control={form.control}
@@ -88,7 +70,7 @@ export function PayoutAccountForm({
           label="Confirm account number"
           inputMode="numeric"
           {...CODE_INPUT_PROPS}
-          {...buildNextKeyProps('ifsc')}
+          onNextField={() => form.setFocus('ifsc')}
         />
         <FormTextField
           control={form.control}
@@ -96,7 +78,7 @@ export function PayoutAccountForm({
           label="IFSC"
           hint="The 11-character branch code on a cheque."
           {...CODE_INPUT_PROPS}
-          {...buildNextKeyProps('pan')}
+          onNextField={() => form.setFocus('pan')}
         />
         <FormTextField
           control={form.control}
@@ -106,16 +88,13 @@ export function PayoutAccountForm({
           {...CODE_INPUT_PROPS}
         />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save your details.">
-        <Button
-          requiresConnection
-          label="Save details"
-          isLoading={accountUpdate.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Save details"
+        isLoading={accountUpdate.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to save your details."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

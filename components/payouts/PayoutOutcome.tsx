@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { PAYOUT_STATUSES } from '../../constants/payouts';
+import { PAYOUT_STATUS_APPEARANCES } from '../../constants/payouts';
 import type { PayoutDetail, PayoutStatus } from '../../types/api';
 import { Notice } from '../common';
 
@@ -23,7 +23,7 @@ export function PayoutOutcome({
     <>
       {reversalReason !== null && (
         <Notice
-          tone={PAYOUT_STATUSES[status].tone}
+          tone={PAYOUT_STATUS_APPEARANCES[status].tone}
           icon="alert-circle-outline"
           message={reversalReason}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Payout, PayoutDetail } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import { formatRupees } from '../../utils/money';
 import { getPayoutAppearance } from '../../utils/payouts';
 import { AppText, ListRow, StatusBadge } from '../common';
@@ -14,7 +14,7 @@ interface PayoutRowProps {
 
 export function PayoutRow({ payout, viewerRole }: PayoutRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const date = formatDate(toBusinessDate(payout.startedAt));
+  const date = formatBusinessDate(payout.startedAt);
   const texts =
     viewerRole === 'admin'
       ? { title: payout.ownerName, subtitle: date }

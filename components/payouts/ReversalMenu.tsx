@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useReversePayout } from '../../hooks/usePayouts';
 import { showFieldErrors } from '../../services/formErrors';
 import type { PayoutDetail, PayoutReversal } from '../../types/api';
 import type { LabelledIcon } from '../../types/display';
 import { formatRupees } from '../../utils/money';
-import { AppText, Button, FormTextField, MenuRow, Notice, RowGroup, Sheet } from '../common';
+import { AppText, Button, FormTextField, MenuRow, OfflineNotice, RowGroup, Sheet } from '../common';
 
 const REVERSALS: Record<PayoutReversal['status'], LabelledIcon & { warning: string }> = {
   failed: {
@@ -30,7 +29,6 @@ interface ReversalRowProps extends ReversalMenuProps {
 }
 
 function ReversalRow({ payout, status }: ReversalRowProps): ReactNode {
-  const { isOffline } = useConnectivity();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const reversal = useReversePayout(payout.id);
   const form = useForm({ defaultValues: { reason: '' } });
@@ -71,7 +69,7 @@ function ReversalRow({ payout, status }: ReversalRowProps): ReactNode {
           label="Reason"
           hint="The owner will see this."
         />
-        {isOffline && <Notice tone="warning" message="Reconnect to change this payout." />}
+        <OfflineNotice message="Reconnect to change this payout." />
       </Sheet>
     </>
   );

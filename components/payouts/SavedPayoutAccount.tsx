@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MaskedPayoutAccount } from '../../types/api';
-import { formatDate, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate } from '../../utils/dates';
 import {
   ActionBar,
   Button,
@@ -27,7 +27,7 @@ export function SavedPayoutAccount({ account, onEdit }: SavedPayoutAccountProps)
           <ListRow
             leading={<IconTile icon="shield-checkmark-outline" tone="success" />}
             title="Payouts go to this account"
-            subtitle={`Saved on ${formatDate(toBusinessDate(account.updatedAt))}`}
+            subtitle={`Saved on ${formatBusinessDate(account.updatedAt)}`}
           />
           <Divider />
           <View className="gap-2.5 pt-4">

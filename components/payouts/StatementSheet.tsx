@@ -1,32 +1,25 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useConnectivity } from '../../hooks/useConnectivity';
-import { useSaveDownload } from '../../hooks/useSaveDownload';
-import { buildStatementRequest, type StatementYear } from '../../services/payouts';
-import { AppText, Button, IconTile, ListRow, Notice, Sheet } from '../common';
+import { getStatementDownload, type StatementYear } from '../../services/payouts';
+import { AppText, DownloadButton, IconTile, ListRow, OfflineNotice, Sheet } from '../common';
 
 interface StatementRowProps {
   statementYear: StatementYear;
 }
 
 function StatementRow({ statementYear }: StatementRowProps): ReactNode {
-  const download = useSaveDownload();
-
   return (
     <ListRow
       leading={<IconTile icon="document-text-outline" />}
       title={`FY ${statementYear.label}`}
       subtitle="April to March"
       action={
-        <Button
-          requiresConnection
+        <DownloadButton
           variant="tonal"
           size="small"
-          icon="download-outline"
           label="CSV"
           accessibilityLabel={`Download the CSV for ${statementYear.label}`}
-          isLoading={download.isPending}
-          onPress={() => download.mutate(buildStatementRequest(statementYear))}
+          request={getStatementDownload(statementYear)}
         />
       }
     />
@@ -40,8 +33,6 @@ interface StatementSheetProps {
 }
 
 export function StatementSheet({ years, ...sheetProps }: StatementSheetProps): ReactNode {
-  const { isOffline } = useConnectivity();
-
   return (
     <Sheet {...sheetProps} title="Yearly statements">
       <AppText color="textSecondary">
@@ -52,7 +43,7 @@ export function StatementSheet({ years, ...sheetProps }: StatementSheetProps): R
           <StatementRow key={statementYear.year} statementYear={statementYear} />
         ))}
       </View>
-      {isOffline && <Notice tone="warning" message="Reconnect to download a statement." />}
+      <OfflineNotice message="Reconnect to download a statement." />
     </Sheet>
   );
 }

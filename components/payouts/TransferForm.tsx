@@ -4,16 +4,7 @@ import { View } from 'react-native';
 import { useCompletePayout } from '../../hooks/usePayouts';
 import { showFieldErrors } from '../../services/formErrors';
 import type { PayoutDetail } from '../../types/api';
-import {
-  ActionBar,
-  Button,
-  Card,
-  Notice,
-  ScrollContent,
-  Section,
-  SelectableValue,
-  UnsavedInputGuard,
-} from '../common';
+import { Card, Notice, ScrollContent, Section, SelectableValue, SubmitBar } from '../common';
 import { PayoutCard } from './PayoutCard';
 import { ReversalMenu } from './ReversalMenu';
 import { UtrField } from './UtrField';
@@ -56,17 +47,14 @@ export function TransferForm({ payout, onRefresh }: TransferFormProps): ReactNod
         <UtrField control={form.control} name="utr" />
         <ReversalMenu payout={payout} />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to record the UTR.">
-        <Button
-          requiresConnection
-          icon="checkmark"
-          label="Mark as paid"
-          isLoading={completion.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        icon="checkmark"
+        label="Mark as paid"
+        isLoading={completion.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to record the UTR."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ListingSummary } from '../../types/api';
-import { Icon, Touchable } from '../common';
+import { SelectionMark, Touchable } from '../common';
 import { CompactListingCard } from '../listings/CompactListingCard';
 
 interface SelectableHomeCardProps {
@@ -27,11 +27,7 @@ export function SelectableHomeCard({
         aria-checked={isSelected}
         onPress={onToggle}
         className={`absolute inset-0 items-end rounded-card border-2 p-1.5 ${isSelected ? 'border-primary' : 'border-surface'}`}>
-        <Icon
-          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-          size={24}
-          color={isSelected ? 'primary' : 'borderStrong'}
-        />
+        <SelectionMark isSelected={isSelected} />
       </Touchable>
     </View>
   );

@@ -114,7 +114,7 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
         />
       )}
       <ListingFilterSheet
-        isOpen={isFocused && overlay === 'filters'}
+        isOpen={overlay === 'filters'}
         filters={filters}
         query={query}
         results={results}

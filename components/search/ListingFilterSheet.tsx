@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import {
   AMENITIES,
   BHK_VALUES,
-  FURNISHINGS,
+  FURNISHING_OPTIONS,
   PG_OCCUPANTS,
   PROPERTY_TYPES,
 } from '../../constants/listings';
-import { DEFAULT_SORT, PG_BED_COUNTS, SORT_OPTIONS } from '../../constants/search';
+import { DEFAULT_SORT, PG_BED_COUNTS, SEARCH_SORT_OPTIONS } from '../../constants/search';
 import type { ListingResults } from '../../hooks/useListingResults';
 import type { ListingQuery } from '../../services/search';
 import { getToday } from '../../services/serverClock';
 import type { SearchFilters } from '../../types/api';
 import { getKeys } from '../../utils/arrays';
 import { formatBhk } from '../../utils/listings';
+import { toOptions } from '../../utils/options';
 import {
   formatHomeCount,
   isPgSearch,
@@ -28,14 +29,7 @@ const COMMON_AMENITY_COUNT = 6;
 
 const TYPE_OPTIONS = getKeys(PROPERTY_TYPES).map((value) => ({ value, ...PROPERTY_TYPES[value] }));
 const AMENITY_OPTIONS = getKeys(AMENITIES).map((value) => ({ value, ...AMENITIES[value] }));
-const OCCUPANT_OPTIONS = getKeys(PG_OCCUPANTS).map((value) => ({
-  value,
-  label: PG_OCCUPANTS[value].label,
-}));
-const FURNISHING_OPTIONS = getKeys(FURNISHINGS).map((value) => ({
-  value,
-  label: FURNISHINGS[value].shortLabel,
-}));
+const OCCUPANT_OPTIONS = toOptions(PG_OCCUPANTS);
 const BHK_OPTIONS = BHK_VALUES.map((value) => ({
   value,
   label: value === 0 ? formatBhk(value) : String(value),
@@ -180,7 +174,7 @@ export function ListingFilterSheet({
         </View>
         <SelectField
           label="Sort by"
-          options={SORT_OPTIONS}
+          options={SEARCH_SORT_OPTIONS}
           value={sort}
           onChange={(value) => onChange({ sort: value })}
           className="flex-1"

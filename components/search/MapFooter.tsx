@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ListingResults } from '../../hooks/useListingResults';
+import { loadNextPage } from '../../hooks/usePagedQuery';
 import type { ListingSummary } from '../../types/api';
 import type { LabelledAction } from '../../types/display';
 import { Button, Card, IconTile, ListRow } from '../common';
@@ -46,10 +47,6 @@ export function MapFooter({
   onRetry,
   onActiveChange,
 }: MapFooterProps): ReactNode {
-  function loadNextPage(): void {
-    if (results.hasNextPage && !results.isFetching) void results.fetchNextPage();
-  }
-
   if (results.isPaused && (!homes || results.isPlaceholderData)) {
     return <MapMessage title="No connection" subtitle="Reconnect to see the homes in this area." />;
   }
@@ -76,7 +73,7 @@ export function MapFooter({
       homes={homes}
       resetKey={resetKey}
       onActiveChange={onActiveChange}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(results)}
     />
   );
 }

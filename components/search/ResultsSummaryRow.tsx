@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { SORT_OPTIONS } from '../../constants/search';
+import { SEARCH_SORT_OPTIONS } from '../../constants/search';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { SearchPage, SearchSort } from '../../types/api';
@@ -23,7 +23,7 @@ export function ResultsSummaryRow({
 }: ResultsSummaryRowProps): ReactNode {
   const { colors } = useAppearance();
   const [isSortOpen, setIsSortOpen] = useState(false);
-  const sortLabel = SORT_OPTIONS.find(({ value }) => value === sort)?.label ?? 'Sort';
+  const sortLabel = SEARCH_SORT_OPTIONS.find(({ value }) => value === sort)?.label ?? 'Sort';
   useAnnouncement(firstPage && formatHomeCount(firstPage));
 
   return (
@@ -50,7 +50,7 @@ export function ResultsSummaryRow({
         isOpen={isSortOpen}
         onClose={() => setIsSortOpen(false)}
         title="Sort by"
-        options={SORT_OPTIONS}
+        options={SEARCH_SORT_OPTIONS}
         value={sort}
         onChange={onSortChange}
       />

@@ -12,6 +12,7 @@ import {
   ListRow,
   ListSkeleton,
   Notice,
+  OfflineNotice,
   RowGroup,
   ScrollContent,
   SearchField,
@@ -86,7 +87,7 @@ export function TypedSearchPanel({
         />
       </View>
       <ScrollContent>
-        {isOffline && <Notice tone="warning" message="Reconnect to start a new search." />}
+        <OfflineNotice message="Reconnect to start a new search." />
         {!isOffline && text === '' && (
           <Notice
             tone="info"

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { useCloseTicket } from '../../hooks/useTickets';
 import { Button, ConfirmDialog } from '../common';
 
@@ -11,11 +10,6 @@ export function CloseTicketButton({ ticketId }: CloseTicketButtonProps): ReactNo
   const closeTicket = useCloseTicket();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function openDialog(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
   return (
     <>
       <Button
@@ -23,7 +17,7 @@ export function CloseTicketButton({ ticketId }: CloseTicketButtonProps): ReactNo
         variant="neutral"
         size="small"
         label="Close ticket"
-        onPress={openDialog}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
         isOpen={isConfirming}

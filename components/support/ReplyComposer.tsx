@@ -5,7 +5,7 @@ import { FONT_FAMILIES, TEXT_STYLES } from '../../constants/theme';
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useReplyToTicket } from '../../hooks/useTickets';
-import { IconButton, Notice, UnsavedInputGuard } from '../common';
+import { IconButton, OfflineNotice, UnsavedInputGuard } from '../common';
 
 interface ReplyComposerProps {
   ticketId: string;
@@ -31,7 +31,7 @@ export function ReplyComposer({ ticketId }: ReplyComposerProps): ReactNode {
 
   return (
     <>
-      {isOffline && <Notice tone="warning" message="Reconnect to send your reply." />}
+      <OfflineNotice message="Reconnect to send your reply." />
       <View className="flex-row items-end gap-2">
         <TextInput
           multiline

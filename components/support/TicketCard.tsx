@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TICKET_STATUSES } from '../../constants/tickets';
+import { TICKET_STATUS_APPEARANCES } from '../../constants/tickets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { getToday } from '../../services/serverClock';
 import type { TicketSide, TicketSummary } from '../../types/api';
@@ -32,7 +32,7 @@ export function TicketCard({ ticket, viewerSide }: TicketCardProps): ReactNode {
       <View className="mt-2 flex-row flex-wrap items-center gap-2">
         {viewerSide === 'user' ? (
           <>
-            <StatusBadge {...TICKET_STATUSES[ticket.status]} />
+            <StatusBadge {...TICKET_STATUS_APPEARANCES[ticket.status]} />
             <UnreadRepliesBadge count={ticket.unreadReplyCount} />
           </>
         ) : (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TICKET_STATUSES } from '../../constants/tickets';
+import { TICKET_STATUS_APPEARANCES } from '../../constants/tickets';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Ticket } from '../../types/api';
 import { openDialer } from '../../utils/links';
@@ -22,7 +22,7 @@ export function TicketOverview({ ticket }: TicketOverviewProps): ReactNode {
         <AppText role="heading" variant="subheading" className="flex-1">
           {ticket.subject}
         </AppText>
-        <StatusBadge {...TICKET_STATUSES[ticket.status]} />
+        <StatusBadge {...TICKET_STATUS_APPEARANCES[ticket.status]} />
       </View>
       {ticket.viewerSide === 'support' && (
         <ListRow

@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useSetMeetingPoint } from '../../hooks/useVisits';
 import { showFieldErrors } from '../../services/formErrors';
 import type { Visit } from '../../types/api';
-import { Button, FormTextField, MenuRow, Notice, Sheet } from '../common';
+import { Button, FormTextField, MenuRow, OfflineNotice, Sheet } from '../common';
 
 interface MeetingPointRowProps {
   visit: Visit;
@@ -13,7 +12,6 @@ interface MeetingPointRowProps {
 /** Shows the meeting point to the guide or an admin, and opens a sheet that edits it. */
 export function MeetingPointRow({ visit }: MeetingPointRowProps): ReactNode {
   const update = useSetMeetingPoint(visit.id);
-  const { isOffline } = useConnectivity();
   const [isEditing, setIsEditing] = useState(false);
   const form = useForm({ values: { meetingPoint: visit.meetingPoint ?? '' } });
 
@@ -52,7 +50,7 @@ export function MeetingPointRow({ visit }: MeetingPointRowProps): ReactNode {
           hint="The tenant sees this. Choose a public place, not the home’s address."
           onSubmitEditing={() => void submitForm()}
         />
-        {isOffline && <Notice tone="warning" message="Reconnect to save the meeting point." />}
+        <OfflineNotice message="Reconnect to save the meeting point." />
       </Sheet>
     </>
   );

@@ -5,16 +5,14 @@ import type { SlotSchedule, SlotTemplate } from '../../types/api';
 import { copyToAllWeekdays, getCapacity, setCapacity, WEEKDAYS } from '../../utils/slotTemplates';
 import { showToast } from '../../utils/toast';
 import {
-  ActionBar,
   AppText,
-  Button,
   Notice,
   OptionTile,
   RowGroup,
   ScrollContent,
   Section,
+  SubmitBar,
   TextLink,
-  UnsavedInputGuard,
 } from '../common';
 import { CapacityRow } from './CapacityRow';
 
@@ -95,17 +93,14 @@ export function SlotScheduleForm({ cityId, schedule }: SlotScheduleFormProps): R
           </RowGroup>
         </Section>
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save the slots.">
-        <Button
-          requiresConnection
-          label="Save slots"
-          disabled={editedTemplates === null}
-          isLoading={saving.isPending}
-          onPress={saveTemplates}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={editedTemplates !== null} />
+      <SubmitBar
+        label="Save slots"
+        disabled={editedTemplates === null}
+        isLoading={saving.isPending}
+        onPress={saveTemplates}
+        offlineMessage="Reconnect to save the slots."
+        hasUnsavedInput={editedTemplates !== null}
+      />
     </>
   );
 }

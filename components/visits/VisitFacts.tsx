@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Visit } from '../../types/api';
-import { formatDate, formatTime, toBusinessDate } from '../../utils/dates';
+import { formatBusinessDate, formatTime } from '../../utils/dates';
 import { openDirections } from '../../utils/links';
 import { IconTile, ListRow, RowGroup } from '../common';
 
@@ -16,7 +16,7 @@ export function VisitFacts({ visit }: VisitFactsProps): ReactNode {
     <RowGroup>
       <ListRow
         leading={<IconTile icon="calendar-clear-outline" />}
-        title={formatDate(toBusinessDate(startsAt), 'EEEE, d MMMM yyyy')}
+        title={formatBusinessDate(startsAt, 'EEEE, d MMMM yyyy')}
         subtitle={`${formatTime(startsAt)} to ${formatTime(endsAt)}`}
       />
       {!isTenant && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getToday } from '../../services/serverClock';
 import type { Visit } from '../../types/api';
-import { formatVisitStart, getVisitBadge } from '../../utils/visits';
+import { formatVisitStart, getVisitAppearance } from '../../utils/visits';
 import { AppText, StatusBadge } from '../common';
 
 interface VisitHeadingProps {
@@ -20,7 +20,7 @@ export function VisitHeading({
       <AppText variant="subheading" className="shrink">
         {title}
       </AppText>
-      <StatusBadge {...getVisitBadge(visit)} />
+      <StatusBadge {...getVisitAppearance(visit)} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { Visit } from '../../types/api';
 import { formatTime } from '../../utils/dates';
-import { getVisitBadge } from '../../utils/visits';
+import { getVisitAppearance } from '../../utils/visits';
 import { AppText, ListRow, StatusBadge } from '../common';
 
 interface VisitRowProps {
@@ -29,7 +29,7 @@ export function VisitRow({ visit, subtitle = visit.property.title }: VisitRowPro
       }
       title={visit.tenantName}
       subtitle={subtitle}
-      badge={<StatusBadge {...getVisitBadge(visit)} />}
+      badge={<StatusBadge {...getVisitAppearance(visit)} />}
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
     />
   );

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../constants/listings';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { EditableListing } from '../../types/api';
-import { formatLocalityAndRent } from '../../utils/listingEntries';
+import { formatLocalityAndRent } from '../../utils/listings';
 import { ActionBar, Button, EmptyView, RemoteImage, Screen, ScrollContent } from '../common';
 import { ListingRowCard } from '../owner/ListingRowCard';
 
@@ -35,7 +35,7 @@ export function PublishedView({ listing }: PublishedViewProps): ReactNode {
           />
           <ListingRowCard
             photo={<RemoteImage image={listing.photos[0] ?? null} className="flex-1" />}
-            badge={PROPERTY_STATUSES[listing.status]}
+            badge={PROPERTY_STATUS_APPEARANCES[listing.status]}
             title={listing.title}
             subtitle={formatLocalityAndRent(listing)}
             onPress={() => navigation.popTo('PropertyDashboard', { propertyId: listing.id })}

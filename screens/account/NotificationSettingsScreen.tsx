@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import {
   Notice,
+  OfflineNotice,
   QueryView,
   RowGroup,
   RowGroupSkeleton,
@@ -12,13 +13,11 @@ import {
 import { CategorySwitch } from '../../components/notifications/CategorySwitch';
 import { PushPermissionCard } from '../../components/notifications/PushPermissionCard';
 import { NOTIFICATION_CATEGORIES } from '../../constants/notifications';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useNotificationSettings } from '../../hooks/useNotificationSettings';
 import { getKeys } from '../../utils/arrays';
 
 export function NotificationSettingsScreen(): ReactNode {
   const settingsQuery = useNotificationSettings();
-  const { isOffline } = useConnectivity();
 
   return (
     <Screen>
@@ -26,7 +25,7 @@ export function NotificationSettingsScreen(): ReactNode {
       <QueryView query={settingsQuery} skeleton={<RowGroupSkeleton />}>
         {(settings) => (
           <ScrollContent onRefresh={settingsQuery.refetch}>
-            {isOffline && <Notice tone="warning" message="Reconnect to change these settings." />}
+            <OfflineNotice message="Reconnect to change these settings." />
             <PushPermissionCard />
             <Section title="Notify me about">
               <RowGroup>

@@ -2,8 +2,14 @@ import type { ReactNode } from 'react';
 import { DecisionForm } from '../../components/admin/review/DecisionForm';
 import { ReviewContent } from '../../components/admin/review/ReviewContent';
 import { UnpublishForm } from '../../components/admin/review/UnpublishForm';
-import { AppText, QueryView, Screen, ScreenHeader, ScrollContent } from '../../components/common';
-import { CoverSkeleton } from '../../components/listings/CoverSkeleton';
+import {
+  AppText,
+  CoverSkeleton,
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+} from '../../components/common';
 import { useListingReview } from '../../hooks/useVerification';
 import type { ListingReview } from '../../types/api';
 import type { AppScreenProps } from '../../types/navigation';

@@ -10,15 +10,12 @@ import {
 } from '../../components/common';
 import type { EmptyViewProps } from '../../components/common/EmptyView';
 import { TicketCard } from '../../components/support/TicketCard';
-import { TICKET_STATUSES } from '../../constants/tickets';
+import { TICKET_STATUS_APPEARANCES } from '../../constants/tickets';
 import { useTicketQueue } from '../../hooks/useTickets';
 import type { TicketStatus } from '../../types/api';
-import { getKeys } from '../../utils/arrays';
+import { toOptions } from '../../utils/options';
 
-const STATUS_OPTIONS = getKeys(TICKET_STATUSES).map((value) => ({
-  value,
-  label: TICKET_STATUSES[value].label,
-}));
+const STATUS_OPTIONS = toOptions(TICKET_STATUS_APPEARANCES);
 
 const EMPTY_VIEWS: Record<TicketStatus, EmptyViewProps> = {
   open: {

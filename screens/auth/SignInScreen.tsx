@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { LegalLinks } from '../../components/account/LegalLinks';
 import { SignInHero } from '../../components/auth/SignInHero';
-import { AppText, Button, IconTile, Notice } from '../../components/common';
+import { AppText, Button, IconTile, OfflineNotice } from '../../components/common';
 import { useAdapters } from '../../contexts/AdaptersContext';
 import { useSignIn } from '../../hooks/useAccount';
-import { useConnectivity } from '../../hooks/useConnectivity';
 import { useSetHomeSaved } from '../../hooks/useSavedHomes';
 import { useScreenInsets } from '../../hooks/useScreenInsets';
 import type { User } from '../../types/api';
@@ -21,7 +20,6 @@ const BENEFITS: LabelledIcon[] = [
 
 export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): ReactNode {
   const { googleIdentity } = useAdapters();
-  const { isOffline } = useConnectivity();
   const insets = useScreenInsets();
   const signIn = useSignIn();
   const setHomeSaved = useSetHomeSaved();
@@ -53,7 +51,7 @@ export function SignInScreen({ navigation, route }: AppScreenProps<'SignIn'>): R
             </View>
           ))}
         </View>
-        {isOffline && <Notice tone="warning" message="Reconnect to sign in." />}
+        <OfflineNotice message="Reconnect to sign in." />
         <Button
           requiresConnection
           variant="neutralStrong"

@@ -5,13 +5,13 @@ import {
   ScreenHeader,
   ScrollContent,
   StatusBadge,
+  SummarySkeleton,
 } from '../../components/common';
 import { EmptyRecordView } from '../../components/moveIn/EmptyRecordView';
 import { RecordDraft } from '../../components/moveIn/RecordDraft';
 import { ReviewBar } from '../../components/moveIn/ReviewBar';
 import { SubmissionBar } from '../../components/moveIn/SubmissionBar';
 import { SubmittedRecord } from '../../components/moveIn/SubmittedRecord';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { MOVE_IN_STATUS_APPEARANCES } from '../../constants/moveIn';
 import { useMoveInRecord } from '../../hooks/useMoveInRecord';
 import type { MoveInRecord } from '../../types/api';
@@ -36,7 +36,7 @@ export function MoveInRecordScreen({ route }: AppScreenProps<'MoveInRecord'>): R
         title="Move-in record"
         trailing={query.data && <StatusBadge {...MOVE_IN_STATUS_APPEARANCES[query.data.status]} />}
       />
-      <QueryView query={query} skeleton={<PaymentsSkeleton />}>
+      <QueryView query={query} skeleton={<SummarySkeleton />}>
         {(record) => (
           <>
             <ScrollContent onRefresh={query.refetch}>

@@ -8,9 +8,9 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  SummarySkeleton,
 } from '../../components/common';
 import { NoticeEffects } from '../../components/moveOut/NoticeEffects';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { useGiveNotice, useNoticePreview } from '../../hooks/useMoveOut';
 import { getErrorMessage, hasErrorCode } from '../../services/errors';
 import type { AppScreenProps } from '../../types/navigation';
@@ -71,7 +71,7 @@ export function LeaseNoticeScreen({ navigation, route }: AppScreenProps<'LeaseNo
           action={{ label: 'View the lease', onPress: openLease }}
         />
       ) : (
-        <QueryView query={previewQuery} skeleton={<PaymentsSkeleton />}>
+        <QueryView query={previewQuery} skeleton={<SummarySkeleton />}>
           {(preview) => (
             <>
               <ScrollContent onRefresh={previewQuery.refetch}>

@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { QueryView, Screen, ScreenHeader, ScrollContent, Section } from '../../components/common';
+import {
+  QueryView,
+  Screen,
+  ScreenHeader,
+  ScrollContent,
+  Section,
+  SummarySkeleton,
+} from '../../components/common';
 import { DeductionCard } from '../../components/moveOut/DeductionCard';
 import { SettlementActionBar } from '../../components/moveOut/SettlementActionBar';
 import { SettlementBalanceCard } from '../../components/moveOut/SettlementBalanceCard';
@@ -10,7 +17,6 @@ import { SettlementLinks } from '../../components/moveOut/SettlementLinks';
 import { SettlementNotices } from '../../components/moveOut/SettlementNotices';
 import { SettlementTimeline } from '../../components/moveOut/SettlementTimeline';
 import { TransferDetails } from '../../components/moveOut/TransferDetails';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { useSettlement } from '../../hooks/useMoveOut';
 import type { AppScreenProps } from '../../types/navigation';
 
@@ -21,7 +27,7 @@ export function SettlementScreen({ route }: AppScreenProps<'Settlement'>): React
   return (
     <Screen>
       <ScreenHeader title="Deposit settlement" />
-      <QueryView query={settlementQuery} skeleton={<PaymentsSkeleton />}>
+      <QueryView query={settlementQuery} skeleton={<SummarySkeleton />}>
         {(settlement) => (
           <>
             <ScrollContent onRefresh={settlementQuery.refetch}>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Notice,
+  PagedRowGroup,
   Screen,
   ScreenHeader,
   ScrollContent,
@@ -9,7 +10,6 @@ import {
 } from '../../components/common';
 import { IncomingPaymentRow } from '../../components/owner/IncomingPaymentRow';
 import { MonthlyIncomeCard } from '../../components/owner/MonthlyIncomeCard';
-import { PagedRowGroup } from '../../components/owner/dashboard/PagedRowGroup';
 import { BalancesCard } from '../../components/payouts/BalancesCard';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useIncomingPayments, useOwnerOverview } from '../../hooks/useOwner';

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  CoverSkeleton,
   IconButton,
   QueryView,
   Screen,
   ScreenHeader,
   ScrollContent,
 } from '../../components/common';
-import { CoverSkeleton } from '../../components/listings/CoverSkeleton';
 import { LocalChangesNotice } from '../../components/owner/LocalChangesNotice';
 import { DashboardSummaryCard } from '../../components/owner/dashboard/DashboardSummaryCard';
 import { ListingMenu } from '../../components/owner/dashboard/ListingMenu';

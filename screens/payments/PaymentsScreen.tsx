@@ -6,9 +6,9 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  SummarySkeleton,
 } from '../../components/common';
 import { PaymentOverview } from '../../components/payments/PaymentOverview';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePaymentSummary } from '../../hooks/usePayments';
 import { useRefreshPrivateQueries } from '../../hooks/useRefreshPrivateQueries';
@@ -36,7 +36,7 @@ export function PaymentsScreen(): ReactNode {
           )
         }
       />
-      <QueryView query={summaryQuery} skeleton={<PaymentsSkeleton />}>
+      <QueryView query={summaryQuery} skeleton={<SummarySkeleton />}>
         {(summary) => (
           <ScrollContent onRefresh={refreshQueries}>
             {summary.upcomingCount + summary.historyCount > 0 ? (

@@ -6,10 +6,10 @@ import {
   Screen,
   ScreenHeader,
   ScrollContent,
+  SummarySkeleton,
 } from '../../components/common';
 import { DueRow } from '../../components/payments/DueRow';
 import { OfflinePaymentNotice } from '../../components/payments/OfflinePaymentNotice';
-import { PaymentsSkeleton } from '../../components/payments/PaymentsSkeleton';
 import { RentProgressCard } from '../../components/payments/RentProgressCard';
 import { useRentSchedule } from '../../hooks/usePayments';
 import type { AppScreenProps } from '../../types/navigation';
@@ -20,7 +20,7 @@ export function RentScheduleScreen({ route }: AppScreenProps<'RentSchedule'>): R
   return (
     <Screen>
       <ScreenHeader title="Rent schedule" />
-      <QueryView query={scheduleQuery} skeleton={<PaymentsSkeleton />}>
+      <QueryView query={scheduleQuery} skeleton={<SummarySkeleton />}>
         {(dues) => (
           <ScrollContent onRefresh={scheduleQuery.refetch}>
             {dues.length === 0 ? (

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import {
   ListSkeleton,
   Notice,
+  PagedRowGroup,
   QueryView,
   Screen,
   ScreenHeader,
@@ -10,7 +11,6 @@ import {
   Section,
   Skeleton,
 } from '../../components/common';
-import { PagedRowGroup } from '../../components/owner/dashboard/PagedRowGroup';
 import { BalancesCard } from '../../components/payouts/BalancesCard';
 import { PayoutMenu } from '../../components/payouts/PayoutMenu';
 import { PayoutRow } from '../../components/payouts/PayoutRow';

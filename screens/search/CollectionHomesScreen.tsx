@@ -1,16 +1,15 @@
-import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { AppText, EmptyView, PagedList, Screen, ScreenHeader } from '../../components/common';
 import { ListingCard, ListingListSkeleton } from '../../components/listings/ListingCard';
 import { SaveButton } from '../../components/saved/SaveButton';
 import { useCollectionHomes } from '../../hooks/useCollections';
-import type { HomeStackParamList } from '../../types/navigation';
+import type { HomeStackScreenProps } from '../../types/navigation';
 import { formatQuantity } from '../../utils/text';
 
 export function CollectionHomesScreen({
   navigation,
   route,
-}: StackScreenProps<HomeStackParamList, 'CollectionHomes'>): ReactNode {
+}: HomeStackScreenProps<'CollectionHomes'>): ReactNode {
   const query = useCollectionHomes(route.params.collectionId);
   const collection = query.data?.firstPage?.collection;
 

@@ -1,15 +1,14 @@
-import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CollectionCard } from '../../components/collections/CollectionCard';
 import { EmptyView, PagedList, Screen, ScreenHeader, Skeleton } from '../../components/common';
 import { useCollections } from '../../hooks/useCollections';
-import type { HomeStackParamList } from '../../types/navigation';
+import type { HomeStackScreenProps } from '../../types/navigation';
 
 export function CollectionsScreen({
   navigation,
   route,
-}: StackScreenProps<HomeStackParamList, 'Collections'>): ReactNode {
+}: HomeStackScreenProps<'Collections'>): ReactNode {
   const query = useCollections(route.params.cityId);
 
   return (

@@ -1,4 +1,3 @@
-import type { StackScreenProps } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { EmptyView, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { ListingListSkeleton } from '../../components/listings/ListingCard';
@@ -6,7 +5,7 @@ import { CityResults } from '../../components/search/CityResults';
 import { useCity } from '../../contexts/CityContext';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCities } from '../../hooks/useCities';
-import type { HomeStackParamList } from '../../types/navigation';
+import type { HomeStackScreenProps } from '../../types/navigation';
 
 /** A link can open the results before the app has a city. */
 function CityPrompt(): ReactNode {
@@ -30,9 +29,7 @@ function CityPrompt(): ReactNode {
   );
 }
 
-export function ResultsScreen({
-  route: { params },
-}: StackScreenProps<HomeStackParamList, 'Results'>): ReactNode {
+export function ResultsScreen({ route: { params } }: HomeStackScreenProps<'Results'>): ReactNode {
   const { city } = useCity();
 
   return (

@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import {
-  ActionBar,
-  Button,
   FormTextField,
   Notice,
   Screen,
   ScreenHeader,
   ScrollContent,
-  UnsavedInputGuard,
+  SubmitBar,
 } from '../../components/common';
 import { BookingSelectField } from '../../components/support/BookingSelectField';
 import { useIdempotentId } from '../../hooks/useIdempotentId';
@@ -42,9 +40,7 @@ export function NewTicketScreen({ navigation, route }: AppScreenProps<'NewTicket
           name="subject"
           label="Subject"
           placeholder="What do you need help with?"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('message')}
+          onNextField={() => form.setFocus('message')}
         />
         <FormTextField
           multiline
@@ -69,16 +65,13 @@ export function NewTicketScreen({ navigation, route }: AppScreenProps<'NewTicket
           message="Only you and the Chaabi team can read this. We never ask for your UPI PIN, OTP or card number."
         />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to send your ticket.">
-        <Button
-          requiresConnection
-          label="Send ticket"
-          isLoading={createTicket.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Send ticket"
+        isLoading={createTicket.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to send your ticket."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </Screen>
   );
 }

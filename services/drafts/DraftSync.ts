@@ -5,7 +5,7 @@ import { findInvalidStep, getDraftErrors } from '../../utils/listingValidation';
 import { recheckConnectivity } from '../connectivity';
 import { ApiError, hasErrorCode } from '../errors';
 import { deleteListing, getEditableListingKey, submitListing } from '../listingEdits';
-import { isPrivateQuery } from '../queryClient';
+import { isPrivateQuery } from '../queryFilters';
 import type { DraftStore } from './DraftStore';
 import { clearTemporaryUploadErrors } from './draftEdits';
 import {

@@ -15,7 +15,7 @@ import {
   type PersistQueryClientRootOptions,
 } from '@tanstack/react-query-persist-client';
 import type { User } from '../../types/api';
-import { isPrivateQuery, listGroupQueries } from '../queryClient';
+import { isPrivateQuery, listGroupQueries } from '../queryFilters';
 import { MAX_AGE_MS, selectStoredQueries, STORED_QUERY_GROUPS } from './storedQueries';
 
 export const CACHE_STORAGE_KEYS = {
@@ -29,7 +29,7 @@ const WRITE_DELAY_MS = 1000;
 type Scope = keyof typeof CACHE_STORAGE_KEYS;
 
 /** No function rejects: the app works without its cache. */
-export interface OfflineCache {
+interface OfflineCache {
   /** Discards the entries of another app version or another user. */
   restoreQueries: () => Promise<void>;
   /** Stores queries as they change, until the returned function is called. */

@@ -1,6 +1,6 @@
 import { type DehydratedState, type InfiniteData, type QueryKey } from '@tanstack/react-query';
 import { isAccessLost } from '../errors';
-import { listGroupQueries, PUBLIC_SCOPE } from '../queryClient';
+import { listGroupQueries, PUBLIC_SCOPE } from '../queryFilters';
 
 type StoredQuery = DehydratedState['queries'][number];
 

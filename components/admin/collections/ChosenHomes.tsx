@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../../constants/listings';
 import type { ListingEntry } from '../../../types/api';
 import { moveItem } from '../../../utils/arrays';
 import { Card, Divider, IconButton, Notice, Section, StatusBadge, TextLink } from '../../common';
@@ -37,7 +37,7 @@ export function ChosenHomes({ homes, onChange, onAdd }: ChosenHomesProps): React
           />
           <Divider />
           <View className="flex-row items-center justify-between">
-            <StatusBadge {...PROPERTY_STATUSES[home.status]} />
+            <StatusBadge {...PROPERTY_STATUS_APPEARANCES[home.status]} />
             <OrderButtons
               title={home.title}
               index={index}

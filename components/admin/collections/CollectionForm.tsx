@@ -4,15 +4,7 @@ import { useIdempotentId } from '../../../hooks/useIdempotentId';
 import { useSaveCollection } from '../../../hooks/useManagedCollections';
 import { showFieldErrors } from '../../../services/formErrors';
 import type { ManagedCollection } from '../../../types/api';
-import {
-  ActionBar,
-  Button,
-  FormTextField,
-  RowGroup,
-  ScrollContent,
-  SwitchRow,
-  UnsavedInputGuard,
-} from '../../common';
+import { FormTextField, RowGroup, ScrollContent, SubmitBar, SwitchRow } from '../../common';
 import { ChosenHomes } from './ChosenHomes';
 import { HomePicker } from './HomePicker';
 
@@ -86,16 +78,13 @@ export function CollectionForm({
           onAdd={() => onPickingChange(true)}
         />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to save this collection.">
-        <Button
-          requiresConnection
-          label="Save collection"
-          isLoading={saving.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        label="Save collection"
+        isLoading={saving.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to save this collection."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ListingEntry } from '../../../types/api';
 import { formatQuantity } from '../../../utils/text';
-import { ActionBar, Button, Card, Icon, Touchable } from '../../common';
+import { ActionBar, Button, Card, SelectionMark, Touchable } from '../../common';
 import { ListingEntryRow } from '../ListingEntryRow';
 import { PublishedListingSearch } from '../PublishedListingSearch';
 
@@ -30,13 +30,7 @@ export function HomePicker({ cityId, homes, onChange, onDone }: HomePickerProps)
           }>
           <ListingEntryRow
             listing={listing}
-            trailing={
-              <Icon
-                name={isChosen ? 'checkmark-circle' : 'ellipse-outline'}
-                size={26}
-                color={isChosen ? 'primary' : 'borderStrong'}
-              />
-            }
+            trailing={<SelectionMark isSelected={isChosen} size={26} />}
           />
         </Touchable>
       </Card>

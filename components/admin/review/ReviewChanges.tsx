@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ListingReview } from '../../../types/api';
-import { formatDate, toBusinessDate } from '../../../utils/dates';
+import { formatBusinessDate } from '../../../utils/dates';
 import { listListingChanges } from '../../../utils/listingReview';
 import { formatQuantity } from '../../../utils/text';
 import { AppText, Card, Icon, Notice, RemoteImage } from '../../common';
@@ -19,7 +19,7 @@ export function ReviewChanges({
   const changes = listListingChanges(lastApproval.content, listing);
   const approvedPhotoIds = lastApproval.content.photos.map(({ id }) => id);
   const newPhotos = listing.photos.filter(({ id }) => !approvedPhotoIds.includes(id));
-  const approvalDate = formatDate(toBusinessDate(lastApproval.approvedAt));
+  const approvalDate = formatBusinessDate(lastApproval.approvedAt);
   if (changes.length === 0) {
     return (
       <Notice tone="info" message={`Nothing has changed since its approval on ${approvalDate}.`} />

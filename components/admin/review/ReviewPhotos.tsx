@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../../constants/listings';
 import type { Listing } from '../../../types/api';
 import { AppText, Icon, RemoteImage, StatusBadge, Touchable } from '../../common';
 import { PhotoViewer } from '../../listings/PhotoViewer';
@@ -31,7 +31,10 @@ export function ReviewPhotos({ listing }: ReviewPhotosProps): ReactNode {
             ))}
           </View>
         )}
-        <StatusBadge {...PROPERTY_STATUSES[listing.status]} className="absolute left-3 top-3" />
+        <StatusBadge
+          {...PROPERTY_STATUS_APPEARANCES[listing.status]}
+          className="absolute left-3 top-3"
+        />
         {hiddenCount > 0 && (
           <View className="absolute bottom-2.5 right-2.5 min-h-6 flex-row items-center gap-1 rounded-full bg-scrim px-2">
             <Icon name="images-outline" size={14} color="onInverse" />

@@ -5,7 +5,7 @@ import { useUnpublishListing } from '../../../hooks/useVerification';
 import { showFieldErrors } from '../../../services/formErrors';
 import type { ListingReview } from '../../../types/api';
 import { showToast } from '../../../utils/toast';
-import { ActionBar, Button, Notice, ScrollContent, UnsavedInputGuard } from '../../common';
+import { Notice, ScrollContent, SubmitBar } from '../../common';
 import { ReasonField } from './ReasonField';
 import { ReviewContent } from './ReviewContent';
 
@@ -39,18 +39,15 @@ export function UnpublishForm({ review }: UnpublishFormProps): ReactNode {
         <ReasonField control={form.control} label="Reason (needed to unpublish)" />
         <Notice message="The home leaves search, and its upcoming visits and any unpaid booking are cancelled. The owner can fix it and submit it again." />
       </ScrollContent>
-      <ActionBar offlineMessage="Reconnect to unpublish.">
-        <Button
-          requiresConnection
-          variant="destructive"
-          icon="eye-off-outline"
-          label="Unpublish"
-          isLoading={unpublishing.isPending}
-          onPress={submitForm}
-          className="flex-1"
-        />
-      </ActionBar>
-      <UnsavedInputGuard hasUnsavedInput={form.formState.isDirty} />
+      <SubmitBar
+        variant="destructive"
+        icon="eye-off-outline"
+        label="Unpublish"
+        isLoading={unpublishing.isPending}
+        onPress={submitForm}
+        offlineMessage="Reconnect to unpublish."
+        hasUnsavedInput={form.formState.isDirty}
+      />
     </>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { PROPERTY_STATUSES } from '../../../constants/listings';
+import { PROPERTY_STATUS_APPEARANCES } from '../../../constants/listings';
 import type { PropertyDashboard } from '../../../types/api';
-import { formatLocalityAndRent } from '../../../utils/listingEntries';
+import { formatLocalityAndRent } from '../../../utils/listings';
 import { formatCount, formatRupees } from '../../../utils/money';
 import { AppText, Card, Divider, FigureRow, Icon, RemoteImage, StatusBadge } from '../../common';
 
@@ -21,7 +21,7 @@ export function DashboardSummaryCard({
     <Card size="large" className="">
       <RemoteImage image={listing.cover} className="h-[168px] rounded-t-sheet" />
       <StatusBadge
-        {...PROPERTY_STATUSES[listing.status]}
+        {...PROPERTY_STATUS_APPEARANCES[listing.status]}
         variant="surface"
         className="absolute left-3 top-3"
       />

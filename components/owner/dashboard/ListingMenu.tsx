@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useArchiveListing, useDuplicateListing } from '../../../hooks/useListingActions';
 import type { OwnedListing } from '../../../types/api';
+import { isPublicStatus } from '../../../utils/listings';
 import { showToast } from '../../../utils/toast';
 import { ConfirmDialog, MenuRow, Notice, RowGroup, Section } from '../../common';
 import { DiscardDraftDialog } from '../DiscardDraftDialog';
@@ -17,7 +18,7 @@ export function ListingMenu({ listing }: ListingMenuProps): ReactNode {
   const duplication = useDuplicateListing();
   const archiving = useArchiveListing();
   const [actionToConfirm, setActionToConfirm] = useState<ListingAction | null>(null);
-  const isPublic = listing.status === 'verified' || listing.status === 'rented';
+  const isPublic = isPublicStatus(listing.status);
 
   function closeDialog(): void {
     setActionToConfirm(null);

@@ -7,7 +7,7 @@ import { useConnectivity } from '../../../hooks/useConnectivity';
 import { useRelistListing } from '../../../hooks/useListingActions';
 import type { AgreementToSign, PropertyDashboard } from '../../../types/api';
 import type { IconName } from '../../../types/display';
-import { formatDate, toBusinessDate } from '../../../utils/dates';
+import { formatBusinessDate } from '../../../utils/dates';
 import { AppText, Button, Card, IconTile } from '../../common';
 import { SignButton } from '../SignButton';
 
@@ -36,9 +36,7 @@ function TaskCard({ icon, tone, title, message, action }: TaskCardProps): ReactN
 
 function SignatureTaskCard({ agreement }: { agreement: AgreementToSign }): ReactNode {
   const { tenantFirstName, tenantSignedAt } = agreement;
-  const signingDate = tenantSignedAt
-    ? ` on ${formatDate(toBusinessDate(tenantSignedAt), 'd MMM')}`
-    : '';
+  const signingDate = tenantSignedAt ? ` on ${formatBusinessDate(tenantSignedAt, 'd MMM')}` : '';
 
   return (
     <TaskCard

@@ -5,10 +5,9 @@ import { useVisitList } from '../../../hooks/useVisits';
 import { getToday } from '../../../services/serverClock';
 import type { Option } from '../../../types/display';
 import { formatVisitDay } from '../../../utils/visits';
-import { SegmentedControl } from '../../common';
+import { PagedRowGroup, SegmentedControl } from '../../common';
 import { VisitRow } from '../../visits/VisitRow';
 import { IncomingPaymentRow } from '../IncomingPaymentRow';
-import { PagedRowGroup } from './PagedRowGroup';
 import { PropertyBookingRow } from './PropertyBookingRow';
 
 type ActivityTab = 'visits' | 'bookings' | 'rent';

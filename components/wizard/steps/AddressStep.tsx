@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { LISTING_LIMITS } from '../../../constants/listingWizard';
 import type { WizardForm } from '../../../hooks/useWizardForm';
+import { toCityOptions } from '../../../utils/options';
 import { Notice, SelectField, TextField } from '../../common';
 import { PinField } from '../PinField';
 import { StepHeading } from './StepHeading';
@@ -18,7 +19,7 @@ export function AddressStep({ form }: AddressStepProps): ReactNode {
       />
       <SelectField
         {...form.getFrameProps('cityId')}
-        options={form.cities.map(({ id, name }) => ({ value: id, label: name }))}
+        options={toCityOptions(form.cities)}
         value={form.values.cityId}
         onChange={(cityId) => form.setValues({ cityId })}
       />

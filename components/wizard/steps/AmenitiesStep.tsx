@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AMENITIES, FURNISHINGS } from '../../../constants/listings';
+import { AMENITIES, FURNISHING_OPTIONS } from '../../../constants/listings';
 import type { WizardForm } from '../../../hooks/useWizardForm';
 import { getKeys, toggleValue } from '../../../utils/arrays';
-import { Chip, FieldFrame } from '../../common';
-import { ChoiceField } from '../ChoiceField';
+import { Chip, ChoiceField, FieldFrame } from '../../common';
 import { HouseRulesField } from '../HouseRulesField';
 import { StepHeading } from './StepHeading';
 
@@ -23,10 +22,7 @@ export function AmenitiesStep({ form }: AmenitiesStepProps): ReactNode {
       />
       <ChoiceField
         {...form.getFrameProps('furnishing')}
-        options={getKeys(FURNISHINGS).map((value) => ({
-          value,
-          label: FURNISHINGS[value].shortLabel,
-        }))}
+        options={FURNISHING_OPTIONS}
         value={form.values.furnishing}
         onChange={(furnishing) => form.setValues({ furnishing })}
       />

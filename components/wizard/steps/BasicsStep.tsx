@@ -5,8 +5,8 @@ import { BHK_VALUES, PG_OCCUPANTS, PROPERTY_TYPES } from '../../../constants/lis
 import type { WizardForm } from '../../../hooks/useWizardForm';
 import { getKeys } from '../../../utils/arrays';
 import { formatBhk } from '../../../utils/listings';
-import { AppText, Icon, OptionTile, TextField } from '../../common';
-import { ChoiceField } from '../ChoiceField';
+import { toOptions } from '../../../utils/options';
+import { AppText, ChoiceField, Icon, OptionTile, TextField } from '../../common';
 import { StepHeading } from './StepHeading';
 
 interface BasicsStepProps {
@@ -43,10 +43,7 @@ function PgFields({ form }: BasicsStepProps): ReactNode {
     <>
       <ChoiceField
         {...form.getFrameProps('pgOccupants')}
-        options={getKeys(PG_OCCUPANTS).map((value) => ({
-          value,
-          label: PG_OCCUPANTS[value].label,
-        }))}
+        options={toOptions(PG_OCCUPANTS)}
         value={form.values.pgOccupants}
         onChange={(pgOccupants) => form.setValues({ pgOccupants })}
       />

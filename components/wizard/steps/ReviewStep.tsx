@@ -1,12 +1,11 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LISTING_LIMITS } from '../../../constants/listingWizard';
 import type { WizardForm } from '../../../hooks/useWizardForm';
 import { getToday } from '../../../services/serverClock';
 import type { ListingStep } from '../../../types/api';
-import { addDaysToDate, formatDate, fromLocalDate, toLocalDate } from '../../../utils/dates';
+import { addDaysToDate, formatDate } from '../../../utils/dates';
+import { shiftMonth, toMonth } from '../../../utils/months';
 import { Chip, DateField, Section, TextLink } from '../../common';
 import { StepSummaries } from '../StepSummaries';
 import { StepHeading } from './StepHeading';
@@ -19,7 +18,7 @@ interface ReviewStepProps {
 
 export function ReviewStep({ form, onOpenStep, onPreview }: ReviewStepProps): ReactNode {
   const today = getToday();
-  const nextMonthStart = fromLocalDate(startOfMonth(addMonths(toLocalDate(today), 1)));
+  const nextMonthStart = `${shiftMonth(toMonth(today), 1)}-01`;
   const suggestions = [
     { date: today, label: 'Right away' },
     { date: nextMonthStart, label: formatDate(nextMonthStart, 'd MMMM') },

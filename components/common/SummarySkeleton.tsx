@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { RowGroupSkeleton, Skeleton } from '../common';
+import { RowGroupSkeleton } from './ListSkeleton';
+import { Skeleton } from './Skeleton';
 
-/** A summary card above a list of dues. */
-export function PaymentsSkeleton(): ReactNode {
+/** The loading state of a screen that has a large card above a list. */
+export function SummarySkeleton(): ReactNode {
   return (
     <View className="gap-5 px-gutter pt-1">
       <Skeleton className="h-40 rounded-sheet" />

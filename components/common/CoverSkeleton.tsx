@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ListSkeleton, Skeleton } from '../common';
+import { ListSkeleton } from './ListSkeleton';
+import { Skeleton } from './Skeleton';
 
 /** The loading state of a screen that has a cover photo above its cards. */
 export function CoverSkeleton(): ReactNode {

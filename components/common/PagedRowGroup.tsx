@@ -1,7 +1,12 @@
 import { Fragment, type ReactNode } from 'react';
-import type { PagedQuery } from '../../../hooks/usePagedQuery';
-import type { IconName } from '../../../types/display';
-import { Button, IconTile, ListRow, QueryView, RowGroup, RowGroupSkeleton } from '../../common';
+import type { PagedQuery } from '../../hooks/usePagedQuery';
+import type { IconName } from '../../types/display';
+import { Button } from './Button';
+import { IconTile } from './IconTile';
+import { ListRow } from './ListRow';
+import { RowGroupSkeleton } from './ListSkeleton';
+import { QueryView } from './QueryView';
+import { RowGroup } from './RowGroup';
 
 interface PagedRowGroupProps<Item> {
   query: PagedQuery<Item>;

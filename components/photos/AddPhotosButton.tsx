@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useAppearance } from '../../../contexts/AppearanceContext';
-import { AppText, Icon, Touchable } from '../../common';
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { AppText, Icon, Touchable } from '../common';
 
 interface AddPhotosButtonProps {
   isBusy: boolean;

@@ -1,11 +1,11 @@
 import type { GeoPoint } from '../../types/api';
 
-interface Place extends GeoPoint {
+interface Locality extends GeoPoint {
   name: string;
 }
 
 /** The neighbourhoods that the stand-in map names. Where two labels overlap, the earlier one is drawn. */
-export const PLACES: Place[] = [
+export const LOCALITIES: Locality[] = [
   // Bengaluru
   { name: 'Koramangala', lat: 12.934, lng: 77.63 },
   { name: 'HSR Layout', lat: 12.913, lng: 77.645 },

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Option } from '../../types/display';
-import { Chip, FieldFrame } from '../common';
-import type { FieldFrameProps } from '../common/FieldFrame';
+import { Chip } from './Chip';
+import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface ChoiceFieldProps<Value> extends FieldFrameProps {
   options: Option<Value>[];

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { AppText } from '../../components/common';
 import type { MapPin } from '../../types/map';
 import { projectPoint, type Camera, type Frame } from './camera';
-import { PLACES } from './places';
+import { LOCALITIES } from './localities';
 
 const LABEL_WIDTH = 120;
 const LABEL_HEIGHT = 16;
 const PIN_SIZE = 40;
-/** Moves a label below the marker of the place's homes. */
+/** Moves a label below the marker of the locality's homes. */
 const LABEL_OFFSET = 36;
 
 interface Position {
@@ -19,7 +19,7 @@ interface Label extends Position {
   name: string;
 }
 
-interface PlaceLabelsProps {
+interface LocalityLabelsProps {
   camera: Camera;
   frame: Frame;
   pins: MapPin[];
@@ -38,12 +38,12 @@ function hasOverlap(label: Label, centers: Position[], width: number, height: nu
   );
 }
 
-function listVisibleLabels({ camera, frame, pins }: PlaceLabelsProps): Label[] {
+function listVisibleLabels({ camera, frame, pins }: LocalityLabelsProps): Label[] {
   const pinPositions = pins.map(({ point }) => projectPoint(point, camera, frame));
   const labels: Label[] = [];
-  for (const place of PLACES) {
-    const { left, top } = projectPoint(place, camera, frame);
-    const label = { name: place.name, left, top: top + LABEL_OFFSET };
+  for (const locality of LOCALITIES) {
+    const { left, top } = projectPoint(locality, camera, frame);
+    const label = { name: locality.name, left, top: top + LABEL_OFFSET };
     const isCovered =
       hasOverlap(label, labels, LABEL_WIDTH, LABEL_HEIGHT) ||
       hasOverlap(label, pinPositions, PIN_SIZE, PIN_SIZE);
@@ -52,7 +52,7 @@ function listVisibleLabels({ camera, frame, pins }: PlaceLabelsProps): Label[] {
   return labels;
 }
 
-export function PlaceLabels(props: PlaceLabelsProps): ReactNode {
+export function LocalityLabels(props: LocalityLabelsProps): ReactNode {
   return listVisibleLabels(props).map(({ name, left, top }) => (
     <AppText
       key={name}
