@@ -1,5 +1,5 @@
 import type { ListingEntry, PropertyStatus } from '../types/api';
-import { formatCount } from './money';
+import { formatCount, formatMonthlyRent } from './money';
 
 export function formatBhk(bhk: number): string {
   return bhk === 0 ? 'Studio' : `${bhk} BHK`;
