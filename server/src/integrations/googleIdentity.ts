@@ -28,7 +28,7 @@ const claimsSchema = z.object({
   name: z.string().optional(),
 });
 
-export type GoogleClaims = z.infer<typeof claimsSchema>;
+type GoogleClaims = z.infer<typeof claimsSchema>;
 
 export interface IdTokenVerifier {
   verifyIdToken(idToken: string): Promise<GoogleClaims>;

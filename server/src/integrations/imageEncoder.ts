@@ -7,7 +7,7 @@ const FULL_SIZE = { width: 1600, height: 1600, fit: 'inside', withoutEnlargement
 const CARD_SIZE = { width: 720, height: 480, fit: 'cover' } as const;
 const BLURHASH_SAMPLE_SIZE = 24;
 
-export interface EncodedImage {
+interface EncodedImage {
   variants: Record<PhotoVariant, Buffer>;
   blurhash: string;
 }

@@ -30,7 +30,7 @@ export interface PushMessage {
   data: Record<string, string>;
 }
 
-export interface PushResult {
+interface PushResult {
   invalidPushIds: string[];
   /** The messages that a retry can still deliver. */
   failedMessageIds: string[];

@@ -54,6 +54,10 @@ export async function findAdminIds(db: Queryable): Promise<string[]> {
   return admins.map(({ id }) => id);
 }
 
+export async function findOtherAdminIds(db: Queryable, excludedUserId: string): Promise<string[]> {
+  return (await findAdminIds(db)).filter((adminId) => adminId !== excludedUserId);
+}
+
 /** Users are keyed by Google's `sub`, so an email that has changed hands can match several. */
 export async function findUsersByEmail(db: Queryable, email: string): Promise<UserRow[]> {
   return db

@@ -36,7 +36,6 @@ export const webhookEventSchema = z.object({
     refund: z.object({ entity: gatewayRefundSchema }).optional(),
   }),
 });
-export type WebhookEvent = z.infer<typeof webhookEventSchema>;
 
 /** Returns undefined unless `text` is JSON that matches `schema`. */
 export function parseEntity<Entity>(schema: z.ZodType<Entity>, text: string): Entity | undefined {

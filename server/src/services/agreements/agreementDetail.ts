@@ -1,3 +1,5 @@
+import type { Queryable } from '../../db/client.js';
+import type { AgreementRow } from '../../db/tables/agreements.js';
 import { KEY_CLAUSE_TITLES } from '../../domain/agreementTerms.js';
 import {
   getAgreementFileName,
@@ -13,13 +15,18 @@ import type { Agreement } from '../../schemas/agreements.js';
 import { requireBookingRole } from '../bookings/bookingAccess.js';
 import type { ServiceContext } from '../context.js';
 
+export async function requireAgreement(db: Queryable, agreementId: string): Promise<AgreementRow> {
+  const agreement = await findAgreement(db, agreementId);
+  if (!agreement) throw new NotFoundError('agreement');
+  return agreement;
+}
+
 export async function getAgreementDetail(
   { db, clock }: ServiceContext,
   caller: Caller,
   agreementId: string
 ): Promise<Agreement> {
-  const agreement = await findAgreement(db, agreementId);
-  if (!agreement) throw new NotFoundError('agreement');
+  const agreement = await requireAgreement(db, agreementId);
   const booking = await getBooking(db, agreement.bookingId);
   const role = requireBookingRole(booking, caller, 'agreement');
   if (isAgreementWithdrawn(booking.status, agreement.status)) {

@@ -9,10 +9,10 @@ import {
   type BookingParty,
 } from '../../domain/bookings.js';
 import { toBusinessDate } from '../../domain/dates.js';
-import { ConflictError, NotFoundError } from '../../domain/errors.js';
+import { ConflictError } from '../../domain/errors.js';
 import { buildLeaseDues, getMoveInDueDate } from '../../domain/rentSchedule.js';
 import type { Caller } from '../../domain/users.js';
-import { findAgreement, updateAgreement } from '../../repositories/agreements.js';
+import { updateAgreement } from '../../repositories/agreements.js';
 import { updateBooking } from '../../repositories/bookings.js';
 import type { Agreement, Signature } from '../../schemas/agreements.js';
 import { advanceBookingAfterPayment } from '../bookings/advanceBooking.js';
@@ -26,7 +26,7 @@ import { changeBookingStatus } from '../bookings/statusChanges.js';
 import type { ServiceContext } from '../context.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { createDues } from '../payments/dues.js';
-import { getAgreementDetail } from './agreementDetail.js';
+import { getAgreementDetail, requireAgreement } from './agreementDetail.js';
 
 interface Signing {
   booking: BookingRow;
@@ -88,15 +88,13 @@ export async function signAgreement(
   agreementId: string,
   { signName }: Signature
 ): Promise<Agreement> {
-  const unlockedAgreement = await findAgreement(context.db, agreementId);
-  if (!unlockedAgreement) throw new NotFoundError('agreement');
+  const { bookingId } = await requireAgreement(context.db, agreementId);
 
   await context.db.transaction(async (tx) => {
-    const booking = await lockBookingAndProperty(tx, unlockedAgreement.bookingId);
+    const booking = await lockBookingAndProperty(tx, bookingId);
     const party = requireBookingParty(booking, caller, 'agreement');
     // A concurrent account deletion can have erased the agreement.
-    const agreement = await findAgreement(tx, agreementId);
-    if (!agreement) throw new NotFoundError('agreement');
+    const agreement = await requireAgreement(tx, agreementId);
     const signedAt = party === 'tenant' ? agreement.tenantSignedAt : agreement.ownerSignedAt;
     if (signedAt !== null) return;
 

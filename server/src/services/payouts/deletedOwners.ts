@@ -3,7 +3,7 @@ import { ConflictError, NotFoundError } from '../../domain/errors.js';
 import { formatRupees } from '../../domain/money.js';
 import type { Caller } from '../../domain/users.js';
 import { getOwnerBalances } from '../../repositories/ownerBalances.js';
-import { findAdminIds, lockUser } from '../../repositories/users.js';
+import { findOtherAdminIds, lockUser } from '../../repositories/users.js';
 import type { MaskedPayoutAccount, PayoutAccountInput } from '../../schemas/payoutAccounts.js';
 import { recordAdminAction } from '../admin/adminActions.js';
 import type { ServiceContext } from '../context.js';
@@ -24,7 +24,7 @@ export async function reportUnpayableBalance(
   const { payablePaise } = await getOwnerBalances(tx, ownerId);
   if (payablePaise <= 0) return;
 
-  const adminIds = (await findAdminIds(tx)).filter((id) => id !== ownerId);
+  const adminIds = await findOtherAdminIds(tx, ownerId);
   const owner = { id: ownerId, payablePaise };
   await sendNotifications(tx, buildAccountNeededNotifications(owner, problem, adminIds), now);
 }

@@ -6,7 +6,7 @@ import type { GatewayRefund } from '../../integrations/razorpay/entities.js';
 import type { DueWithBooking } from '../../repositories/paymentLists.js';
 import { updatePayment } from '../../repositories/payments.js';
 import { insertRefund, updateRefund } from '../../repositories/refunds.js';
-import { findAdminIds } from '../../repositories/users.js';
+import { findOtherAdminIds } from '../../repositories/users.js';
 import { refreshSettlementAmounts } from '../moveOut/returnableMoney.js';
 import { sendNotifications } from '../notifications/sendNotifications.js';
 import { debitExternalRefund } from '../payouts/credits.js';
@@ -48,7 +48,7 @@ export async function deductFromOwner(
   if (due.releasedAt !== null) await debitExternalRefund(tx, due, refundPaise, now);
   await refreshSettlementAmounts(tx, booking);
 
-  const adminIds = await findAdminIds(tx);
+  const adminIds = await findOtherAdminIds(tx, due.payeeId);
   await sendNotifications(tx, buildRefundDeductedNotifications(due, refundPaise, adminIds), now);
 }
 

@@ -78,12 +78,10 @@ export function buildRefundDeductedNotifications(
     userId: due.payeeId,
     body: `${label}: Chaabi support refunded this amount, so it is deducted from your payouts.`,
   };
-  const adminAlerts = adminIds
-    .filter((userId) => userId !== due.payeeId)
-    .map((userId) => ({
-      ...common,
-      userId,
-      body: `${label}: refunded in Razorpay’s dashboard, and deducted from the owner’s balance. The booking is not cancelled.`,
-    }));
+  const adminAlerts = adminIds.map((userId) => ({
+    ...common,
+    userId,
+    body: `${label}: refunded in Razorpay’s dashboard, and deducted from the owner’s balance. The booking is not cancelled.`,
+  }));
   return [ownerNotice, ...adminAlerts];
 }

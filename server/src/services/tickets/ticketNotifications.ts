@@ -1,6 +1,6 @@
 import type { Transaction } from '../../db/client.js';
 import type { TicketRow } from '../../db/tables/tickets.js';
-import { findAdminIds } from '../../repositories/users.js';
+import { findOtherAdminIds } from '../../repositories/users.js';
 import { sendNotifications, type NewNotification } from '../notifications/sendNotifications.js';
 
 /** A body never quotes the ticket: typed text can hold a phone number or bank details, and a body is pushed. */
@@ -43,8 +43,7 @@ export async function notifyAdminsOfTicket(
   kind: TicketNotificationKind,
   now: Date
 ): Promise<void> {
-  const notifications = (await findAdminIds(tx))
-    .filter((adminId) => adminId !== ticket.userId)
-    .map((adminId) => buildNotification(adminId, ticket, kind));
+  const adminIds = await findOtherAdminIds(tx, ticket.userId);
+  const notifications = adminIds.map((adminId) => buildNotification(adminId, ticket, kind));
   await sendNotifications(tx, notifications, now);
 }
