@@ -1,4 +1,5 @@
 import { formatVisitStart, groupSlotsByPeriod } from '../../utils/visits';
+import { buildSlot } from '../support/records/visits';
 
 it.each([
   ['2027-01-07T05:30:00Z', 'Yesterday · 11:00\u00A0AM'],
@@ -16,7 +17,7 @@ it.each([
   ['15:00', 'Afternoon'],
   ['16:00', 'Evening'],
 ])('groups a slot at %s in India under %s', (time, label) => {
-  const slots = [{ id: 'slot-1', startsAt: `2027-01-09T${time}:00+05:30` }];
+  const slots = [buildSlot('slot-1', '2027-01-09', time)];
 
   expect(groupSlotsByPeriod(slots)).toMatchObject([{ label, slots }]);
 });

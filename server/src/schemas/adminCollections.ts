@@ -37,6 +37,8 @@ export const managedCollectionSchema = z
     cityId: idSchema,
     title: z.string(),
     active: z.boolean(),
+    position: z.int(),
+    propertyIds: z.array(idSchema),
     homes: z.array(listingEntrySchema).describe('In display order, unavailable homes included'),
   })
   .meta({ id: 'ManagedCollection' });

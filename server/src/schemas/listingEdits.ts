@@ -3,7 +3,7 @@ import { REVERIFIED_PARTS } from '../domain/listingFields.js';
 import { LISTING_LIMITS } from '../domain/listingLimits.js';
 import { LISTING_STEPS } from '../domain/listingSteps.js';
 import { MAX_PHOTO_COUNT } from '../domain/listings.js';
-import { idSchema } from './common.js';
+import { idSchema, instantSchema } from './common.js';
 import { listingFieldsInputSchema, listingFieldsSchema } from './listingFields.js';
 import { propertyStatusSchema } from './listings.js';
 import { photoSchema } from './photos.js';
@@ -52,6 +52,8 @@ export const listingActionsSchema = z.object({
 export const editableListingSchema = z
   .object({
     id: idSchema,
+    ownerId: idSchema,
+    createdAt: instantSchema,
     version: z.int(),
     status: propertyStatusSchema,
     rejectReason: z.string().nullable(),

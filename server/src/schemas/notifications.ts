@@ -8,6 +8,7 @@ const categorySchema = z.enum(NOTIFICATION_CATEGORIES).meta({ id: 'NotificationC
 export const notificationSchema = z
   .object({
     id: idSchema,
+    userId: idSchema,
     kind: z.string(),
     category: categorySchema,
     title: z.string(),

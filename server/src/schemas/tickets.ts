@@ -35,6 +35,8 @@ export type TicketQueueQuery = z.infer<typeof ticketQueueQuerySchema>;
 
 const summaryShape = {
   id: idSchema,
+  userId: idSchema,
+  bookingId: idSchema.nullable(),
   subject: z.string(),
   status: statusSchema,
   userName: z.string(),
@@ -58,7 +60,6 @@ export const ticketSchema = z
     openedBy: sideSchema,
     viewerSide: sideSchema,
     userPhone: z.string().nullable(),
-    bookingId: idSchema.nullable(),
     homeTitle: z.string().nullable(),
     replies: z.array(ticketReplySchema),
     canReply: z.boolean(),

@@ -25,6 +25,9 @@ export const visitSchema = z
     id: idSchema,
     status: z.enum(VISIT_STATUSES).meta({ id: 'VisitStatus' }),
     role: z.enum(ROLES).describe("The viewer's role in this visit"),
+    propertyId: idSchema,
+    tenantId: idSchema,
+    guideId: idSchema.nullable(),
     slotId: idSchema,
     startsAt: instantSchema,
     endsAt: instantSchema,
@@ -81,7 +84,17 @@ export const visitQueueSummarySchema = z.object({
 });
 export type VisitQueueSummary = z.infer<typeof visitQueueSummarySchema>;
 
-const slotSchema = z.object({ id: idSchema, startsAt: instantSchema }).meta({ id: 'Slot' });
+const slotSchema = z
+  .object({
+    id: idSchema,
+    cityId: idSchema,
+    date: businessDateSchema,
+    startTime: z.string().describe('HH:mm in India time'),
+    startsAt: instantSchema,
+    capacity: z.int(),
+    booked: z.int(),
+  })
+  .meta({ id: 'Slot' });
 const slotDaySchema = z
   .object({ date: businessDateSchema, slots: z.array(slotSchema) })
   .meta({ id: 'SlotDay' });

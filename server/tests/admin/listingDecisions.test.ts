@@ -91,7 +91,7 @@ describe.each([
 
     const response = await sendDecision(decision, listing, { version: 1 });
 
-    expect(response).toMatchObject({ status: 409, body: { code: 'stale_version' } });
+    expect(response).toMatchObject({ status: 409, body: { code: 'version_conflict' } });
   });
 
   it("is refused for the admin's own listing", async () => {

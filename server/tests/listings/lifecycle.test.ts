@@ -21,7 +21,13 @@ describe('create', () => {
     const response = await owner.api.post('/properties', FIRST_STEP_FIELDS);
 
     expect(response.status).toBe(201);
-    expect(response.body).toMatchObject({ status: 'draft', version: 1, nextStep: 2, photos: [] });
+    expect(response.body).toMatchObject({
+      ownerId: owner.id,
+      status: 'draft',
+      version: 1,
+      nextStep: 2,
+      photos: [],
+    });
   });
 
   it('ignores a status in the request', async () => {

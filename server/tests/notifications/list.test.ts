@@ -24,6 +24,7 @@ it('returns a notification with its category and target', async () => {
 
   expect(await readLatestNotification(user)).toEqual({
     id: expect.any(String),
+    userId: user.id,
     kind: 'booking_confirmed',
     category: 'bookings',
     title: 'Booking confirmed',

@@ -16,6 +16,7 @@ describe('by a user', () => {
     const ticket = await createTicket(user, { subject: ' Keys ', message: 'Line 1\r\nLine 2' });
 
     expect(ticket).toMatchObject({
+      userId: user.id,
       subject: 'Keys',
       message: 'Line 1\nLine 2',
       status: 'open',

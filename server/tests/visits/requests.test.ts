@@ -40,6 +40,9 @@ describe('requesting a visit', () => {
     const response = await tenant.api.post('/visits', body);
 
     expect(response.body).toMatchObject({
+      ...body,
+      tenantId: tenant.id,
+      guideId: null,
       status: 'requested',
       startsAt: '2027-01-09T05:30:00.000Z',
       endsAt: '2027-01-09T06:30:00.000Z',
@@ -186,6 +189,16 @@ describe('requesting a visit', () => {
 });
 
 describe('free slots', () => {
+  it("gives a slot's date and start in India time", async () => {
+    const { tenant, body } = await arrangeRequest();
+
+    const response = await tenant.api.get(`/properties/${body.propertyId}/slots`);
+
+    expect(response.body.days[1].slots).toMatchObject([
+      { id: body.slotId, date: '2027-01-09', startTime: '11:00', capacity: 5, booked: 0 },
+    ]);
+  });
+
   it('hides a full slot', async () => {
     const { property } = await createRequestedVisit({ slot: await createSlot({ capacity: 1 }) });
 

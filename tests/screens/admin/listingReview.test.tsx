@@ -60,7 +60,7 @@ it('rejects the reviewed version with a preset reason', async () => {
 
 it('keeps the typed reason when the listing has changed meanwhile', async () => {
   fakeApi.setError('post', '/admin/properties/{id}/reject', 409, {
-    code: 'stale_version',
+    code: 'version_conflict',
     message: 'Check it again.',
   });
   await renderReview();

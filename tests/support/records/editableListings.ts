@@ -5,6 +5,8 @@ import { buildPhotos } from './listings';
 export function buildEditableListing(fields: Partial<EditableListing> = {}): EditableListing {
   return {
     id: 'property-1',
+    ownerId: 'user-1',
+    createdAt: '2027-01-08T04:30:00.000Z',
     version: 1,
     status: 'draft',
     rejectReason: null,

@@ -3,6 +3,7 @@ import type { NotificationSettings, UserNotification } from '../../../types/api'
 export function buildNotification(fields: Partial<UserNotification> = {}): UserNotification {
   return {
     id: 'notification-1',
+    userId: 'user-1',
     kind: 'ticket_answered',
     category: 'support',
     title: 'Support has replied',

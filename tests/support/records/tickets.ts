@@ -3,6 +3,7 @@ import type { Ticket } from '../../../types/api';
 export function buildTicket(fields: Partial<Ticket> = {}): Ticket {
   return {
     id: 'ticket-1',
+    userId: 'user-1',
     subject: 'Refund not received',
     message: 'I cancelled last week.',
     preview: 'I cancelled last week.',

@@ -1,4 +1,10 @@
-import type { Visit, VisitAvailability, VisitPage, VisitProperty } from '../../../types/api';
+import type {
+  SlotDay,
+  Visit,
+  VisitAvailability,
+  VisitPage,
+  VisitProperty,
+} from '../../../types/api';
 
 const PROPERTY: VisitProperty = {
   id: 'property-1',
@@ -15,6 +21,9 @@ export function buildVisit(fields: Partial<Visit> = {}): Visit {
     id: 'visit-1',
     status: 'requested',
     role: 'tenant',
+    propertyId: PROPERTY.id,
+    tenantId: 'user-1',
+    guideId: fields.guide?.id ?? null,
     slotId: 'slot-0',
     startsAt: '2027-01-09T05:30:00.000Z',
     endsAt: '2027-01-09T06:30:00.000Z',
@@ -41,6 +50,11 @@ export function buildVisitPage(...items: Visit[]): VisitPage {
   return { items, nextCursor: null, totalCount: items.length };
 }
 
+export function buildSlot(id: string, date: string, startTime: string): SlotDay['slots'][number] {
+  const startsAt = new Date(`${date}T${startTime}+05:30`).toISOString();
+  return { id, cityId: 'city-1', date, startTime, startsAt, capacity: 2, booked: 0 };
+}
+
 /** No slot today, 9:00 AM and 5:00 PM tomorrow, and 2:00 PM on Sunday. */
 export function buildVisitAvailability(fields: Partial<VisitAvailability> = {}): VisitAvailability {
   return {
@@ -52,11 +66,11 @@ export function buildVisitAvailability(fields: Partial<VisitAvailability> = {}):
       {
         date: '2027-01-09',
         slots: [
-          { id: 'slot-1', startsAt: '2027-01-09T03:30:00.000Z' },
-          { id: 'slot-2', startsAt: '2027-01-09T11:30:00.000Z' },
+          buildSlot('slot-1', '2027-01-09', '09:00'),
+          buildSlot('slot-2', '2027-01-09', '17:00'),
         ],
       },
-      { date: '2027-01-10', slots: [{ id: 'slot-3', startsAt: '2027-01-10T08:30:00.000Z' }] },
+      { date: '2027-01-10', slots: [buildSlot('slot-3', '2027-01-10', '14:00')] },
     ],
     ...fields,
   };

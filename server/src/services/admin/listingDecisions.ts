@@ -46,7 +46,10 @@ async function lockReviewedProperty(
     throw new ForbiddenError('Another admin has to review your own listing.', 'own_listing');
   }
   if (property.version !== version) {
-    throw new ConflictError('stale_version', 'The owner has changed this listing. Check it again.');
+    throw new ConflictError(
+      'version_conflict',
+      'The owner has changed this listing. Check it again.'
+    );
   }
   return property;
 }

@@ -1,7 +1,7 @@
 import type { Queryable } from '../../db/client.js';
 import type { PropertyRow } from '../../db/tables/properties.js';
 import type { VisitRow } from '../../db/tables/visits.js';
-import { toBusinessDate } from '../../domain/dates.js';
+import { formatInstant, toBusinessDate } from '../../domain/dates.js';
 import {
   ConflictError,
   ForbiddenError,
@@ -70,7 +70,11 @@ export async function getVisitAvailability(
   const busyTimes = new Set(activeVisits.map((visit) => visit.startsAt.getTime()));
   const offeredSlots = freeSlots
     .filter((slot) => !busyTimes.has(slot.startsAt.getTime()))
-    .map((slot) => ({ ...slot, date: toBusinessDate(slot.startsAt) }));
+    .map((slot) => ({
+      ...slot,
+      date: toBusinessDate(slot.startsAt),
+      startTime: formatInstant(slot.startsAt, 'HH:mm'),
+    }));
   const refusal = await findVisitRefusal(db, caller.id, property, activeVisits);
 
   return {
