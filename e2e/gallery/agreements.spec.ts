@@ -1,8 +1,9 @@
 import { ACCOUNTS } from '../support/accounts';
 import { findSeededBooking, signAgreement, submitSignature } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { enlargeResponses } from '../support/longContent';
 import { goOffline } from '../support/network';
-import { captureScreen } from '../support/screenshots';
+import { capturePath, captureScreen } from '../support/screenshots';
 
 test('agreement', async ({ page, api, signInAs }) => {
   const { agreementId } = await findSeededBooking(
@@ -33,4 +34,10 @@ test('agreement', async ({ page, api, signInAs }) => {
   await goOffline(page, api);
   await expect(page.getByText('Reconnect to download the PDF.')).toBeVisible();
   await captureScreen(page, 'agreements/offline');
+});
+
+test('agreement with long names and large amounts', async ({ page, api, signInAs }) => {
+  const { agreementId } = await findSeededBooking(await signInAs(ACCOUNTS.activeTenant), 'active');
+  await enlargeResponses(page, api, '/agreements');
+  await capturePath(page, `/agreements/${agreementId}`, 'Fully signed', 'agreements/long');
 });

@@ -49,7 +49,8 @@ export async function rewriteResponses<Body>(
   await discardOfflineCache(page);
   await page.route(matchApiPath(api, pathPrefix), async (route) => {
     const response = await route.fetch();
-    await route.fulfill({ response, json: rewriteBody(await response.json()) });
+    const json = response.status() === 204 ? undefined : rewriteBody(await response.json());
+    await route.fulfill({ response, json });
   });
 }
 
