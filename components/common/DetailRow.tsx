@@ -32,7 +32,7 @@ export function DetailRow({
         variant={isTotal ? 'heading' : 'body'}
         weight="extrabold"
         color={valueColor}
-        className="shrink grow text-right">
+        className="max-w-full grow text-right">
         {value}
       </AppText>
     </View>

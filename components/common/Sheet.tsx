@@ -75,7 +75,7 @@ function SheetBody({ isOpen, title, onClose, footer, children }: SheetProps): Re
         paddingBottom: Math.max(bottomInset, keyboardHeight + MIN_BOTTOM_PADDING),
       }}>
       <View className="flex-row items-center gap-3 px-gutter pb-1">
-        <AppText role="heading" variant="title" className="flex-1">
+        <AppText role="heading" variant="title" className="min-w-0 flex-1">
           {title}
         </AppText>
         <IconButton variant="muted" icon="close" label="Close" onPress={onClose} />
