@@ -93,3 +93,17 @@ it('steps the Rent tab back into the previous year', async () => {
 
   await waitFor(() => expect(fakeApi.getRequests('get', '/owner/income/2026-12')).toHaveLength(1));
 });
+
+it("loads the month's totals too when the Rent tab's list is retried", async () => {
+  const error = { code: 'rate_limited', message: 'Too many requests.' };
+  fakeApi.setError('get', '/owner/income/{month}', 429, error);
+  fakeApi.setError('get', '/owner/payments/received', 429, error);
+  await renderApp({ path: 'owner/rent', user: buildUser() });
+  await screen.findByText('That did not load');
+  const income = buildMonthlyIncome({ rentReceivedPaise: 48_000_00 });
+  fakeApi.setResponse('get', '/owner/income/{month}', income);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('₹48,000')).toBeOnTheScreen();
+});
