@@ -59,14 +59,16 @@ export function ManagedCitiesScreen({ navigation }: AppScreenProps<'ManagedCitie
       <QueryView query={citiesQuery} skeleton={<RowGroupSkeleton />}>
         {renderCities}
       </QueryView>
-      <ActionBar>
-        <Button
-          icon="add"
-          label="Add city"
-          onPress={() => navigation.navigate('CityEditor')}
-          className="flex-1"
-        />
-      </ActionBar>
+      {citiesQuery.data && (
+        <ActionBar>
+          <Button
+            icon="add"
+            label="Add city"
+            onPress={() => navigation.navigate('CityEditor')}
+            className="flex-1"
+          />
+        </ActionBar>
+      )}
     </Screen>
   );
 }

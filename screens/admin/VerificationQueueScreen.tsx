@@ -54,7 +54,7 @@ export function VerificationQueueScreen({
           <EmptyView
             illustration="success"
             title="Nothing to verify"
-            message="New and edited listings appear here, oldest first."
+            message="New and edited listings appear here."
           />
         }
       />

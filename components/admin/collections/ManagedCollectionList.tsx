@@ -89,15 +89,17 @@ export function ManagedCollectionList({ cityId }: ManagedCollectionListProps): R
   return (
     <>
       <QueryView query={collectionsQuery}>{renderCollections}</QueryView>
-      <ActionBar offlineMessage="Reconnect to change collections.">
-        <Button
-          requiresConnection
-          icon="add"
-          label="New collection"
-          onPress={() => navigation.navigate('CollectionEditor', { cityId })}
-          className="flex-1"
-        />
-      </ActionBar>
+      {collectionsQuery.data && (
+        <ActionBar offlineMessage="Reconnect to change collections.">
+          <Button
+            requiresConnection
+            icon="add"
+            label="New collection"
+            onPress={() => navigation.navigate('CollectionEditor', { cityId })}
+            className="flex-1"
+          />
+        </ActionBar>
+      )}
     </>
   );
 }
