@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
-import { useCurrentUser } from '../contexts/SessionContext';
+import { useCurrentUser, useSession } from '../contexts/SessionContext';
 import { RoomDraftStore, type RoomDraft } from '../services/RoomDraftStore';
+import { getMoveInRecord } from '../services/moveIn';
 import { reportStorageFailure } from '../services/userStorage';
 import type { MoveInRoom } from '../types/api';
 
@@ -10,6 +11,25 @@ export function useRoomDraftStore(): RoomDraftStore {
   const userId = useCurrentUser().id;
   const { photoFiles } = useAdapters();
   return useMemo(() => new RoomDraftStore(userId, photoFiles), [userId, photoFiles]);
+}
+
+async function pruneDrafts(store: RoomDraftStore): Promise<void> {
+  const bookingIds = await store.listBookingIds();
+  await Promise.all(
+    bookingIds.map(async (id) => store.deleteObsoleteDrafts(await getMoveInRecord(id)))
+  );
+}
+
+/** Deletes the drafts that the server no longer accepts, at each launch and sign-in. */
+export function useRoomDraftPruning(): void {
+  const userId = useSession().user?.id;
+  const { photoFiles } = useAdapters();
+
+  useEffect(() => {
+    if (userId === undefined) return;
+    // After a failure the drafts stay, and the next launch retries.
+    pruneDrafts(new RoomDraftStore(userId, photoFiles)).catch(() => undefined);
+  }, [userId, photoFiles]);
 }
 
 /** Returns the room's draft as it was on mount, or null while that is being read. */

@@ -45,7 +45,9 @@ export function useRoomFindings(
   function changeFindings(changes: Partial<RoomFindings>): void {
     latestFindings.current = { ...latestFindings.current, ...changes };
     setFindings(latestFindings.current);
-    store.saveFindings(room.id, latestFindings.current).catch(reportStorageFailure);
+    store
+      .saveFindings({ bookingId, roomId: room.id }, latestFindings.current)
+      .catch(reportStorageFailure);
   }
 
   async function saveFindings(): Promise<boolean> {

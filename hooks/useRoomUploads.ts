@@ -59,7 +59,7 @@ export function useRoomUploads(
   }
 
   async function addPhoto(uri: string): Promise<void> {
-    const photo = await store.savePhoto(room.id, { id: randomUUID(), uri });
+    const photo = await store.savePhoto({ bookingId, roomId: room.id }, { id: randomUUID(), uri });
     setPhotos((current) => [...current, { ...photo, hasFailed: isOffline }]);
     if (!isOffline) sendPhoto(photo);
   }

@@ -4,6 +4,7 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { AppFrame } from '../components/app/AppFrame';
 import { PushHandler } from '../components/notifications/PushHandler';
 import { useAppearance } from '../contexts/AppearanceContext';
+import { useRoomDraftPruning } from '../hooks/useRoomDrafts';
 import { AppStackNavigator } from './AppStackNavigator';
 import { linking } from './linking';
 
@@ -15,6 +16,7 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactNode {
     dark: isDark,
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
+  useRoomDraftPruning();
 
   function handleReady(): void {
     setIsReady(true);

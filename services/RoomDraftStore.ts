@@ -1,16 +1,21 @@
 import type { PhotoFiles } from '../types/adapters';
-import type { RoomFindings } from '../types/api';
+import type { MoveInRecord, RoomFindings } from '../types/api';
 import { createUserStorage } from './userStorage';
 
 /** Increase it when a stored entry changes shape. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
+
+interface RoomKey {
+  bookingId: string;
+  roomId: string;
+}
 
 /** `id` is the room's. */
-const findingsStorage = createUserStorage<{ id: string; findings: RoomFindings }>(
+const findingsStorage = createUserStorage<RoomKey & { id: string; findings: RoomFindings }>(
   'roomFindings',
   FORMAT_VERSION
 );
-const photoStorage = createUserStorage<{ id: string; roomId: string }>('roomPhoto', FORMAT_VERSION);
+const photoStorage = createUserStorage<RoomKey & { id: string }>('roomPhoto', FORMAT_VERSION);
 
 export interface LocalPhoto {
   id: string;
@@ -30,9 +35,11 @@ export class RoomDraftStore {
   ) {}
 
   async listRoomIds(): Promise<string[]> {
-    const findings = await findingsStorage.readDrafts(this.userId);
-    const photos = await photoStorage.readDrafts(this.userId);
-    return [...new Set([...findings.map(({ id }) => id), ...photos.map(({ roomId }) => roomId)])];
+    return [...new Set((await this.listRoomKeys()).map(({ roomId }) => roomId))];
+  }
+
+  async listBookingIds(): Promise<string[]> {
+    return [...new Set((await this.listRoomKeys()).map(({ bookingId }) => bookingId))];
   }
 
   async readDraft(roomId: string): Promise<RoomDraft> {
@@ -46,8 +53,8 @@ export class RoomDraftStore {
     return { findings: entries.find(({ id }) => id === roomId)?.findings ?? null, photos };
   }
 
-  saveFindings(roomId: string, findings: RoomFindings): Promise<void> {
-    return findingsStorage.writeDraft(this.userId, { id: roomId, findings });
+  saveFindings(key: RoomKey, findings: RoomFindings): Promise<void> {
+    return findingsStorage.writeDraft(this.userId, { ...key, id: key.roomId, findings });
   }
 
   deleteFindings(roomId: string): Promise<void> {
@@ -55,9 +62,9 @@ export class RoomDraftStore {
   }
 
   /** Resolves to the stored copy of the photo. */
-  async savePhoto(roomId: string, { id, uri: sourceUri }: LocalPhoto): Promise<LocalPhoto> {
+  async savePhoto(key: RoomKey, { id, uri: sourceUri }: LocalPhoto): Promise<LocalPhoto> {
     const uri = await this.photoFiles.saveFile(id, sourceUri);
-    await photoStorage.writeDraft(this.userId, { id, roomId });
+    await photoStorage.writeDraft(this.userId, { ...key, id });
     return { id, uri };
   }
 
@@ -73,6 +80,21 @@ export class RoomDraftStore {
 
   async deleteAllDrafts(): Promise<void> {
     for (const roomId of await this.listRoomIds()) await this.deleteDraft(roomId);
+  }
+
+  /** Deletes the drafts that `record` can no longer accept: it is closed, or their room is removed. */
+  async deleteObsoleteDrafts(record: MoveInRecord): Promise<void> {
+    const editableRoomIds = record.canEdit ? record.rooms.map(({ id }) => id) : [];
+    for (const { bookingId, roomId } of await this.listRoomKeys()) {
+      const isObsolete = bookingId === record.bookingId && !editableRoomIds.includes(roomId);
+      if (isObsolete) await this.deleteDraft(roomId);
+    }
+  }
+
+  private async listRoomKeys(): Promise<RoomKey[]> {
+    const findings = await findingsStorage.readDrafts(this.userId);
+    const photos = await photoStorage.readDrafts(this.userId);
+    return [...findings, ...photos];
   }
 
   private async listPhotoIds(roomId: string): Promise<string[]> {

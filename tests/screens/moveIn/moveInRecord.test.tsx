@@ -10,6 +10,7 @@ import { fakeApi, goOffline, renderApp } from '../../support/renderApp';
 
 const RECORD_PATH = '/bookings/booking-1/move-in-record';
 const ROOM_OPERATION = '/bookings/{id}/move-in-record/rooms/{roomId}';
+const ROOM_KEY = { bookingId: 'booking-1', roomId: 'room-1' };
 
 const store = new RoomDraftStore(buildUser().id, createMemoryPhotoFiles());
 
@@ -70,7 +71,7 @@ it('asks before going back from unsaved notes', async () => {
 });
 
 it('saves notes that were stored before a restart', async () => {
-  await store.saveFindings('room-1', { condition: 'worn', notes: 'Broken hinge' });
+  await store.saveFindings(ROOM_KEY, { condition: 'worn', notes: 'Broken hinge' });
 
   await openNotesField();
 
@@ -89,8 +90,17 @@ it('deletes the stored notes when they are discarded', async () => {
   await waitFor(async () => expect(await store.listRoomIds()).toEqual([]));
 });
 
+it('deletes the stored notes of a closed record at launch', async () => {
+  await store.saveFindings(ROOM_KEY, { condition: 'worn', notes: 'Broken hinge' });
+  fakeApi.setResponse('get', '/bookings/{id}/move-in-record', buildSubmittedRecord());
+
+  await renderApp({ path: 'profile', user: buildUser() });
+
+  await waitFor(async () => expect(await store.listRoomIds()).toEqual([]));
+});
+
 it('cannot send a record while a room is only stored on the phone', async () => {
-  await store.saveFindings('room-1', { condition: 'worn', notes: '' });
+  await store.saveFindings(ROOM_KEY, { condition: 'worn', notes: '' });
 
   await openRecord(buildMoveInRecord({ canSubmit: true }));
 
