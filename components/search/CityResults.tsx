@@ -18,8 +18,6 @@ import { ResultsList } from './ResultsList';
 import { ResultsMap } from './ResultsMap';
 import { TypedSearchPanel } from './TypedSearchPanel';
 
-const REQUERY_DELAY_MS = 300;
-
 interface CityResultsProps extends ResultsParams {
   city: City;
 }
@@ -41,7 +39,7 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
     devicePosition && isWithinCity(devicePosition, city) ? devicePosition : undefined;
   // A search by distance is cached under the position that the phone had then.
   const origin = isOffline && restoredOrigin ? restoredOrigin : position;
-  const debouncedFilters = useDebouncedValue(filters, REQUERY_DELAY_MS);
+  const debouncedFilters = useDebouncedValue(filters);
   const query: ListingQuery = {
     ...debouncedFilters,
     ...(debouncedFilters.sort === 'distance' && origin),
