@@ -14,12 +14,16 @@ export interface ServerProcess {
 }
 
 /** Starts a command of server/dev/commands. `exit` rejects unless the command succeeds. */
-function spawnCommand(commandName: string) {
-  const child = spawn(process.execPath, ['--import', 'tsx', `dev/commands/${commandName}.ts`], {
-    cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: process.env.E2E_TEMPLATE_DATABASE_URL },
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
+function spawnCommand(commandName: string, args: string[] = []) {
+  const child = spawn(
+    process.execPath,
+    ['--import', 'tsx', `dev/commands/${commandName}.ts`, ...args],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: process.env.E2E_TEMPLATE_DATABASE_URL },
+      stdio: ['pipe', 'pipe', 'inherit'],
+    }
+  );
   const exit = once(child, 'exit').then(([exitCode]) => {
     if (exitCode !== 0) throw new Error(`${commandName} exited with code ${exitCode}`);
   });
@@ -27,8 +31,11 @@ function spawnCommand(commandName: string) {
 }
 
 /** Runs a command on the seeded template database. */
-export function runTemplateCommand(commandName: 'prepareDatabase' | 'dropDatabase') {
-  const { output, exit } = spawnCommand(commandName);
+export function runTemplateCommand(
+  commandName: 'prepareDatabase' | 'dropDatabase',
+  ...args: string[]
+) {
+  const { output, exit } = spawnCommand(commandName, args);
   output.on('line', console.log);
   return exit;
 }

@@ -10,6 +10,9 @@ import { runTemplateCommand, SERVER_DIRECTORY } from './apiServer';
 const REPOSITORY_ROOT = path.resolve(__dirname, '../..');
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_ROOT, 'dev/dist');
 
+/** The server's time when it seeds, so that no test depends on the date or the hour of its run. */
+const START_TIME = '2027-01-08T14:00:00+05:30';
+
 /** Exports the browser preview, serves it until the process exits, and returns its address. */
 async function serveBrowserPreview() {
   await promisify(execFile)(
@@ -39,7 +42,7 @@ export default async function prepareTestRun() {
 
   const [appUrl] = await Promise.all([
     process.env.E2E_APP_URL ?? serveBrowserPreview(),
-    runTemplateCommand('prepareDatabase'),
+    runTemplateCommand('prepareDatabase', START_TIME),
   ]);
   process.env.E2E_APP_URL = appUrl;
 

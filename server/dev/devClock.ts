@@ -1,3 +1,4 @@
+import { differenceInSeconds } from 'date-fns';
 import { sql } from 'drizzle-orm';
 import { getOnlyRow, type Database } from '../src/db/client.js';
 import type { Clock } from '../src/domain/clock.js';
@@ -6,12 +7,18 @@ export interface AdjustableClock extends Clock {
   advanceBy(seconds: number): Promise<void>;
 }
 
-/** Real time plus an offset. The offset is stored with the data, so a restart never moves it back. */
-export async function openDevClock(db: Database): Promise<AdjustableClock> {
-  await db.execute(sql`
-    CREATE SCHEMA IF NOT EXISTS dev;
-    CREATE TABLE IF NOT EXISTS dev.clock AS SELECT 0::float8 AS offset_seconds
-  `);
+/**
+ * Real time plus an offset. The offset is stored with the data, so a restart never moves it back.
+ * @param startTime The time of a database that has no stored offset yet. Defaults to real time.
+ */
+export async function openDevClock(db: Database, startTime?: Date): Promise<AdjustableClock> {
+  const initialOffsetSeconds = startTime ? differenceInSeconds(startTime, new Date()) : 0;
+  await db.execute(
+    sql.raw(`
+      CREATE SCHEMA IF NOT EXISTS dev;
+      CREATE TABLE IF NOT EXISTS dev.clock AS SELECT ${initialOffsetSeconds}::float8 AS offset_seconds
+    `)
+  );
 
   let offsetSeconds = 0;
   const clock: AdjustableClock = {

@@ -11,12 +11,12 @@ import { startDevRuntime, type DevRuntime } from './devRuntime.js';
 import { seedDatabaseIfEmpty } from './seed/seedDatabase.js';
 
 /** Creates the database if it is missing, migrates it, and seeds it if it is empty. */
-export async function startSeededRuntime(config: Config): Promise<DevRuntime> {
+export async function startSeededRuntime(config: Config, startTime?: Date): Promise<DevRuntime> {
   await createDatabaseIfMissing(config.databaseUrl);
   await migrateDatabase(config.databaseUrl);
 
   const logger = createLogger(config.logLevel, createPrettyStream());
-  const runtime = await startDevRuntime(config, logger, openDevClock);
+  const runtime = await startDevRuntime(config, logger, (db) => openDevClock(db, startTime));
   await seedDatabaseIfEmpty(runtime);
   return runtime;
 }
