@@ -64,7 +64,7 @@ export function CityForm({ city, states, onSaved }: CityFormProps): ReactNode {
             control={control}
             name="lat"
             label="Centre latitude"
-            placeholder="12.9716"
+            placeholder="e.g. 12.97"
             inputMode="decimal"
             className="flex-1"
           />
@@ -72,7 +72,7 @@ export function CityForm({ city, states, onSaved }: CityFormProps): ReactNode {
             control={control}
             name="lng"
             label="Centre longitude"
-            placeholder="77.5946"
+            placeholder="e.g. 77.59"
             inputMode="decimal"
             className="flex-1"
           />

@@ -62,7 +62,7 @@ export function CollectionForm({
           control={form.control}
           name="title"
           label="Title"
-          placeholder="Near the metro"
+          placeholder="e.g. Near the metro"
         />
         <RowGroup>
           <SwitchRow
