@@ -1,4 +1,6 @@
-import type { ListingEntry, PropertyStatus } from '../types/api';
+import { PROPERTY_STATUS_APPEARANCES } from '../constants/listings';
+import type { ListingEntry, ListingSummary, PropertyStatus } from '../types/api';
+import type { StatusAppearance } from '../types/display';
 import { formatCount, formatMonthlyRent } from './money';
 
 export function formatBhk(bhk: number): string {
@@ -25,4 +27,15 @@ export function formatLocalityAndRent({
 /** Anyone can open the page of a listing with this status. */
 export function isPublicStatus(status: PropertyStatus): boolean {
   return status === 'verified' || status === 'rented';
+}
+
+const UNAVAILABLE_APPEARANCE: StatusAppearance = {
+  label: 'No longer available',
+  tone: 'muted',
+  icon: 'close-circle',
+};
+
+/** A tenant sees only whether a home is on offer, not the reason that it is not. */
+export function getAvailabilityAppearance({ status }: ListingSummary): StatusAppearance {
+  return status === 'verified' ? PROPERTY_STATUS_APPEARANCES.verified : UNAVAILABLE_APPEARANCE;
 }

@@ -1,9 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useOpenListing } from '../../hooks/useOpenListing';
+import { getAvailabilityAppearance } from '../../utils/listings';
 import { AppText, Card, Icon, RemoteImage, Skeleton } from '../common';
 import type { ListingCardProps } from './ListingCard';
-import { getAvailabilityAppearance, LocalityLine, MonthlyRent } from './ListingCardParts';
+import { LocalityLine } from './LocalityLine';
+import { MonthlyRent } from './MonthlyRent';
 
 export const CompactListingCard = memo(function CompactListingCard({
   listing,
@@ -31,7 +33,11 @@ export const CompactListingCard = memo(function CompactListingCard({
             {listing.title}
           </AppText>
           <LocalityLine locality={listing.locality} distanceKm={distanceKm} />
-          <MonthlyRent listing={listing} variant="subheading" />
+          <MonthlyRent
+            rentPaise={listing.rentPaise}
+            isMuted={listing.status !== 'verified'}
+            variant="subheading"
+          />
         </View>
       </Card>
       <View className="absolute right-0 top-0">{accessory}</View>

@@ -6,10 +6,11 @@ import { getToday } from '../../services/serverClock';
 import type { ListingSummary } from '../../types/api';
 import type { LabelledIcon } from '../../types/display';
 import { formatDate } from '../../utils/dates';
-import { formatBhk, formatSharing } from '../../utils/listings';
+import { formatBhk, formatSharing, getAvailabilityAppearance } from '../../utils/listings';
 import { formatRupees } from '../../utils/money';
 import { AppText, Card, Icon, RemoteImage, Skeleton, StatusBadge } from '../common';
-import { getAvailabilityAppearance, LocalityLine, MonthlyRent } from './ListingCardParts';
+import { LocalityLine } from './LocalityLine';
+import { MonthlyRent } from './MonthlyRent';
 
 export interface ListingCardProps {
   listing: ListingSummary;
@@ -61,7 +62,11 @@ export const ListingCard = memo(function ListingCard({
         />
         <View className="gap-0.5 px-4 pb-4 pt-3">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <MonthlyRent listing={listing} variant="heading" />
+            <MonthlyRent
+              rentPaise={listing.rentPaise}
+              isMuted={listing.status !== 'verified'}
+              variant="heading"
+            />
             <AppText variant="caption" color="textSecondary">
               {listing.depositPaise === 0
                 ? 'No deposit'

@@ -7,6 +7,7 @@ import { listKeyFacts } from '../../utils/listingFacts';
 import { formatRupees } from '../../utils/money';
 import { AppText, Divider, FigureRow, Icon, StatusBadge } from '../common';
 import { FactTiles } from './FactTiles';
+import { MonthlyRent } from './MonthlyRent';
 
 interface ListingOverviewProps {
   listing: Omit<ListingSummary, 'id' | 'cityId' | 'cover'> &
@@ -23,12 +24,7 @@ function CostCard({ listing }: ListingOverviewProps): ReactNode {
   return (
     <View className="gap-3 rounded-card border border-border p-4">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <AppText variant="title" color="primary">
-          {formatRupees(rentPaise)}
-          <AppText variant="caption" color="textSecondary">
-            {' /month'}
-          </AppText>
-        </AppText>
+        <MonthlyRent rentPaise={rentPaise} variant="title" />
         <AppText variant="micro" color="success">
           No hidden charges
         </AppText>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useNextSteps } from '../../hooks/useBookings';
-import { NextStepList } from '../booking/NextStepCard';
+import { NextStepList } from '../booking/NextStepList';
 import { Section } from '../common';
 
 /** Leaves out agreements to sign, which have a section of their own. */

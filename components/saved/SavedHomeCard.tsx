@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { SavedHome } from '../../types/api';
 import { AppText, Card, RemoteImage } from '../common';
 import { CompactListingCard } from '../listings/CompactListingCard';
-import { LocalityLine } from '../listings/ListingCardParts';
+import { LocalityLine } from '../listings/LocalityLine';
 import { SaveButton } from './SaveButton';
 
 interface SavedHomeCardProps {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { VisitProperty } from '../../types/api';
-import { formatRupees } from '../../utils/money';
 import { AppText, RemoteImage } from '../common';
-import { LocalityLine } from '../listings/ListingCardParts';
+import { LocalityLine } from '../listings/LocalityLine';
+import { MonthlyRent } from '../listings/MonthlyRent';
 
 interface VisitPropertySummaryProps {
   property: VisitProperty;
@@ -31,14 +31,7 @@ export function VisitPropertySummary({ property, address }: VisitPropertySummary
         ) : (
           <>
             {locality !== null && <LocalityLine locality={locality} />}
-            {rentPaise !== null && (
-              <AppText variant="subheading" color="primary">
-                {formatRupees(rentPaise)}
-                <AppText variant="caption" color="textSecondary">
-                  {' /month'}
-                </AppText>
-              </AppText>
-            )}
+            {rentPaise !== null && <MonthlyRent rentPaise={rentPaise} variant="subheading" />}
           </>
         )}
       </View>

@@ -52,8 +52,7 @@ test('check 12: a 6-month lease lists 6 rent dues, with a reminder 3 days before
   await expect(rentRows.first()).toContainText('Paid');
   await expect(rentRows).toHaveCount(6);
 
-  const reminderTime = Date.parse(`${addDaysToDate(moveIn, -3)}T09:00:00+05:30`);
-  await api.advanceClock({ seconds: Math.ceil((reminderTime - now.getTime()) / 1000) });
+  await api.advanceClockTo(Date.parse(`${addDaysToDate(moveIn, -3)}T09:00:00+05:30`));
   await page.goto('/notifications');
 
   await expect(page.getByText('Your lease starts in 3 days')).toBeVisible();

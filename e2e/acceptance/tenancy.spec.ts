@@ -31,9 +31,7 @@ async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
 }
 
 async function advanceToEvening(api: TestApi, date: string) {
-  const now = await api.advanceClock({ seconds: 0 });
-  const seconds = (Date.parse(`${date}T21:00:00+05:30`) - now.getTime()) / 1000;
-  await api.advanceClock({ seconds: Math.max(0, seconds) });
+  await api.advanceClockTo(Date.parse(`${date}T21:00:00+05:30`));
 }
 
 async function readBooking(api: TestApi): Promise<Booking> {

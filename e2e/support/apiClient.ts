@@ -52,5 +52,11 @@ export function createTestApi(apiUrl: string) {
       });
       return new Date(now);
     },
+
+    /** As `advanceClock`, up to `timeMs`. The clock stays where it is if it has passed that time. */
+    async advanceClockTo(timeMs: number) {
+      const now = await this.advanceClock({});
+      await this.advanceClock({ seconds: Math.max(0, Math.ceil((timeMs - now.getTime()) / 1000)) });
+    },
   };
 }

@@ -22,9 +22,5 @@ export async function scheduleVisit(api: TestApi, guideEmail: string): Promise<V
 }
 
 export async function advanceToVisit(api: TestApi, visit: Visit, minutesAfterStart: number) {
-  const now = await api.advanceClock({ seconds: 0 });
-  await api.advanceClock({
-    seconds: (Date.parse(visit.startsAt) - now.getTime()) / 1000,
-    minutes: minutesAfterStart,
-  });
+  await api.advanceClockTo(Date.parse(visit.startsAt) + minutesAfterStart * 60_000);
 }
