@@ -49,7 +49,7 @@ export function openDatabase(url: string, poolSize: number, logger: Logger): Clo
   pool.on('connect', () => (connectionCount += 1));
   pool.on('remove', () => (connectionCount -= 1));
 
-  async function close(): Promise<void> {
+  async function closePool(): Promise<void> {
     // `pool.end` resolves once it has asked each client to disconnect. `remove` follows the disconnect.
     await pool.end();
     while (connectionCount > 0) await once(pool, 'remove');
@@ -57,7 +57,7 @@ export function openDatabase(url: string, poolSize: number, logger: Logger): Clo
 
   return Object.assign(drizzle({ client: pool, casing: COLUMN_CASING }), {
     transaction: createTransactionRunner(pool),
-    close,
+    close: closePool,
   });
 }
 
