@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { ACCOUNTS } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
-import { goOffline } from '../support/network';
+import { goOffline, goOnline } from '../support/network';
 import { captureScreen } from '../support/screenshots';
 
 async function captureWhenVisible(page: Page, text: string | RegExp, name: string) {
@@ -103,6 +103,10 @@ test('a deleted owner without a bank account', async ({ page, api, signInAs }) =
   await page.getByLabel('IFSC').fill('HDFC0001234');
   await page.getByLabel('PAN', { exact: true }).fill('ABCPK1234F');
   await captureWhenVisible(page, 'named in the agreement', 'deleted-owner-account');
+
+  await goOffline(page, api);
+  await captureWhenVisible(page, 'You’re offline', 'deleted-owner-account-offline');
+  await goOnline(page, api);
 
   await clickButton(page, 'Save details');
   await captureWhenVisible(page, 'another admin has to pay', 'queue-account-entered');

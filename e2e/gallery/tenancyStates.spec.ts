@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { ACCOUNTS } from '../support/accounts';
-import type { TestApi } from '../support/apiClient';
 import { findSeededBooking } from '../support/bookings';
 import { expect, test } from '../support/fixtures';
+import { enlargeResponses, LONG_NAME } from '../support/longContent';
 import { captureQueryStates } from '../support/screenStates';
 import { captureScreen } from '../support/screenshots';
 
@@ -33,28 +33,6 @@ for (const [name, screenPath, apiPathPrefix] of QUERY_SCREENS) {
   });
 }
 
-const LONG_NAME = 'Venkatanarasimha Subramaniam Lakshminarayanan';
-const LONG_TEXTS: Record<string, string> = {
-  ownerName: LONG_NAME,
-  tenantName: LONG_NAME,
-  holderName: LONG_NAME,
-  title: 'Fully furnished 4 BHK duplex with a private terrace near Manyata Tech Park',
-};
-
-function enlargeValue(key: string, value: unknown) {
-  return key.endsWith('Paise') ? Number(value) * 99 : (LONG_TEXTS[key] ?? value);
-}
-
-async function enlargeResponses(page: Page, api: TestApi) {
-  await page.route(
-    new RegExp(`^${api.url}/.*(payouts|payable-owners|settlement)`),
-    async (route) => {
-      const response = await route.fetch();
-      await route.fulfill({ response, json: JSON.parse(await response.text(), enlargeValue) });
-    }
-  );
-}
-
 async function capturePath(page: Page, path: string, text: string, name: string) {
   await page.goto(path);
   await expect(page.getByText(text).last()).toBeVisible();
@@ -62,16 +40,18 @@ async function capturePath(page: Page, path: string, text: string, name: string)
 }
 
 test('long names and large amounts', async ({ page, api, signInAs }) => {
-  await enlargeResponses(page, api);
+  await enlargeResponses(page, api, '/payouts');
   await signInAs(ACCOUNTS.owner);
   await capturePath(page, '/owner/rent', 'Paid out', 'payouts/rent-tab-long');
   await capturePath(page, '/payouts', 'Failed', 'payouts/overview-long');
   await capturePath(page, '/profile/payout-details', LONG_NAME, 'payouts/details-long');
 
   await signInAs(ACCOUNTS.admin);
+  await enlargeResponses(page, api, '/admin');
   await capturePath(page, '/admin/payouts', LONG_NAME, 'payouts/queue-long');
   await capturePath(page, '/admin/settlements', 'Disputed', 'move-out/queue-long');
 
   const { id } = await findSeededBooking(await signInAs(ACCOUNTS.proposalTenant), 'ended');
+  await enlargeResponses(page, api, `/bookings/${id}/settlement`);
   await capturePath(page, `/bookings/${id}/settlement`, LONG_NAME, 'move-out/proposed-long');
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryView, Screen, ScreenHeader } from '../../components/common';
+import { FormSkeleton, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { MeterReadingsForm } from '../../components/moveIn/MeterReadingsForm';
 import { UnavailableFormView } from '../../components/moveIn/UnavailableFormView';
 import { useMoveInRecord } from '../../hooks/useMoveInRecord';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { QueryView, Screen, ScreenHeader } from '../../components/common';
+import { FormSkeleton, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { RemoveRoomButton } from '../../components/moveIn/RemoveRoomButton';
 import { RoomForm } from '../../components/moveIn/RoomForm';
 import { UnavailableFormView } from '../../components/moveIn/UnavailableFormView';
@@ -18,7 +18,7 @@ export function MoveInRoomScreen({ route }: AppScreenProps<'MoveInRoom'>): React
         title={room?.name ?? 'Room'}
         trailing={room && <RemoveRoomButton bookingId={bookingId} room={room} />}
       />
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<FormSkeleton fieldCount={3} />}>
         {(record) =>
           room ? (
             <RoomForm key={room.id} record={record} room={room} />

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { QueryView, Screen, ScreenHeader } from '../../components/common';
+import { FormSkeleton, QueryView, Screen, ScreenHeader } from '../../components/common';
 import { PayoutAccountForm } from '../../components/payouts/PayoutAccountForm';
 import { SavedPayoutAccount } from '../../components/payouts/SavedPayoutAccount';
 import { useCurrentUser } from '../../contexts/SessionContext';
@@ -15,7 +15,7 @@ export function PayoutDetailsScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title="Payout details" />
-      <QueryView query={summaryQuery}>
+      <QueryView query={summaryQuery} skeleton={<FormSkeleton fieldCount={5} />}>
         {({ account }) =>
           account && !isEditing ? (
             <SavedPayoutAccount account={account} onEdit={() => setIsEditing(true)} />
