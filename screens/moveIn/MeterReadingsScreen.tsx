@@ -11,7 +11,7 @@ export function MeterReadingsScreen({ route }: AppScreenProps<'MeterReadings'>):
   return (
     <Screen>
       <ScreenHeader title="Meter readings" />
-      <QueryView query={useMoveInRecord(bookingId)}>
+      <QueryView query={useMoveInRecord(bookingId)} skeleton={<FormSkeleton />}>
         {(record) =>
           record.canEdit ? (
             <MeterReadingsForm record={record} />

@@ -11,7 +11,7 @@ export function MoveInCommentsScreen({ route }: AppScreenProps<'MoveInComments'>
   return (
     <Screen>
       <ScreenHeader title="Your comments" />
-      <QueryView query={useMoveInRecord(bookingId)}>
+      <QueryView query={useMoveInRecord(bookingId)} skeleton={<FormSkeleton />}>
         {(record) =>
           record.canReview ? (
             <CommentsForm record={record} />
