@@ -46,3 +46,14 @@ it('opens a receipt from the history', async () => {
 
   expect(await screen.findByLabelText('Receipt no.: CH-000001')).toBeOnTheScreen();
 });
+
+it.each([
+  ['upcoming', 'No deposit due'],
+  ['history', 'No deposit paid yet'],
+])('names the type filter in an empty %s list', async (view, expectedTitle) => {
+  fakeApi.setResponse('get', '/payments', { items: [], nextCursor: null });
+
+  await renderApp({ path: `payments/list/${view}?type=deposit`, user: buildUser() });
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
