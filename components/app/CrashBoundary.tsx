@@ -19,7 +19,7 @@ export class CrashBoundary extends Component<PropsWithChildren, CrashBoundarySta
     return (
       <Screen>
         <EmptyView
-          illustration="offlineError"
+          illustration="noResults"
           title="Something went wrong"
           message="Chaabi ran into a problem. Your bookings and payments are not affected."
           action={{ label: 'Start again', onPress: () => this.setState({ hasCrashed: false }) }}

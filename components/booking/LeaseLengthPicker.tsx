@@ -25,7 +25,7 @@ export function LeaseLengthPicker({ options, value, onChange }: LeaseLengthPicke
               <AppText
                 variant="label"
                 color={isSelected ? 'onAction' : 'textSecondary'}
-                className="text-center">
+                className="px-1 text-center">
                 <AppText variant="heading" color={isSelected ? 'onAction' : 'textPrimary'}>
                   {leaseMonths}
                 </AppText>

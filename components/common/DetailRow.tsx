@@ -21,18 +21,18 @@ export function DetailRow({
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className="flex-row flex-wrap items-center gap-x-4">
+      className="flex-row flex-wrap items-center gap-x-3">
       <AppText
         weight={isTotal ? 'extrabold' : 'semibold'}
         color={isTotal ? 'textPrimary' : 'textSecondary'}
-        className="max-w-[65%]">
+        className={isTotal ? 'flex-1' : 'max-w-[65%]'}>
         {label}
       </AppText>
       <AppText
         variant={isTotal ? 'heading' : 'body'}
         weight="extrabold"
         color={valueColor}
-        className="max-w-full grow text-right">
+        className="ml-auto max-w-full text-right">
         {value}
       </AppText>
     </View>

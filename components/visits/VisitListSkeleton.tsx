@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Card, Skeleton } from '../common';
 
-const CARD_COUNT = 3;
+interface VisitListSkeletonProps {
+  cardCount?: number;
+}
 
-export function VisitListSkeleton(): ReactNode {
+export function VisitListSkeleton({ cardCount = 3 }: VisitListSkeletonProps): ReactNode {
   return (
     <View className="gap-3 px-gutter pt-1">
-      {Array.from({ length: CARD_COUNT }, (_, index) => (
+      {Array.from({ length: cardCount }, (_, index) => (
         <Card key={index} size="large" className="gap-3 p-4">
           <Skeleton className="h-5 w-3/5 rounded-full" />
           <View className="flex-row items-center gap-3">

@@ -59,6 +59,7 @@ export function emptyLists(page: Page, api: TestApi, pathPrefix: string) {
   return rewriteResponses<object>(page, api, pathPrefix, (body) => ({
     ...body,
     items: [],
+    totalCount: 0,
     nextCursor: null,
   }));
 }

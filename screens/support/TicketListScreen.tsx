@@ -32,6 +32,7 @@ export function TicketListScreen({ navigation }: AppScreenProps<'Support'>): Rea
       />
       <ActionBar>
         <Button
+          variant={ticketsQuery.data ? 'primary' : 'tonal'}
           icon="add"
           label="New ticket"
           onPress={() => navigation.navigate('NewTicket')}

@@ -12,9 +12,9 @@ import { GuideAssignmentRow } from '../../components/visits/GuideAssignmentRow';
 import { OutcomeButtons } from '../../components/visits/OutcomeButtons';
 import { StaffVisitLinks } from '../../components/visits/StaffVisitLinks';
 import { TenantVisitActions } from '../../components/visits/TenantVisitActions';
+import { VisitDetailSkeleton } from '../../components/visits/VisitDetailSkeleton';
 import { VisitFacts } from '../../components/visits/VisitFacts';
 import { VisitHeading } from '../../components/visits/VisitHeading';
-import { VisitListSkeleton } from '../../components/visits/VisitListSkeleton';
 import { VisitPropertySummary } from '../../components/visits/VisitPropertySummary';
 import { useVisit } from '../../hooks/useVisits';
 import type { Visit } from '../../types/api';
@@ -45,7 +45,7 @@ export function VisitDetailScreen({ navigation, route }: AppScreenProps<'VisitDe
       <ScreenHeader title="Visit" />
       <QueryView
         query={visitQuery}
-        skeleton={<VisitListSkeleton />}
+        skeleton={<VisitDetailSkeleton />}
         accessLostMessage="This visit is no longer yours. It may have gone to another guide.">
         {(visit) => (
           <ScrollContent key={visit.id} onRefresh={visitQuery.refetch}>

@@ -15,7 +15,7 @@ import type { TabScreenProps } from '../../types/navigation';
 const EMPTY_TEXTS = {
   upcoming: {
     title: 'No visits planned',
-    message: 'Pick a home you like, and a Chaabi guide will show you around for free.',
+    message: 'Pick a home, and a guide will show you around for free.',
   },
   past: { title: 'No past visits', message: 'Homes you have visited appear here.' },
 };
