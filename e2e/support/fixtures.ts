@@ -4,7 +4,7 @@ import { startServerProcess, type ServerProcess } from './apiServer';
 
 export const HSR_LAYOUT_POSITION = { latitude: 12.9116, longitude: 77.6389 };
 
-/** The status bar and the home indicator of the phone in the mockups. */
+/** The status bar and the home indicator of a phone with a notch. */
 const SAFE_AREA_INSETS = { top: 47, bottom: 30 };
 
 interface Fixtures {
