@@ -40,7 +40,11 @@ export function AppMap({
   return (
     <View className={`overflow-hidden bg-map-land ${className}`}>
       {/* The map stays mounted under the placeholder, so tiles that arrive late still appear. */}
-      <View aria-hidden={isUnavailable} className="absolute inset-0">
+      <View
+        // Otherwise `aria-hidden` would unflatten the view, which detaches the native map.
+        collapsable={false}
+        aria-hidden={isUnavailable}
+        className="absolute inset-0">
         {isConfigured && <maps.MapSurface {...surfaceProps} onLoad={() => setIsLoaded(true)} />}
       </View>
       {isUnavailable ? (

@@ -69,7 +69,12 @@ export function CityResults({ city, type, sort, open }: CityResultsProps): React
 
   return (
     <>
-      <View testID="results" aria-hidden={overlay === 'search'} className="flex-1">
+      <View
+        // Otherwise `aria-hidden` would unflatten the view, which detaches the native map.
+        collapsable={false}
+        testID="results"
+        aria-hidden={overlay === 'search'}
+        className="flex-1">
         {isMapShown && (
           <ResultsMap
             city={city}
