@@ -10,7 +10,7 @@ import {
   listLoggedErrors,
 } from '../support/simulation/assertions.js';
 import { catchUpWithGateway } from '../support/simulation/catchUp.js';
-import { Coverage } from '../support/simulation/coverage.js';
+import { Coverage, REQUIRED_EVENTS } from '../support/simulation/coverage.js';
 import { RAISED_RATE_LIMITS } from '../support/simulation/environment.js';
 import type { Driver } from '../support/simulation/simulation.js';
 import { installStatusTriggers } from '../support/simulation/statusChanges.js';
@@ -93,5 +93,6 @@ it(
     });
 
     if (settings.MODEL_OPERATIONS) console.log(coverage.formatHistogram());
+    expect(coverage.listMissingEvents(REQUIRED_EVENTS)).toEqual([]);
   }
 );

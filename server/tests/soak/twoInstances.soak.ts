@@ -9,7 +9,7 @@ import {
   listLoggedErrors,
 } from '../support/simulation/assertions.js';
 import { catchUpWithGateway } from '../support/simulation/catchUp.js';
-import { Coverage } from '../support/simulation/coverage.js';
+import { Coverage, REQUIRED_EVENTS } from '../support/simulation/coverage.js';
 import { installStatusTriggers } from '../support/simulation/statusChanges.js';
 import { pickStep, runStep, startSimulation } from '../support/simulation/steps.js';
 import { runJobs, runQueuedJobs, setUpTestServer, testServer } from '../support/testServer.js';
@@ -21,6 +21,7 @@ const CLIENT_COUNT = 6;
 const OPERATIONS_PER_ROUND = 1000;
 const ROUND_TIMEOUT_MS = 5 * 60_000;
 const CONNECTION_ERROR_PATTERN = /connection|ECONNRESET|EPIPE/i;
+const REQUIRED_FAULTS = ['instances killed during a request', 'database connections dropped'];
 
 const settings = z
   .object({
@@ -109,5 +110,6 @@ it.for(seeds)(
     expect(await listUnfinishedJobs()).toEqual([]);
     expect(instances.map(({ crashCount }) => crashCount)).toEqual([0, 0]);
     expect(listUnexpectedErrors(instances)).toEqual([]);
+    expect(coverage.listMissingEvents([...REQUIRED_EVENTS, ...REQUIRED_FAULTS])).toEqual([]);
   }
 );

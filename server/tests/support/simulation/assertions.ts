@@ -39,8 +39,9 @@ export async function expectSettledState(simulation: Simulation, coverage: Cover
 
 /** A sweep or a job only logs its error. A failed gateway request is expected, and is omitted. */
 export function listLoggedErrors(logLines: string[]) {
+  // A killed instance can leave half a line.
   return logLines
-    .filter((line) => line.startsWith('{"level":50') && line.endsWith('}'))
+    .filter((line) => line.startsWith('{"level":50') && line.trimEnd().endsWith('}'))
     .map((line) => JSON.parse(line))
     .filter(({ err }) => err?.type !== 'GatewayError')
     .map(({ msg, sweep, req, err }) => [msg, sweep, req?.path, err?.message].join(' '));

@@ -1,6 +1,14 @@
 import { OPERATIONS } from './operations/index.js';
 import { ALLOWED_STATUS_CHANGES } from './statusChanges.js';
 
+/** A server that refuses every request keeps each invariant, so a run must also reach these. */
+export const REQUIRED_EVENTS = [
+  'bookings: agreement_signed -> active',
+  'refunds: pending -> processed',
+  'visits: requested -> scheduled',
+  'acknowledged writes',
+];
+
 /** Counts events by name, to show which states a run has reached. */
 export class Coverage {
   private readonly countsByEvent = new Map<string, number>();
@@ -11,6 +19,10 @@ export class Coverage {
 
   getCount(event: string) {
     return this.countsByEvent.get(event) ?? 0;
+  }
+
+  listMissingEvents(events: string[]) {
+    return events.filter((event) => this.getCount(event) === 0);
   }
 
   /** Also lists each operation and status change that never happened. */
