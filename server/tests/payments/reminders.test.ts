@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { insertPayments } from '../../src/repositories/payments.js';
 import { sendPaymentReminders } from '../../src/services/payments/reminders.js';
@@ -24,6 +25,30 @@ setUpTestServer();
 async function listReminders(user: TestUser) {
   const kinds = ['payment_upcoming', 'payment_due_today', 'payment_overdue'];
   return (await Promise.all(kinds.map((kind) => listNotificationTitles(user, kind)))).flat();
+}
+
+async function createDuesToRemind(dueCount: number) {
+  const { tenant, owner, booking } = await createRentDue();
+  const due = {
+    bookingId: booking.id,
+    payerId: tenant.id,
+    payeeId: owner.id,
+    type: 'deposit',
+    amountPaise: 100,
+    dueDate: '2027-01-11',
+    remindAt: testClock.now(),
+    createdAt: testClock.now(),
+  };
+  await insertPayments(testServer.context.db, Array(dueCount).fill(due));
+  return { tenant };
+}
+
+/** A row's `xmin` is the id of the transaction that wrote it. */
+async function countReminderTransactions() {
+  const { rowCount } = await testServer.context.db.execute(
+    sql`SELECT DISTINCT xmin::text FROM notifications WHERE kind = 'payment_upcoming'`
+  );
+  return rowCount;
 }
 
 describe('overdue', () => {
@@ -141,20 +166,20 @@ describe('reminders', () => {
     expect(await listReminders(tenant)).toEqual(['Your lease starts in 3 days']);
   });
 
+  it.each([
+    [1000, 1],
+    [1001, 2],
+  ])('for %i dues are committed in %i transactions', async (dueCount, transactionCount) => {
+    await createDuesToRemind(dueCount);
+
+    await sendPaymentReminders(testServer.context);
+
+    expect(await countReminderTransactions()).toBe(transactionCount);
+  });
+
   it('cover more dues than one batch, once each, from two concurrent runs', async () => {
-    const { tenant, owner, booking } = await createRentDue();
-    const due = {
-      bookingId: booking.id,
-      payerId: tenant.id,
-      payeeId: owner.id,
-      type: 'deposit',
-      amountPaise: 100,
-      dueDate: '2027-01-11',
-      remindAt: testClock.now(),
-      createdAt: testClock.now(),
-    };
+    const { tenant } = await createDuesToRemind(2001);
     const { context } = testServer;
-    await insertPayments(context.db, Array(2001).fill(due));
 
     await Promise.all([sendPaymentReminders(context), sendPaymentReminders(context)]);
 

@@ -55,4 +55,13 @@ describe('localities', () => {
   ])('keeps the unknown part of %j as text', (text, locality, q) => {
     expect(parseFilters(text)).toEqual({ localities: [locality], q });
   });
+
+  it.each([
+    [10, ['Whitefield']],
+    [11, undefined],
+  ])('reads a name that starts at word %i as %j', (position, localities) => {
+    const text = `${'quiet '.repeat(position - 1)}whitefield`;
+
+    expect(parseFilters(text).localities).toEqual(localities);
+  });
 });
