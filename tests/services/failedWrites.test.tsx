@@ -5,13 +5,19 @@ import { buildUser } from '../support/records/users';
 import { fakeApi, goOffline, renderApp } from '../support/renderApp';
 import { stallResponse } from '../support/responses';
 
-const defaultTimeout = httpClient.defaults.timeout;
+/** Reads keep their timeout, because the toast of a timed-out read would replace the write's. */
+function shortenNextPatchTimeout() {
+  const interceptorId = httpClient.interceptors.request.use(
+    (config) => {
+      httpClient.interceptors.request.eject(interceptorId);
+      return { ...config, timeout: 50 };
+    },
+    null,
+    { runWhen: ({ method }) => method === 'patch' }
+  );
+}
 
 beforeEach(() => renderApp({ path: 'profile/details', user: buildUser() }));
-
-afterEach(() => {
-  httpClient.defaults.timeout = defaultTimeout;
-});
 
 it.each([403, 409])("shows the server's message for a %i", async (status) => {
   fakeApi.setError('patch', '/me', status, { code: 'refused', message: 'Not allowed right now.' });
@@ -34,11 +40,10 @@ it('shows the field errors of a 422', async () => {
 });
 
 it('completes a write that timed out when the user presses Retry', async () => {
-  httpClient.defaults.timeout = 50;
+  shortenNextPatchTimeout();
   fakeApi.setResponse('patch', '/me', stallResponse);
   await pressButton('Save');
   await screen.findByText('This is taking too long.');
-  httpClient.defaults.timeout = defaultTimeout;
   fakeApi.setResponse('patch', '/me', buildUser());
 
   await pressButton('Retry');
