@@ -29,5 +29,7 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
   ],
+  // The default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };
