@@ -2,7 +2,6 @@ import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { beforeAll, expect, it, vi } from 'vitest';
 import { z } from 'zod';
-import { getDatabaseName } from '../../dev/databases.js';
 import { queuedTasks } from '../../src/jobs/tasks.js';
 import {
   expectConsistentState,
@@ -32,15 +31,6 @@ const sequenceCount = Math.ceil((settings.MODEL_OPERATIONS ?? 500) / SEQUENCE_LE
 
 setUpTestServer(RAISED_RATE_LIMITS);
 beforeAll(installStatusTriggers);
-beforeAll(disableSynchronousCommit);
-
-/** A commit then waits for no disk. `SET` covers the connection that is already open. */
-async function disableSynchronousCommit() {
-  const databaseName = sql.identifier(getDatabaseName(testServer.config.databaseUrl));
-  await testServer.context.db.execute(
-    sql`ALTER DATABASE ${databaseName} SET synchronous_commit = off; SET synchronous_commit = off`
-  );
-}
 
 function createDriver(generate: fc.GeneratorValue): Driver {
   return {
